@@ -1,0 +1,37 @@
+const MEGABYTE = 1024 * 1024;
+
+export const limits = {
+  jsonBodyBytes: MEGABYTE,
+  pageSize: 100,
+  mapPins: 500,
+
+  displayName: 80,
+  placeLabel: 200,
+  searchText: 200,
+  homeChangesPerDay: 3,
+
+  contactsPerMatch: 5000,
+  contactsPerDay: 10000,
+  connections: 5000,
+  saved: 5000,
+  savedNote: 200,
+
+  bio: 1000,
+  services: 50,
+  serviceName: 60,
+  socialLinks: 6,
+  serviceRadiusKm: { min: 1, max: 100 },
+  galleryImages: { free: 6, plus: 40 },
+
+  recommendationText: { min: 10, max: 500 },
+
+  message: 4000,
+  amount: 1_000_000,
+  quoteValidDays: { min: 1, max: 60 },
+
+  imageBytes: 10 * MEGABYTE,
+  documentBytes: 20 * MEGABYTE,
+  imagePixels: 120_000_000,
+
+  erasureDays: 30,
+};
