@@ -1,0 +1,65 @@
+import { limits } from './limits.js';
+
+/** Every type that may be uploaded. The first extension is the usual one. */
+export const fileTypes = {
+  jpeg: { kind: 'image', mime: 'image/jpeg', extensions: ['jpg', 'jpeg', 'jpe', 'jfif'] },
+  png: { kind: 'image', mime: 'image/png', extensions: ['png'] },
+  pdf: { kind: 'document', mime: 'application/pdf', extensions: ['pdf'] },
+  docx: {
+    kind: 'document',
+    mime: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+    extensions: ['docx'],
+  },
+  xlsx: {
+    kind: 'document',
+    mime: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    extensions: ['xlsx'],
+  },
+  txt: { kind: 'document', mime: 'text/plain', extensions: ['txt'] },
+};
+
+export const maxBytes = { image: limits.imageBytes, document: limits.documentBytes };
+
+export const inMegabytes = (bytes) => bytes / (1024 * 1024);
+
+const MAX_STEM_LENGTH = 120;
+const EXTENSION = /\.([a-z0-9]{1,8})$/i;
+// Control characters, direction overrides (which disguise an extension) and what Windows forbids.
+const UNSAFE_IN_NAME = /[\p{Cc}\u202a-\u202e\u2066-\u2069<>:"|?*]/gu;
+
+export const extensionOf = (name) => EXTENSION.exec((name ?? '').trim())?.[1].toLowerCase() ?? null;
+
+export const typeOfMime = (mime) =>
+  Object.values(fileTypes).find((type) => type.mime === mime) ?? null;
+
+/** What a file claims to be. The name decides, since pickers often report no type or a wrong one. */
+export function claimedType({ name, mime }) {
+  const extension = extensionOf(name);
+  const byName = Object.values(fileTypes).find((type) => type.extensions.includes(extension));
+  if (byName) return byName;
+  // Systems call source code, logs and CSV "text/plain" too.
+  return extension && mime === fileTypes.txt.mime ? null : typeOfMime(mime);
+}
+
+/** Why a file of this type (null: none of ours) and size is refused, or null if it is fine. */
+export function attachmentProblem(type, sizeBytes) {
+  if (sizeBytes === 0) return 'fileEmpty';
+  if (!type) return 'fileTypeUnsupported';
+  if (sizeBytes > maxBytes[type.kind]) return `${type.kind}TooLarge`;
+  return null;
+}
+
+/** The sender's name for a file, made safe to save and ending as its real type does. */
+export function safeFileName(name, type) {
+  const base = (name ?? '')
+    .split(/[/\\]/)
+    .pop()
+    .replace(UNSAFE_IN_NAME, '_')
+    .normalize('NFC')
+    .trim();
+  const fits = type.extensions.includes(extensionOf(base));
+  const hasWrongEnding = !fits && claimedType({ name: base }) !== null;
+  const stem = fits || hasWrongEnding ? base.replace(EXTENSION, '') : base;
+  const ending = fits ? base.slice(stem.length) : `.${type.extensions[0]}`;
+  return ([...stem].slice(0, MAX_STEM_LENGTH).join('') || 'file') + ending;
+}
