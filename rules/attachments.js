@@ -22,7 +22,8 @@ export const maxBytes = { image: limits.imageBytes, document: limits.documentByt
 
 export const inMegabytes = (bytes) => bytes / (1024 * 1024);
 
-const MAX_STEM_LENGTH = 120;
+// File systems allow 255 bytes, and the ending needs a few.
+const MAX_STEM_BYTES = 240;
 const EXTENSION = /\.([a-z0-9]{1,8})$/i;
 // Control characters, direction overrides (which disguise an extension) and what Windows forbids.
 const UNSAFE_IN_NAME = /[\p{Cc}\u202a-\u202e\u2066-\u2069<>:"|?*]/gu;
@@ -49,6 +50,13 @@ export function attachmentProblem(type, sizeBytes) {
   return null;
 }
 
+function shortened(stem) {
+  const encoder = new TextEncoder();
+  let bytes = 0;
+  const fits = (character) => (bytes += encoder.encode(character).length) <= MAX_STEM_BYTES;
+  return [...stem].filter(fits).join('');
+}
+
 /** The sender's name for a file, made safe to save and ending as its real type does. */
 export function safeFileName(name, type) {
   const base = (name ?? '')
@@ -61,5 +69,5 @@ export function safeFileName(name, type) {
   const hasWrongEnding = !fits && claimedType({ name: base }) !== null;
   const stem = fits || hasWrongEnding ? base.replace(EXTENSION, '') : base;
   const ending = fits ? base.slice(stem.length) : `.${type.extensions[0]}`;
-  return ([...stem].slice(0, MAX_STEM_LENGTH).join('') || 'file') + ending;
+  return (shortened(stem) || 'file') + ending;
 }
