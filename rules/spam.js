@@ -18,8 +18,9 @@ const addresses = [
   /(?:^|\s)@[a-z][\w.]{2}/i,
 ];
 
-const date = /\b(?:\d{1,2}([./-])\d{1,2}\1(?:19|20)?\d\d|(?:19|20)\d\d-\d\d-\d\d)\b(?![./-]?\d)/g;
-const timeOfDay = /\b\d{1,2}[.:]\d\d\b(?![.:]?\d)/g;
+const date =
+  /(?<!\d[./])\b(?:\d{1,2}([./-])\d{1,2}\1(?:19|20)?\d\d|(?:19|20)\d\d-\d\d-\d\d)\b(?![./-]?\d)/g;
+const timeOfDay = /(?<!\d\.)\b\d{1,2}[.:]\d\d\b(?![.:]?\d)/g;
 const yearList = /\b(?:19|20)\d\d(?:[ /-]{1,3}(?:19|20)\d\d)+\b/g;
 const digitRun = /\+?\p{Nd}(?:[ ()./-]{0,3}\p{Nd})+/gu;
 const priceRange = /^[1-9][\d. ]*0 ?- ?[1-9][\d. ]*00$/;

@@ -5,6 +5,8 @@ import { readWord } from './readings.js';
 
 // Below this score the categories are a guess, offered only when no text matches.
 const CONFIDENT_SCORE = 5;
+// Below this one there is not even a guess.
+const LOWEST_SCORE = 1.5;
 // Categories this close to the best one are searched too.
 const CLOSE_SHARE = 0.85;
 // How many other words may stand between those of a phrase.
@@ -46,7 +48,9 @@ function rankCategories(readings, phrases) {
   for (const { meanings, certainty } of readings) {
     meanings.forEach((entries) => count(strongestSenses(entries), certainty));
   }
-  const ranked = [...scores].sort(([, a], [, b]) => b - a);
+  const ranked = [...scores]
+    .filter(([, score]) => score >= LOWEST_SCORE)
+    .sort(([, a], [, b]) => b - a);
   const topScore = ranked[0]?.[1] ?? 0;
   return {
     categories: ranked.filter(([, score]) => score >= topScore * CLOSE_SHARE).map(([id]) => id),

@@ -4,7 +4,16 @@ import { knownWords, wordSenses } from './lexicon.js';
 
 // A guess counts for less than a word spelled out: "Baumann" is more likely a name than a tree.
 const GUESS = 0.7;
-const SHORTEST = { prefix: 3, prefixOfAnyWord: 4, typo: 5, compound: 6, compoundPart: 4 };
+// And "Jan" is more likely a name than the start of "janitor".
+const WILD_GUESS = 0.4;
+const SHORTEST = {
+  prefix: 3,
+  tellingPrefix: 5,
+  typo: 5,
+  inflectedTypo: 8,
+  compound: 6,
+  compoundPart: 4,
+};
 
 const entries = [...wordSenses.keys()];
 const isTrade = (word) => [...wordSenses.get(word).values()].some(({ kind }) => kind === 'trade');
@@ -15,7 +24,7 @@ function completions(prefix) {
   if (prefix.length < SHORTEST.prefix) return [];
   const matches = entries.filter((entry) => entry.startsWith(prefix));
   const trades = matches.filter(isTrade);
-  return trades.length > 0 || prefix.length < SHORTEST.prefixOfAnyWord ? trades : matches;
+  return trades.length > 0 || prefix.length === SHORTEST.prefix ? trades : matches;
 }
 
 // Slips rarely hit the first letter, and allowing them there turns "Peter" into "meter".
@@ -23,7 +32,7 @@ function corrections(word) {
   if (word.length < SHORTEST.typo || word.length > 30) return [];
   const spellings = oneEditAway(word).filter((spelling) => spelling[0] === word[0]);
   const direct = spellings.filter((spelling) => wordSenses.has(spelling));
-  if (direct.length > 0 || word.length <= SHORTEST.typo) return direct;
+  if (direct.length > 0 || word.length < SHORTEST.inflectedTypo) return direct;
   return [...new Set(spellings.map(entryFor).filter((entry) => entry?.length >= SHORTEST.typo))];
 }
 
@@ -54,8 +63,11 @@ export function readWord(word, { isLast, isCommon }) {
   const entry = entryFor(word);
   if (entry) return { forms, meanings: [[entry]], certainty: 1 };
 
-  const completed = isLast ? completions(word) : [];
-  if (completed.length > 0) return { forms, meanings: [completed], certainty: GUESS };
+  const completed = isLast && !knownWords.has(word) ? completions(word) : [];
+  if (completed.length > 0) {
+    const certainty = word.length >= SHORTEST.tellingPrefix ? GUESS : WILD_GUESS;
+    return { forms, meanings: [completed], certainty };
+  }
   if (forms.length > 0) return { forms, meanings: [], certainty: 1 };
 
   const { parts, isWhole } = compoundParts(word);
