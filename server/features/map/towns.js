@@ -1,0 +1,27 @@
+import { townName } from '../places/labels.js';
+import { worldShifts } from './world-shifts.js';
+
+const GRID = 20;
+
+/** The largest town in each cell of a grid over the bounds, largest first. */
+export function cropTowns(index, bounds, language) {
+  const { west, south, east, north } = bounds;
+  const largest = new Map();
+  for (const shift of worldShifts(bounds)) {
+    for (const id of index.tree.range(west - shift, south, east - shift, north)) {
+      const column = Math.floor((GRID * (index.lngs[id] + shift - west)) / (east - west));
+      const row = Math.floor((GRID * (index.lats[id] - south)) / (north - south));
+      const cell = row * (GRID + 1) + column;
+      const rival = largest.get(cell);
+      if (!rival || index.weights[id] > index.weights[rival.id]) largest.set(cell, { id, shift });
+    }
+  }
+  return [...largest.values()]
+    .sort((a, b) => index.weights[b.id] - index.weights[a.id])
+    .map(({ id, shift }) => ({
+      name: townName(index, id, language),
+      lat: index.lats[id],
+      lng: index.lngs[id] + shift,
+      isCity: index.weights[id] >= Math.log10(250_000),
+    }));
+}

@@ -1,0 +1,38 @@
+import { nameKeys } from './name-keys.js';
+import { isWholeText, startingOneSlipFrom, startingWith, wholeTexts } from './prefix-ranges.js';
+import { nameKindPoints } from './ranking.js';
+
+export const SHORTEST_WITH_TYPO = 4;
+
+// After three letters the user is most likely still typing, so a whole name counts for less.
+const unfinishedPoints = (key) => (key.length <= 3 ? -0.5 : -1.5);
+const TYPO_POINTS = -5;
+
+function offerRange(ranking, range, wholePoints, startPoints) {
+  const { keys, keyPlaces, keyKinds } = ranking.index;
+  for (let at = range.from; at < range.to; at += 1) {
+    const kindPoints = nameKindPoints[keyKinds[at]];
+    // Large cities have names in a hundred languages, whose starts would match anything.
+    const points = isWholeText(keys, at, range)
+      ? wholePoints + kindPoints
+      : startPoints + 2 * kindPoints;
+    ranking.offer(keyPlaces[at], points, 'name');
+  }
+}
+
+export function offerNamesStartingWith(ranking, words) {
+  for (const key of nameKeys(words)) {
+    offerRange(ranking, startingWith(ranking.index.keys, key), 0, unfinishedPoints(key));
+  }
+}
+
+/** Offers the names that are one typo away; with `unfinished`, those that start so as well. */
+export function offerMistypedNames(ranking, words, { unfinished }) {
+  const { keys } = ranking.index;
+  const key = words.join('');
+  if (key.length < SHORTEST_WITH_TYPO) return;
+  for (const range of startingOneSlipFrom(keys, key)) {
+    const offered = unfinished ? range : wholeTexts(keys, range);
+    offerRange(ranking, offered, TYPO_POINTS, TYPO_POINTS + unfinishedPoints(key));
+  }
+}
