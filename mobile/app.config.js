@@ -1,0 +1,73 @@
+const { withGradleProperties } = require('expo/config-plugins');
+const { colors } = require('../rules/tokens.js');
+const { version } = require('./package.json');
+
+const APP_ID = 'app.goodword';
+
+const reasons = {
+  camera: 'Goodword uses the camera when you take a photo for a chat or your profile.',
+  photos: 'Goodword opens your photos when you pick one for a chat or your profile.',
+  contacts: 'Goodword finds friends by scrambled phone numbers. Names never leave your phone.',
+  location: 'Goodword uses your location to show professionals near you.',
+};
+
+// Android caps AsyncStorage at 6 MB, which a long Saved list outgrows.
+const withRoomForOfflineData = (config) =>
+  withGradleProperties(config, (gradle) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    gradle.modResults = gradle.modResults.filter((entry) => entry.key !== key);
+    gradle.modResults.push({ type: 'property', key, value: '100' });
+    return gradle;
+  });
+
+module.exports = () =>
+  withRoomForOfflineData({
+    name: 'Goodword',
+    slug: 'goodword',
+    scheme: 'goodword',
+    version,
+    userInterfaceStyle: 'automatic',
+    ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+    android: {
+      package: APP_ID,
+      blockedPermissions: [
+        'android.permission.RECORD_AUDIO',
+        'android.permission.WRITE_CONTACTS',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
+    },
+    web: { output: 'single', themeColor: colors.light.page },
+    experiments: { baseUrl: process.env.GOODWORD_WEB_BASE },
+    plugins: [
+      ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+      ['expo-localization', { supportedLocales: ['en', 'de'] }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-contacts', { contactsPermission: reasons.contacts }],
+      [
+        'expo-camera',
+        {
+          cameraPermission: reasons.camera,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: reasons.photos,
+          cameraPermission: reasons.camera,
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: reasons.location,
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+    ],
+  });

@@ -1,0 +1,44 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { absoluteUrl } from '../platform/server-address';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+function initials(name) {
+  const letters = (name ?? '').split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
+}
+
+/** The photo lies over the initials, which therefore show while it loads, and offline. */
+export function Avatar({ name, photoUrl, size = 50, square = false }) {
+  const letters = initials(name);
+  return (
+    <View
+      aria-hidden
+      style={{ width: size, height: size, borderRadius: square ? size / 5 : size / 2 }}
+      className="items-center justify-center overflow-hidden bg-pill"
+    >
+      {letters ? (
+        <Text
+          tone="onPill"
+          weight="semibold"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
+        >
+          {letters}
+        </Text>
+      ) : (
+        <Icon name="person" size={size / 2} tone="onPill" />
+      )}
+      {photoUrl ? (
+        <Image
+          source={absoluteUrl(photoUrl)}
+          recyclingKey={photoUrl}
+          accessibilityLabel=""
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+/** A screen opened from a link has nothing behind it, so back leads Home. */
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+export function BackButton({ onPress = goBack }) {
+  const { t } = useTranslation();
+  return <IconButton icon="arrow-back" label={t('back')} onPress={onPress} />;
+}
+
+export function Wordmark(props) {
+  return (
+    <Text variant="wordmark" tone="brand" maxFontSizeMultiplier={1.3} {...props}>
+      Good
+      <Text variant="wordmark" weight="light">
+        word
+      </Text>
+    </Text>
+  );
+}
+
+/** `back` is true or a function; `title` is a string or an element. */
+export function Header({ title, back, actions }) {
+  return (
+    <View className="min-h-16 flex-row items-center gap-3 px-4 py-2.5">
+      {back && <BackButton onPress={back === true ? undefined : back} />}
+      <View className="flex-1">
+        {typeof title === 'string' ? (
+          <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+      </View>
+      <View className="flex-row items-center gap-2">{actions}</View>
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { limits } from '../../rules/limits.js';
+import { useColors } from '../hooks/useColors';
+import { IconButton } from './Button';
+import { cardShadow } from './Card';
+import { Icon } from './Icon';
+
+/** White on the page; pass `onCard` for the grey one that sits in a sheet. */
+export function SearchBox({ value, onChangeText, placeholder, label, onCard = false, ...props }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View
+      style={onCard ? undefined : cardShadow}
+      className={`min-h-12 flex-row items-center gap-2 rounded-control border-2 pl-3 ${onCard ? 'bg-fill' : 'bg-card'} ${focused ? 'border-brand' : 'border-transparent'}`}
+    >
+      <Icon name="search" />
+      <TextInput
+        role="searchbox"
+        aria-label={label ?? placeholder}
+        value={value}
+        onChangeText={onChangeText}
+        placeholder={placeholder}
+        placeholderTextColor={colors.secondary}
+        maxLength={limits.searchText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        className="min-h-touch min-w-0 flex-1 text-size-body text-heading web:outline-none"
+        {...props}
+      />
+      {value ? (
+        <IconButton
+          icon="close-circle"
+          label={t('clearSearch')}
+          variant="plain"
+          tone="secondary"
+          onPress={() => onChangeText('')}
+        />
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import '../../global.css';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { ErrorState, Screen } from '../../components';
+import { Overlays } from '../../components/Overlays';
+import { Sidebar } from '../../components/TabBar';
+import { Theme } from '../../components/Theme';
+import { useWide } from '../../hooks/useWide';
+import { localError } from '../../platform/api-error';
+import { restoreLanguage } from '../../platform/i18n';
+import { preloadRoutes } from '../../platform/preload-routes';
+import { createQueryClient } from '../../platform/query-cache';
+import { watchReachability } from '../../platform/reachability';
+import { refreshMe, startSession, useAccount, useSession } from '../../platform/session';
+import { dismissToast } from '../../platform/toast';
+import { gateFor, RouteGuard } from './RouteGuard';
+import { SignedInServices } from './SignedInServices';
+import { useTabCounts } from './useTabCounts';
+
+SplashScreen.preventAutoHideAsync();
+
+const guarded = (props) => <RouteGuard {...props} />;
+
+function CountedSidebar() {
+  return <Sidebar counts={useTabCounts()} />;
+}
+
+function Navigation() {
+  const accountId = useAccount()?.id;
+  const inside = useSession(gateFor) === null;
+  const wide = useWide();
+  // An Undo left on screen belongs to the account that just left.
+  useEffect(() => dismissToast, [accountId]);
+  return (
+    <View className="flex-1 flex-row">
+      {inside && wide && <CountedSidebar key={accountId} />}
+      <View className="flex-1">
+        <Stack screenOptions={{ headerShown: false }} screenLayout={guarded} />
+        {inside && <SignedInServices key={accountId} />}
+      </View>
+    </View>
+  );
+}
+
+export function AppFrame() {
+  const phase = useSession((session) => session.phase);
+  const account = useAccount();
+  const [visitorQueries] = useState(createQueryClient);
+
+  useEffect(() => {
+    restoreLanguage();
+    preloadRoutes();
+  }, []);
+  useEffect(watchReachability, []);
+  useEffect(startSession, []);
+  useEffect(() => {
+    if (phase !== 'starting') SplashScreen.hide();
+  }, [phase]);
+
+  return (
+    <Theme>
+      <QueryClientProvider client={account?.queryClient ?? visitorQueries}>
+        <StatusBar style="auto" />
+        <View className="flex-1 bg-page">
+          {phase === 'ready' && <Navigation />}
+          {phase === 'unreachable' && (
+            <Screen>
+              <ErrorState error={localError('offline')} onRetry={refreshMe} />
+            </Screen>
+          )}
+          <Overlays />
+        </View>
+      </QueryClientProvider>
+    </Theme>
+  );
+}

@@ -1,0 +1,27 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { FloatingTabBar } from '../../components/TabBar';
+import { tabs } from '../../constants/tabs';
+import { FloatingTabsContext } from '../../hooks/useBottomSpace';
+import { useWide } from '../../hooks/useWide';
+import { WhileFocused } from './WhileFocused';
+import { useTabCounts } from './useTabCounts';
+
+const screenLayout = ({ children }) => <WhileFocused>{children}</WhileFocused>;
+
+export function MainTabs() {
+  const floating = !useWide();
+  const counts = useTabCounts();
+  return (
+    <FloatingTabsContext value={floating}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        screenLayout={screenLayout}
+        tabBar={() => floating && <FloatingTabBar counts={counts} />}
+      >
+        {tabs.map(({ route }) => (
+          <Tabs.Screen key={route} name={route} />
+        ))}
+      </Tabs>
+    </FloatingTabsContext>
+  );
+}

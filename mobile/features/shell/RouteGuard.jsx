@@ -1,0 +1,49 @@
+import { router, useIsFocused, useUnstableGlobalHref } from 'expo-router';
+import { Fragment, useEffect, useEffectEvent, useState } from 'react';
+import { useSession } from '../../platform/session';
+import { readJson, removeKeys, writeJson } from '../../platform/storage';
+
+// Stored, because fetching the sign-in code from another app may cost this one its process.
+const WANTED_LINK_KEY = 'wanted-link';
+
+const gates = ['welcome', 'onboarding', 'deletion-status'];
+
+/** The one screen that a session is held at, or null when the whole app is open to it. */
+export function gateFor({ user, deletion }) {
+  if (deletion) return 'deletion-status';
+  if (!user) return 'welcome';
+  return user.onboarded ? null : 'onboarding';
+}
+
+async function openWantedLink(navigation) {
+  const link = await readJson(WANTED_LINK_KEY);
+  await removeKeys([WANTED_LINK_KEY]);
+  navigation.reset({ index: 0, routes: [{ name: '(tabs)' }] });
+  if (link) router.navigate(link);
+}
+
+/** Wraps every route, so a new screen needs a signed-in, onboarded user without saying so. */
+export function RouteGuard({ route, navigation, children }) {
+  const gate = useSession(gateFor);
+  const accountId = useSession((session) => session.account?.id);
+  const focused = useIsFocused();
+  const href = useUnstableGlobalHref();
+  const isGate = gates.includes(route.name);
+  const allowed = gate ? route.name === gate : !isGate;
+  // A screen left by signing out is no link to return to, least of all for the next account.
+  const [arrivedLocked] = useState(!allowed);
+
+  const redirect = useEffectEvent(() => {
+    if (!gate) return openWantedLink(navigation);
+    if (arrivedLocked && !isGate && href !== '/') writeJson(WANTED_LINK_KEY, href).catch(() => {});
+    navigation.reset({ index: 0, routes: [{ name: gate }] });
+  });
+  useEffect(() => {
+    if (allowed || !focused) return;
+    // The navigator takes no action until it has finished mounting.
+    const timer = setTimeout(() => redirect());
+    return () => clearTimeout(timer);
+  }, [allowed, focused, gate]);
+
+  return allowed ? <Fragment key={accountId}>{children}</Fragment> : null;
+}

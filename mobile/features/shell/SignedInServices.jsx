@@ -1,0 +1,6 @@
+// Features register their outbox handlers on import, so unsent changes go out from any screen.
+
+/** What runs on every screen while somebody is signed in. */
+export function SignedInServices() {
+  return null;
+}

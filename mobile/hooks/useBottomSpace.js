@@ -1,0 +1,14 @@
+import { createContext, useContext } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '../../rules/tokens.js';
+
+export const FloatingTabsContext = createContext(false);
+
+export const useTabBarOffset = () => Math.max(useSafeAreaInsets().bottom, layout.gutter);
+
+/** The padding that keeps a screen's last row clear of the tab bar and the home bar. */
+export function useBottomSpace() {
+  const { bottom } = useSafeAreaInsets();
+  const tabBarTop = useTabBarOffset() + layout.tabBarHeight;
+  return (useContext(FloatingTabsContext) ? tabBarTop : bottom) + layout.gutter;
+}

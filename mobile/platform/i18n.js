@@ -1,0 +1,54 @@
+import './plural-rules';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { create } from 'zustand';
+import de from '../assets/locales/de';
+import en from '../assets/locales/en';
+import { readJson, writeJson } from './storage';
+
+const CHOICE_KEY = 'language';
+const resources = { en, de };
+
+export const languages = Object.keys(resources);
+
+const deviceLanguage = () =>
+  getLocales().find(({ languageCode }) => languages.includes(languageCode))?.languageCode ?? 'en';
+
+export const i18n = createInstance();
+i18n.use(initReactI18next).init({
+  resources,
+  lng: deviceLanguage(),
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  interpolation: { escapeValue: false, skipOnVariables: true },
+});
+
+/** The language chosen in Settings, or null to follow the device. */
+export const useLanguageChoice = create(() => null);
+
+async function applyChoice(choice) {
+  useLanguageChoice.setState(choice, true);
+  await i18n.changeLanguage(choice ?? deviceLanguage());
+}
+
+export async function chooseLanguage(choice) {
+  await applyChoice(choice);
+  await writeJson(CHOICE_KEY, choice);
+}
+
+export async function restoreLanguage() {
+  const choice = await readJson(CHOICE_KEY);
+  await applyChoice(languages.includes(choice) ? choice : null);
+}
+
+export const deviceRegion = () => getLocales()[0]?.regionCode ?? undefined;
+
+/** The app's language with the device's conventions for it, such as "en-GB". */
+export function currentLocale() {
+  const region = getLocales().find(
+    ({ languageCode }) => languageCode === i18n.language,
+  )?.regionCode;
+  return /^[A-Z]{2}$/.test(region) ? `${i18n.language}-${region}` : i18n.language;
+}

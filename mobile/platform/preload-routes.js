@@ -1,0 +1,2 @@
+// Phones have every screen in their bundle.
+export function preloadRoutes() {}

@@ -1,0 +1,125 @@
+import { openAccount } from './account';
+import { confirm } from './dialog';
+import { send } from './http';
+import { i18n } from './i18n';
+import { outboxPrefix } from './outbox';
+import { onForeground, onReconnect } from './reachability';
+import { currentAccount, signedOutState, useSession } from './session-state';
+import { accountPrefix, keysUnder, readJson, removeKeys, writeJson } from './storage';
+import { clearTokens, readTokens, watchTokens, writeTokens } from './token-store';
+
+export { useAccount, useMe, useSession } from './session-state';
+
+const userKey = (accountId) => `${accountPrefix(accountId)}user`;
+
+// Signing in and out take turns, so that one account's clean-up never hits the next one's data.
+let turn = Promise.resolve();
+function inTurn(step) {
+  const done = turn.then(step);
+  turn = done.catch(() => {});
+  return done;
+}
+
+/** Call this with every User that the server returns. */
+export function setMe(user) {
+  if (user.id !== currentAccount()?.id) return;
+  useSession.setState({ user, phase: 'ready' });
+  writeJson(userKey(user.id), user).catch(() => {});
+}
+
+export async function refreshMe() {
+  const { account, user: before } = useSession.getState();
+  if (!account) return;
+  const user = await account.api.get('/me').catch(() => null);
+  const now = useSession.getState();
+  if (now.account !== account || now.user !== before) return;
+  if (user) setMe(user);
+  else if (!before) useSession.setState({ phase: 'unreachable' });
+}
+
+async function leave(state) {
+  const account = currentAccount();
+  useSession.setState({ ...signedOutState, ...state });
+  await account?.close();
+}
+
+async function erase(accountId, { keepOutbox = false } = {}) {
+  await clearTokens();
+  const keys = await keysUnder(accountPrefix(accountId));
+  await removeKeys(keys.filter((key) => !(keepOutbox && key.startsWith(outboxPrefix(accountId)))));
+}
+
+const forceSignOut = (accountId) =>
+  inTurn(async () => {
+    if (currentAccount()?.id !== accountId) return;
+    await leave({ expired: true });
+    await erase(accountId, { keepOutbox: true });
+  });
+
+async function enter(tokens, user) {
+  const account = await openAccount(tokens, () => forceSignOut(tokens.userId));
+  useSession.setState({ ...signedOutState, account, user, phase: user ? 'ready' : 'starting' });
+  account.outbox.flush();
+}
+
+const followStoredTokens = () =>
+  inTurn(async () => {
+    const tokens = await readTokens();
+    if (tokens?.userId && tokens.userId === currentAccount()?.id) return;
+    if (!tokens?.userId) return leave();
+    if (currentAccount()) await leave({ phase: 'starting' });
+    await enter(tokens, await readJson(userKey(tokens.userId)));
+    refreshMe();
+  });
+
+/** Resumes the stored session without waiting for the network. Returns the way to stop. */
+export function startSession() {
+  followStoredTokens();
+  const subscriptions = [
+    watchTokens(followStoredTokens),
+    onReconnect(refreshMe),
+    onForeground(refreshMe),
+  ];
+  return () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    inTurn(() => leave({ phase: 'starting' }));
+  };
+}
+
+/** Takes the answer of POST /auth/verify. */
+export const signIn = ({ accessToken, refreshToken, user }) =>
+  inTurn(async () => {
+    if (user.status === 'deleting') return leave({ deletion: user });
+    const tokens = { userId: user.id, accessToken, refreshToken };
+    await writeTokens(tokens);
+    await enter(tokens, user);
+    setMe(user);
+  });
+
+/** True if nothing is unsent, or the user agrees to lose it. */
+export async function confirmLosingUnsent() {
+  const count = currentAccount()?.outbox.entries().length;
+  if (!count) return true;
+  return confirm({
+    title: i18n.t('unsent.title'),
+    message: i18n.t('unsent.text', { count }),
+    confirmLabel: i18n.t('unsent.confirm'),
+    destructive: true,
+  });
+}
+
+/** Clears the account from this device. With `deletion`, the deletion status shows next. */
+export const endSession = ({ deletion = null, accountId = currentAccount()?.id } = {}) =>
+  inTurn(async () => {
+    await leave({ deletion });
+    if (accountId) await erase(accountId);
+  });
+
+export async function signOut() {
+  if (!(await confirmLosingUnsent())) return false;
+  const { refreshToken } = (await readTokens()) ?? {};
+  await endSession();
+  // Signing out must work offline, where the token is left to expire.
+  send('POST', '/auth/sign-out', { body: { refreshToken } }).catch(() => {});
+  return true;
+}

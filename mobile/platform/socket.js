@@ -1,0 +1,67 @@
+import { useEffect, useRef } from 'react';
+import { io } from 'socket.io-client';
+import { i18n } from './i18n';
+import { onForeground, onReconnect, probeServer, retryDelay } from './reachability';
+import { serverUrl } from './server-address';
+import { useAccount } from './session-state';
+
+export function openSocket(credentials) {
+  let offeredToken;
+  let refusals = 0;
+  let retry;
+  let closed = false;
+
+  const socket = io(serverUrl, {
+    forceNew: true,
+    transports: ['websocket', 'polling'],
+    tryAllTransports: true,
+    auth: (offer) => {
+      offeredToken = credentials.current().accessToken;
+      offer({ token: offeredToken, language: i18n.language });
+    },
+  });
+
+  function connectNow() {
+    if (closed || socket.connected) return;
+    clearTimeout(retry);
+    // Closing first skips what is left of Socket.IO's own wait between attempts.
+    socket.disconnect().connect();
+  }
+
+  // Socket.IO retries by itself after a network failure, but not after a refusal.
+  socket.on('connect_error', async () => {
+    if (socket.active) return;
+    await credentials.renew(offeredToken).catch(() => {});
+    if (!closed) retry = setTimeout(connectNow, refusals === 0 ? 0 : retryDelay(refusals));
+    refusals += 1;
+  });
+  socket.on('connect', () => (refusals = 0));
+  socket.on('disconnect', (reason) => {
+    if (reason === 'io server disconnect') retry = setTimeout(connectNow, 0);
+    else if (reason !== 'io client disconnect') probeServer();
+  });
+  const subscriptions = [onReconnect(connectNow), onForeground(connectNow)];
+
+  function close() {
+    closed = true;
+    clearTimeout(retry);
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    socket.disconnect();
+  }
+
+  return { socket, close };
+}
+
+/** Calls the latest `handler` for each such event on the signed-in socket. */
+export function useSocketEvent(event, handler) {
+  const socket = useAccount()?.socket;
+  const latest = useRef(handler);
+  useEffect(() => {
+    latest.current = handler;
+  });
+  useEffect(() => {
+    const listener = (...args) => latest.current(...args);
+    socket?.on(event, listener);
+    return () => socket?.off(event, listener);
+  }, [socket, event]);
+}
