@@ -4,6 +4,9 @@ const { version } = require('./package.json');
 
 const APP_ID = 'app.goodword';
 
+// Optional. Without it, Android shows the bundled map.
+const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+
 const reasons = {
   camera: 'Goodword uses the camera when you take a photo for a chat or your profile.',
   photos: 'Goodword opens your photos when you pick one for a chat or your profile.',
@@ -39,7 +42,9 @@ module.exports = () =>
     },
     web: { output: 'single', themeColor: colors.light.page },
     experiments: { baseUrl: process.env.GOODWORD_WEB_BASE },
+    extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
     plugins: [
+      ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
       ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
       ['expo-localization', { supportedLocales: ['en', 'de'] }],
       ['expo-secure-store', { faceIDPermission: false }],

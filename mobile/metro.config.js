@@ -11,7 +11,7 @@ config.resolver.nodeModulesPaths = [inApp('node_modules')];
 
 // Paper would otherwise bring a second icon font of 1.3 MB.
 config.resolver.resolveRequest = (context, name, platform) =>
-  name === '@expo/vector-icons/MaterialCommunityIcons'
+  name.endsWith('/MaterialCommunityIcons')
     ? { type: 'sourceFile', filePath: inApp('components/PaperIcon.jsx') }
     : context.resolveRequest(context, name, platform);
 

@@ -1,5 +1,7 @@
 import { i18n } from './i18n';
 
+export { isRefusal } from '../../rules/retry.js';
+
 /** A failed call. `status` is 0 when no answer came, and `message` is always fit to show. */
 export class ApiError extends Error {
   constructor({ status = 0, code, message, field }) {
@@ -11,10 +13,6 @@ export class ApiError extends Error {
 /** A failure that the app words itself: offline, timeout, server, storage or signedOut. */
 export const localError = (code, status = 0) =>
   new ApiError({ status, code, message: i18n.t(`errors.${code}`) });
-
-/** The server understood and said no, so sending the same again will not help. */
-export const isRefusal = (error) =>
-  error?.status >= 400 && error.status < 500 && ![401, 408, 429].includes(error.status);
 
 export const errorMessage = (error) =>
   error instanceof ApiError ? error.message : i18n.t('errors.unexpected');

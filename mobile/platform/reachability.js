@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { retryDelay } from '../../rules/retry.js';
 import { SECOND } from '../../rules/time.js';
 import { watchDeviceNetwork } from './device-network';
 import { serverUrl } from './server-address';
@@ -12,8 +13,6 @@ const PROBE_TIMEOUT = 4 * SECOND;
 
 let nextProbe;
 let failedProbes = 0;
-
-export const retryDelay = (failures) => Math.min(15 * SECOND, SECOND * 1.5 ** failures);
 
 export const isOnline = () => onlineManager.isOnline();
 

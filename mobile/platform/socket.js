@@ -1,7 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { io } from 'socket.io-client';
+import { retryDelay } from '../../rules/retry.js';
 import { i18n } from './i18n';
-import { onForeground, onReconnect, probeServer, retryDelay } from './reachability';
+import { onForeground, onReconnect, probeServer } from './reachability';
 import { serverUrl } from './server-address';
 import { useAccount } from './session-state';
 

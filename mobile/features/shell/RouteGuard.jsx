@@ -1,5 +1,5 @@
 import { router, useIsFocused, useUnstableGlobalHref } from 'expo-router';
-import { Fragment, useEffect, useEffectEvent, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import { useSession } from '../../platform/session';
 import { readJson, removeKeys, writeJson } from '../../platform/storage';
 
@@ -32,18 +32,18 @@ export function RouteGuard({ route, navigation, children }) {
   const allowed = gate ? route.name === gate : !isGate;
   // A screen left by signing out is no link to return to, least of all for the next account.
   const [arrivedLocked] = useState(!allowed);
+  const wanted = arrivedLocked && !isGate && href !== '/' ? href : null;
 
-  const redirect = useEffectEvent(() => {
-    if (!gate) return openWantedLink(navigation);
-    if (arrivedLocked && !isGate && href !== '/') writeJson(WANTED_LINK_KEY, href).catch(() => {});
-    navigation.reset({ index: 0, routes: [{ name: gate }] });
-  });
   useEffect(() => {
     if (allowed || !focused) return;
     // The navigator takes no action until it has finished mounting.
-    const timer = setTimeout(() => redirect());
+    const timer = setTimeout(() => {
+      if (!gate) return openWantedLink(navigation);
+      if (wanted) writeJson(WANTED_LINK_KEY, wanted).catch(() => {});
+      navigation.reset({ index: 0, routes: [{ name: gate }] });
+    });
     return () => clearTimeout(timer);
-  }, [allowed, focused, gate]);
+  }, [allowed, focused, gate, wanted, navigation]);
 
   return allowed ? <Fragment key={accountId}>{children}</Fragment> : null;
 }
