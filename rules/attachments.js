@@ -20,7 +20,30 @@ export const fileTypes = {
 
 export const maxBytes = { image: limits.imageBytes, document: limits.documentBytes };
 
-export const inMegabytes = (bytes) => bytes / (1024 * 1024);
+export const megabytes = (kind) => `${maxBytes[kind] / (1024 * 1024)} MB`;
+const megapixels = limits.imagePixels / 1_000_000;
+
+/** Why a file is refused, in the same words whether the app or the server noticed. */
+export const attachmentMessages = {
+  fileTypeUnsupported: { en: 'File type not supported', de: 'Dateityp nicht unterstützt' },
+  fileEmpty: { en: 'This file is empty.', de: 'Diese Datei ist leer.' },
+  imageTooLarge: {
+    en: `This image is too large. Images can be up to ${megabytes('image')}.`,
+    de: `Dieses Bild ist zu groß. Bilder dürfen bis zu ${megabytes('image')} groß sein.`,
+  },
+  documentTooLarge: {
+    en: `This file is too large. Documents can be up to ${megabytes('document')}.`,
+    de: `Diese Datei ist zu groß. Dokumente dürfen bis zu ${megabytes('document')} groß sein.`,
+  },
+  imageTooManyPixels: {
+    en: `This image is too large. Images can have up to ${megapixels} megapixels.`,
+    de: `Dieses Bild ist zu groß. Bilder dürfen bis zu ${megapixels} Megapixel haben.`,
+  },
+  imageDamaged: {
+    en: 'This image is damaged and can’t be opened.',
+    de: 'Dieses Bild ist beschädigt und lässt sich nicht öffnen.',
+  },
+};
 
 // File systems allow 255 bytes, and the ending needs a few.
 const MAX_STEM_BYTES = 240;

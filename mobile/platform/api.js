@@ -1,5 +1,4 @@
 import { send } from './http';
-import { absoluteUrl } from './server-address';
 import { currentAccount } from './session-state';
 
 const methods = (request) => ({
@@ -23,9 +22,3 @@ export const api = methods((method, path, options) => {
     ? credentials.withToken((token) => send(method, path, { ...options, token }))
     : send(method, path, options);
 });
-
-/** Runs `download(url, headers)` for a private file. Throw `{ status: 401 }` to get a refresh. */
-export const withAuthorization = (path, download) =>
-  currentAccount().credentials.withToken((token) =>
-    download(absoluteUrl(path), { Authorization: `Bearer ${token}` }),
-  );

@@ -14,7 +14,7 @@ function queryString(query = {}) {
   return pairs.length > 0 ? `?${new URLSearchParams(pairs)}` : '';
 }
 
-function parseAnswer(status, text) {
+export function parseAnswer(status, text) {
   let answer;
   try {
     answer = text ? JSON.parse(text) : null;

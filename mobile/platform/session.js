@@ -1,5 +1,6 @@
 import { openAccount } from './account';
 import { confirm } from './dialog';
+import { eraseFiles } from './files';
 import { send } from './http';
 import { i18n } from './i18n';
 import { outboxPrefix } from './outbox';
@@ -47,6 +48,7 @@ async function erase(accountId, { keepOutbox = false } = {}) {
   await clearTokens();
   const keys = await keysUnder(accountPrefix(accountId));
   await removeKeys(keys.filter((key) => !(keepOutbox && key.startsWith(outboxPrefix(accountId)))));
+  await eraseFiles(accountId, { keepOutbox }).catch(() => {});
 }
 
 const forceSignOut = (accountId) =>

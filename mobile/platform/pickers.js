@@ -1,0 +1,39 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { extensionOf, fileTypes } from '../../rules/attachments.js';
+import { sizeOf } from './files';
+
+// Each picker resolves to { uri, name, mime, sizeBytes }, or to null when the user backs out.
+
+const HEIC = /^(image\/)?hei[cf]$/;
+
+const measured = async (file) => ({ ...file, sizeBytes: await sizeOf(file.uri) });
+
+export const jpegAt = (uri, stem = 'photo') =>
+  measured({ uri, name: `${stem}.jpg`, mime: fileTypes.jpeg.mime });
+
+async function toJpeg({ uri, name }) {
+  const image = await ImageManipulator.manipulate(uri).renderAsync();
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  image.release();
+  return jpegAt(saved.uri, name.replace(/\.[^.]*$/, ''));
+}
+
+function fromAsset({ uri, name, fileName, mimeType }) {
+  const file = { uri, name: name ?? fileName ?? 'photo', mime: mimeType };
+  const isHeic = [file.mime, extensionOf(file.name)].some((label) => HEIC.test(label));
+  // Most browsers can't read HEIC. The file then stays as it is, and is refused by its type.
+  return isHeic ? toJpeg(file).catch(() => measured(file)) : measured(file);
+}
+
+export async function pickPhoto() {
+  const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
+  return canceled ? null : fromAsset(assets[0]);
+}
+
+/** Offers every file: a greyed-out one would not say why it can't be sent. */
+export async function pickFile() {
+  const { canceled, assets } = await getDocumentAsync({ base64: false });
+  return canceled || assets.length === 0 ? null : fromAsset(assets[0]);
+}
