@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { categoryById } from '../../../rules/categories.js';
+import { searchSaved, sortSaved } from '../../../rules/saved-search.js';
+import { Avatar, Card, Icon, Tappable, Text } from '../../components';
+import { useSaved } from './queries';
+
+const SHOWN = 3;
+
+function Match({ row: { professional, note } }) {
+  const { i18n } = useTranslation();
+  const { id, displayName, photoUrl, category } = professional;
+  return (
+    <Tappable
+      onPress={() => router.push(`/pro/${id}`)}
+      className="min-h-touch flex-row items-center gap-3 py-1"
+    >
+      <Avatar name={displayName} photoUrl={photoUrl} size={40} square />
+      <View className="flex-1">
+        <Text variant="name" numberOfLines={1}>
+          {displayName}
+        </Text>
+        <Text variant="secondary" numberOfLines={1}>
+          {[categoryById[category].name[i18n.language], note].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={18} />
+    </Tappable>
+  );
+}
+
+/** The saved professionals that answer a search made elsewhere. */
+export function SavedMatches({ query = '' }) {
+  const { t } = useTranslation('saved');
+  const { rows } = useSaved();
+  const matches = useMemo(() => {
+    const found = query.trim() ? searchSaved(rows, query) : [];
+    return sortSaved(
+      found.filter((row) => row.available),
+      'trust',
+    );
+  }, [rows, query]);
+  if (matches.length === 0) return null;
+  return (
+    <Card
+      tinted
+      padded={false}
+      role="group"
+      aria-label={t('matches')}
+      className="border border-pill px-4 py-3"
+    >
+      <View className="flex-row items-center gap-1.5 pb-1">
+        <Icon name="bookmark" size={14} tone="brand" />
+        <Text variant="label" tone="brand">
+          {t('matches')}
+        </Text>
+      </View>
+      {matches.slice(0, SHOWN).map((row) => (
+        <Match key={row.professionalId} row={row} />
+      ))}
+      {matches.length > SHOWN && (
+        <Tappable
+          onPress={() => router.navigate({ pathname: '/saved', params: { q: query } })}
+          className="min-h-touch justify-center"
+        >
+          <Text variant="label" tone="brand">
+            {t('allMatches', { count: matches.length })}
+          </Text>
+        </Tappable>
+      )}
+    </Card>
+  );
+}
