@@ -14,6 +14,7 @@ export { SectionLabel, SettingsRow, SwitchRow } from './Rows';
 export { Screen } from './Screen';
 export { SearchBox } from './SearchBox';
 export { Segmented } from './Segmented';
+export { SelectField } from './SelectField';
 export { confirmDiscard, Sheet } from './Sheet';
 export { Bone, Skeleton } from './Skeleton';
 export { Tappable } from './Tappable';

@@ -13,6 +13,7 @@ import safety from './safety.json';
 import chat from './chat.json';
 import media from './media.json';
 import notifications from './notifications.json';
+import money from './money.json';
 import editor from './editor.json';
 import plans from './plans.json';
 
@@ -32,6 +33,7 @@ export default {
   chat,
   media,
   notifications,
+  money,
   editor,
   plans,
 };
