@@ -29,6 +29,9 @@ const light = {
   inverse: '#1E293B',
   onInverse: '#F8FAFC',
   inverseBrand: '#93C5FD',
+
+  land: '#F8FAF7',
+  water: '#CFE3F8',
 };
 
 const dark = {
@@ -60,6 +63,9 @@ const dark = {
   inverse: '#E2E8F0',
   onInverse: '#0F172A',
   inverseBrand: '#1D4ED8',
+
+  land: '#1C2638',
+  water: '#0D1B33',
 };
 
 export const colors = { light, dark };
