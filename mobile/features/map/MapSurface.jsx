@@ -1,0 +1,18 @@
+import Constants, { ExecutionEnvironment } from 'expo-constants';
+import { Platform } from 'react-native';
+import { BundledMap } from './BundledMap';
+import { NativeMap } from './NativeMap';
+
+// On Android react-native-maps crashes without a Google key. Expo Go brings its own.
+const hasNativeMap = () =>
+  Platform.OS === 'ios' ||
+  Constants.executionEnvironment === ExecutionEnvironment.StoreClient ||
+  Boolean(Constants.expoConfig?.extra?.hasGoogleMapsKey);
+
+/**
+ * Draws `markers` for a MapFrame's `view`. `onPointPress` gets the point of a tap on the map, or
+ * of a dropped pin.
+ */
+export function MapSurface(props) {
+  return hasNativeMap() ? <NativeMap {...props} /> : <BundledMap {...props} />;
+}

@@ -1,0 +1,1 @@
+export { BundledMap as MapSurface } from './BundledMap';

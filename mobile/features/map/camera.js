@@ -1,0 +1,69 @@
+// A camera is { lat, lng, zoom } on the Web Mercator map, whose world is 256 × 2^zoom points wide.
+// Longitudes here may run past ±180, so that a view across that line stays in one piece.
+
+export const MIN_ZOOM = 2;
+export const MAX_ZOOM = 17;
+const EDGE_LATITUDE = 85;
+const EQUATOR_KM = 40_075;
+
+const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
+const worldSize = (zoom) => 256 * 2 ** zoom;
+const radians = (degrees) => (degrees * Math.PI) / 180;
+
+// How far north of the equator a latitude is drawn, in widths of the world.
+const northing = (lat) =>
+  Math.asinh(Math.tan(radians(clamp(lat, -EDGE_LATITUDE, EDGE_LATITUDE)))) / (2 * Math.PI);
+const latitudeAt = (north) => (Math.atan(Math.sinh(north * 2 * Math.PI)) * 180) / Math.PI;
+
+/** The copy of a longitude that lies nearest to another. */
+export const lngNear = (lng, other) => lng + 360 * Math.round((other - lng) / 360);
+
+export const wrapLng = (lng) => lngNear(lng, 0);
+
+export const clampZoom = (zoom) => clamp(zoom, MIN_ZOOM, MAX_ZOOM);
+
+export const pointsPerKm = ({ lat, zoom }) =>
+  worldSize(zoom) / (EQUATOR_KM * Math.cos(radians(lat)));
+
+export function boundsOf({ lat, lng, zoom }, { width, height }) {
+  const halfWidth = (180 * width) / worldSize(zoom);
+  const halfHeight = height / 2 / worldSize(zoom);
+  return {
+    west: lng - halfWidth,
+    south: latitudeAt(northing(lat) - halfHeight),
+    east: lng + halfWidth,
+    north: latitudeAt(northing(lat) + halfHeight),
+  };
+}
+
+export const zoomShowing = (lngSpan, width) => Math.log2((360 * width) / 256 / lngSpan);
+
+/** The nearest camera that shows all the points, clear of the map's edges. */
+export function cameraFitting(points, { width, height }, closestZoom = MAX_ZOOM) {
+  const lngs = points.map(({ lng }) => lngNear(lng, points[0].lng));
+  const norths = points.map(({ lat }) => northing(lat));
+  const [west, east] = [Math.min(...lngs), Math.max(...lngs)];
+  const [south, north] = [Math.min(...norths), Math.max(...norths)];
+  const zoom = Math.min(
+    zoomShowing(east - west, Math.max(width - 80, width / 2)),
+    zoomShowing(360 * (north - south), Math.max(height - 150, height / 2)),
+  );
+  return {
+    lat: latitudeAt((south + north) / 2),
+    lng: wrapLng((west + east) / 2),
+    zoom: clamp(Math.floor(zoom * 4) / 4, MIN_ZOOM, closestZoom),
+  };
+}
+
+/** Wider bounds on a coarse grid, so that small moves of the map ask the server nothing new. */
+export function paddedBounds({ west, south, east, north }) {
+  const step = 2 ** Math.floor(Math.log2(Math.min(east - west, north - south) / 3));
+  const below = (value) => (Math.floor(value / step) - 1) * step;
+  const above = (value) => (Math.ceil(value / step) + 1) * step;
+  return {
+    west: Math.max(below(west), -720),
+    south: Math.max(below(south), -90),
+    east: Math.min(above(east), 720),
+    north: Math.min(above(north), 90),
+  };
+}

@@ -1,0 +1,93 @@
+'use dom';
+
+// On Android this file runs in a web view, so its props are plain data and top-level callbacks.
+import 'leaflet/dist/leaflet.css';
+import * as L from 'leaflet';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { MAX_ZOOM, MIN_ZOOM } from '../camera';
+import { LeafletMarker } from './LeafletMarker';
+import { drawLand, drawNames, drawRings } from './scenery';
+
+function useLayer(map, draw, data, colors) {
+  useEffect(() => {
+    if (!map || !data) return undefined;
+    const layer = draw(data, colors).addTo(map);
+    return () => layer.remove();
+  }, [map, draw, data, colors]);
+}
+
+export default function LeafletMap({
+  target,
+  size,
+  colors,
+  land,
+  towns,
+  rings,
+  markers,
+  onCameraChange,
+  onMarkerPress,
+  onPointPress,
+}) {
+  const container = useRef(null);
+  const [map, setMap] = useState(null);
+  const reportCamera = useEffectEvent((moved) => {
+    const { lat, lng } = moved.getCenter();
+    onCameraChange({ lat, lng, zoom: moved.getZoom() });
+  });
+  const reportPress = useEffectEvent(({ lat, lng }) => onPointPress({ lat, lng }));
+  const showTarget = useEffectEvent((moved) =>
+    moved.setView([target.lat, target.lng], target.zoom, { animate: false }),
+  );
+
+  useEffect(() => {
+    const created = L.map(container.current, {
+      minZoom: MIN_ZOOM,
+      maxZoom: MAX_ZOOM,
+      zoomSnap: 0.25,
+      zoomControl: false,
+      attributionControl: false,
+      worldCopyJump: true,
+      // Leaflet's zoom animation throws if the map is closed while it runs.
+      zoomAnimation: false,
+      renderer: L.svg({ padding: 1 }),
+    });
+    showTarget(created);
+    created.on('moveend', () => reportCamera(created));
+    created.on('click', ({ latlng }) => reportPress(latlng));
+    setMap(created);
+    return () => created.remove();
+  }, []);
+
+  useEffect(() => {
+    if (map) showTarget(map);
+  }, [map, target.move]);
+
+  useEffect(() => {
+    map?.invalidateSize();
+  }, [map, size.width, size.height]);
+
+  useLayer(map, drawLand, land, colors);
+  useLayer(map, drawRings, rings, colors);
+
+  useEffect(() => {
+    if (!map) return undefined;
+    const layer = drawNames(map, { towns, rings, markers }, colors).addTo(map);
+    return () => layer.remove();
+  }, [map, towns, rings, markers, colors]);
+
+  return (
+    <div ref={container} style={{ ...size, background: land ? colors.water : colors.land }}>
+      {map &&
+        markers.map((marker) => (
+          <LeafletMarker
+            key={marker.id}
+            map={map}
+            marker={marker}
+            colors={colors}
+            onPress={onMarkerPress}
+            onDrop={onPointPress}
+          />
+        ))}
+    </div>
+  );
+}

@@ -1,0 +1,56 @@
+import * as L from 'leaflet';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { anchorOf, MARKER_SIZE, MarkerFace } from '../MarkerFace';
+
+function createMarker(marker) {
+  const { x, y } = anchorOf(marker);
+  const face = document.createElement('div');
+  const isControl = marker.kind !== 'centre';
+  const layer = L.marker([marker.lat, marker.lng], {
+    icon: L.divIcon({
+      html: face,
+      className: '',
+      iconSize: [MARKER_SIZE, MARKER_SIZE],
+      iconAnchor: [x * MARKER_SIZE, y * MARKER_SIZE],
+    }),
+    interactive: isControl,
+    keyboard: isControl,
+    draggable: marker.kind === 'drop',
+    autoPan: true,
+    zIndexOffset: isControl ? 2000 : 1000,
+  });
+  return { face, layer };
+}
+
+export function LeafletMarker({ map, marker, colors, onPress, onDrop }) {
+  const { id, kind, lat, lng, label } = marker;
+  const [{ face, layer }] = useState(() => createMarker(marker));
+  const press = useEffectEvent(() => onPress?.(id));
+  const drop = useEffectEvent(() => onDrop({ ...layer.getLatLng() }));
+
+  useEffect(() => {
+    const handlers = {
+      click: () => press(),
+      keydown: ({ originalEvent }) => {
+        if (originalEvent.key !== 'Enter' && originalEvent.key !== ' ') return;
+        originalEvent.preventDefault();
+        press();
+      },
+      dragend: () => drop(),
+    };
+    layer.on(handlers).addTo(map);
+    return () => layer.off(handlers).remove();
+  }, [map, layer]);
+
+  useEffect(() => {
+    layer.setLatLng([lat, lng]);
+  }, [layer, lat, lng]);
+
+  useEffect(() => {
+    layer.getElement().setAttribute('aria-label', label);
+    layer.getElement().setAttribute('role', kind === 'centre' ? 'img' : 'button');
+  }, [layer, kind, label]);
+
+  return createPortal(<MarkerFace marker={marker} colors={colors} />, face);
+}

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { distanceKm } from '../../../rules/distance.js';
+import { formatPoint } from '../../../rules/map-links.js';
+import {
+  Bone,
+  EmptyState,
+  IconButton,
+  IconDisc,
+  Notice,
+  QueryState,
+  Skeleton,
+  Tappable,
+  Text,
+} from '../../components';
+import { errorMessage, isRefusal } from '../../platform/api-error';
+import { useDistanceText } from './useDistanceText';
+
+function PlaceRow({ place, near, onChoose, onAdjust }) {
+  const { t } = useTranslation('places');
+  const distanceText = useDistanceText();
+  const away = near && t('away', { distance: distanceText(distanceKm(near, place)) });
+  const notes = {
+    address: t('townOnly'),
+    coordinates: t('atPoint', { point: formatPoint(place, 4) }),
+  };
+  const details = [place.area, away].filter(Boolean).join(' · ');
+  return (
+    <View className="flex-row items-center gap-1">
+      <Tappable
+        label={place.label}
+        accessibilityHint={notes[place.match]}
+        onPress={() => onChoose(place)}
+        className="min-h-14 flex-1 flex-row items-center gap-3 py-2"
+      >
+        <IconDisc name="location" />
+        <View className="flex-1">
+          <Text variant="name">{place.name}</Text>
+          {details ? <Text variant="secondary">{details}</Text> : null}
+          {notes[place.match] && (
+            <Text variant="caption" tone="brand">
+              {notes[place.match]}
+            </Text>
+          )}
+        </View>
+      </Tappable>
+      {place.match !== 'address' && (
+        <IconButton
+          icon="map-outline"
+          variant="plain"
+          tone="secondary"
+          label={t('adjust', { place: place.name })}
+          onPress={() => onAdjust(place)}
+        />
+      )}
+    </View>
+  );
+}
+
+const loading = (
+  <Skeleton>
+    {[0, 1, 2].map((row) => (
+      <Bone key={row} className="my-2 h-10" />
+    ))}
+  </Skeleton>
+);
+
+export function PlaceResults({ query, ...rowProps }) {
+  const { t } = useTranslation('places');
+  if (isRefusal(query.error)) return <Notice tone="danger" text={errorMessage(query.error)} />;
+  return (
+    <QueryState query={query} skeleton={loading}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <EmptyState icon="search" title={t('nothingTitle')} text={t('nothingText')} />
+        ) : (
+          items.map((place) => (
+            <PlaceRow
+              key={`${place.label} ${place.lat} ${place.lng}`}
+              place={place}
+              {...rowProps}
+            />
+          ))
+        )
+      }
+    </QueryState>
+  );
+}
