@@ -64,13 +64,16 @@ export function TextField({ label, value, error, hint, max, className = '', styl
 }
 
 /** A TextField bound to one value of a form. */
-export function FormField({ control, name, ...props }) {
+export function FormField({ control, name, onEdited, ...props }) {
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField
       ref={field.ref}
       value={field.value}
-      onChangeText={field.onChange}
+      onChangeText={(text) => {
+        field.onChange(text);
+        onEdited?.(text);
+      }}
       onBlur={field.onBlur}
       error={fieldState.error?.message}
       {...props}
