@@ -29,10 +29,16 @@ module.exports = () =>
     slug: 'goodword',
     scheme: 'goodword',
     version,
+    icon: './assets/images/icon.png',
     userInterfaceStyle: 'automatic',
     ios: { bundleIdentifier: APP_ID, supportsTablet: true },
     android: {
       package: APP_ID,
+      adaptiveIcon: {
+        foregroundImage: './assets/images/adaptive-icon.png',
+        monochromeImage: './assets/images/adaptive-icon.png',
+        backgroundColor: colors.light.brand,
+      },
       blockedPermissions: [
         'android.permission.RECORD_AUDIO',
         'android.permission.WRITE_CONTACTS',
@@ -40,12 +46,21 @@ module.exports = () =>
         'android.permission.WRITE_EXTERNAL_STORAGE',
       ],
     },
-    web: { output: 'single', themeColor: colors.light.page },
+    web: { output: 'single', favicon: './assets/images/badge.png', themeColor: colors.light.page },
     experiments: { baseUrl: process.env.GOODWORD_WEB_BASE },
     extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
     plugins: [
       ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
       ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/images/badge.png',
+          imageWidth: 112,
+          backgroundColor: colors.light.page,
+          dark: { backgroundColor: colors.dark.page },
+        },
+      ],
       ['expo-localization', { supportedLocales: ['en', 'de'] }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-contacts', { contactsPermission: reasons.contacts }],

@@ -75,6 +75,15 @@ async function precompress(file) {
   await writeFile(`${file}.gz`, await promisify(zlib.gzip)(content, { level: 9 }));
 }
 
+async function listFilesInWorker(folder, files, version) {
+  const worker = path.join(folder, 'worker.js');
+  const needed = files
+    .map((file) => file.replaceAll(path.sep, '/'))
+    .filter((file) => /^(_expo|assets)\/.*\.(js|css|ttf)$/.test(file));
+  const build = JSON.stringify({ version, files: needed });
+  await writeFile(worker, `self.build = ${build};\n${await readFile(worker, 'utf8')}`);
+}
+
 async function build(fingerprint) {
   // Built aside and swapped in, so a running server never serves half an export.
   const scratch = path.join(mobile, 'dist', `web-${process.pid}`);
@@ -83,6 +92,7 @@ async function build(fingerprint) {
     await mkdir(scratch, { recursive: true });
     exportApp(fresh);
     const files = await readdir(fresh, { recursive: true });
+    await listFilesInWorker(fresh, files, fingerprint);
     const compressible = files.filter((file) => /\.(js|css|html|ttf|json)$/.test(file));
     await Promise.all(compressible.map((file) => precompress(path.join(fresh, file))));
     await writeFile(path.join(fresh, STAMP), fingerprint);

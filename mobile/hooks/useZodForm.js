@@ -1,14 +1,30 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { describeIssue } from '../../rules/input/describe.js';
 import { errorMessage } from '../platform/api-error';
+import { i18n } from '../platform/i18n';
+
+// Zod's own error map is skipped for issues that carry a message, so they are worded afterwards.
+function worded(schema) {
+  async function validate(values) {
+    const { data, error } = await schema.safeParseAsync(values);
+    const word = (issue) => ({ path: issue.path, message: describeIssue(issue, i18n.language) });
+    return error ? { issues: error.issues.map(word) } : { value: data };
+  }
+  return { '~standard': { validate } };
+}
 
 /** react-hook-form, checked by the same schema and worded the same way as on the server. */
 export function useZodForm(schema, options) {
-  const { i18n } = useTranslation();
-  const error = (issue) => describeIssue(issue, i18n.language);
-  const form = useForm({ resolver: zodResolver(schema, { error }), ...options });
+  const form = useForm({ resolver: standardSchemaResolver(worded(schema)), ...options });
+
+  function showFailure(failure) {
+    const { field } = failure;
+    const message = errorMessage(failure);
+    if (!field || form.getValues(field) === undefined) form.setError('root.server', { message });
+    // Beside its field, a message needn't begin with the field's name.
+    else form.setError(field, { message: message.replace(`${field}: `, '') });
+  }
 
   /** Like `handleSubmit`, but a failed call shows beside its field, or else in `FormError`. */
   const submit = (action) =>
@@ -16,8 +32,7 @@ export function useZodForm(schema, options) {
       try {
         await action(values);
       } catch (failure) {
-        const hasField = failure.field && form.getValues(failure.field) !== undefined;
-        form.setError(hasField ? failure.field : 'root.server', { message: errorMessage(failure) });
+        showFailure(failure);
       }
     });
 

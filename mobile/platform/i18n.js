@@ -2,6 +2,7 @@ import './plural-rules';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import de from '../assets/locales/de';
 import en from '../assets/locales/en';
@@ -16,6 +17,9 @@ const deviceLanguage = () =>
   getLocales().find(({ languageCode }) => languages.includes(languageCode))?.languageCode ?? 'en';
 
 export const i18n = createInstance();
+if (Platform.OS === 'web') {
+  i18n.on('languageChanged', (language) => (document.documentElement.lang = language));
+}
 i18n.use(initReactI18next).init({
   resources,
   lng: deviceLanguage(),

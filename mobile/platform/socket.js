@@ -30,9 +30,9 @@ export function openSocket(credentials) {
   }
 
   // Socket.IO retries by itself after a network failure, but not after a refusal.
-  socket.on('connect_error', async () => {
+  socket.on('connect_error', async (error) => {
     if (socket.active) return;
-    await credentials.renew(offeredToken).catch(() => {});
+    if (error.data?.status === 401) await credentials.renew(offeredToken).catch(() => {});
     if (!closed) retry = setTimeout(connectNow, refusals === 0 ? 0 : retryDelay(refusals));
     refusals += 1;
   });

@@ -1,0 +1,60 @@
+import { SECOND } from '../../rules/time.js';
+
+const viewports = { phone: { width: 390, height: 844 }, wide: { width: 1280, height: 800 } };
+const locales = { en: 'en-IE', de: 'de-DE' };
+
+// Generous, since every wait ends as soon as its condition holds.
+const PATIENCE = 45 * SECOND;
+
+export async function storedSession(user) {
+  const { session, id: userId } = user;
+  const accessToken = (await user.token?.()) ?? session.accessToken;
+  return JSON.stringify({ userId, accessToken, refreshToken: session.refreshToken });
+}
+
+/** Loads a route of the app afresh, and waits until every screen's code has arrived. */
+export async function visit(page, route = '/') {
+  await page.goto(`/app${route}`);
+  await page.waitForFunction(() => performance.getEntriesByName('routes-loaded').length > 0);
+}
+
+/**
+ * A page in a browser profile of its own. Uncaught errors and requests to other hosts are added
+ * to `faults`. Options not named here go to Playwright's `newContext`.
+ */
+export async function openPage(browser, baseURL, options = {}, faults = []) {
+  const { user, route = '/', viewport = 'phone', language = 'en', before, ...rest } = options;
+  const localStorage = user ? [{ name: 'tokens', value: await storedSession(user) }] : [];
+  const context = await browser.newContext({
+    baseURL,
+    viewport: viewports[viewport] ?? viewport,
+    locale: locales[language],
+    timezoneId: 'Europe/Lisbon',
+    reducedMotion: 'reduce',
+    serviceWorkers: 'block',
+    storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
+    ...rest,
+  });
+  context.setDefaultTimeout(PATIENCE);
+
+  const page = await context.newPage();
+  page.on('pageerror', (error) => faults.push(`Page error: ${error.stack}`));
+  page.on('request', (request) => {
+    const { protocol, origin } = new URL(request.url());
+    if (protocol.startsWith('http') && origin !== baseURL) faults.push(`Request to ${origin}`);
+  });
+  await before?.(page);
+  if (route !== null) await visit(page, route);
+  return page;
+}
+
+/** Saves a picture once fonts, images and skeletons have settled. */
+export async function screenshot(page, path) {
+  await page.waitForFunction(
+    () =>
+      document.fonts.status === 'loaded' &&
+      [...document.images].every((image) => image.complete) &&
+      !document.querySelector('[role=progressbar] [class*=animate-pulse]'),
+  );
+  await page.screenshot({ path, animations: 'disabled' });
+}

@@ -1,0 +1,47 @@
+const path = require('node:path');
+
+// Packages that are published as ES modules or as JSX.
+const untranspiled = [
+  '(@?react-native|@?expo|standard-navigation|nativewind|@shopify/flash-list)',
+  '(uuid|supercluster|kdbush|@formatjs)',
+].join('|');
+
+function project(platform) {
+  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const scripts = '\\.[jt]sx?$';
+  const [transformer, options] = preset.transform[scripts];
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: ['<rootDir>/tests/**/*.test.{js,jsx}'],
+    testEnvironment: '<rootDir>/tests/support/environment.js',
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/native-modules.js',
+      '<rootDir>/tests/support/setup.js',
+    ],
+    resolver: 'react-native-worklets/jest/resolver',
+    modulePaths: ['<rootDir>/node_modules'],
+    modulePathIgnorePatterns: ['<rootDir>/dist'],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/tests/support/no-styles.js',
+      '/MaterialCommunityIcons$': '<rootDir>/components/PaperIcon.jsx',
+      ...preset.moduleNameMapper,
+    },
+    transform: {
+      ...preset.transform,
+      // Named, so that it also applies to the shared rules outside this folder.
+      [scripts]: [transformer, { ...options, configFile: path.join(__dirname, 'babel.config.js') }],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${untranspiled})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+  };
+}
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/tests/support/start-server.js',
+  globalTeardown: '<rootDir>/tests/support/stop-server.js',
+  testTimeout: 120_000,
+};

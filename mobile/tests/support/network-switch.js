@@ -1,0 +1,37 @@
+const net = require('node:net');
+
+/** A TCP relay in front of the server, so that a test can really cut the app off. */
+async function openNetworkSwitch(serverUrl) {
+  const { port, hostname } = new URL(serverUrl);
+  const connections = new Set();
+  let state = 'up';
+
+  const relay = net.createServer((client) => {
+    connections.add(client);
+    client.on('error', () => {}).on('close', () => connections.delete(client));
+    if (state === 'down') return client.destroy();
+    if (state === 'silent') return;
+    const server = net.connect(port, hostname);
+    server.on('error', () => client.destroy());
+    client.on('close', () => server.destroy());
+    client.pipe(server).pipe(client);
+  });
+  await new Promise((resolve) => relay.listen(0, '127.0.0.1', resolve));
+
+  function switchTo(next) {
+    if (next === state) return;
+    state = next;
+    connections.forEach((connection) => connection.destroy());
+  }
+
+  return {
+    url: `http://127.0.0.1:${relay.address().port}`,
+    switchTo,
+    close() {
+      switchTo('down');
+      relay.close();
+    },
+  };
+}
+
+module.exports = { openNetworkSwitch };
