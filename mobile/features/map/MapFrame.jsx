@@ -1,15 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { shadows } from '../../../rules/tokens.js';
-import { IconButton } from '../../components';
 import { clampZoom } from './camera';
-
-export const floating = { boxShadow: shadows.floating };
-
-function MapButton(props) {
-  return <IconButton variant="outlined" tone="brand" style={floating} {...props} />;
-}
+import { MapButton } from './MapButton';
 
 function MeasuredMap({ size, fit, fitKey, children }) {
   const { t } = useTranslation('map');

@@ -67,3 +67,9 @@ export function paddedBounds({ west, south, east, north }) {
     north: Math.min(above(north), 90),
   };
 }
+
+/** The same bounds within ±180. Across that line, west is then the larger. */
+export const wrappedBounds = ({ west, east, ...latitudes }) =>
+  east - west >= 360
+    ? { ...latitudes, west: -180, east: 180 }
+    : { ...latitudes, west: wrapLng(west), east: wrapLng(east) };

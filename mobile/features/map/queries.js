@@ -1,7 +1,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../platform/api';
-import { paddedBounds } from './camera';
+import { feedKey } from '../profile/queries';
+import { paddedBounds, wrappedBounds } from './camera';
 
 const boundsText = ({ west, south, east, north }) => [west, south, east, north].join(',');
 
@@ -14,5 +15,19 @@ export function useScenery(view) {
     placeholderData: keepPreviousData,
     staleTime: Infinity,
     gcTime: 60_000,
+  });
+}
+
+/** The feed as pins: the best of all, or with `bounds` the best in there. */
+export function usePins(filters, { bounds, enabled = true } = {}) {
+  const params = { ...filters, bounds: bounds && boundsText(wrappedBounds(paddedBounds(bounds))) };
+  return useQuery({
+    queryKey: [...feedKey, 'pins', params],
+    queryFn: async ({ signal }) => ({
+      ...(await api.get('/feed/pins', params, { signal })),
+      filters,
+    }),
+    enabled,
+    placeholderData: keepPreviousData,
   });
 }

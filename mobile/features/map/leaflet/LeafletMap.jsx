@@ -3,10 +3,13 @@
 // On Android this file runs in a web view, so its props are plain data and top-level callbacks.
 import 'leaflet/dist/leaflet.css';
 import * as L from 'leaflet';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { MAX_ZOOM, MIN_ZOOM } from '../camera';
 import { LeafletMarker } from './LeafletMarker';
 import { drawLand, drawNames, drawRings } from './scenery';
+import { useLatest } from './useLatest';
+
+const show = (map, { lat, lng, zoom }) => map.setView([lat, lng], zoom, { animate: false });
 
 function useLayer(map, draw, data, colors) {
   useEffect(() => {
@@ -30,14 +33,7 @@ export default function LeafletMap({
 }) {
   const container = useRef(null);
   const [map, setMap] = useState(null);
-  const reportCamera = useEffectEvent((moved) => {
-    const { lat, lng } = moved.getCenter();
-    onCameraChange({ lat, lng, zoom: moved.getZoom() });
-  });
-  const reportPress = useEffectEvent(({ lat, lng }) => onPointPress({ lat, lng }));
-  const showTarget = useEffectEvent((moved) =>
-    moved.setView([target.lat, target.lng], target.zoom, { animate: false }),
-  );
+  const latest = useLatest({ target, onCameraChange, onPointPress });
 
   useEffect(() => {
     const created = L.map(container.current, {
@@ -51,16 +47,19 @@ export default function LeafletMap({
       zoomAnimation: false,
       renderer: L.svg({ padding: 1 }),
     });
-    showTarget(created);
-    created.on('moveend', () => reportCamera(created));
-    created.on('click', ({ latlng }) => reportPress(latlng));
+    show(created, latest.current.target);
+    created.on('moveend', () =>
+      latest.current.onCameraChange({ ...created.getCenter(), zoom: created.getZoom() }),
+    );
+    created.on('click', ({ latlng }) => latest.current.onPointPress({ ...latlng }));
     setMap(created);
     return () => created.remove();
-  }, []);
+  }, [latest]);
 
+  // A web view gets new copies of all props on each render, so moves are told apart by number.
   useEffect(() => {
-    if (map) showTarget(map);
-  }, [map, target.move]);
+    if (map) show(map, latest.current.target);
+  }, [map, latest, target.move]);
 
   useEffect(() => {
     map?.invalidateSize();

@@ -1,7 +1,8 @@
 import * as L from 'leaflet';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { anchorOf, MARKER_SIZE, MarkerFace } from '../MarkerFace';
+import { useLatest } from './useLatest';
 
 function createMarker(marker) {
   const { x, y } = anchorOf(marker);
@@ -26,22 +27,22 @@ function createMarker(marker) {
 export function LeafletMarker({ map, marker, colors, onPress, onDrop }) {
   const { id, kind, lat, lng, label } = marker;
   const [{ face, layer }] = useState(() => createMarker(marker));
-  const press = useEffectEvent(() => onPress?.(id));
-  const drop = useEffectEvent(() => onDrop({ ...layer.getLatLng() }));
+  const latest = useLatest({ onPress, onDrop });
 
   useEffect(() => {
+    const press = () => latest.current.onPress?.(id);
     const handlers = {
-      click: () => press(),
+      click: press,
       keydown: ({ originalEvent }) => {
         if (originalEvent.key !== 'Enter' && originalEvent.key !== ' ') return;
         originalEvent.preventDefault();
         press();
       },
-      dragend: () => drop(),
+      dragend: () => latest.current.onDrop({ ...layer.getLatLng() }),
     };
     layer.on(handlers).addTo(map);
     return () => layer.off(handlers).remove();
-  }, [map, layer]);
+  }, [map, layer, latest, id]);
 
   useEffect(() => {
     layer.setLatLng([lat, lng]);

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components';
+import { ProfessionalCard } from '../profile/ProfessionalCard';
+import { useProfile } from '../profile/queries';
+import { floating, MapButton } from './MapButton';
+import { PinRow } from './PinRow';
+
+/** The tapped pin's card. It shows what the pin knows at once, and the rest when that arrives. */
+export function MiniCard({ pin, onClose }) {
+  const { t } = useTranslation('map');
+  const { data: profile } = useProfile(pin.id);
+  return (
+    <View
+      role="group"
+      aria-label={t('selected')}
+      pointerEvents="box-none"
+      className="absolute inset-x-3 bottom-6 z-10 max-w-md gap-2"
+    >
+      <MapButton icon="close" label={t('closeCard')} onPress={onClose} />
+      <Card padded={false} style={floating}>
+        {profile ? (
+          <ProfessionalCard professional={{ ...profile, excerpt: null }} />
+        ) : (
+          <PinRow pin={pin} />
+        )}
+      </Card>
+    </View>
+  );
+}

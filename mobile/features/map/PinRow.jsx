@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, IconDisc, Tappable, Text } from '../../components';
+import { useDistanceText } from '../places/useDistanceText';
+import { categoryIcon, categoryName } from '../profile/category';
+
+/** What a pin itself knows of a professional, leading to their profile. */
+export function PinRow({ pin, onOpen }) {
+  const { t } = useTranslation('map');
+  const distanceText = useDistanceText();
+  const isFriendsPick = pin.circleCount > 0;
+
+  function open() {
+    onOpen?.();
+    router.push({ pathname: '/pro/[id]', params: { id: pin.id } });
+  }
+
+  return (
+    <Tappable onPress={open} className="flex-row items-center gap-3 px-4 py-2.5">
+      <IconDisc
+        name={categoryIcon(pin.category)}
+        size={50}
+        tone={isFriendsPick ? 'brand' : 'secondary'}
+      />
+      <View className="flex-1">
+        <Text variant="name" numberOfLines={2}>
+          {pin.displayName}
+        </Text>
+        <Text variant="secondary">
+          {categoryName(pin.category)} · {distanceText(pin.distanceKm)}
+        </Text>
+        <Text variant="caption" weight="medium" tone={isFriendsPick ? 'brand' : 'body'}>
+          {isFriendsPick
+            ? t('inCircle', { count: pin.circleCount })
+            : t('locals', { count: pin.localCount })}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={18} />
+    </Tappable>
+  );
+}

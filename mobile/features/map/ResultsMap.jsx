@@ -1,0 +1,85 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { categoryIcon, categoryName } from '../profile/category';
+import { boundsOf, cameraFitting } from './camera';
+import { clusterPins, groupsInView, openCluster } from './clusters';
+import { MapFrame } from './MapFrame';
+import { MapNotes } from './MapNotes';
+import { MapSurface } from './MapSurface';
+import { MiniCard } from './MiniCard';
+import { OneSpotSheet } from './OneSpotSheet';
+
+const CLOSEST_FIT = 13;
+
+function useMarkers(groups, center, selected) {
+  const { t } = useTranslation('map');
+
+  function markerOf({ id, lat, lng, count, inCircle, pin }) {
+    const label = pin
+      ? t(inCircle ? 'pinInCircle' : 'pin', {
+          name: pin.displayName,
+          category: categoryName(pin.category),
+        })
+      : t(inCircle ? 'clusterInCircle' : 'cluster', { count });
+    const icon = pin && categoryIcon(pin.category);
+    return {
+      kind: 'result',
+      id,
+      lat,
+      lng,
+      count,
+      inCircle,
+      icon,
+      label,
+      selected: id === selected?.id,
+    };
+  }
+
+  return [{ kind: 'centre', id: 'centre', ...center, label: t('centre') }, ...groups.map(markerOf)];
+}
+
+function Results({ view, pins, capped, center, onBoundsChange }) {
+  const { camera, size } = view;
+  const tree = useMemo(() => clusterPins(pins), [pins]);
+  const groups = groupsInView(tree, camera, size);
+  const [selectedId, setSelectedId] = useState(null);
+  const [oneSpot, setOneSpot] = useState(null);
+  const selected = pins.find(({ id }) => id === selectedId);
+  const markers = useMarkers(groups, center, selected);
+
+  useEffect(() => onBoundsChange(boundsOf(camera, size)), [camera, size, onBoundsChange]);
+
+  function pressMarker(id) {
+    const group = groups.find((candidate) => candidate.id === id);
+    setSelectedId(group?.pin?.id);
+    if (!group || group.pin) return;
+    const opened = openCluster(tree, group.clusterId, size);
+    if (opened.camera) view.moveTo(opened.camera);
+    else setOneSpot(opened.pins);
+  }
+
+  return (
+    <>
+      <MapSurface
+        view={view}
+        center={center}
+        markers={markers}
+        onMarkerPress={pressMarker}
+        onPointPress={() => setSelectedId(null)}
+      />
+      <MapNotes count={pins.length} capped={capped} />
+      {selected && <MiniCard pin={selected} onClose={() => setSelectedId(null)} />}
+      {oneSpot && <OneSpotSheet pins={oneSpot} onClose={() => setOneSpot(null)} />}
+    </>
+  );
+}
+
+/** Clustered `pins` around `center`. It shows all of `fitTo`, and does so anew for a new `fitKey`. */
+export function ResultsMap({ fitTo, fitKey, ...props }) {
+  const fit = (size) => cameraFitting([props.center, ...fitTo], size, CLOSEST_FIT);
+  return (
+    <MapFrame fit={fit} fitKey={fitKey}>
+      {(view) => <Results view={view} {...props} />}
+    </MapFrame>
+  );
+}
