@@ -8,7 +8,15 @@ import { cardShadow } from './Card';
 import { Icon } from './Icon';
 
 /** White on the page; pass `onCard` for the grey one that sits in a sheet. */
-export function SearchBox({ value, onChangeText, placeholder, label, onCard = false, ...props }) {
+export function SearchBox({
+  value,
+  onChangeText,
+  placeholder,
+  label,
+  onCard = false,
+  onFocus,
+  ...props
+}) {
   const { t } = useTranslation();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
@@ -29,7 +37,10 @@ export function SearchBox({ value, onChangeText, placeholder, label, onCard = fa
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setFocused(false)}
         className="min-h-touch min-w-0 flex-1 text-size-body text-heading web:outline-none"
         {...props}

@@ -1,5 +1,1 @@
-import { Screen } from '../../components';
-
-export default function Route() {
-  return <Screen title="index" />;
-}
+export { HomeScreen as default } from '../../features/home/HomeScreen';

@@ -1,8 +1,10 @@
 // Features register their outbox handlers on import, so unsent changes go out from any screen.
+import { useLiveTrust } from '../home/useLiveTrust';
 import { useSavedSync } from '../saved/sync';
 
 /** What runs on every screen while somebody is signed in. */
 export function SignedInServices() {
   useSavedSync();
+  useLiveTrust();
   return null;
 }

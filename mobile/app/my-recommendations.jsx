@@ -1,0 +1,1 @@
+export { MyRecommendationsScreen as default } from '../features/recommendations/MyRecommendationsScreen';

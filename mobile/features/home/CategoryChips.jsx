@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { categoryIds } from '../../../rules/categories.js';
+import { Chip, ChipRow } from '../../components';
+import { categoryIcon, categoryName } from '../profile/category';
+import { CategoryGrid } from './CategoryGrid';
+
+/** The categories in which the viewer has somebody to trust. The grid holds them all. */
+export function CategoryChips({ counts, selected, onSelect }) {
+  const { t } = useTranslation('home');
+  const [showsGrid, setShowsGrid] = useState(false);
+  // A choice from the grid moves to the front, where it can be seen.
+  const [leading, setLeading] = useState(selected);
+
+  const stocked = categoryIds.filter((id) => counts?.[id] > 0 || id === selected);
+  const offered = stocked.length > 0 ? stocked : categoryIds;
+  const ordered = [
+    ...offered.filter((id) => id === leading),
+    ...offered.filter((id) => id !== leading),
+  ];
+  const countOf = (id) => (counts ? (counts[id] ?? 0) : undefined);
+  const toggle = (id) => onSelect(id === selected ? null : id);
+
+  function pickFromGrid(id) {
+    setShowsGrid(false);
+    setLeading(id);
+    toggle(id);
+  }
+
+  return (
+    <>
+      <ChipRow>
+        <Chip
+          icon="grid"
+          title={t('categories.all')}
+          label={t('categories.title')}
+          onPress={() => setShowsGrid(true)}
+        />
+        {ordered.map((id) => (
+          <Chip
+            key={id}
+            icon={categoryIcon(id)}
+            title={categoryName(id)}
+            label={counts && t('categories.label', { name: categoryName(id), count: countOf(id) })}
+            count={countOf(id)}
+            selected={id === selected}
+            onPress={() => toggle(id)}
+          />
+        ))}
+      </ChipRow>
+      {showsGrid && (
+        <CategoryGrid
+          countOf={countOf}
+          selected={selected}
+          onPick={pickFromGrid}
+          onClose={() => setShowsGrid(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { categories, categoryGroups } from '../../../rules/categories.js';
+import { Button, IconDisc, SectionLabel, Sheet, Tappable, Text } from '../../components';
+import { categoryName } from '../profile/category';
+
+function Tile({ category: { id, icon }, count, selected, onPress }) {
+  const { t } = useTranslation('home');
+  return (
+    <View className="w-1/2 p-1">
+      <Tappable
+        role="checkbox"
+        aria-checked={selected}
+        onPress={onPress}
+        className={`grow gap-1.5 rounded-control border p-2.5 ${selected ? 'border-brand bg-tint' : 'border-line'}`}
+      >
+        <View className="flex-row items-center justify-between">
+          <IconDisc name={icon} size={32} tone={count === 0 ? 'secondary' : 'brand'} />
+          {count !== undefined && (
+            <Text
+              variant="caption"
+              weight={count > 0 ? 'semibold' : 'normal'}
+              tone={count > 0 ? 'brand' : 'secondary'}
+            >
+              {count > 0 ? t('categories.trusted', { count }) : t('categories.none')}
+            </Text>
+          )}
+        </View>
+        <Text variant="label" tone="heading">
+          {categoryName(id)}
+        </Text>
+      </Tappable>
+    </View>
+  );
+}
+
+export function CategoryGrid({ countOf, selected, onPick, onClose }) {
+  const { t, i18n } = useTranslation('home');
+  const clear = (
+    <Button small variant="plain" title={t('categories.clear')} onPress={() => onPick(selected)} />
+  );
+  return (
+    <Sheet tall title={t('categories.title')} action={selected && clear} onClose={onClose}>
+      {categoryGroups.map((group) => (
+        <View key={group.id} className="-mx-1 gap-1">
+          <SectionLabel>{group.name[i18n.language]}</SectionLabel>
+          <View className="flex-row flex-wrap">
+            {categories
+              .filter((category) => category.group === group.id)
+              .map((category) => (
+                <Tile
+                  key={category.id}
+                  category={category}
+                  count={countOf(category.id)}
+                  selected={category.id === selected}
+                  onPress={() => onPick(category.id)}
+                />
+              ))}
+          </View>
+        </View>
+      ))}
+    </Sheet>
+  );
+}

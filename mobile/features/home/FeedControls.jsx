@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Segmented } from '../../components';
+import { LocationBar } from '../places/LocationBar';
+import { CategoryChips } from './CategoryChips';
+
+export function FeedControls({ choices, overview }) {
+  const { t } = useTranslation('home');
+  const { filters, radii, near, show, setNear, setCategory } = choices;
+  const { mode, category } = filters;
+  const modes = [
+    { value: 'circle', icon: 'people', title: t('mode.circle') },
+    { value: 'local', icon: 'location', title: t('mode.local') },
+  ];
+  return (
+    <View>
+      <Segmented label={t('mode.label')} options={modes} value={mode} onChange={show} />
+      <LocationBar
+        near={near}
+        onNearChange={setNear}
+        radiusKm={radii[mode]}
+        onRadiusChange={(radiusKm) => show(mode, radiusKm)}
+        counts={overview?.[mode]}
+      />
+      <CategoryChips counts={overview?.categories} selected={category} onSelect={setCategory} />
+    </View>
+  );
+}

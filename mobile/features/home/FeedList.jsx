@@ -1,0 +1,106 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { shadows } from '../../../rules/tokens.js';
+import { Button, PagedList, Skeleton, Text } from '../../components';
+import { itemsOf } from '../../hooks/usePagedQuery';
+import { categoryName } from '../profile/category';
+import { ProfessionalCard } from '../profile/ProfessionalCard';
+import { RankSheet } from '../profile/RankSheet';
+import { SavedMatches } from '../saved/SavedMatches';
+import { EmptyFeed } from './EmptyFeed';
+import { FeedControls } from './FeedControls';
+import { needsShowing, SearchMatch } from './SearchMatch';
+import { useListInUse } from './useListInUse';
+import { useSteadyRows } from './useSteadyRows';
+
+// A professional who rises while pages load can be in two of them.
+const distinct = (cards) => [...new Map(cards.map((card) => [card.id, card])).values()];
+
+function SearchReading({ search, cards }) {
+  const { t } = useTranslation('home');
+  const found = search.categories.filter((id) => cards.some(({ category }) => category === id));
+  if (found.length === 0) return null;
+  return (
+    <Text variant="secondary" aria-live="polite" className="px-1">
+      {t(search.relaxed ? 'search.closest' : 'search.understood', {
+        categories: found.map(categoryName).join(', '),
+      })}
+    </Text>
+  );
+}
+
+export function FeedList({ choices, feed, overview, onOpen }) {
+  const { t } = useTranslation('home');
+  const { filters } = choices;
+  const list = useRef(null);
+  const [explained, setExplained] = useState(null);
+  const { inUse, onScroll, touchHandlers } = useListInUse();
+  const fresh = useMemo(() => distinct(itemsOf(feed.data)), [feed.data]);
+  const { rows, hasNews } = useSteadyRows(fresh, {
+    listKey: feed.isPlaceholderData ? null : filters,
+    inUse,
+    isVisible: useIsFocused(),
+  });
+  const search = feed.data?.pages[0].search;
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filters]);
+
+  const header = (
+    <View className="-mb-2 gap-1">
+      <FeedControls choices={choices} overview={overview.data} />
+      {filters.q && <SavedMatches query={filters.q} />}
+      {search && <SearchReading search={search} cards={rows} />}
+    </View>
+  );
+  const isDiagnosing = feed.isPlaceholderData || overview.isPlaceholderData || overview.isPending;
+  const refetch = () => Promise.all([feed.refetch(), overview.refetch()]);
+
+  return (
+    <View className="flex-1" aria-busy={feed.isPlaceholderData} {...touchHandlers}>
+      <PagedList
+        ref={list}
+        testID="feed"
+        query={{ ...feed, refetch }}
+        items={rows}
+        header={header}
+        empty={
+          isDiagnosing ? <Skeleton /> : <EmptyFeed choices={choices} overview={overview.data} />
+        }
+        onScroll={onScroll}
+        renderItem={({ item }) => (
+          <View className={feed.isPlaceholderData ? 'opacity-60' : 'opacity-100'}>
+            <ProfessionalCard professional={item} onOpen={onOpen} onExplain={setExplained}>
+              {filters.q && needsShowing(item.match) ? (
+                <SearchMatch match={item.match} query={filters.q} />
+              ) : null}
+            </ProfessionalCard>
+          </View>
+        )}
+      />
+      {hasNews && (
+        <View
+          aria-live="polite"
+          className="absolute top-2 self-center rounded-full"
+          style={{ boxShadow: shadows.floating }}
+        >
+          <Button
+            small
+            icon="arrow-up"
+            title={t('news')}
+            onPress={() => list.current.scrollToOffset({ offset: 0, animated: true })}
+          />
+        </View>
+      )}
+      {explained && (
+        <RankSheet
+          professional={fresh.find(({ id }) => id === explained.id) ?? explained}
+          onClose={() => setExplained(null)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Header, IconButton, Screen, SearchBox, Wordmark } from '../../components';
+import { useBottomSpace } from '../../hooks/useBottomSpace';
+import { FeedMap } from '../map/FeedMap';
+import { FeedControls } from './FeedControls';
+import { FeedList } from './FeedList';
+import { useFeed, useFeedOverview } from './queries';
+import { SearchSuggestions } from './SearchSuggestions';
+import { useFeedFilters } from './useFeedFilters';
+import { useRecentSearches } from './useRecentSearches';
+
+// Room for the sidebar, a list as wide as a large phone, and a map no narrower.
+const SIDE_BY_SIDE_FROM = 1080;
+
+export function HomeScreen() {
+  const { t } = useTranslation('home');
+  const choices = useFeedFilters();
+  const { filters, typed, setTyped } = choices;
+  const feed = useFeed(filters);
+  const overview = useFeedOverview(filters);
+  const recent = useRecentSearches();
+  const bottomSpace = useBottomSpace();
+  const sideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
+  const [prefersMap, setPrefersMap] = useState(false);
+  // Losing focus leaves the suggestions be: the list would move between a press and its release.
+  const [suggesting, setSuggesting] = useState(false);
+  const showsList = sideBySide || !prefersMap;
+
+  function finishSearch(text) {
+    recent.remember(text);
+    setTyped(text);
+    setSuggesting(false);
+    Keyboard.dismiss();
+  }
+
+  const actions = (
+    <>
+      {!sideBySide && (
+        <IconButton
+          icon={prefersMap ? 'list' : 'map-outline'}
+          label={t(prefersMap ? 'showList' : 'showMap')}
+          onPress={() => setPrefersMap(!prefersMap)}
+        />
+      )}
+      <IconButton
+        icon="add"
+        label={t('recommendations:find.title')}
+        onPress={() => router.push('/find')}
+      />
+      <IconButton
+        icon="settings-outline"
+        label={t('settings')}
+        onPress={() => router.push('/settings')}
+      />
+    </>
+  );
+  const title = sideBySide ? t('title') : <Wordmark role="heading" aria-level={1} />;
+
+  return (
+    <Screen
+      fullWidth={sideBySide}
+      header={<Header title={title} actions={actions} />}
+      updatedAt={feed.dataUpdatedAt}
+    >
+      <View className="flex-1 flex-row">
+        <View className={sideBySide ? 'w-[460px]' : 'flex-1'}>
+          <View className="px-4 pb-1">
+            <SearchBox
+              value={typed}
+              label={t('search.label')}
+              placeholder={t('search.placeholder')}
+              onChangeText={setTyped}
+              onFocus={() => setSuggesting(true)}
+              onSubmitEditing={() => finishSearch(typed)}
+            />
+            {suggesting && !typed && <SearchSuggestions recent={recent} onPick={finishSearch} />}
+          </View>
+          {showsList ? (
+            <FeedList
+              choices={choices}
+              feed={feed}
+              overview={overview}
+              onOpen={() => finishSearch(typed)}
+            />
+          ) : (
+            <View className="flex-1 gap-1 px-4 pt-1" style={{ paddingBottom: bottomSpace }}>
+              <FeedControls choices={choices} overview={overview.data} />
+              <FeedMap filters={filters} />
+            </View>
+          )}
+        </View>
+        {sideBySide && (
+          <View className="flex-1 pb-4 pr-4">
+            <FeedMap filters={filters} />
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { feedModes, radiusChoicesKm } from '../../../rules/trust.js';
+
+const radii = [...radiusChoicesKm, null];
+
+/** The smallest radius, from `radiusKm` on, that holds anybody. */
+function firstWithResults(counts, radiusKm) {
+  return radii
+    .slice(radii.indexOf(radiusKm))
+    .map((radius) => ({ radiusKm: radius, count: counts[radius ?? 'any'] }))
+    .find(({ count }) => count > 0);
+}
+
+/** For an empty feed: each single change that would bring results, and how many. */
+export function waysOut({ filters: { mode, category }, radii: chosen, overview }) {
+  const otherMode = feedModes.find((candidate) => candidate !== mode);
+  const elsewhere = firstWithResults(overview[otherMode], chosen[otherMode]);
+  const wider = firstWithResults(overview[mode], chosen[mode]);
+  const inOtherCategories = Object.values(overview.categories).reduce((sum, n) => sum + n, 0);
+  return [
+    elsewhere && { change: 'mode', mode: otherMode, ...elsewhere },
+    wider && { change: 'radius', mode, ...wider },
+    category && inOtherCategories > 0 && { change: 'category', count: inOtherCategories },
+  ].filter(Boolean);
+}

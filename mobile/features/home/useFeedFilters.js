@@ -1,0 +1,36 @@
+import { useMemo, useState } from 'react';
+import { LOCAL_KM } from '../../../rules/trust.js';
+import { useAccountValue } from '../../hooks/useAccountValue';
+import { useDebounced } from '../../hooks/useDebounced';
+import { useLookingNear } from '../profile/queries';
+
+// Each mode keeps its own radius. Null is any distance.
+const firstScope = { mode: 'circle', radii: { circle: null, local: LOCAL_KM } };
+
+/** What the viewer has chosen on Home, and the feed's `filters` that follow from it. */
+export function useFeedFilters() {
+  const [{ mode, radii }, setScope] = useAccountValue('feed-scope', firstScope, { persist: true });
+  const [near, setNear] = useLookingNear();
+  const [category, setCategory] = useState(null);
+  const [typed, setTyped] = useState('');
+  const settled = useDebounced(typed.trim(), 200);
+  const q = typed.trim() && settled;
+  const radiusKm = radii[mode];
+
+  const filters = useMemo(
+    () => ({
+      mode,
+      category: category ?? undefined,
+      q: q || undefined,
+      radiusKm: radiusKm ?? undefined,
+      lat: near?.lat,
+      lng: near?.lng,
+    }),
+    [mode, category, q, radiusKm, near],
+  );
+
+  const show = (nextMode, nextRadiusKm = radii[nextMode]) =>
+    setScope({ mode: nextMode, radii: { ...radii, [nextMode]: nextRadiusKm } });
+
+  return { filters, radii, near, typed, show, setNear, setCategory, setTyped };
+}

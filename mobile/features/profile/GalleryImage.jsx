@@ -1,0 +1,21 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+import { absoluteUrl } from '../../platform/server-address';
+import { PrivateImage } from '../media/PrivateImage';
+
+/** Fills its parent. The photos of an unpublished profile open only with their owner's token. */
+export function GalleryImage({ photo, isPublic, thumbnail = false, label = '' }) {
+  const contentFit = thumbnail ? 'cover' : 'contain';
+  if (!isPublic)
+    return (
+      <PrivateImage media={photo} thumbnail={thumbnail} label={label} contentFit={contentFit} />
+    );
+  return (
+    <Image
+      source={absoluteUrl((thumbnail && photo.thumbnailUrl) || photo.url)}
+      accessibilityLabel={label}
+      contentFit={contentFit}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

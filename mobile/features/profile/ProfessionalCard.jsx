@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Card, Tappable } from '../../components';
+import { SaveButton } from '../saved/SaveButton';
+import { Excerpt } from './Excerpt';
+import { ProfessionalSummary } from './ProfessionalSummary';
+import { useOpenProfile } from './queries';
+import { TrustLine } from './TrustLine';
+
+function ScoreButton({ professional, onPress }) {
+  const { t } = useTranslation('profile');
+  const { displayName: name, trustScore: count } = professional;
+  return (
+    <Tappable
+      label={t('rank.open', { name, count })}
+      onPress={onPress}
+      className="absolute bottom-1.5 right-1 min-h-touch min-w-touch items-center justify-center px-2"
+    >
+      <Badge icon="shield-checkmark" className="py-1">
+        {count}
+      </Badge>
+    </Tappable>
+  );
+}
+
+/**
+ * A professional in a list. `children` take the place of the friend's words, and `onExplain` adds
+ * the score. The buttons lie over the card, because controls must not nest.
+ */
+export function ProfessionalCard({ professional, onOpen, onExplain, children }) {
+  const openProfile = useOpenProfile();
+  const { excerpt, circleCount } = professional;
+
+  function open() {
+    onOpen?.(professional);
+    openProfile(professional);
+  }
+
+  return (
+    <Card padded={false} testID="professional-card">
+      <Tappable onPress={open} className="gap-2.5 p-3">
+        <ProfessionalSummary professional={professional} />
+        {children ??
+          (excerpt && (
+            <Excerpt caption={circleCount > 1 ? excerpt.authorName : null}>{excerpt.text}</Excerpt>
+          ))}
+        <TrustLine professional={professional} className={onExplain ? 'min-h-8 pr-14' : ''} />
+      </Tappable>
+      <View className="absolute right-1 top-1">
+        <SaveButton variant="plain" professional={professional} />
+      </View>
+      {onExplain && (
+        <ScoreButton professional={professional} onPress={() => onExplain(professional)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatPrice } from '../../../rules/money.js';
+import { Avatar, Text } from '../../components';
+import { currentLocale } from '../../platform/i18n';
+import { CoverageNote } from '../places/CoverageNote';
+import { useDistanceText } from '../places/useDistanceText';
+import { categoryName } from './category';
+
+/** The top of a card: photo, name, category, distance, lowest price and coverage. */
+export function ProfessionalSummary({ professional, showArea = false }) {
+  useTranslation();
+  const distanceText = useDistanceText();
+  const { displayName, photoUrl, category, areaLabel, distanceKm, lowestPrice, covers } =
+    professional;
+  const facts = [categoryName(category), showArea && areaLabel, distanceText(distanceKm)];
+  return (
+    <View className="flex-row gap-3">
+      <Avatar square size={60} name={displayName} photoUrl={photoUrl} />
+      <View className="flex-1">
+        <Text variant="name" numberOfLines={2} className="pr-9">
+          {displayName}
+        </Text>
+        <Text variant="secondary" className="pr-6">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-3 pt-0.5">
+          {lowestPrice && <Text variant="label">{formatPrice(lowestPrice, currentLocale())}</Text>}
+          <CoverageNote covers={covers} />
+        </View>
+      </View>
+    </View>
+  );
+}

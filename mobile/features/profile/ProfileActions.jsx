@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatPrice } from '../../../rules/money.js';
+import { Button, SettingsRow, Sheet } from '../../components';
+import { currentLocale } from '../../platform/i18n';
+import { useOpenConversation } from '../chat/useOpenConversation';
+import { AskForRecommendation } from '../recommendations/AskForRecommendation';
+
+/** Message and Request quote. `services` is missing until the whole profile has loaded. */
+export function ContactActions({ professional: { id, services } }) {
+  const { t } = useTranslation('profile');
+  const { open, opening } = useOpenConversation();
+  const [choosing, setChoosing] = useState(false);
+
+  function requestQuote({ name }) {
+    setChoosing(false);
+    open({ professionalId: id, draft: t('quoteRequest.draft', { service: name }) });
+  }
+
+  return (
+    <>
+      <Button
+        icon="chatbubble"
+        title={t('message')}
+        loading={opening}
+        className="grow"
+        onPress={() => open({ professionalId: id })}
+      />
+      <Button
+        variant="outlined"
+        icon="receipt"
+        title={t('quoteRequest.action')}
+        className="grow"
+        disabled={!services}
+        onPress={() => (services.length === 1 ? requestQuote(services[0]) : setChoosing(true))}
+      />
+      <Sheet visible={choosing} title={t('quoteRequest.title')} onClose={() => setChoosing(false)}>
+        {services?.map((service, position) => (
+          <SettingsRow
+            key={position}
+            flat
+            icon="pricetag"
+            title={service.name}
+            text={formatPrice(service, currentLocale())}
+            onPress={() => requestQuote(service)}
+          />
+        ))}
+      </Sheet>
+    </>
+  );
+}
+
+export function OwnerActions({ professional: { slug, published } }) {
+  const { t } = useTranslation('profile');
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        icon="create"
+        title={t('edit')}
+        className="grow"
+        onPress={() => router.push('/my-profile')}
+      />
+      {published && (
+        <Button
+          variant="outlined"
+          icon="qr-code"
+          title={t('askClients')}
+          className="grow"
+          onPress={() => setAsking(true)}
+        />
+      )}
+      <Sheet
+        visible={asking}
+        title={t('recommendations:ask.title')}
+        onClose={() => setAsking(false)}
+      >
+        <AskForRecommendation slug={slug} />
+      </Sheet>
+    </>
+  );
+}

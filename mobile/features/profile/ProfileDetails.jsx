@@ -1,0 +1,92 @@
+import * as Linking from 'expo-linking';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { linkIcon, linkText, networkName } from '../../../rules/links.js';
+import { formatPrice } from '../../../rules/money.js';
+import { Button, Card, Chip, Text } from '../../components';
+import { currentLocale } from '../../platform/i18n';
+import { toastError } from '../../platform/toast';
+import { Gallery } from './Gallery';
+
+const FIRST_SERVICES = 5;
+
+function Section({ title, children }) {
+  return (
+    <Card className="gap-2">
+      <Text variant="heading">{title}</Text>
+      {children}
+    </Card>
+  );
+}
+
+function Services({ services }) {
+  const { t } = useTranslation('profile');
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? services : services.slice(0, FIRST_SERVICES);
+  return (
+    <View>
+      {shown.map((service, position) => (
+        <View
+          key={position}
+          accessible
+          className={`flex-row justify-between gap-4 py-2.5 ${position > 0 ? 'border-t border-line' : ''}`}
+        >
+          <Text className="flex-1">{service.name}</Text>
+          <Text variant="name" className="max-w-[50%] text-right">
+            {formatPrice(service, currentLocale())}
+          </Text>
+        </View>
+      ))}
+      {shown.length < services.length && (
+        <Button
+          small
+          variant="plain"
+          title={t('allServices', { count: services.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </View>
+  );
+}
+
+function Links({ links }) {
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      {links.map(({ kind, url }, position) => (
+        <Chip
+          key={position}
+          role="link"
+          icon={linkIcon(kind)}
+          title={networkName(kind) ?? linkText(url)}
+          onPress={() => Linking.openURL(url).catch(toastError)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** What the professional says about themselves. Sections with nothing in them are left out. */
+export function ProfileDetails({ profile: { bio, services, gallery, socialLinks, published } }) {
+  const { t } = useTranslation('profile');
+  return (
+    <>
+      {services.length > 0 && (
+        <Section title={t('services')}>
+          <Services services={services} />
+        </Section>
+      )}
+      {(Boolean(bio) || socialLinks.length > 0) && (
+        <Section title={t('about')}>
+          {bio ? <Text selectable>{bio}</Text> : null}
+          {socialLinks.length > 0 && <Links links={socialLinks} />}
+        </Section>
+      )}
+      {gallery.length > 0 && (
+        <Section title={t('gallery.title')}>
+          <Gallery photos={gallery} isPublic={published} />
+        </Section>
+      )}
+    </>
+  );
+}

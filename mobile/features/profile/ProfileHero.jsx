@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { distanceKm } from '../../../rules/distance.js';
+import { formatPrice } from '../../../rules/money.js';
+import { Avatar, Card, IconDisc, Tappable, Text } from '../../components';
+import { currentLocale } from '../../platform/i18n';
+import { openMap } from '../../platform/open-map';
+import { toastError } from '../../platform/toast';
+import { CoverageNote } from '../places/CoverageNote';
+import { shortName } from '../places/short-name';
+import { useDistanceText } from '../places/useDistanceText';
+import { categoryIcon, categoryName } from './category';
+import { useLookingNear } from './queries';
+
+function Fact({ icon, text }) {
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <IconDisc name={icon} size={32} />
+      <Text weight="medium" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function Area({ professional }) {
+  const { t } = useTranslation('profile');
+  const { lat, lng, areaLabel, covers, radiusKm } = professional;
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <IconDisc name="location" size={32} />
+      <View className="flex-1">
+        <Text weight="medium">{areaLabel}</Text>
+        <CoverageNote covers={covers} radiusKm={radiusKm} />
+      </View>
+      <Tappable
+        label={t('openMap')}
+        onPress={() => openMap({ lat, lng, label: areaLabel }).catch(toastError)}
+        className="min-h-touch min-w-touch items-end justify-center"
+      >
+        <Text variant="label" tone="brand">
+          {t('map')}
+        </Text>
+      </Tappable>
+    </View>
+  );
+}
+
+/** The profile's first card. It needs no more than a list card holds, so it shows at once. */
+export function ProfileHero({ professional, children }) {
+  const { t } = useTranslation('profile');
+  const distanceText = useDistanceText();
+  const [near] = useLookingNear();
+  const { displayName, photoUrl, category, lowestPrice } = professional;
+  // A copy from Saved was measured from home.
+  const distance = distanceText(near ? distanceKm(near, professional) : professional.distanceKm);
+  return (
+    <Card padded={false}>
+      <View className="gap-2.5 p-4">
+        <Text variant="title" className="pb-1">
+          {displayName}
+        </Text>
+        <View className="flex-row items-start gap-3">
+          <View className="flex-1 gap-2.5">
+            <Fact icon={categoryIcon(category)} text={categoryName(category)} />
+            {lowestPrice && (
+              <Fact icon="pricetag" text={formatPrice(lowestPrice, currentLocale())} />
+            )}
+            <Fact
+              icon="navigate"
+              text={
+                near
+                  ? t('fromPlace', { distance, place: shortName(near) })
+                  : t('fromHome', { distance })
+              }
+            />
+          </View>
+          <Avatar square size={116} name={displayName} photoUrl={photoUrl} />
+        </View>
+        <Area professional={professional} />
+      </View>
+      <View className="flex-row flex-wrap gap-2 rounded-b-card border-t border-line bg-conversation p-3">
+        {children}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,120 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ErrorState,
+  IconButton,
+  Notice,
+  PagedList,
+  QueryState,
+  Screen,
+  SectionLabel,
+  Skeleton,
+} from '../../components';
+import { itemsOf } from '../../hooks/usePagedQuery';
+import { isRefusal } from '../../platform/api-error';
+import { useMe } from '../../platform/session';
+import { shareText } from '../../platform/share';
+import { OwnRecommendation } from '../recommendations/OwnRecommendation';
+import { useRecommendations } from '../recommendations/queries';
+import { RecommendationCard } from '../recommendations/RecommendationCard';
+import { RecommendSheet } from '../recommendations/RecommendSheet';
+import { SaveButton } from '../saved/SaveButton';
+import { ContactActions, OwnerActions } from './ProfileActions';
+import { ProfileDetails } from './ProfileDetails';
+import { ProfileHero } from './ProfileHero';
+import { useProfile, useProfilePreview } from './queries';
+import { TrustCard } from './TrustCard';
+
+const nothing = <></>;
+
+function ProfileBody({ query, professional, isOwn, onRecommend, onMenu }) {
+  const { t } = useTranslation('profile');
+  const recommendations = useRecommendations(professional.id);
+  const byOthers = itemsOf(recommendations.data).filter(({ isViewer }) => !isViewer);
+  const mine = professional.myRecommendation;
+  const refetch = () => Promise.all([query.refetch(), recommendations.refetch()]);
+
+  const header = (
+    <>
+      {professional.published === false && (
+        <Notice tone="warning" icon="eye-off" text={t('unpublished')} />
+      )}
+      <ProfileHero professional={professional}>
+        {isOwn ? (
+          <OwnerActions professional={professional} />
+        ) : (
+          <ContactActions professional={professional} />
+        )}
+      </ProfileHero>
+      <TrustCard professional={professional} onRecommend={isOwn || mine ? null : onRecommend} />
+      {mine && <OwnRecommendation recommendation={mine} onReplace={onRecommend} />}
+      <QueryState query={{ ...query, refetch }} skeleton={<Skeleton rows={2} />}>
+        {(profile) => <ProfileDetails profile={profile} />}
+      </QueryState>
+      {byOthers.length > 0 && <SectionLabel>{t('recommendations')}</SectionLabel>}
+    </>
+  );
+  // One message is enough when the profile and its recommendations fail together.
+  const error = query.error && !query.data ? null : recommendations.error;
+  return (
+    <PagedList
+      query={{ ...recommendations, error, refetch }}
+      items={byOthers}
+      header={header}
+      skeleton={query.data ? <Skeleton rows={1} /> : nothing}
+      renderItem={({ item }) => (
+        <RecommendationCard recommendation={item} onMenu={() => onMenu(item)} />
+      )}
+    />
+  );
+}
+
+export function ProfileScreen() {
+  const { t } = useTranslation('profile');
+  const { id, recommend } = useLocalSearchParams();
+  const me = useMe();
+  const query = useProfile(id);
+  const preview = useProfilePreview(id);
+  const [menuFor, setMenuFor] = useState(null);
+  const professional = isRefusal(query.error) ? null : (query.data ?? preview);
+
+  if (!professional) {
+    return (
+      <Screen back scroll>
+        {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />}
+      </Screen>
+    );
+  }
+
+  const isOwn = professional.userId === me.id;
+  const actions = (
+    <>
+      {professional.published && (
+        <IconButton
+          icon="share-outline"
+          label={t('shareLink')}
+          onPress={() => shareText(professional.publicUrl)}
+        />
+      )}
+      {!isOwn && <SaveButton labelled professional={professional} />}
+    </>
+  );
+  return (
+    <Screen back actions={actions} updatedAt={query.dataUpdatedAt}>
+      <ProfileBody
+        query={query}
+        professional={professional}
+        isOwn={isOwn}
+        onRecommend={() => router.setParams({ recommend: '1' })}
+        onMenu={setMenuFor}
+      />
+      {recommend === '1' && query.data && !isOwn && (
+        <RecommendSheet
+          profile={query.data}
+          onClose={() => router.setParams({ recommend: undefined })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card } from '../../components';
+import { Excerpt } from './Excerpt';
+import { RankSheet } from './RankSheet';
+import { TrustLine } from './TrustLine';
+
+/** Why to trust this professional, at a glance. Without `onRecommend` there is no such button. */
+export function TrustCard({ professional, onRecommend }) {
+  const { t } = useTranslation('profile');
+  const [explaining, setExplaining] = useState(false);
+  const { excerpt, trustScore } = professional;
+  return (
+    <Card className="gap-3">
+      <TrustLine professional={professional} />
+      {excerpt && (
+        <Excerpt lines={3} caption={excerpt.authorName}>
+          {excerpt.text}
+        </Excerpt>
+      )}
+      {(trustScore > 0 || onRecommend) && (
+        <View className="flex-row flex-wrap gap-2">
+          {trustScore > 0 && (
+            <Button
+              small
+              variant="grey"
+              icon="shield-checkmark"
+              title={t('rank.title')}
+              className="grow"
+              onPress={() => setExplaining(true)}
+            />
+          )}
+          {onRecommend && (
+            <Button
+              small
+              variant="tinted"
+              icon="thumbs-up"
+              title={t('recommend')}
+              className="grow"
+              onPress={onRecommend}
+            />
+          )}
+        </View>
+      )}
+      {explaining && <RankSheet professional={professional} onClose={() => setExplaining(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, EmptyState, PagedList, Screen, SearchBox } from '../../components';
+import { useDebounced } from '../../hooks/useDebounced';
+import { useMe } from '../../platform/session';
+import { ProfessionalSummary } from '../profile/ProfessionalSummary';
+import { useOpenProfile, useProfessionalsNamed } from '../profile/queries';
+import { useInviteProfessional } from './useInviteProfessional';
+
+const SHORTEST_NAME = 2;
+
+/** Finds a published professional by name, to recommend them. Unlike the feed it ranks nobody. */
+export function FindScreen() {
+  const { t } = useTranslation('recommendations');
+  const me = useMe();
+  const [typed, setTyped] = useState(useLocalSearchParams().name ?? '');
+  const settled = useDebounced(typed.trim());
+  const name = settled.length >= SHORTEST_NAME ? settled : '';
+  const query = useProfessionalsNamed(name);
+  const openProfile = useOpenProfile();
+  const invite = useInviteProfessional();
+
+  return (
+    <Screen back title={t('find.title')}>
+      <View className="px-4 pb-2">
+        <SearchBox
+          autoFocus
+          value={typed}
+          onChangeText={setTyped}
+          placeholder={t('find.placeholder')}
+        />
+      </View>
+      <PagedList
+        query={query}
+        renderItem={({ item }) => (
+          <Card
+            padded={false}
+            className="p-3"
+            onPress={() => openProfile(item, item.userId === me.id ? {} : { recommend: '1' })}
+          >
+            <ProfessionalSummary showArea professional={item} />
+          </Card>
+        )}
+        skeleton={
+          name ? undefined : (
+            <EmptyState
+              icon="thumbs-up"
+              title={t('find.promptTitle')}
+              text={t('find.promptText')}
+            />
+          )
+        }
+        empty={
+          <EmptyState
+            icon="search"
+            title={t('find.emptyTitle')}
+            text={t('find.emptyText')}
+            action={invite}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,142 @@
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { recommendationInput } from '../../../rules/input/recommendation.js';
+import { limits } from '../../../rules/limits.js';
+import { spamReason } from '../../../rules/spam.js';
+import {
+  Button,
+  Chip,
+  FieldError,
+  FormError,
+  FormField,
+  Notice,
+  Sheet,
+  SwitchRow,
+  Text,
+} from '../../components';
+import { useDebounced } from '../../hooks/useDebounced';
+import { useZodForm } from '../../hooks/useZodForm';
+import { haptics } from '../../platform/haptics';
+import { toast } from '../../platform/toast';
+import { PendingReasons } from './PendingReasons';
+import { useRecommend } from './queries';
+
+// The API also takes a chat as evidence; the sheet insists on the confirmation.
+const confirmedInput = recommendationInput.extend({
+  hired: recommendationInput.shape.hired.refine(Boolean),
+});
+
+function ServiceField({ control, names }) {
+  const { t } = useTranslation('recommendations');
+  const { field, fieldState } = useController({ control, name: 'serviceName' });
+  const { error } = fieldState;
+  return (
+    <View>
+      <Text variant="label">{t('sheet.service')}</Text>
+      <View
+        role="radiogroup"
+        aria-label={t('sheet.service')}
+        className="flex-row flex-wrap gap-x-2"
+      >
+        {names.map((name) => (
+          <Chip
+            key={name}
+            role="radio"
+            title={name}
+            selected={name === field.value}
+            onPress={() => field.onChange(name)}
+          />
+        ))}
+      </View>
+      <FieldError message={error && (field.value ? error.message : t('sheet.serviceMissing'))} />
+    </View>
+  );
+}
+
+function HiredField({ control }) {
+  const { t } = useTranslation('recommendations');
+  const { field, fieldState } = useController({ control, name: 'hired' });
+  return (
+    <View>
+      <SwitchRow checkbox title={t('sheet.hired')} value={field.value} onChange={field.onChange} />
+      <FieldError message={fieldState.error && t('sheet.hiredMissing')} />
+    </View>
+  );
+}
+
+/** Says before posting that a text would stay pending. */
+function SpamWarning({ control }) {
+  const { t } = useTranslation('recommendations');
+  const text = useDebounced(useWatch({ control, name: 'text' }), 600);
+  const reason = text.trim().length >= limits.recommendationText.min && spamReason(text);
+  return reason ? (
+    <Notice tone="warning" icon="alert-circle" text={t(`waiting.text.${reason}`)} />
+  ) : null;
+}
+
+export function RecommendSheet({ profile, onClose }) {
+  const { t } = useTranslation('recommendations');
+  const recommend = useRecommend();
+  const [earlier] = useState(profile.myRecommendation);
+  const names = [...new Set(profile.services.map(({ name }) => name))];
+  const onlyName = names.length === 1 ? names[0] : '';
+  const { control, formState, submit } = useZodForm(confirmedInput, {
+    defaultValues: {
+      professionalId: profile.id,
+      serviceName: names.includes(earlier?.serviceName) ? earlier.serviceName : onlyName,
+      text: earlier?.text ?? '',
+      hired: false,
+    },
+  });
+
+  const post = submit(async (values) => {
+    const { state } = await recommend.mutateAsync(values);
+    haptics.success();
+    if (state !== 'verified') return;
+    toast(t('sheet.posted'));
+    onClose();
+  });
+
+  if (recommend.data?.state === 'pending') {
+    return (
+      <Sheet
+        title={t('sheet.pendingTitle')}
+        onClose={onClose}
+        footer={<Button title={t('common:done')} onPress={onClose} />}
+      >
+        <PendingReasons recommendation={recommend.data} />
+      </Sheet>
+    );
+  }
+
+  const footer = (
+    <>
+      <FormError control={control} />
+      <Button title={t('sheet.post')} loading={formState.isSubmitting} onPress={post} />
+    </>
+  );
+  return (
+    <Sheet
+      title={t('sheet.title', { name: profile.displayName })}
+      dirty={Boolean(formState.dirtyFields.text)}
+      footer={footer}
+      onClose={onClose}
+    >
+      {earlier && <Notice text={t('sheet.replaces')} />}
+      <ServiceField control={control} names={names} />
+      <FormField
+        multiline
+        control={control}
+        name="text"
+        label={t('sheet.text')}
+        placeholder={t('sheet.placeholder')}
+        hint={t('sheet.audience')}
+        max={limits.recommendationText.max}
+      />
+      <SpamWarning control={control} />
+      <HiredField control={control} />
+    </Sheet>
+  );
+}

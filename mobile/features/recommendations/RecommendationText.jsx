@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Text } from '../../components';
+import { formatDate } from '../../platform/dates';
+
+const evidenceIcons = { hired: 'checkmark', chatted: 'chatbubble', acceptedQuote: 'receipt' };
+
+/** The words of a recommendation, with its service, date and evidence. */
+export function RecommendationText({ recommendation: { text, serviceName, createdAt, evidence } }) {
+  const { t } = useTranslation('recommendations');
+  return (
+    <View className="gap-2">
+      <Text>{text}</Text>
+      <Text variant="caption">{`${serviceName} · ${formatDate(createdAt)}`}</Text>
+      <View className="flex-row flex-wrap gap-1.5">
+        {Object.entries(evidenceIcons)
+          .filter(([kind]) => evidence[kind])
+          .map(([kind, icon]) => (
+            <Badge key={kind} icon={icon} tone={kind === 'hired' ? 'secondary' : 'success'}>
+              {t(`evidence.${kind}`)}
+            </Badge>
+          ))}
+      </View>
+    </View>
+  );
+}
