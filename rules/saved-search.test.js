@@ -1,0 +1,73 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { groupSaved, searchSaved, sortSaved } from './saved-search.js';
+
+const row = (day, note, displayName, category, service, trustScore, distanceKm) => ({
+  professionalId: displayName ?? 'gone',
+  savedAt: `2027-01-0${day}T10:00:00.000Z`,
+  note,
+  professional: displayName && {
+    displayName,
+    category,
+    services: [{ name: service }],
+    trustScore,
+    distanceKm,
+  },
+});
+
+const rows = [
+  row(1, 'Ask for Søren 👍', 'Jörg Müller', 'heating', 'Annual service', 4, 9),
+  row(2, '', 'Ana Łukasik', 'plumbing', 'Drain camera', 4, 2),
+  row(3, '10% off in March', 'Will Best', 'massage', 'Deep tissue', 1, 0),
+  row(4, 'Still has our key', null),
+];
+
+const ids = (found) => found.map(({ professionalId }) => professionalId);
+
+for (const [query, expected] of [
+  ['  ', ids(rows)],
+  ['MUELLER', ['Jörg Müller']],
+  ['luka', ['Ana Łukasik']],
+  ['lukasic', ['Ana Łukasik']],
+  ['will', ['Will Best']],
+  ['soren', ['Jörg Müller']],
+  ['deep tiss', ['Will Best']],
+  ['ana drain', ['Ana Łukasik']],
+  ['plumer', ['Ana Łukasik']],
+  ['Heizung', ['Jörg Müller']],
+  ['boiler broken', ['Jörg Müller']],
+  ['our key', ['gone']],
+  ['👍', ['Jörg Müller']],
+  ['%', ['Will Best']],
+  ['\\', []],
+  ['ana zebra', []],
+]) {
+  test(`searching Saved for "${query}"`, () =>
+    assert.deepEqual(ids(searchSaved(rows, query)), expected));
+}
+
+test('Saved sorts by recency, trust or distance, with the unavailable last where unknown', () => {
+  assert.deepEqual(ids(sortSaved(rows, 'recent')), [
+    'gone',
+    'Will Best',
+    'Ana Łukasik',
+    'Jörg Müller',
+  ]);
+  assert.deepEqual(ids(sortSaved(rows, 'trust')), [
+    'Ana Łukasik',
+    'Jörg Müller',
+    'Will Best',
+    'gone',
+  ]);
+  assert.deepEqual(ids(sortSaved(rows, 'distance')), [
+    'Will Best',
+    'Ana Łukasik',
+    'Jörg Müller',
+    'gone',
+  ]);
+});
+
+test('Saved groups in the order of the categories', () => {
+  const categories = groupSaved(rows).map(({ category }) => category);
+  assert.deepEqual(categories, ['plumbing', 'heating', 'massage', null]);
+});
