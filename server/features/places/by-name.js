@@ -1,5 +1,5 @@
 import { nameKeys } from './name-keys.js';
-import { isWholeText, startingOneSlipFrom, startingWith, wholeTexts } from './prefix-ranges.js';
+import { startingOneSlipFrom, startingWith, wholeTexts } from './prefix-ranges.js';
 import { nameKindPoints } from './ranking.js';
 
 export const SHORTEST_WITH_TYPO = 4;
@@ -9,13 +9,14 @@ const unfinishedPoints = (key) => (key.length <= 3 ? -0.5 : -1.5);
 const TYPO_POINTS = -5;
 
 function offerRange(ranking, range, wholePoints, startPoints) {
-  const { keys, keyPlaces, keyKinds } = ranking.index;
+  const { keys, keyPlaces, keyKinds, keyWeights } = ranking.index;
+  const whole = wholeTexts(keys, range);
   for (let at = range.from; at < range.to; at += 1) {
     const kindPoints = nameKindPoints[keyKinds[at]];
     // Large cities have names in a hundred languages, whose starts would match anything.
-    const points = isWholeText(keys, at, range)
-      ? wholePoints + kindPoints
-      : startPoints + 2 * kindPoints;
+    const points = at < whole.to ? wholePoints + kindPoints : startPoints + 2 * kindPoints;
+    // One letter starts 50,000 names; a rounded-up weight beside each spares looking most up.
+    if (points + keyWeights[at] <= ranking.leastUseful) continue;
     ranking.offer(keyPlaces[at], points, 'name');
   }
 }

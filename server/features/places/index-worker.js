@@ -90,6 +90,7 @@ const weights = new NumberListBuilder(Float32Array);
 const regionOf = new NumberListBuilder(Uint16Array);
 const districtOf = new NumberListBuilder(Uint32Array);
 const keyPlaces = new NumberListBuilder(Uint32Array);
+const keyWeights = new NumberListBuilder(Uint8Array);
 const keyKinds = new NumberListBuilder(Uint8Array);
 
 for await (const place of readPlaces()) {
@@ -99,12 +100,14 @@ for await (const place of readPlaces()) {
   }
   lats.add(place.lat);
   lngs.add(place.lng);
-  weights.add(Math.log10(place.population) + place.standing);
+  const weight = Math.log10(place.population) + place.standing;
+  weights.add(weight);
   regionOf.add(regionPositions.get(place.regionCode));
   districtOf.add(districts.positionOf(place.districtCode));
   for (const [key, kind] of keysOf(place)) {
     keys.add(key);
     keyPlaces.add(id);
+    keyWeights.add(Math.ceil(weight));
     keyKinds.add(kind);
   }
 }
@@ -126,6 +129,7 @@ sendBuilt({
   districtOf: districtOf.finish(),
   keys: sorted,
   keyPlaces: inKeyOrder(keyPlaces.finish()),
+  keyWeights: inKeyOrder(keyWeights.finish()),
   keyKinds: inKeyOrder(keyKinds.finish()),
   treeData: tree.finish().data,
 });

@@ -1,6 +1,6 @@
 // A sorted text list is walked like a trie. A range is the texts `from` up to `to`, which share
 // their first `depth` code units.
-import { textCount, textLength } from './text-list.js';
+import { textCount } from './text-list.js';
 
 const END = -1;
 
@@ -36,8 +36,6 @@ export const wholeTexts = (list, { from, to, depth }) => ({
   to: firstAbove(list, from, to, depth, END),
   depth,
 });
-
-export const isWholeText = (list, position, range) => textLength(list, position) === range.depth;
 
 /** The ranges that start with the text but for one letter dropped, added, changed or swapped. */
 export function startingOneSlipFrom(list, text) {

@@ -22,6 +22,11 @@ export class Ranking {
     this.limit = limit;
   }
 
+  /** The points for match and size that a place must pass, however near it is. */
+  get leastUseful() {
+    return this.#bar - (this.near ? NEARNESS_POINTS : 0);
+  }
+
   offer(id, matchPoints, match) {
     const { index, near, best } = this;
     let score = matchPoints + index.weights[id];

@@ -1,0 +1,115 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { startTestServer } from '../../testing/server.js';
+
+let server;
+let user;
+before(async () => {
+  server = await startTestServer();
+  user = await server.signUp();
+});
+after(() => server.close());
+
+const ask = (path, query, headers) =>
+  user.request('GET', `${path}?${new URLSearchParams(query)}`, undefined, headers);
+const firstPlace = async (query, headers) => (await ask('/places', query, headers)).body.items[0];
+
+test('a place comes with its label and point, in the language asked for', async () => {
+  assert.deepEqual(await firstPlace({ q: 'lis' }), {
+    label: 'Lisbon, Portugal',
+    name: 'Lisbon',
+    area: 'Portugal',
+    lat: 38.71667,
+    lng: -9.13333,
+    match: 'name',
+  });
+  assert.equal(
+    (await firstPlace({ q: 'wien' }, { 'accept-language': 'de' })).label,
+    'Wien, Österreich',
+  );
+});
+
+test('a point to search near decides between namesakes', async () => {
+  assert.match((await firstPlace({ q: 'Perth', lat: 56, lng: -3.2 })).label, /Scotland/);
+  assert.match((await firstPlace({ q: 'Perth', lat: 0, lng: 0 })).label, /Australia/);
+});
+
+test('pasted coordinates and map links keep their point and get a name', async () => {
+  const pasted = [
+    ['69,6489 18,9551', 'Tromsø', 69.6489, 18.9551],
+    ['https://www.google.com/maps/@-1.2833,36.8167,15z', 'Nairobi', -1.2833, 36.8167],
+    ['https://maps.apple.com/?ll=27.7017,85.3206', 'Kathmandu', 27.7017, 85.3206],
+    ['42.8794° S, 147.3294° E', 'Hobart', -42.8794, 147.3294],
+    ['geo:-12.0432,-77.0282', 'Lima', -12.0432, -77.0282],
+    ['0, 0', '0.00, 0.00', 0, 0],
+  ];
+  for (const [q, ...expected] of pasted) {
+    const { name, lat, lng, match } = await firstPlace({ q });
+    assert.deepEqual([name, lat, lng, match], [...expected, 'coordinates']);
+  }
+});
+
+test("a device's position gets the nearest place's name", async () => {
+  const { body } = await ask('/places/nearest', { lat: 52.5, lng: 13.4 });
+  assert.deepEqual([body.label, body.lat, body.lng], ['Kreuzberg, Berlin, Germany', 52.5, 13.4]);
+});
+
+test('odd text is only text', async () => {
+  for (const q of ['', ' ', '%', '_', "'", '\\', '🙂', '\0']) {
+    const { status, body } = await ask('/places', { q });
+    assert.deepEqual([status, body.items], [200, []]);
+  }
+});
+
+test('bad input is refused, naming the field and the cause', async () => {
+  const refused = [
+    ['/places', { q: 'x'.repeat(201) }, 'q', /at most 200/],
+    ['/places', { q: '151.2, -33.9' }, 'q', /latitude first/],
+    ['/places', { q: 'https://maps.app.goo.gl/abc' }, 'q', /no coordinates/],
+    ['/places', { q: 'Lima', lat: 12 }, 'lng', /together/],
+    ['/places/nearest', { lat: 91, lng: 0 }, 'lat', /90 or less/],
+    ['/places/nearest', { lat: 0, lng: -181 }, 'lng', /-180 or more/],
+    ['/places/nearest', { lat: '', lng: 0 }, 'lat', /number/],
+    ['/map', { bounds: '10,50,9,51' }, 'bounds', /west,south,east,north/],
+    ['/map', { bounds: '10,50,11,95' }, 'bounds.3', /90 or less/],
+  ];
+  for (const [path, query, field, cause] of refused) {
+    const { status, body } = await ask(path, query);
+    assert.deepEqual([status, body.field], [400, field]);
+    assert.match(body.message, cause);
+  }
+});
+
+// The map's towns come from the place index, which this file has built already.
+const crop = async (bounds) => (await ask('/map', { bounds })).body;
+
+function isOnLand({ land }, lat, lng) {
+  const crossesEastward = ([latA, lngA], [latB, lngB]) =>
+    latA > lat !== latB > lat && lng < lngA + ((lat - latA) * (lngB - lngA)) / (latB - latA);
+  const crossings = land.flatMap((ring) =>
+    ring.filter((point, at) => crossesEastward(point, ring.at(at - 1))),
+  );
+  return crossings.length % 2 === 1;
+}
+
+test("the map's crop of a city is small, with its coast and its largest town first", async () => {
+  const lisbon = await crop('-9.75,38.375,-8.75,39');
+  assert.equal(lisbon.towns[0].name, 'Lisbon');
+  assert.deepEqual([isOnLand(lisbon, 38.75, -9.15), isOnLand(lisbon, 38.6, -9.6)], [true, false]);
+  assert.ok(JSON.stringify(lisbon).length < 15_000);
+});
+
+test('a crop far from any coast is all land, and an inland sea is water', async () => {
+  assert.ok(isOnLand(await crop('13,52,14,53'), 52.5, 13.4));
+  assert.ok(!isOnLand(await crop('50,41,52,43'), 42, 51));
+});
+
+test('a crop runs on across longitude 180, from either side', async () => {
+  for (const shift of [0, -360]) {
+    const chukotka = await crop(`${175 + shift},63,${185 + shift},70`);
+    const land = [179.5, 180.5].map((lng) => isOnLand(chukotka, 67.5, lng + shift));
+    assert.deepEqual([...land, isOnLand(chukotka, 63.5, 182 + shift)], [true, true, false]);
+    const town = chukotka.towns.find(({ name }) => name === 'Egvekinot');
+    assert.equal(Math.round(town.lng), 181 + shift);
+  }
+});
