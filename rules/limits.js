@@ -19,6 +19,7 @@ export const limits = {
   bio: 1000,
   services: 50,
   serviceName: 60,
+  price: 1_000_000_000,
   socialLinks: 6,
   serviceRadiusKm: { min: 1, max: 100 },
   galleryImages: { free: 6, plus: 40 },

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { parseIdentifier } from '../identifier.js';
+import { limits } from '../limits.js';
+import { problem } from './describe.js';
+import { bothOrNeither, latitude, longitude } from './point.js';
+import { line } from './text.js';
+
+const problems = {
+  needsCountry: [
+    'Add the country code, as in +44 7400 123456.',
+    'Ergänze die Ländervorwahl, etwa +49 151 23456789.',
+  ],
+  identifier: [
+    'Enter a phone number or an e-mail address.',
+    'Gib eine Telefonnummer oder eine E-Mail-Adresse ein.',
+  ],
+  phone: ['Enter a phone number.', 'Gib eine Telefonnummer ein.'],
+};
+
+/** An object whose `field` ('identifier' or 'phone') is read into `{ kind, value }`. */
+export const withIdentifier = (field, others = {}) =>
+  z
+    .object({ [field]: z.string().max(320), region: z.string().max(3).nullish(), ...others })
+    .transform(({ region, ...input }, check) => {
+      const parsed = parseIdentifier(input[field], region);
+      if (parsed.problem || (field === 'phone' && parsed.kind !== 'phone')) {
+        check.addIssue(problem(...(problems[parsed.problem] ?? problems[field]), [field]));
+      }
+      return { ...input, [field]: parsed };
+    });
+
+export const oneTimeCode = z
+  .string()
+  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s\p{Cf}-]/gu, ''))
+  .refine((code) => /^\d{6}$/.test(code), problem('Enter the 6 digits.', 'Gib die 6 Ziffern ein.'));
+
+export const requestCodeInput = withIdentifier('identifier');
+export const verifyCodeInput = withIdentifier('identifier', { code: oneTimeCode });
+export const requestPhoneCodeInput = withIdentifier('phone');
+export const verifyPhoneInput = withIdentifier('phone', { code: oneTimeCode });
+
+export const displayName = line({ min: 1, max: limits.displayName });
+
+export const notificationSwitches = z.object({
+  messages: z.boolean(),
+  quotes: z.boolean(),
+  connections: z.boolean(),
+  recommendations: z.boolean(),
+});
+
+export const accountChanges = z
+  .object({
+    displayName,
+    photoId: z.guid().nullable(),
+    homeLat: latitude,
+    homeLng: longitude,
+    homeLabel: line({ max: limits.placeLabel }),
+    notifications: notificationSwitches.partial(),
+  })
+  .partial()
+  .superRefine(bothOrNeither('homeLat', 'homeLng'));

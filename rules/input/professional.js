@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { categoryIds } from '../categories.js';
+import { limits } from '../limits.js';
+import { linkKinds, normalizeLink } from '../links.js';
+import { isCurrency, priceUnits, toMinorUnits } from '../money.js';
+import { problem } from './describe.js';
+import { latitude, longitude } from './point.js';
+import { line, text } from './text.js';
+
+export const currency = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine(
+    isCurrency,
+    problem('Use a currency code such as EUR.', 'Verwende einen Währungscode wie EUR.'),
+  );
+
+/** A check that an object's amount has no more decimals than its currency. */
+export const exactInCurrency = (field) => (value, check) => {
+  if (isCurrency(value.currency) && toMinorUnits(value[field], value.currency) === null) {
+    check.addIssue(
+      problem(
+        `That is too many decimals for ${value.currency}.`,
+        `Das sind zu viele Nachkommastellen für ${value.currency}.`,
+        [field],
+      ),
+    );
+  }
+};
+
+export const serviceName = line({ min: 1, max: limits.serviceName });
+
+export const serviceInput = z
+  .object({
+    name: serviceName,
+    price: z.number().min(0).max(limits.price),
+    currency,
+    unit: z.enum(priceUnits),
+  })
+  .superRefine(exactInCurrency('price'));
+
+export const socialLinkInput = z
+  .object({ kind: z.enum(linkKinds), url: z.string().max(500) })
+  .transform(({ kind, url }, check) => {
+    const link = normalizeLink(kind, url);
+    if (!link) {
+      const wording =
+        kind === 'phone'
+          ? [
+              'Enter a phone number with its country code.',
+              'Gib eine Telefonnummer mit Ländervorwahl ein.',
+            ]
+          : [
+              'Enter a web address, such as example.com/you.',
+              'Gib eine Webadresse ein, etwa example.com/du.',
+            ];
+      check.addIssue(problem(...wording, ['url']));
+    }
+    return { kind, url: link };
+  });
+
+export const professionalInput = z
+  .object({
+    category: z.enum(categoryIds),
+    bio: text({ max: limits.bio }).default(''),
+    services: z.array(serviceInput).max(limits.services),
+    socialLinks: z.array(socialLinkInput).max(limits.socialLinks).default([]),
+    lat: latitude,
+    lng: longitude,
+    areaLabel: line({ max: limits.placeLabel }),
+    radiusKm: z.number().min(limits.serviceRadiusKm.min).max(limits.serviceRadiusKm.max),
+    published: z.boolean().default(false),
+  })
+  .refine(
+    ({ published, services }) => !published || services.length > 0,
+    problem(
+      'Add a service before you publish.',
+      'Füge vor dem Veröffentlichen eine Leistung hinzu.',
+      ['services'],
+    ),
+  );

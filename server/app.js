@@ -1,0 +1,102 @@
+import { fileURLToPath } from 'node:url';
+import autoload from '@fastify/autoload';
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import Fastify from 'fastify';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+import { limits } from '../rules/limits.js';
+import { MINUTE } from '../rules/time.js';
+import { authenticateRequest } from './features/auth/sessions.js';
+import { invalidInput, refuse, sendError } from './http/errors.js';
+import { languageOf } from './http/language.js';
+import { describeApi } from './http/openapi.js';
+import { serveSockets } from './http/sockets.js';
+import { webApp } from './http/web-app.js';
+import { createSweeps } from './sweeps.js';
+
+const REQUESTS_PER_MINUTE = 1200;
+
+const securityHeaders = {
+  contentSecurityPolicy: {
+    directives: {
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      connectSrc: ["'self'", 'data:', 'blob:'],
+      // The barcode worker of the camera on the web starts from a blob.
+      workerSrc: ["'self'", 'blob:'],
+      // A phone on the local network reaches the server over plain HTTP.
+      upgradeInsecureRequests: null,
+    },
+  },
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+};
+
+function useZodSchemas(app) {
+  app.setValidatorCompiler(({ schema }) => (input) => {
+    const { data, error } = schema.safeParse(input ?? {});
+    return error ? { error: invalidInput(error) } : { value: data };
+  });
+  app.setSerializerCompiler(serializerCompiler);
+
+  // Many clients label every request as JSON, even one with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    parseJson(request, body || '{}', done),
+  );
+}
+
+/** Builds the server without starting it. A route needs sign-in unless its config says `public`. */
+export async function buildApp(context) {
+  const { settings } = context;
+  const app = Fastify({
+    loggerInstance: context.log,
+    bodyLimit: limits.jsonBodyBytes,
+    trustProxy: settings.trustedProxies,
+    requestTimeout: 10 * MINUTE,
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+  });
+  useZodSchemas(app);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(refuse.notFound(), request, reply));
+
+  app.decorate('context', context);
+  app.decorate('sweeps', createSweeps(context));
+  app.decorate('onSocketEvent', serveSockets(app));
+  app.decorateRequest('user', null);
+  app.decorateRequest('language', {
+    getter() {
+      return languageOf(this.headers);
+    },
+  });
+
+  await app.register(helmet, securityHeaders);
+  // Expo's development server has an origin of its own.
+  if (settings.mode !== 'real') await app.register(cors, { methods: 'GET,POST,PUT,PATCH,DELETE' });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+
+  app.addHook('onRequest', async (request, reply) => {
+    if (request.is404 || request.routeOptions.config.public) return;
+    reply.header('cache-control', 'no-store');
+    request.user = await authenticateRequest(context, request);
+  });
+  if (settings.rateLimits) {
+    await app.register(rateLimit, {
+      max: REQUESTS_PER_MINUTE,
+      keyGenerator: (request) => request.user?.id ?? request.ip,
+      errorResponseBuilder: refuse.tooManyRequests,
+    });
+  }
+
+  await describeApi(app);
+  await app.register(webApp);
+  await app.register(autoload, {
+    dir: fileURLToPath(new URL('features', import.meta.url)),
+    matchFilter: /(routes|sweeps|socket)\.js$/,
+    dirNameRoutePrefix: false,
+    forceESM: true,
+  });
+  app.addHook('onClose', () => app.sweeps.stop());
+  return app;
+}

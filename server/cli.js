@@ -1,0 +1,44 @@
+#!/usr/bin/env node
+import { createRequire } from 'node:module';
+import { program } from 'commander';
+import { OperatorError } from './operator-error.js';
+import { settingDescriptions } from './settings.js';
+
+const { description, version } = createRequire(import.meta.url)('../package.json');
+
+// Each command loads only when it is called, so that --help answers at once.
+const lazily =
+  (file, name) =>
+  async (...args) =>
+    (await import(`./commands/${file}.js`))[name](...args);
+
+const settingsHelp = settingDescriptions.map(
+  (setting) => `  ${setting.name.padEnd(17)}${setting.description}`,
+);
+
+program
+  .name('goodword')
+  .description(description)
+  .version(version)
+  .addHelpText('afterAll', `\nSettings, from the environment:\n${settingsHelp.join('\n')}`);
+
+program
+  .command('serve')
+  .description('run the server and the web app')
+  .option(
+    '--test',
+    'an empty server for tests: loopback, code 000000, test receipts, no rate limits',
+  )
+  .action(lazily('serve', 'serve'));
+
+program
+  .command('demo')
+  .description('run the server with a sample town, in a data folder of its own')
+  .action(lazily('demo', 'demo'));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,40 @@
+import { join } from 'node:path';
+import { connect } from './database/connect.js';
+import { openInstallation } from './database/installation.js';
+import { createCodeDelivery } from './gateways/code-delivery.js';
+import { createFolderStorage } from './gateways/file-storage.js';
+import { createLocalPush } from './gateways/push.js';
+import { noReceipts, testReceipts } from './gateways/receipts.js';
+import { createLog } from './log.js';
+import { createRealtime } from './realtime.js';
+
+const systemClock = { now: () => new Date() };
+
+/** Everything that a feature works with. Any gateway, the clock or the log can be replaced. */
+export async function openContext(settings, replacements = {}) {
+  const log = replacements.log ?? createLog(settings.logLevel);
+  const { db, pool, close } = await connect(settings, log);
+  const keys = await openInstallation(db, settings.mode).catch(async (error) => {
+    await close();
+    throw error;
+  });
+  const realtime = createRealtime({ log, sharedPool: settings.databaseUrl && pool });
+  return {
+    settings,
+    log,
+    db,
+    pool,
+    keys,
+    realtime,
+    clock: systemClock,
+    storage: createFolderStorage(join(settings.dataDir, 'media')),
+    push: createLocalPush({ log, realtime }),
+    receipts: settings.mode === 'real' ? noReceipts : testReceipts,
+    codeDelivery: createCodeDelivery(settings.smtp),
+    ...replacements,
+    async close() {
+      await realtime.close();
+      await close();
+    },
+  };
+}

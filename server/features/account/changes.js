@@ -1,0 +1,84 @@
+import { roundToArea } from '../../../rules/distance.js';
+import { limits } from '../../../rules/limits.js';
+import { DAY } from '../../../rules/time.js';
+import { inTransaction } from '../../database/transaction.js';
+import { defineRefusals } from '../../http/refusals.js';
+import { identifierHash } from '../auth/hashes.js';
+import { spendQuota } from '../auth/quotas.js';
+import { reindexProfile } from '../professionals/own-profile.js';
+import { recheckPending } from '../recommendations/verification.js';
+
+const UNIQUE_VIOLATION = '23505';
+
+// Moving freely would let someone trace the 25 km edge, and so find an author's home.
+const homeChanges = { name: 'home changes', limit: limits.homeChangesPerDay, window: DAY };
+
+const refuse = defineRefusals({
+  tooManyMoves: {
+    status: 429,
+    field: 'homeLat',
+    en: `Your home area can be changed ${homeChanges.limit} times a day. To look elsewhere, use “Looking near” on Home.`,
+    de: `Du kannst deinen Wohnort ${homeChanges.limit}-mal am Tag ändern. Einen anderen Suchort wählst du auf der Startseite.`,
+  },
+  photoUnknown: {
+    status: 400,
+    field: 'photoId',
+    en: 'Choose a picture that you uploaded.',
+    de: 'Wähle ein Bild, das du hochgeladen hast.',
+  },
+  phoneInUse: {
+    status: 409,
+    field: 'phone',
+    en: 'That phone number belongs to another account.',
+    de: 'Diese Telefonnummer gehört zu einem anderen Konto.',
+  },
+});
+
+const update = ({ db }, userId, columns) =>
+  db.updateTable('users').set(columns).where('id', '=', userId).returningAll().executeTakeFirst();
+
+async function homeColumns(context, user, point) {
+  const { lat, lng } = roundToArea(point);
+  const isMove = user.homeLat !== null && (lat !== user.homeLat || lng !== user.homeLng);
+  if (isMove && !(await spendQuota(context, homeChanges, user.id))) throw refuse.tooManyMoves();
+  return { homeLat: lat, homeLng: lng };
+}
+
+async function requireOwnImage({ db }, user, id) {
+  const image = await db
+    .selectFrom('media')
+    .select('id')
+    .where((where) => where.and({ id, uploadedBy: user.id, kind: 'image' }))
+    .forShare()
+    .executeTakeFirst();
+  if (!image) throw refuse.photoUnknown();
+}
+
+export const changeAccount = (outer, { id }, { homeLat, homeLng, notifications, ...changes }) =>
+  inTransaction(outer, async (context) => {
+    const user = await context.db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', id)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (changes.photoId) await requireOwnImage(context, user, changes.photoId);
+    const changed = await update(context, id, {
+      ...changes,
+      ...(homeLat !== undefined &&
+        (await homeColumns(context, user, { lat: homeLat, lng: homeLng }))),
+      notifications: { ...user.notifications, ...notifications },
+    });
+    if (changed.displayName !== user.displayName) await reindexProfile(context, changed);
+    return changed;
+  });
+
+export const addPhone = (outer, user, phone) =>
+  inTransaction(outer, async (context) => {
+    const phoneHash = identifierHash(context, phone);
+    const changed = await update(context, user.id, { phoneHash }).catch((error) => {
+      throw error.code === UNIQUE_VIOLATION ? refuse.phoneInUse() : error;
+    });
+    await recheckPending(context, user.id);
+    return changed;
+  });

@@ -1,0 +1,58 @@
+import { limits } from '../../../rules/limits.js';
+import { DAY, later } from '../../../rules/time.js';
+import { defineRefusals } from '../../http/refusals.js';
+import { hashColumn, identifierHash } from '../auth/hashes.js';
+
+const refuse = defineRefusals({
+  onboardingNeeded: {
+    status: 409,
+    en: 'Set your name and home area first.',
+    de: 'Lege zuerst deinen Namen und deinen Wohnort fest.',
+  },
+});
+
+export const photoUrl = (photoId) => (photoId ? `/media/${photoId}/thumbnail` : null);
+
+/** What others may know of a user. */
+export const person = ({ id, displayName, photoId }) => ({
+  id,
+  displayName,
+  photoUrl: photoUrl(photoId),
+});
+
+export const homeOf = (user) =>
+  user.homeLat === null ? null : { lat: user.homeLat, lng: user.homeLng };
+
+const isOnboarded = (user) => user.displayName !== '' && user.homeLat !== null;
+
+export function requireOnboarded(user) {
+  if (!isOnboarded(user)) throw refuse.onboardingNeeded();
+}
+
+/** A user as only they may see it. */
+export async function ownUser({ db }, user) {
+  const profile = await db
+    .selectFrom('professionals')
+    .select('id')
+    .where('userId', '=', user.id)
+    .executeTakeFirst();
+  return {
+    ...user,
+    ...person(user),
+    erasedBy: user.deletionRequestedAt && later(user.deletionRequestedAt, limits.erasureDays * DAY),
+    phoneVerified: user.phoneHash !== null,
+    onboarded: isOnboarded(user),
+    professionalId: profile?.id ?? null,
+  };
+}
+
+export async function findOrCreateUser(context, identifier) {
+  const column = hashColumn[identifier.kind];
+  const hash = identifierHash(context, identifier);
+  await context.db
+    .insertInto('users')
+    .values({ [column]: hash, createdAt: context.clock.now() })
+    .onConflict((conflict) => conflict.column(column).doNothing())
+    .execute();
+  return context.db.selectFrom('users').selectAll().where(column, '=', hash).executeTakeFirst();
+}

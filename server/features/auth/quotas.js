@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import { later } from '../../../rules/time.js';
+import { inTransaction } from '../../database/transaction.js';
+import { keyedHash } from './hashes.js';
+
+const storedKey = (context, quota, subject) => keyedHash(context, `${quota.name} ${subject}`);
+
+/**
+ * What is left to `subject` of a quota `{ name, limit, window }` over a sliding window.
+ * Inside a transaction, no other process can spend from it until the commit.
+ */
+export async function quotaLeft(context, quota, subject) {
+  const key = storedKey(context, quota, subject);
+  await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(context.db);
+  const { used } = await context.db
+    .selectFrom('quotaUses')
+    .select(sql`coalesce(sum(amount), 0)`.as('used'))
+    .where('key', '=', key)
+    .where('expiresAt', '>', context.clock.now())
+    .executeTakeFirst();
+  return quota.limit - used;
+}
+
+/** Spends `amount` and returns true, or spends nothing and returns false. */
+export const spendQuota = (outer, quota, subject, amount = 1) =>
+  inTransaction(outer, async (context) => {
+    if ((await quotaLeft(context, quota, subject)) < amount) return false;
+    const expiresAt = later(context.clock.now(), quota.window);
+    await context.db
+      .insertInto('quotaUses')
+      .values({ key: storedKey(context, quota, subject), amount, expiresAt })
+      .execute();
+    return true;
+  });

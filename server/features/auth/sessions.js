@@ -1,0 +1,98 @@
+import { randomBytes } from 'node:crypto';
+import { jwtVerify, SignJWT } from 'jose';
+import { DAY, later, MINUTE } from '../../../rules/time.js';
+import { inTransaction } from '../../database/transaction.js';
+import { defineRefusals } from '../../http/refusals.js';
+import { sha256 } from './hashes.js';
+
+const ACCESS_LIFE = 15 * MINUTE;
+const IDLE_LIFE = 365 * DAY;
+
+const refuse = defineRefusals({
+  signedOut: { status: 401, en: 'Sign in to continue.', de: 'Melde dich an, um fortzufahren.' },
+});
+
+export const signAccessToken = ({ keys, clock }, session) =>
+  new SignJWT({ sid: session.id })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(session.userId)
+    .setIssuedAt(clock.now())
+    .setExpirationTime(later(clock.now(), ACCESS_LIFE))
+    .sign(keys.signing);
+
+async function issueTokens(context, session, generation) {
+  const refreshToken = randomBytes(32).toString('base64url');
+  await context.db
+    .insertInto('refreshTokens')
+    .values({ tokenHash: sha256(refreshToken), sessionId: session.id, generation })
+    .execute();
+  return { accessToken: await signAccessToken(context, session), refreshToken };
+}
+
+export const startSession = (outer, userId) =>
+  inTransaction(outer, async (context) => {
+    const session = await context.db
+      .insertInto('sessions')
+      .values({ userId, expiresAt: later(context.clock.now(), IDLE_LIFE) })
+      .returningAll()
+      .executeTakeFirst();
+    return issueTokens(context, session, 0);
+  });
+
+/** A rotated token works until a successor is used, so a lost reply signs nobody out. */
+export const refreshSession = (outer, refreshToken) =>
+  inTransaction(outer, async (context) => {
+    const { db, clock } = context;
+    const tokenHash = sha256(refreshToken);
+    const session = await db
+      .updateTable('sessions')
+      .from('refreshTokens')
+      .set({ expiresAt: later(clock.now(), IDLE_LIFE) })
+      .whereRef('sessions.id', '=', 'sessionId')
+      .where('tokenHash', '=', tokenHash)
+      .where('expiresAt', '>', clock.now())
+      .returning(['id', 'userId', 'generation'])
+      .executeTakeFirst();
+    if (!session) throw refuse.signedOut();
+    await db
+      .deleteFrom('refreshTokens')
+      .where('sessionId', '=', session.id)
+      .where('generation', '<=', session.generation)
+      .where('tokenHash', '<>', tokenHash)
+      .execute();
+    return issueTokens(context, session, session.generation + 1);
+  });
+
+export async function endSession({ db, realtime }, refreshToken) {
+  const token = db
+    .selectFrom('refreshTokens')
+    .select('sessionId')
+    .where('tokenHash', '=', sha256(refreshToken));
+  const ended = await db
+    .deleteFrom('sessions')
+    .where('id', '=', token)
+    .returning('id')
+    .executeTakeFirst();
+  if (ended) realtime.disconnect(ended.id);
+}
+
+/** The active user behind an access token, with their `sessionId`. */
+export async function authenticate({ db, keys, clock }, token) {
+  const options = { algorithms: ['HS256'], currentDate: clock.now() };
+  const { payload } = await jwtVerify(token, keys.signing, options).catch(() => {
+    throw refuse.signedOut();
+  });
+  const user = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'userId')
+    .selectAll('users')
+    .select('sessions.id as sessionId')
+    .where('sessions.id', '=', payload.sid)
+    .where('status', '=', 'active')
+    .executeTakeFirst();
+  if (!user) throw refuse.signedOut();
+  return user;
+}
+
+export const authenticateRequest = (context, { headers }) =>
+  authenticate(context, headers.authorization?.replace(/^Bearer /i, '') ?? '');

@@ -1,0 +1,58 @@
+import { sql } from 'kysely';
+import { limits } from '../../../rules/limits.js';
+import { cellsWithin, distanceMm, insideBounds, MM_PER_KM } from './geometry.js';
+
+// SQL for who could be in a feed. Ranking, counting and search all start from these pieces.
+
+export const allOf = (conditions) =>
+  sql`(${sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `)})`;
+
+/** A `circle (id, circle_count)` table of the professionals whom the viewer's friends recommend. */
+export const circleTable = (viewer) => sql`circle as materialized (
+  select r.professional_id as id, count(*)::int as circle_count
+  from recommendations r where ${viewer.seesFromCircle} group by 1)`;
+
+/** No professional beyond the largest service radius can cover the viewer. */
+export const nearbyCells = (viewer, radiusKm = Infinity) =>
+  cellsWithin(Math.min(radiusKm, limits.serviceRadiusKm.max), viewer.point);
+
+export const coversViewer = (viewer) =>
+  sql`${distanceMm(viewer.point)} <= p.radius_km * ${sql.lit(MM_PER_KM)}`;
+
+const localRecommendations = (viewer) =>
+  sql`from recommendations r where r.professional_id = p.id and ${viewer.seesFromLocal}`;
+
+export const localCount = (viewer) => sql`(select count(*)::int ${localRecommendations(viewer)})`;
+
+// OFFSET 0 keeps this one index probe for each professional, not a join over the whole city.
+export const hasLocal = (viewer) => sql`exists (select ${localRecommendations(viewer)} offset 0)`;
+
+export const passesFilters = (viewer, { category, radiusKm, bounds, search }) =>
+  allOf([
+    viewer.seesProfessional,
+    category && sql`p.category = ${category}`,
+    search?.mayMatch,
+    radiusKm && sql`${distanceMm(viewer.point)} <= ${radiusKm * MM_PER_KM}`,
+    bounds && insideBounds(bounds),
+  ]);
+
+/** The `with` list that a statement using `passesFilters` starts with. */
+export const sharedTables = (viewer, search) =>
+  sql.join([circleTable(viewer), ...(search?.tables ?? [])]);
+
+/** Everyone in the Circle or the Local feed, unranked, as rows of `(mode, category, distance_mm)`. */
+export function everyoneListed(viewer, search) {
+  const columns = sql`p.category, ${distanceMm(viewer.point)} as distance_mm`;
+  const wanted = passesFilters(viewer, { search });
+  const matches = search?.matches ?? sql`true`;
+  return sql`
+    select 'circle' as mode, ${columns}
+    from circle join professionals p using (id) where ${wanted} and ${matches}
+    union all
+    select 'local', ${columns}
+    from (
+      select p.id, p.category, p.x, p.y, p.z from professionals p
+      where p.cell = any(${nearbyCells(viewer)}::int[]) and p.live_count > 0
+        and ${wanted} and ${coversViewer(viewer)} offset 0
+    ) p where ${hasLocal(viewer)} and ${matches}`;
+}

@@ -1,0 +1,52 @@
+import { sql } from 'kysely';
+import { holds, textHolds } from './words.js';
+
+function matchInProfile(card, needles) {
+  const texts = [
+    { source: 'name', text: card.displayName },
+    ...card.services.map(({ name }) => ({ source: 'service', text: name })),
+    { source: 'bio', text: card.bio },
+  ];
+  const hits = ({ text }) => needles.filter((needle) => textHolds(text, needle)).length;
+  const [best] = texts.sort((a, b) => hits(b) - hits(a));
+  return hits(best) > 0 ? best : null;
+}
+
+async function matchesInRecommendations({ db }, viewer, ids, needles) {
+  if (ids.length === 0) return new Map();
+  const { rows } = await sql`
+    select p.id, r.text, u.display_name
+    from unnest(${ids}::uuid[]) as p (id), lateral (
+      select r.text, r.author_id from recommendations r
+      where r.professional_id = p.id and ${viewer.sees}
+        and (${sql.join(
+          needles.map((needle) => holds(sql`r.words`, needle)),
+          sql` or `,
+        )})
+      order by r.created_at desc, r.author_id desc limit 1
+    ) r join users u on u.id = r.author_id`.execute(db);
+  return new Map(
+    rows.map(({ id, text, displayName }) => [
+      id,
+      { source: 'recommendation', text, authorName: displayName },
+    ]),
+  );
+}
+
+/** Says on each card what the search found there. */
+export async function withMatches(context, viewer, cards, search) {
+  if (!search) return cards.map((card) => ({ ...card, match: null }));
+  const needles = search.terms.flatMap((term) => term.needles);
+  const byCategory = ({ category }) =>
+    search.terms.every((term) => term.categories.includes(category))
+      ? { source: 'category', text: category }
+      : null;
+
+  const matched = cards.map((card) => ({
+    ...card,
+    match: matchInProfile(card, needles) ?? byCategory(card),
+  }));
+  const unexplained = matched.filter(({ match }) => !match).map(({ id }) => id);
+  const quoted = await matchesInRecommendations(context, viewer, unexplained, needles);
+  return matched.map((card) => ({ ...card, match: card.match ?? quoted.get(card.id) ?? null }));
+}

@@ -1,0 +1,101 @@
+import { sql } from 'kysely';
+import { CIRCLE_POINTS, LOCAL_POINTS } from '../../../rules/trust.js';
+import {
+  allOf,
+  circleTable,
+  coversViewer,
+  localCount,
+  nearbyCells,
+  passesFilters,
+  sharedTables,
+} from './candidates.js';
+import { distanceMm } from './geometry.js';
+
+const FIRST_BATCH_FACTOR = 1.5;
+
+const points = (circle, local) =>
+  sql`(${sql.lit(CIRCLE_POINTS)} * ${circle} + ${sql.lit(LOCAL_POINTS)} * ${local})`;
+
+/**
+ * The best `count` professionals, exactly, without scoring the whole city.
+ *
+ * Nobody can score more than their `ceiling`, which takes every live recommendation as local.
+ * So the best by ceiling are scored first, the last score needed from them sets a bar, and of
+ * the others only those whose ceiling reaches the bar are scored too.
+ *
+ * `after` is `{ trustScore, distanceMm, id, seen }`, the last row of the page before.
+ */
+export function rankingQuery(viewer, filters, { count, after }) {
+  const isLocalMode = filters.mode === 'local';
+  const batchSize = Math.ceil(FIRST_BATCH_FACTOR * (count + (after?.seen ?? 0)));
+  const wanted = allOf([passesFilters(viewer, filters), isLocalMode && coversViewer(viewer)]);
+  const candidate = (circleCount) => sql`p.id, p.category, ${circleCount} as circle_count,
+    ${points(circleCount, sql`p.live_count`)} as ceiling, ${distanceMm(viewer.point)} as distance_mm`;
+
+  // Walks down each nearby cell's index, most recommended first.
+  const strangers = (until) =>
+    isLocalMode
+      ? sql`union all
+          select p.* from unnest(${nearbyCells(viewer, filters.radiusKm)}::int[]) as nearby (cell),
+          lateral (
+            select ${candidate(sql`0`)} from professionals p
+            where p.cell = nearby.cell and p.live_count > 0
+              and p.id not in (select id from circle) and ${wanted} ${until}
+          ) p`
+      : sql``;
+
+  const scored = (candidates) => sql`
+    select * from (
+      select p.*, ${points(sql`circle_count`, sql`local_count`)} as trust_score
+      from (select p.*, ${localCount(viewer)} as local_count from ${candidates} p offset 0) p
+    ) p
+    where ${allOf([
+      isLocalMode && sql`local_count > 0`,
+      after &&
+        sql`(-trust_score, distance_mm, id) > (${-after.trustScore}, ${after.distanceMm}, ${after.id})`,
+      filters.search?.matches,
+    ])}`;
+
+  const bar = sql`(select score from bar)`;
+  return sql`
+    with ${sharedTables(viewer, filters.search)},
+    known as materialized (
+      select ${candidate(sql`circle.circle_count`)}
+      from circle join professionals p using (id) where ${wanted}
+    ),
+    first_batch as materialized (
+      select * from known ${strangers(sql`order by p.live_count desc limit ${batchSize}`)}
+      order by ceiling desc limit ${batchSize}
+    ),
+    first_scores as materialized (${scored(sql`first_batch`)}),
+    bar as materialized (
+      select coalesce(
+        (select trust_score from first_scores order by 1 desc offset ${count - 1} limit 1), 0
+      ) as score
+    ),
+    second_batch as (
+      select * from (
+        select * from known where ceiling >= ${bar}
+        ${strangers(sql`and p.live_count >= ${bar} / ${sql.lit(LOCAL_POINTS)} offset 0`)}
+      ) p where id not in (select id from first_batch)
+    )
+    select id, circle_count, local_count, trust_score, distance_mm
+    from (select * from first_scores union all ${scored(sql`second_batch`)}) p
+    order by trust_score desc, distance_mm, id
+    limit ${count}`;
+}
+
+export const rank = async ({ db }, viewer, filters, range) =>
+  (await rankingQuery(viewer, filters, range).execute(db)).rows;
+
+/** The same rows as `rank` for given professionals, leaving out those closed to the viewer. */
+export async function standingsOf({ db }, viewer, ids) {
+  const { rows } = await sql`
+    with ${circleTable(viewer)}
+    select p.id, coalesce(circle_count, 0) as circle_count, ${localCount(viewer)} as local_count,
+      ${viewer.point ? distanceMm(viewer.point) : sql`null`} as distance_mm
+    from professionals p left join circle using (id)
+    where p.id = any(${ids}::uuid[]) and ${viewer.mayOpenProfile}
+    order by array_position(${ids}::uuid[], p.id)`.execute(db);
+  return rows;
+}

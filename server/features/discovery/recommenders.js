@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+import { person } from '../account/users.js';
+
+const FACES = 3;
+
+/** For each standing's id: a few recommenders, friends first, and a friend's latest words. */
+export async function recommendersOf({ db }, viewer, standings) {
+  const idsWith = (count) =>
+    standings.filter((standing) => standing[count] > 0).map(({ id }) => id);
+  const { rows } = await sql`
+    select r.*, u.display_name, u.photo_id from (
+      select professional_id, author_id, created_at, true as in_circle, is_local, local_friends,
+        (select text from recommendations own
+          where place = 1 and own.live and own.author_id = r.author_id
+            and own.professional_id = r.professional_id) as text
+      from (
+        select r.professional_id, r.author_id, r.created_at, ${viewer.isLocal} as is_local,
+          count(*) filter (where ${viewer.isLocal}) over (partition by r.professional_id) as local_friends,
+          row_number() over (partition by r.professional_id order by r.created_at desc, r.author_id desc) as place
+        from (select * from recommendations r where ${viewer.seesFromCircle} offset 0) r
+        where r.professional_id = any(${idsWith('circleCount')}::uuid[])
+      ) r where place <= ${FACES}
+      union all
+      select p.id, r.author_id, r.created_at, false, true, 0, null
+      from unnest(${idsWith('localCount')}::uuid[]) as p (id), lateral (
+        select r.author_id, r.created_at from recommendations r
+        where r.professional_id = p.id and ${viewer.seesFromLocal} and not ${viewer.inCircle}
+        order by r.created_at desc, r.author_id desc limit ${FACES}
+      ) r
+    ) r, lateral (select display_name, photo_id from users where id = r.author_id offset 0) u
+    order by in_circle desc, created_at desc, author_id desc`.execute(db);
+
+  const describe = ({ id, circleCount, localCount }) => {
+    const shown = rows.filter((row) => row.professionalId === id).slice(0, FACES);
+    const [first] = shown;
+    return {
+      recommenderCount: circleCount + localCount - (first?.localFriends ?? 0),
+      recommenders: shown.map((row) => ({
+        ...person({ ...row, id: row.authorId }),
+        inCircle: row.inCircle,
+        isLocal: row.isLocal,
+        isViewer: row.authorId === viewer.id,
+      })),
+      excerpt: first?.text
+        ? { authorId: first.authorId, authorName: first.displayName, text: first.text }
+        : null,
+    };
+  };
+  return new Map(standings.map((standing) => [standing.id, describe(standing)]));
+}

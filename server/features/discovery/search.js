@@ -1,0 +1,70 @@
+import { sql } from 'kysely';
+import { parseQuery } from '../../../rules/search/query.js';
+import { allOf, everyoneListed, nearbyCells, sharedTables } from './candidates.js';
+import { holds, leads, needle, needlesWithTypos } from './words.js';
+
+/**
+ * One reading of a search as SQL over a professional `p`. `mayMatch` is a quick superset from the
+ * word index; `matches` is exact, and reads only recommendations that the viewer may see.
+ */
+function reading(viewer, terms) {
+  const needles = terms.flatMap((term) => term.needles);
+  const table = (found) => sql.id(`leads${needles.indexOf(found)}`);
+  const inReach = sql`(cell = any(${nearbyCells(viewer)}::int[]) or professional_id in (select id from circle))`;
+
+  const everyTerm = (isFound) =>
+    allOf(
+      terms.map(({ categories, needles: sought }) => {
+        const inTexts = sought.length > 0 ? allOf(sought.map(isFound)) : sql`false`;
+        return sql`(p.category = any(${categories}::text[]) or ${inTexts})`;
+      }),
+    );
+
+  return {
+    terms,
+    tables: needles.map((found) => sql`${table(found)} as materialized (${leads(found, inReach)})`),
+    mayMatch: everyTerm((found) => sql`(p.id in (select * from ${table(found)})) is true`),
+    matches: everyTerm(
+      (found) => sql`(
+        exists (select from professionals own where own.id = p.id and ${holds(sql`own.words`, found)} offset 0)
+        or exists (
+          select from recommendations r
+          where r.professional_id = p.id and ${viewer.sees} and ${holds(sql`r.words`, found)} offset 0
+        ))`,
+    ),
+  };
+}
+
+async function findsAnyone({ db }, viewer, search) {
+  const query = sql`with ${sharedTables(viewer, search)} ${everyoneListed(viewer, search)} limit 1`;
+  return (await query.execute(db)).rows.length > 0;
+}
+
+/**
+ * The first reading of `text` that finds anyone for this viewer: as typed, then with a typo
+ * forgiven, then by the categories that it is about. Mode and filters play no part, so that
+ * list, map and counts always read a search the same way.
+ */
+export async function readSearch(context, viewer, text) {
+  if (!text) return undefined;
+  const { terms, categories } = parseQuery(text);
+  const read = (someTerms, relaxed) => ({ ...reading(viewer, someTerms), categories, relaxed });
+  const byCategory = read([{ categories, needles: [] }], categories.length > 0);
+  if (terms.length === 0) return byCategory;
+
+  const asTyped = read(
+    terms.map((term) => ({ ...term, needles: term.words.map((word) => needle(word)) })),
+    false,
+  );
+  if (await findsAnyone(context, viewer, asTyped)) return asTyped;
+
+  // A lone word that names a problem is no typo: "water" means a plumber, not "later".
+  if (terms.length === 1 && categories.length > 0) return byCategory;
+  const forgiven = [];
+  for (const term of terms)
+    forgiven.push({ ...term, needles: await needlesWithTypos(context, term.words) });
+  const withTypos = read(forgiven, false);
+  return categories.length === 0 || (await findsAnyone(context, viewer, withTypos))
+    ? withTypos
+    : byCategory;
+}

@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import { oneEditAway } from '../../../rules/fold.js';
+import { indexWords } from '../../../rules/search/query.js';
+
+const LONGEST_WORD = 40;
+// One letter changes a shorter word into too many others.
+const SHORTEST_WITH_TYPO = 4;
+
+const clip = (word) => [...word].slice(0, LONGEST_WORD).join('');
+
+/** Texts as the `words` columns hold them. */
+export const storedWords = (...texts) =>
+  ` ${[...new Set(indexWords(texts.join(' ')).map(clip))].join(' ')} `;
+
+/** A typed word finds words that start with it, and those spelled as one of its `typos`. */
+export const needle = (word, typos = []) => ({ prefix: clip(word), typos });
+
+/** Needles that also find the stored words one slip away. */
+export async function needlesWithTypos({ db }, words) {
+  const guesses = words.map((word) =>
+    word.length < SHORTEST_WITH_TYPO ? [] : oneEditAway(clip(word)),
+  );
+  const { rows } = await sql`
+    select guess from unnest(${guesses.flat()}::text[]) as guess
+    where exists (select from professional_words where word = guess offset 0)`.execute(db);
+  const stored = new Set(rows.map(({ guess }) => guess));
+  return words.map((word, at) =>
+    needle(
+      word,
+      guesses[at].filter((guess) => stored.has(guess)),
+    ),
+  );
+}
+
+// Folded words hold only letters and digits, so they need no escaping in a pattern.
+export const holds = (column, { prefix, typos }) =>
+  sql`${column} like any(${[`% ${prefix}%`, ...typos.map((typo) => `% ${typo} %`)]}::text[])`;
+
+export const textHolds = (text, { prefix, typos }) =>
+  indexWords(text).some((word) => word.startsWith(prefix) || typos.includes(word));
+
+/** SQL for the ids of professionals that a needle may lead to, among rows that meet `condition`. */
+export const leads = ({ prefix, typos }, condition = sql`true`) => sql`
+  select professional_id from professional_words
+  where word >= ${prefix} and word < ${`${prefix}\u{10ffff}`} and ${condition}
+  union all
+  select professional_id from professional_words where word = any(${typos}::text[]) and ${condition}`;

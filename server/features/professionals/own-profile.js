@@ -1,0 +1,53 @@
+import { toMinorUnits } from '../../../rules/money.js';
+import { storedWords } from '../discovery/words.js';
+import { profileRecord, refuse, withOwner } from './records.js';
+import { newSlug } from './slug.js';
+
+const searchColumns = ({ displayName }, { bio, services }) => ({
+  nameWords: storedWords(displayName),
+  words: storedWords(displayName, bio, ...services.map(({ name }) => name)),
+});
+
+const findOwn = (db, user) => withOwner(db).where('p.userId', '=', user.id).executeTakeFirst();
+
+export async function ownProfile(context, user) {
+  const row = await findOwn(context.db, user);
+  if (!row) throw refuse.noProfileYet();
+  return profileRecord(context, row);
+}
+
+/** Creates or replaces the user's profile from a `professionalInput`. The slug never changes. */
+export async function saveProfile(context, user, input) {
+  const services = input.services.map(({ price, ...service }) => ({
+    ...service,
+    priceMinor: toMinorUnits(price, service.currency),
+  }));
+  const columns = {
+    ...input,
+    ...searchColumns(user, input),
+    services: JSON.stringify(services),
+    socialLinks: JSON.stringify(input.socialLinks),
+  };
+  await context.db
+    .insertInto('professionals')
+    .values({
+      ...columns,
+      userId: user.id,
+      slug: newSlug(user.displayName, input.category),
+      createdAt: context.clock.now(),
+    })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(columns))
+    .execute();
+  return ownProfile(context, user);
+}
+
+/** Makes a professional findable under a changed name. */
+export async function reindexProfile({ db }, user) {
+  const row = await findOwn(db, user);
+  if (row)
+    await db
+      .updateTable('professionals')
+      .set(searchColumns(user, row))
+      .where('id', '=', row.id)
+      .execute();
+}

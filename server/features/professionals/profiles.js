@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { loadCards } from '../discovery/cards.js';
+import { cardShape } from '../discovery/shapes.js';
+import { galleryImageShape, visibleGalleries } from '../gallery/gallery.js';
+import { ownActiveRecommendations } from '../recommendations/lists.js';
+import { recommendationShape } from '../recommendations/shapes.js';
+import { profileFields } from './shapes.js';
+
+export const profileShape = cardShape.extend({
+  ...profileFields,
+  gallery: z.array(galleryImageShape),
+  isOwn: z.boolean(),
+  myRecommendation: recommendationShape.nullable(),
+});
+
+/** Whole profiles in the order of `ids`, leaving out those that are closed to the viewer. */
+export async function loadProfiles(context, viewer, ids) {
+  const [cards, galleries, own] = await Promise.all([
+    loadCards(context, viewer, ids),
+    visibleGalleries(context, ids),
+    ownActiveRecommendations(context, viewer, ids),
+  ]);
+  return cards.map((card) => ({
+    ...card,
+    gallery: galleries.get(card.id) ?? [],
+    isOwn: card.userId === viewer.id,
+    myRecommendation: own.find(({ professionalId }) => professionalId === card.id) ?? null,
+  }));
+}

@@ -1,0 +1,105 @@
+import { z } from 'zod';
+import { professionalInput } from '../../../rules/input/professional.js';
+import { line } from '../../../rules/input/text.js';
+import { limits } from '../../../rules/limits.js';
+import { id, listOf, page, paging } from '../../http/shapes.js';
+import { requireOnboarded } from '../account/users.js';
+import { loadCards } from '../discovery/cards.js';
+import { cardShape, lookingNear } from '../discovery/shapes.js';
+import { viewerOf } from '../discovery/viewer.js';
+import { ownGallery, ownGalleryFields } from '../gallery/gallery.js';
+import { findByName } from './by-name.js';
+import { ownProfile, saveProfile } from './own-profile.js';
+import { loadProfiles, profileShape } from './profiles.js';
+import { refuse } from './records.js';
+import { profileFields } from './shapes.js';
+
+const ownProfileShape = cardShape
+  .pick({
+    id: true,
+    userId: true,
+    slug: true,
+    category: true,
+    lat: true,
+    lng: true,
+    areaLabel: true,
+    radiusKm: true,
+  })
+  .extend({ ...profileFields, ...ownGalleryFields });
+
+export default async function professionalRoutes(app) {
+  const { context } = app;
+  const withGallery = async (profile) => ({ ...profile, ...(await ownGallery(context, profile)) });
+
+  async function idOf(idOrSlug) {
+    const { data } = id.safeParse(idOrSlug);
+    if (data) return data;
+    const row = await context.db
+      .selectFrom('professionals')
+      .select('id')
+      .where('slug', '=', idOrSlug.toLowerCase())
+      .executeTakeFirst();
+    if (!row) throw refuse.profileUnavailable();
+    return row.id;
+  }
+
+  app.get(
+    '/me/professional',
+    { schema: { summary: 'Your professional profile', response: { 200: ownProfileShape } } },
+    async ({ user }) => withGallery(await ownProfile(context, user)),
+  );
+
+  app.put(
+    '/me/professional',
+    {
+      schema: {
+        summary: 'Create or replace your professional profile',
+        body: professionalInput,
+        response: { 200: ownProfileShape },
+      },
+    },
+    async ({ user, body }) => {
+      requireOnboarded(user);
+      return withGallery(await saveProfile(context, user, body));
+    },
+  );
+
+  app.get(
+    '/professionals',
+    {
+      schema: {
+        summary: 'Find a published professional by name, in order to recommend them',
+        querystring: lookingNear({
+          name: line({ min: 2, max: limits.searchText }),
+          ...paging(z.int32().min(0)),
+        }),
+        response: { 200: listOf(cardShape) },
+      },
+    },
+    async ({ user, query }) => {
+      requireOnboarded(user);
+      const viewer = viewerOf(user, query);
+      const { name, limit, cursor: [skip] = [0] } = query;
+      const ids = await findByName(context, viewer, name, { count: limit + 1, skip });
+      const { items, nextCursor } = page(ids, limit, () => [skip + limit]);
+      return { items: await loadCards(context, viewer, items), nextCursor };
+    },
+  );
+
+  app.get(
+    '/professionals/:id',
+    {
+      schema: {
+        summary: 'A profile, by id or slug',
+        params: z.object({ id: line({ max: 100 }) }),
+        querystring: lookingNear(),
+        response: { 200: profileShape },
+      },
+    },
+    async ({ user, params, query }) => {
+      const [profile] = await loadProfiles(context, viewerOf(user, query), [await idOf(params.id)]);
+      if (!profile) throw refuse.profileUnavailable();
+      return profile;
+    },
+  );
+}

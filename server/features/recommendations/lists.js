@@ -1,0 +1,106 @@
+import { sql } from 'kysely';
+import { later } from '../../../rules/time.js';
+import { person } from '../account/users.js';
+import { acceptedQuote, chatted } from './evidence.js';
+import { PENDING_LIFE, TRUSTED_ACCOUNT_AGE, waitingFor } from './verification.js';
+
+export const isActive = sql`r.state in ('pending', 'verified')`;
+
+const selectDetailed = (context, viewer) =>
+  context.db
+    .selectFrom('recommendations as r')
+    .innerJoin('users as author', 'author.id', 'r.authorId')
+    .selectAll('r')
+    .select([
+      'author.displayName',
+      'author.photoId',
+      'author.createdAt as authorSince',
+      sql`${viewer.inCircle}`.as('inCircle'),
+      viewer.isLocal.as('isLocal'),
+      chatted.as('chatted'),
+      acceptedQuote.as('acceptedQuote'),
+      sql`case when r.state = 'pending' then ${waitingFor(context)} end`.as('waitingFor'),
+    ]);
+
+function describe(viewer, { spamReason, waitingFor: checks, ...row }) {
+  return {
+    ...row,
+    author: person({ ...row, id: row.authorId }),
+    isViewer: row.authorId === viewer.id,
+    evidence: { hired: row.hired, chatted: row.chatted, acceptedQuote: row.acceptedQuote },
+    ...(row.state === 'pending' && {
+      waitingFor: checks,
+      spamReason,
+      accountReadyAt: later(row.authorSince, TRUSTED_ACCOUNT_AGE),
+      expiresAt: later(row.createdAt, PENDING_LIFE),
+    }),
+  };
+}
+
+const read = async (viewer, query) => (await query.execute()).map((row) => describe(viewer, row));
+
+const selectOwn = (context, viewer) =>
+  selectDetailed(context, viewer).where('r.authorId', '=', viewer.id);
+
+export const ownRecommendation = async (context, viewer, id) =>
+  (await read(viewer, selectOwn(context, viewer).where('r.id', '=', id)))[0];
+
+export const ownActiveRecommendations = (context, viewer, professionalIds) =>
+  read(
+    viewer,
+    selectOwn(context, viewer)
+      .where(isActive)
+      .where('r.professionalId', '=', sql`any(${professionalIds}::uuid[])`),
+  );
+
+/** Newest first, in every state. `after` is `[createdAt, id]`. */
+export const ownRecommendations = (context, viewer, { count, after }) =>
+  read(
+    viewer,
+    selectOwn(context, viewer)
+      .$if(Boolean(after), (query) => query.where(sql`(r.created_at, r.id) < (${sql.join(after)})`))
+      .orderBy('r.createdAt', 'desc')
+      .orderBy('r.id', 'desc')
+      .limit(count),
+  );
+
+/** The circle's first, then newest first. `after` is `[inCircle, createdAt, authorId]`. */
+export function recommendationsFor(context, viewer, professionalId, { count, after }) {
+  // The page is picked from the index alone, since a popular professional has thousands.
+  const picked = sql`(
+    select * from (
+      select ${viewer.inCircle} as by_friend, r.created_at, r.author_id from recommendations r
+      where r.professional_id = ${professionalId} and ${viewer.sees}
+      union all
+      select false, r.created_at, r.author_id from recommendations r
+      where r.professional_id = ${professionalId} and r.author_id = ${viewer.id} and r.state = 'pending'
+    ) shown
+    where ${after ? sql`(by_friend, created_at, author_id) < (${sql.join(after)})` : sql`true`}
+    order by 1 desc, 2 desc, 3 desc limit ${count})`;
+  return read(
+    viewer,
+    selectDetailed(context, viewer)
+      .innerJoin(picked.as('picked'), 'picked.authorId', 'r.authorId')
+      .where('r.professionalId', '=', professionalId)
+      .where(isActive)
+      .orderBy('picked.byFriend', 'desc')
+      .orderBy('r.createdAt', 'desc')
+      .orderBy('r.authorId', 'desc'),
+  );
+}
+
+/** What a friend recommends, by category. `after` is `[category, professionalId]`. */
+export const recommendationsBy = (context, viewer, friendId, { count, after }) =>
+  read(
+    viewer,
+    selectDetailed(context, viewer)
+      .innerJoin('professionals as p', 'p.id', 'r.professionalId')
+      .select('p.category')
+      .where('r.authorId', '=', friendId)
+      .where(viewer.sees)
+      .where(viewer.seesProfessional)
+      .$if(Boolean(after), (query) => query.where(sql`(p.category, p.id) > (${sql.join(after)})`))
+      .orderBy('p.category')
+      .orderBy('p.id')
+      .limit(count),
+  );

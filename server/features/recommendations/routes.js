@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import { categoryIds } from '../../../rules/categories.js';
+import { recommendationInput } from '../../../rules/input/recommendation.js';
+import { defineRefusals } from '../../http/refusals.js';
+import { cursorTime, id, idParams, listOf, page, paging } from '../../http/shapes.js';
+import { personShape } from '../account/shapes.js';
+import { person } from '../account/users.js';
+import { loadCards } from '../discovery/cards.js';
+import { cardShape } from '../discovery/shapes.js';
+import { viewerOf } from '../discovery/viewer.js';
+import { requireProfessional } from '../professionals/records.js';
+import { ownRecommendations, recommendationsBy, recommendationsFor } from './lists.js';
+import { recommendationShape } from './shapes.js';
+import { recommend, withdraw } from './writing.js';
+
+const refuse = defineRefusals({
+  notInCircle: {
+    status: 404,
+    en: 'This person is not in your circle.',
+    de: 'Diese Person ist nicht in deinem Kreis.',
+  },
+});
+
+const response = { 200: recommendationShape };
+const listWithCards = listOf(recommendationShape.extend({ professional: cardShape.nullable() }));
+const range = ({ limit, cursor }) => ({ count: limit + 1, after: cursor });
+
+export default async function recommendationRoutes(app) {
+  const { context } = app;
+
+  async function withCards(viewer, { items, nextCursor }) {
+    const cards = await loadCards(
+      context,
+      viewer,
+      items.map(({ professionalId }) => professionalId),
+    );
+    const cardFor = ({ professionalId }) =>
+      cards.find((card) => card.id === professionalId) ?? null;
+    return { items: items.map((item) => ({ ...item, professional: cardFor(item) })), nextCursor };
+  }
+
+  app.post(
+    '/recommendations',
+    {
+      schema: {
+        summary: 'Recommend a professional, replacing your earlier one',
+        body: recommendationInput,
+        response,
+      },
+    },
+    ({ user, body }) => recommend(context, user, body),
+  );
+
+  app.delete(
+    '/recommendations/:id',
+    { schema: { summary: 'Withdraw your recommendation', params: idParams, response } },
+    ({ user, params }) => withdraw(context, user, params.id),
+  );
+
+  app.get(
+    '/me/recommendations',
+    {
+      schema: {
+        summary: 'Your recommendations, in every state',
+        querystring: z.object(paging(cursorTime, id)),
+        response: { 200: listWithCards },
+      },
+    },
+    async ({ user, query }) => {
+      const viewer = viewerOf(user);
+      const rows = await ownRecommendations(context, viewer, range(query));
+      return withCards(
+        viewer,
+        page(rows, query.limit, (last) => [last.createdAt, last.id]),
+      );
+    },
+  );
+
+  app.get(
+    '/professionals/:id/recommendations',
+    {
+      schema: {
+        summary: 'The recommendations for a professional that you may see, your circle first',
+        params: idParams,
+        querystring: z.object(paging(z.boolean(), cursorTime, id)),
+        response: { 200: listOf(recommendationShape) },
+      },
+    },
+    async ({ user, params, query }) => {
+      const viewer = viewerOf(user);
+      await requireProfessional(context, viewer, params.id);
+      const rows = await recommendationsFor(context, viewer, params.id, range(query));
+      return page(rows, query.limit, (last) => [last.inCircle, last.createdAt, last.authorId]);
+    },
+  );
+
+  app.get(
+    '/people/:id/trusted',
+    {
+      schema: {
+        summary: 'Everything that one friend recommends, by category',
+        params: idParams,
+        querystring: z.object(paging(z.enum(categoryIds), id)),
+        response: { 200: listWithCards.extend({ person: personShape }) },
+      },
+    },
+    async ({ user, params, query }) => {
+      const friend = await context.db
+        .selectFrom('friends')
+        .innerJoin('users', 'users.id', 'friendId')
+        .select(['id', 'displayName', 'photoId'])
+        .where((where) => where.and({ userId: user.id, friendId: params.id, status: 'active' }))
+        .executeTakeFirst();
+      if (!friend) throw refuse.notInCircle();
+      const viewer = viewerOf(user);
+      const rows = await recommendationsBy(context, viewer, friend.id, range(query));
+      const list = await withCards(
+        viewer,
+        page(rows, query.limit, (last) => [last.category, last.professionalId]),
+      );
+      return { ...list, person: person(friend) };
+    },
+  );
+}

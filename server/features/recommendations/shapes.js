@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { personShape } from '../account/shapes.js';
+import { relationShape } from '../discovery/shapes.js';
+
+export const recommendationShape = z.object({
+  id: z.string(),
+  authorId: z.string(),
+  professionalId: z.string(),
+  serviceName: z.string(),
+  text: z.string(),
+  hired: z.boolean(),
+  state: z.enum(['pending', 'verified', 'rejected', 'withdrawn']),
+  createdAt: z.date(),
+  author: personShape,
+  ...relationShape,
+  evidence: z.object({ hired: z.boolean(), chatted: z.boolean(), acceptedQuote: z.boolean() }),
+  // These four are there while it is pending, when only its author sees it.
+  waitingFor: z.array(z.enum(['account', 'contact', 'text'])).optional(),
+  spamReason: z.enum(['link', 'contact', 'noise', 'pasted']).nullish(),
+  accountReadyAt: z.date().optional(),
+  expiresAt: z.date().optional(),
+});

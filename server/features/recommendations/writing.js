@@ -1,0 +1,101 @@
+import { fold } from '../../../rules/fold.js';
+import { spamReason, textFingerprint } from '../../../rules/spam.js';
+import { inTransaction } from '../../database/transaction.js';
+import { refuse as refuseGenerally } from '../../http/errors.js';
+import { defineRefusals } from '../../http/refusals.js';
+import { requireOnboarded } from '../account/users.js';
+import { sha256 } from '../auth/hashes.js';
+import { viewerOf } from '../discovery/viewer.js';
+import { storedWords } from '../discovery/words.js';
+import { requireProfessional } from '../professionals/records.js';
+import { announceFeedChange } from './announce.js';
+import { isActive, ownRecommendation } from './lists.js';
+import { recheckPending } from './verification.js';
+
+const refuse = defineRefusals({
+  ownProfile: {
+    status: 403,
+    en: 'You cannot recommend your own profile.',
+    de: 'Du kannst dein eigenes Profil nicht empfehlen.',
+  },
+  serviceUnknown: {
+    status: 400,
+    field: 'serviceName',
+    en: 'Choose one of the services on this profile.',
+    de: 'Wähle eine der Leistungen aus diesem Profil.',
+  },
+});
+
+async function withdrawWhere(context, author, match) {
+  const withdrawn = await context.db
+    .updateTable('recommendations as r')
+    .set({ state: 'withdrawn' })
+    .where((where) => where.and({ authorId: author.id, ...match }))
+    .where(isActive)
+    .returning('id')
+    .execute();
+  if (withdrawn.length > 0) await announceFeedChange(context, author.id);
+}
+
+async function judgeText({ db }, author, text) {
+  const distinctive = textFingerprint(text);
+  const fingerprint = distinctive && sha256(distinctive);
+  const twin =
+    fingerprint &&
+    (await db
+      .selectFrom('recommendations as r')
+      .select('id')
+      .where((where) => where.and({ authorId: author.id, fingerprint }))
+      .where(isActive)
+      .executeTakeFirst());
+  return { fingerprint, spamReason: spamReason(text) ?? (twin ? 'pasted' : null) };
+}
+
+/** Replaces the author's recommendation for this professional, and verifies it if it can. */
+export const recommend = (outer, author, { professionalId, serviceName, text, hired }) =>
+  inTransaction(outer, async (context) => {
+    const { db, clock } = context;
+    requireOnboarded(author);
+    const viewer = viewerOf(author);
+    const professional = await requireProfessional(context, viewer, professionalId);
+    if (professional.userId === author.id) throw refuse.ownProfile();
+    const names = professional.services.map(({ name }) => name);
+    const service = names.includes(serviceName)
+      ? serviceName
+      : names.find((name) => fold(name) === fold(serviceName));
+    if (!service) throw refuse.serviceUnknown();
+
+    // Two taps at once then replace each other in turn.
+    await db
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', author.id)
+      .forNoKeyUpdate()
+      .execute();
+    await withdrawWhere(context, author, { professionalId });
+    const { id } = await db
+      .insertInto('recommendations')
+      .values({
+        authorId: author.id,
+        professionalId,
+        serviceName: service,
+        text,
+        hired,
+        state: 'pending',
+        words: storedWords(text),
+        createdAt: clock.now(),
+        ...(await judgeText(context, author, text)),
+      })
+      .returning('id')
+      .executeTakeFirst();
+    await recheckPending(context, author.id);
+    return ownRecommendation(context, viewer, id);
+  });
+
+export const withdraw = (outer, author, id) =>
+  inTransaction(outer, async (context) => {
+    await withdrawWhere(context, author, { id });
+    const recommendation = await ownRecommendation(context, viewerOf(author), id);
+    if (!recommendation) throw refuseGenerally.notFound();
+    return recommendation;
+  });

@@ -1,0 +1,43 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import fastifyStatic from '@fastify/static';
+import { defineRefusals } from './refusals.js';
+
+const root = fileURLToPath(new URL('../../web', import.meta.url));
+
+const refuse = defineRefusals({
+  noWebApp: {
+    status: 404,
+    en: 'This server has no web app. Build it with "npm run build".',
+    de: 'Dieser Server hat keine Web-App. Baue sie mit „npm run build“.',
+  },
+});
+
+const hidden = {
+  config: { public: true, rateLimit: false, compress: false },
+  schema: { hide: true },
+};
+
+// These files have a hash of their content in their name.
+const isFingerprinted = (path) => /^(_expo|assets)\//.test(path);
+
+/** Serves the web build under /app. Any address that is not a file is a screen of the app. */
+export async function webApp(app) {
+  await app.register(fastifyStatic, {
+    root,
+    serve: false,
+    preCompressed: true,
+    suppressWarning: true,
+  });
+
+  app.get('/', hidden, (_request, reply) => reply.redirect('/app/'));
+  app.get('/app', hidden, (_request, reply) => reply.redirect('/app/'));
+  app.get('/app/*', hidden, (request, reply) => {
+    const path = request.params['*'];
+    if (isFingerprinted(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
+    if (!existsSync(join(root, 'index.html'))) throw refuse.noWebApp();
+    const isFile = /^[\w-]+\.\w+$/.test(path) && existsSync(join(root, path));
+    return reply.sendFile(isFile ? path : 'index.html');
+  });
+}

@@ -1,0 +1,65 @@
+import { randomBytes } from 'node:crypto';
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import { request } from 'node:http';
+import { join } from 'node:path';
+import { json } from 'node:stream/consumers';
+import Fastify from 'fastify';
+import { openContext } from '../context.js';
+import { FolderInUseError } from '../database/folder-lock.js';
+import { OperatorError } from '../operator-error.js';
+import { tasks } from './tasks.js';
+
+const addressFile = (settings) => join(settings.dataDir, 'control-address');
+
+/**
+ * A running server is the only process that may open its embedded database, so it runs the
+ * operator's tasks itself, on a secret loopback address that only the folder's owner can read.
+ */
+export async function acceptTasks(context) {
+  const secret = randomBytes(32).toString('hex');
+  const control = Fastify();
+  control.post(`/${secret}/:name`, ({ params, body }) =>
+    tasks[params.name](context, body).then(
+      (result) => ({ result }),
+      (error) => ({ failure: error.message }),
+    ),
+  );
+  const url = await control.listen({ host: '127.0.0.1', port: 0 });
+  await writeFile(addressFile(context.settings), `${url}/${secret}`, { mode: 0o600 });
+  return async () => {
+    await rm(addressFile(context.settings), { force: true });
+    await control.close();
+  };
+}
+
+async function askServer(settings, name, options) {
+  const address = await readFile(addressFile(settings), 'utf8').catch(() => {
+    throw new FolderInUseError(settings.dataDir);
+  });
+  // Not fetch, which gives up on an answer after five minutes: a backup can take longer.
+  const response = await new Promise((resolve, reject) => {
+    const headers = { 'content-type': 'application/json' };
+    request(`${address}/${name}`, { method: 'POST', headers }, resolve)
+      .on('error', reject)
+      .end(JSON.stringify(options));
+  });
+  const { result, failure } = await json(response);
+  if (failure) throw new OperatorError(failure);
+  return result;
+}
+
+/** Runs a task here, or in the server that holds the data folder. */
+export async function runTask(settings, name, options = {}) {
+  let context;
+  try {
+    context = await openContext({ ...settings, logLevel: 'error' });
+  } catch (error) {
+    if (error instanceof FolderInUseError) return askServer(settings, name, options);
+    throw error;
+  }
+  try {
+    return await tasks[name](context, options);
+  } finally {
+    await context.close();
+  }
+}
