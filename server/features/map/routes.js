@@ -1,8 +1,26 @@
 import { z } from 'zod';
-import { cropQuery } from '../../../rules/input/places.js';
+import { problem } from '../../../rules/input/describe.js';
+import { latitude } from '../../../rules/input/point.js';
+import { numeric } from '../discovery/shapes.js';
 import { loadPlaceIndex } from '../places/place-index.js';
 import { cropLand, loadLand } from './land.js';
 import { cropTowns } from './towns.js';
+
+// A map repeats sideways, so a view's longitudes may run on past ±180.
+const mapLongitude = z.number().min(-720).max(720);
+
+const cropQuery = z.object({
+  bounds: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.tuple([mapLongitude, latitude, mapLongitude, latitude].map(numeric)))
+    .transform(([west, south, east, north]) => ({ west, south, east, north }))
+    .refine(
+      ({ west, south, east, north }) => west < east && south < north,
+      problem('Give west,south,east,north.', 'Gib West,Süd,Ost,Nord an.'),
+    )
+    .describe('west,south,east,north'),
+});
 
 const cropShape = z.object({
   land: z

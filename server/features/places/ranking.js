@@ -2,7 +2,7 @@
 import { distanceKm } from '../../../rules/distance.js';
 import { pointOf } from './place-index.js';
 
-const NEARNESS_POINTS = 2.5;
+const NEARNESS_POINTS = 3;
 const HALF_POINTS_KM = 100;
 const KM_PER_DEGREE = 111;
 

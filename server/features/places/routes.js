@@ -1,9 +1,12 @@
 import { z } from 'zod';
-import { placeQuery, pointQuery } from '../../../rules/input/places.js';
+import { latitude, longitude } from '../../../rules/input/point.js';
+import { line } from '../../../rules/input/text.js';
+import { limits } from '../../../rules/limits.js';
 import { isLink, parsePoint } from '../../../rules/map-links.js';
 import { SECOND } from '../../../rules/time.js';
 import { defineRefusals } from '../../http/refusals.js';
 import { listOf } from '../../http/shapes.js';
+import { lookingNear, numeric } from '../discovery/shapes.js';
 import { namePoint } from './labels.js';
 import { loadPlaceIndex } from './place-index.js';
 import { searchPlaces } from './search.js';
@@ -25,13 +28,14 @@ const refuse = defineRefusals({
   },
 });
 
-const placeShape = z.object({
-  label: z.string(),
-  name: z.string(),
-  area: z.string(),
-  lat: z.number(),
-  lng: z.number(),
+const pointShape = z.object({ lat: latitude, lng: longitude });
+
+const placeQuery = lookingNear({
+  q: line({ max: limits.searchText }),
+  limit: z.coerce.number().int().min(1).max(limits.pageSize).default(8),
 });
+
+const placeShape = pointShape.extend({ label: z.string(), name: z.string(), area: z.string() });
 
 const foundShape = placeShape.extend({
   match: z
@@ -42,7 +46,7 @@ const foundShape = placeShape.extend({
 async function findPlaces({ q, lat, lng, limit }, language) {
   const point = parsePoint(q);
   if (!point && isLink(q)) throw refuse.linkWithoutCoordinates();
-  if (point && !pointQuery.safeParse(point).success) throw refuse.coordinatesOutOfRange();
+  if (point && !pointShape.safeParse(point).success) throw refuse.coordinatesOutOfRange();
   const index = await loadPlaceIndex();
   if (point) return [{ ...namePoint(index, point, language), match: 'coordinates' }];
   const near = lat === undefined ? undefined : { lat, lng };
@@ -81,7 +85,7 @@ export default async function placeRoutes(app) {
     {
       schema: {
         summary: 'A point under the name of its nearest place',
-        querystring: pointQuery,
+        querystring: z.object({ lat: numeric(latitude), lng: numeric(longitude) }),
         response: { 200: placeShape },
       },
     },

@@ -69,7 +69,7 @@ test('bad input is refused, naming the field and the cause', async () => {
     ['/places', { q: 'Lima', lat: 12 }, 'lng', /together/],
     ['/places/nearest', { lat: 91, lng: 0 }, 'lat', /90 or less/],
     ['/places/nearest', { lat: 0, lng: -181 }, 'lng', /-180 or more/],
-    ['/places/nearest', { lat: '', lng: 0 }, 'lat', /number/],
+    ['/places/nearest', { lat: 'north', lng: 0 }, 'lat', /number/],
     ['/map', { bounds: '10,50,9,51' }, 'bounds', /west,south,east,north/],
     ['/map', { bounds: '10,50,11,95' }, 'bounds.3', /90 or less/],
   ];
