@@ -1,5 +1,1 @@
-import { Screen } from '../../components';
-
-export default function Route() {
-  return <Screen title="saved" />;
-}
+export { SavedScreen as default } from '../../features/saved/SavedScreen';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useAccountValue } from '../../hooks/useAccountValue';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { api } from '../../platform/api';
-import { useSavedProfile } from '../saved/queries';
+import { savedQuery, useSavedProfile } from '../saved/queries';
 
 export const feedKey = ['feed'];
 export const professionalsKey = ['professionals'];
@@ -14,7 +14,7 @@ const previewKey = (id) => ['professional-preview', id];
 /** Reloads all that depends on who recommends whom, on the circle, or on where home is. */
 export const refreshTrust = (queryClient) =>
   Promise.all(
-    [feedKey, professionalsKey, recommendationsKey].map((queryKey) =>
+    [feedKey, professionalsKey, recommendationsKey, savedQuery.queryKey].map((queryKey) =>
       queryClient.invalidateQueries({ queryKey }),
     ),
   );

@@ -2,19 +2,20 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { categoryById } from '../../../rules/categories.js';
 import { searchSaved, sortSaved } from '../../../rules/saved-search.js';
 import { Avatar, Card, Icon, Tappable, Text } from '../../components';
+import { categoryName } from '../profile/category';
+import { useOpenProfile } from '../profile/queries';
 import { useSaved } from './queries';
 
 const SHOWN = 3;
 
 function Match({ row: { professional, note } }) {
-  const { i18n } = useTranslation();
-  const { id, displayName, photoUrl, category } = professional;
+  const openProfile = useOpenProfile();
+  const { displayName, photoUrl, category } = professional;
   return (
     <Tappable
-      onPress={() => router.push(`/pro/${id}`)}
+      onPress={() => openProfile(professional)}
       className="min-h-touch flex-row items-center gap-3 py-1"
     >
       <Avatar name={displayName} photoUrl={photoUrl} size={40} square />
@@ -23,7 +24,7 @@ function Match({ row: { professional, note } }) {
           {displayName}
         </Text>
         <Text variant="secondary" numberOfLines={1}>
-          {[categoryById[category].name[i18n.language], note].filter(Boolean).join(' · ')}
+          {[categoryName(category), note].filter(Boolean).join(' · ')}
         </Text>
       </View>
       <Icon name="chevron-forward" size={18} />

@@ -1,0 +1,103 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Avatar, Badge, Card, Icon, IconButton, Tappable, Text } from '../../components';
+import { useDistanceText } from '../places/useDistanceText';
+import { categoryName } from '../profile/category';
+import { useOpenProfile } from '../profile/queries';
+import { TrustLine } from '../profile/TrustLine';
+import { Note } from './Note';
+import { RowActions } from './RowActions';
+import { SwipeToRemove } from './SwipeToRemove';
+import { useSavedActions } from './useSavedActions';
+
+function Summary({ row: { professional, available }, name }) {
+  const { t } = useTranslation('saved');
+  const distanceText = useDistanceText();
+  const facts = [
+    professional && categoryName(professional.category),
+    available && distanceText(professional.distanceKm),
+  ].filter(Boolean);
+  return (
+    <>
+      <Avatar name={professional?.displayName} photoUrl={professional?.photoUrl} size={60} square />
+      <View className="flex-1 items-start gap-0.5">
+        <Text variant="name" numberOfLines={2} tone={available ? 'heading' : 'secondary'}>
+          {name}
+        </Text>
+        {facts.length > 0 && <Text variant="secondary">{facts.join(' · ')}</Text>}
+        {!available && (
+          <Badge tone="secondary" icon="eye-off">
+            {t('unavailable')}
+          </Badge>
+        )}
+      </View>
+    </>
+  );
+}
+
+export const SavedRow = memo(function SavedRow({ row, unsent, drafts, onEditNote, onSwiping }) {
+  const { t } = useTranslation('saved');
+  const openProfile = useOpenProfile();
+  const { remove } = useSavedActions();
+  const { professionalId: id, professional, available } = row;
+  const name = professional?.displayName ?? t('unnamed');
+  const editing = useStore(drafts, (all) => all[id] !== undefined);
+  const summary = <Summary row={row} name={name} />;
+  const summaryStyle = 'flex-1 flex-row items-center gap-3';
+
+  return (
+    <SwipeToRemove id={id} disabled={editing} onRemove={() => remove(row)} onSwiping={onSwiping}>
+      <Card role="group" aria-label={name} padded={false} className="gap-3 p-3">
+        <View className="flex-row items-start">
+          {available ? (
+            <Tappable onPress={() => openProfile(professional)} className={summaryStyle}>
+              {summary}
+            </Tappable>
+          ) : (
+            <View className={summaryStyle}>{summary}</View>
+          )}
+          <IconButton
+            icon="trash-outline"
+            variant="plain"
+            tone="secondary"
+            label={t('removeName', { name })}
+            onPress={() => remove(row)}
+          />
+        </View>
+        {available && <TrustLine professional={professional} />}
+        <Note row={row} name={name} drafts={drafts} onEdit={() => onEditNote(row)} />
+        {unsent && (
+          <View className="flex-row items-center gap-1">
+            <Icon name="time-outline" size={14} />
+            <Text variant="caption">{t('unsent')}</Text>
+          </View>
+        )}
+        {available && !editing && <RowActions professional={professional} />}
+      </Card>
+    </SwipeToRemove>
+  );
+});
+
+export function PickableRow({ row, picked, onToggle }) {
+  const name = row.professional.displayName;
+  return (
+    <Card
+      role="checkbox"
+      label={name}
+      aria-checked={picked}
+      tinted={picked}
+      padded={false}
+      onPress={() => onToggle(row)}
+      className="flex-row items-center gap-3 p-3"
+    >
+      <Summary row={row} name={name} />
+      <Icon
+        name={picked ? 'checkmark-circle' : 'ellipse-outline'}
+        size={28}
+        tone={picked ? 'brand' : 'secondary'}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,177 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStore } from 'zustand';
+import { prepareSearch, savedOrders, searchSaved, sortSaved } from '../../../rules/saved-search.js';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  EmptyState,
+  IconButton,
+  Notice,
+  Screen,
+  SearchBox,
+} from '../../components';
+import { toast } from '../../platform/toast';
+import { savedQuery, useSaved } from './queries';
+import { SavedList } from './SavedList';
+import { SavedMap } from './SavedMap';
+import { MOST_SHARED_AT_ONCE, shareProfessionals } from './share';
+
+const orderIcons = {
+  recent: 'time-outline',
+  trust: 'shield-checkmark-outline',
+  distance: 'navigate-outline',
+};
+
+/** The search text. Home hands one over as `?q=`. */
+function useSearchText() {
+  const { q: handedOver } = useLocalSearchParams();
+  const [text, setText] = useState('');
+  useEffect(() => {
+    if (!handedOver) return;
+    setText(String(handedOver));
+    router.setParams({ q: undefined });
+  }, [handedOver]);
+  return [text, setText];
+}
+
+function usePicking(rows) {
+  const { t } = useTranslation('saved');
+  const [ids, setIds] = useState(null);
+
+  function toggle({ professionalId }) {
+    if (ids.includes(professionalId)) setIds(ids.filter((id) => id !== professionalId));
+    else if (ids.length < MOST_SHARED_AT_ONCE) setIds([...ids, professionalId]);
+    else toast(t('sharing.limit', { count: MOST_SHARED_AT_ONCE }));
+  }
+
+  function share() {
+    const picked = rows.filter((row) => row.available && ids.includes(row.professionalId));
+    shareProfessionals(picked.map((row) => row.professional));
+    setIds(null);
+  }
+
+  return {
+    picking: ids && { ids, toggle, share, cancel: () => setIds(null) },
+    start: () => setIds([]),
+  };
+}
+
+function Empty({ searchText }) {
+  const { t } = useTranslation('saved');
+  return searchText ? (
+    <EmptyState
+      icon="search"
+      title={t('noMatch.title')}
+      text={t('noMatch.text', { query: searchText })}
+    />
+  ) : (
+    <EmptyState
+      icon="bookmark"
+      title={t('empty.title')}
+      text={t('empty.text')}
+      action={{ title: t('empty.action'), onPress: () => router.navigate('/') }}
+    />
+  );
+}
+
+export function SavedScreen() {
+  const { t } = useTranslation('saved');
+  const queryClient = useQueryClient();
+  const { query, rows, unsentIds } = useSaved();
+  const [searchText, setSearchText] = useSearchText();
+  const [order, setOrder] = useState('recent');
+  const [grouped, setGrouped] = useState(false);
+  const [mapWanted, setMapWanted] = useState(false);
+  const [drafts] = useState(() => createStore(() => ({})));
+  const { picking, start: startPicking } = usePicking(rows);
+
+  useFocusEffect(useCallback(() => void queryClient.prefetchQuery(savedQuery), [queryClient]));
+  useEffect(() => prepareSearch(rows), [rows]);
+
+  const found = useMemo(
+    () => sortSaved(searchSaved(rows, searchText), order),
+    [rows, searchText, order],
+  );
+  const reachable = useMemo(() => found.filter((row) => row.available), [found]);
+  const anyAvailable = rows.some((row) => row.available);
+  const onMap = mapWanted && anyAvailable && !picking;
+
+  const actions = picking ? (
+    <Button
+      small
+      icon="share-outline"
+      title={t('sharing.confirm', { count: picking.ids.length })}
+      disabled={picking.ids.length === 0}
+      onPress={picking.share}
+    />
+  ) : (
+    anyAvailable && (
+      <>
+        <IconButton icon="share-outline" label={t('sharing.start')} onPress={startPicking} />
+        <IconButton
+          icon={onMap ? 'list' : 'map-outline'}
+          label={t(onMap ? 'showList' : 'showMap')}
+          onPress={() => setMapWanted(!onMap)}
+        />
+      </>
+    )
+  );
+
+  return (
+    <Screen
+      title={t(picking ? 'sharing.title' : 'title')}
+      back={picking?.cancel}
+      actions={actions}
+      updatedAt={query.dataUpdatedAt}
+    >
+      {rows.length > 0 && (
+        <View className={`gap-1 px-4 ${onMap ? 'pb-3' : ''}`}>
+          <SearchBox value={searchText} onChangeText={setSearchText} placeholder={t('search')} />
+          {picking && <Notice icon="lock-closed" text={t('sharing.hint')} className="my-1" />}
+          {!picking && !onMap && (
+            <ChipRow>
+              <View role="radiogroup" aria-label={t('sortBy')} className="flex-row gap-2">
+                {savedOrders.map((choice) => (
+                  <Chip
+                    key={choice}
+                    role="radio"
+                    icon={orderIcons[choice]}
+                    title={t(`order.${choice}`)}
+                    selected={choice === order}
+                    onPress={() => setOrder(choice)}
+                  />
+                ))}
+              </View>
+              <Chip
+                icon="albums-outline"
+                title={t('group')}
+                selected={grouped}
+                onPress={() => setGrouped(!grouped)}
+              />
+            </ChipRow>
+          )}
+        </View>
+      )}
+      {onMap ? (
+        <SavedMap rows={reachable} />
+      ) : (
+        <SavedList
+          // What was saved offline shows even if the list itself has never loaded.
+          query={rows.length > 0 ? { ...query, data: rows } : query}
+          rows={picking ? reachable : found}
+          grouped={grouped}
+          arrangement={[searchText, order, grouped].join()}
+          unsentIds={unsentIds}
+          drafts={drafts}
+          picking={picking}
+          empty={<Empty searchText={rows.length > 0 && searchText.trim()} />}
+        />
+      )}
+    </Screen>
+  );
+}

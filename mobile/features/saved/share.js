@@ -1,0 +1,14 @@
+import { i18n } from '../../platform/i18n';
+import { shareText } from '../../platform/share';
+import { categoryName } from '../profile/category';
+
+export const MOST_SHARED_AT_ONCE = 10;
+
+const describe = ({ displayName, category, publicUrl }) =>
+  `${displayName} (${categoryName(category)})\n${publicUrl}`;
+
+/** Takes profiles, not rows, so that a private note can't slip in. */
+export function shareProfessionals(professionals) {
+  const intro = professionals.length > 1 ? [i18n.t('saved:sharing.intro')] : [];
+  return shareText([...intro, ...professionals.map(describe)].join('\n\n'));
+}

@@ -1,0 +1,119 @@
+import { sql } from 'kysely';
+import { limits } from '../../../rules/limits.js';
+import { inTransaction } from '../../database/transaction.js';
+import { defineRefusals } from '../../http/refusals.js';
+import { viewerOf } from '../discovery/viewer.js';
+import { loadProfiles } from '../professionals/profiles.js';
+import { refuse as refuseProfile } from '../professionals/records.js';
+
+const refuse = defineRefusals({
+  savedFull: {
+    status: 409,
+    en: `You can save up to ${limits.saved.toLocaleString('en')} professionals. Remove one first.`,
+    de: `Du kannst dir bis zu ${limits.saved.toLocaleString('de')} Profis merken. Entferne zuerst einen.`,
+  },
+});
+
+/** Newest first. `after` is the `[savedAt, professionalId]` of the row before the first. */
+export function savedRows({ db }, user, { count, after }) {
+  return db
+    .selectFrom('savedPros')
+    .selectAll()
+    .where('userId', '=', user.id)
+    .$if(Boolean(after), (query) =>
+      query.where(sql`(saved_at, professional_id) < (${after[0]}, ${after[1]})`),
+    )
+    .orderBy('savedAt', 'desc')
+    .orderBy('professionalId', 'desc')
+    .limit(count)
+    .execute();
+}
+
+// Someone who is leaving and someone behind a block look the same: neither has a name.
+const namesOfUnpublished = ({ db }, user, ids) =>
+  db
+    .selectFrom('professionals as p')
+    .innerJoin('users as owner', 'owner.id', 'p.userId')
+    .select(['p.id', 'p.category', 'owner.displayName'])
+    .where('p.id', '=', sql`any(${ids}::uuid[])`)
+    .where('p.published', '=', false)
+    .where('owner.status', '=', 'active')
+    .where(
+      'owner.id',
+      'not in',
+      db.selectFrom('barred').select('otherId').where('userId', '=', user.id),
+    )
+    .execute();
+
+/** Each row with as much of its professional as the user may see now. */
+export async function withProfessionals(context, user, rows) {
+  if (rows.length === 0) return [];
+  const ids = rows.map(({ professionalId }) => professionalId);
+  const profiles = await loadProfiles(context, viewerOf(user), ids);
+  const names = profiles.length < ids.length ? await namesOfUnpublished(context, user, ids) : [];
+  return rows.map((row) => {
+    const isTarget = ({ id }) => id === row.professionalId;
+    const profile = profiles.find(isTarget);
+    return {
+      ...row,
+      available: Boolean(profile),
+      professional: profile ?? names.find(isTarget) ?? null,
+    };
+  });
+}
+
+async function requireSavable({ db }, user, professionalId, savedEarlier) {
+  const found = await db
+    .selectFrom('professionals as p')
+    .select('p.id')
+    .where('p.id', '=', professionalId)
+    // A save made offline, or brought back by Undo, keeps its note though the profile has closed.
+    .$if(!savedEarlier, (query) => query.where(viewerOf(user).mayOpenProfile))
+    .executeTakeFirst();
+  if (!found) throw refuseProfile.profileUnavailable();
+
+  const { count } = await db
+    .selectFrom('savedPros')
+    .select(sql`count(*)::int`.as('count'))
+    .where('userId', '=', user.id)
+    .executeTakeFirst();
+  if (count >= limits.saved) throw refuse.savedFull();
+}
+
+// A device's clock may be wrong, in either direction.
+const between = (earliest, time, latest) => new Date(Math.min(Math.max(earliest, time), latest));
+
+/** Saves a professional, or changes the note. The last write to arrive wins. */
+export const saveProfessional = (outer, user, professionalId, { note, savedAt }) =>
+  inTransaction(outer, async (context) => {
+    const { db, clock } = context;
+    const key = { userId: user.id, professionalId };
+    // One save at a time for each user, so that the limit holds.
+    await db.selectFrom('users').select('id').where('id', '=', user.id).forNoKeyUpdate().execute();
+
+    const existing = await db
+      .updateTable('savedPros')
+      .set({ note: note === undefined ? sql`note` : (note ?? '') })
+      .where((where) => where.and(key))
+      .returningAll()
+      .executeTakeFirst();
+    if (existing) return existing;
+
+    await requireSavable(context, user, professionalId, Boolean(savedAt));
+    const now = clock.now();
+    return db
+      .insertInto('savedPros')
+      .values({
+        ...key,
+        note: note ?? '',
+        savedAt: savedAt ? between(user.createdAt, new Date(savedAt), now) : now,
+      })
+      .returningAll()
+      .executeTakeFirst();
+  });
+
+export const removeSaved = ({ db }, user, professionalId) =>
+  db
+    .deleteFrom('savedPros')
+    .where((where) => where.and({ userId: user.id, professionalId }))
+    .execute();
