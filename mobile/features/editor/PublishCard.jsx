@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, IconButton, SettingsRow, Sheet, SwitchRow, Text } from '../../components';
+import { copyText } from '../../platform/clipboard';
+import { shareText } from '../../platform/share';
+import { AskForRecommendation } from '../recommendations/AskForRecommendation';
+
+function PublicLink({ profile }) {
+  const { t } = useTranslation('editor');
+  return (
+    <>
+      <View className="flex-row items-center gap-1 rounded-control bg-fill py-2 pl-3 pr-1">
+        <View className="flex-1">
+          <Text variant="caption">{t('publish.link')}</Text>
+          <Text selectable variant="secondary" tone="heading">
+            {profile.publicUrl}
+          </Text>
+        </View>
+        <IconButton
+          icon="copy-outline"
+          variant="plain"
+          label={t('publish.copy')}
+          onPress={() => copyText(profile.publicUrl)}
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          small
+          icon="share-outline"
+          title={t('common:share')}
+          disabled={!profile.published}
+          className="grow"
+          onPress={() => shareText(profile.publicUrl)}
+        />
+        <Button
+          small
+          variant="outlined"
+          icon="eye-outline"
+          title={t('publish.preview')}
+          className="grow"
+          onPress={() => router.push(`/pro/${profile.id}`)}
+        />
+      </View>
+    </>
+  );
+}
+
+export function PublishCard({ profile, form }) {
+  const { t } = useTranslation('editor');
+  const [asking, setAsking] = useState(false);
+  const { published } = form.values;
+  return (
+    <>
+      <Card className="gap-3">
+        <SwitchRow
+          icon={published ? 'globe' : 'eye-off'}
+          title={t('publish.title')}
+          text={t(published ? 'publish.on' : 'publish.off')}
+          value={published}
+          disabled={form.saving}
+          onChange={form.setPublished}
+        />
+        {profile && <PublicLink profile={profile} />}
+      </Card>
+      {published && (
+        <SettingsRow
+          icon="qr-code"
+          title={t('recommendations:ask.title')}
+          text={t('publish.askHint')}
+          onPress={() => setAsking(true)}
+        />
+      )}
+      {asking && (
+        <Sheet title={t('recommendations:ask.title')} onClose={() => setAsking(false)}>
+          <AskForRecommendation slug={profile.slug} />
+        </Sheet>
+      )}
+    </>
+  );
+}

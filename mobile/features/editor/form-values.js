@@ -1,0 +1,50 @@
+import { hashKey } from '@tanstack/react-query';
+import { roundToArea } from '../../../rules/distance.js';
+
+const USUAL_RADIUS_KM = 25;
+
+const blankValues = (me) => ({
+  category: '',
+  bio: '',
+  services: [],
+  socialLinks: [],
+  lat: me.homeLat,
+  lng: me.homeLng,
+  areaLabel: me.homeLabel ?? '',
+  radiusKm: USUAL_RADIUS_KM,
+  published: false,
+  exactAddress: false,
+});
+
+/** What the form starts from: the saved profile, or the user's home area. */
+export function valuesOf(profile, me) {
+  if (!profile) return blankValues(me);
+  const { category, bio, services, socialLinks, lat, lng, areaLabel, radiusKm, published } =
+    profile;
+  const rounded = roundToArea(profile);
+  const exactAddress = rounded.lat !== lat || rounded.lng !== lng;
+  return {
+    category,
+    bio,
+    services,
+    socialLinks,
+    lat,
+    lng,
+    areaLabel,
+    radiusKm,
+    published,
+    exactAddress,
+  };
+}
+
+/** The point is public, so the exact one leaves the device only when the user chose to show it. */
+export const withPublicPoint = (profile, exactAddress) =>
+  exactAddress ? profile : { ...profile, ...roundToArea(profile) };
+
+/** The edits that change something in `values`, or null if none does. */
+export function differences(edits, values) {
+  const changed = Object.entries(edits ?? {}).filter(
+    ([name, value]) => hashKey([value]) !== hashKey([values[name]]),
+  );
+  return changed.length > 0 ? Object.fromEntries(changed) : null;
+}

@@ -1,0 +1,78 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeIssue } from '../../../rules/input/describe.js';
+import { professionalInput } from '../../../rules/input/professional.js';
+import { useAccountValue } from '../../hooks/useAccountValue';
+import { errorMessage } from '../../platform/api-error';
+import { useMe } from '../../platform/session';
+import { toast } from '../../platform/toast';
+import { differences, valuesOf, withPublicPoint } from './form-values';
+import { useSaveProfile } from './queries';
+
+// Kept on the device too, for the exits that can't ask first, such as a reload or a killed app.
+function useStoredEdits() {
+  const [stored, store] = useAccountValue('profile-edits', null, { persist: true });
+  const [edits, setEdits] = useState(stored);
+  const keep = useEffectEvent(store);
+  useEffect(() => void keep(edits), [edits]);
+
+  function discard() {
+    setEdits(null);
+    // The screen may close before the effect runs.
+    store(null);
+  }
+  return { edits, setEdits, discard };
+}
+
+function errorsIn(values, language) {
+  const issues = professionalInput.safeParse(values).error?.issues ?? [];
+  return Object.fromEntries(issues.map((issue) => [issue.path[0], describeIssue(issue, language)]));
+}
+
+/** The saved profile with the user's edits laid over it, so a refetch can't undo those. */
+export function useProfileForm(profile) {
+  const { t, i18n } = useTranslation('editor');
+  const saved = valuesOf(profile, useMe());
+  const saving = useSaveProfile();
+  const { edits, setEdits, discard } = useStoredEdits();
+  // What the last refused attempt to save wanted besides the edits. Errors show only after one.
+  const [attempt, setAttempt] = useState(null);
+
+  const values = { ...saved, ...edits };
+  const errors = attempt ? errorsIn({ ...values, ...attempt }, i18n.language) : {};
+
+  function save(change = {}, message = t('saved')) {
+    const { data } = professionalInput.safeParse({ ...values, ...change });
+    setAttempt(data ? null : change);
+    if (!data) return;
+    saving.mutate(withPublicPoint(data, values.exactAddress), {
+      onSuccess() {
+        // What was typed while the save was under way is still unsaved.
+        setEdits((latest) => differences(latest, values));
+        toast(message);
+      },
+    });
+  }
+
+  // Unpublishing must not wait for half-finished edits, so it leaves them unsaved.
+  const unpublish = () =>
+    saving.mutate(professionalInput.parse({ ...saved, published: false }), {
+      onSuccess: () => toast(t('unpublished')),
+    });
+
+  return {
+    values,
+    errors,
+    discard() {
+      discard();
+      setAttempt(null);
+      saving.reset();
+    },
+    unsaved: differences(edits, saved) !== null,
+    saving: saving.isPending,
+    failure: saving.error && errorMessage(saving.error),
+    change: (changes) => setEdits((earlier) => ({ ...earlier, ...changes })),
+    save: () => save(),
+    setPublished: (published) => (published ? save({ published }, t('published')) : unpublish()),
+  };
+}
