@@ -1,0 +1,85 @@
+import { PLUS_PERIOD_DAYS, PLUS_PRODUCT_ID } from '../../../rules/plans.js';
+import { DAY, later } from '../../../rules/time.js';
+import { inTransaction } from '../../database/transaction.js';
+import { defineRefusals } from '../../http/refusals.js';
+import { sha256 } from '../auth/hashes.js';
+
+const refuse = defineRefusals({
+  purchasesUnavailable: {
+    status: 403,
+    en: 'This server does not accept purchases: it is not connected to an app store.',
+    de: 'Dieser Server nimmt keine Käufe an: Er ist mit keinem App-Store verbunden.',
+  },
+  receiptInvalid: {
+    status: 400,
+    field: 'receipt',
+    en: 'The store did not confirm this purchase.',
+    de: 'Der Store hat diesen Kauf nicht bestätigt.',
+  },
+  receiptUsed: {
+    status: 409,
+    field: 'receipt',
+    en: 'This purchase belongs to another Goodword account.',
+    de: 'Dieser Kauf gehört zu einem anderen Goodword-Konto.',
+  },
+});
+
+/** A condition that the user in this column has Plus. It reads the clock, so a lapse needs no sweep. */
+export const hasPlus =
+  ({ db, clock }, userIdColumn) =>
+  (where) =>
+    where.exists(
+      db
+        .selectFrom('entitlements as entitlement')
+        .select('entitlement.userId')
+        .whereRef('entitlement.userId', '=', userIdColumn)
+        .where('entitlement.expiresAt', '>', clock.now()),
+    );
+
+/** `expiresAt` is when Plus ends or ended, and null for someone who never had it. */
+export async function planOf({ db, clock }, userId) {
+  const { expiresAt } = await db
+    .selectFrom('entitlements')
+    .select(({ fn }) => fn.max('expiresAt').as('expiresAt'))
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return { tier: expiresAt > clock.now() ? 'plus' : 'free', expiresAt };
+}
+
+async function endOfNextPeriod(context, userId) {
+  const { tier, expiresAt } = await planOf(context, userId);
+  return later(tier === 'plus' ? expiresAt : context.clock.now(), PLUS_PERIOD_DAYS * DAY);
+}
+
+/** Stores what a receipt proves. Sending it again adds no time, and no other account can use it. */
+export async function redeemReceipt(outer, user, { receipt, platform }) {
+  if (!outer.receipts.available) throw refuse.purchasesUnavailable();
+  const purchase = await outer.receipts.check({ receipt, platform });
+  if (purchase?.productId !== PLUS_PRODUCT_ID) throw refuse.receiptInvalid();
+
+  return inTransaction(outer, async (context) => {
+    const entitlement = await context.db
+      .insertInto('entitlements')
+      .values({
+        // A store's id for a purchase may be too long for an index.
+        purchaseId: sha256(purchase.purchaseId),
+        userId: user.id,
+        productId: purchase.productId,
+        platform,
+        expiresAt: purchase.expiresAt ?? (await endOfNextPeriod(context, user.id)),
+      })
+      .onConflict((conflict) =>
+        conflict
+          .column('purchaseId')
+          // The store's date wins, since a renewal or a refund moves it.
+          .doUpdateSet(({ ref }) => ({
+            expiresAt: purchase.expiresAt ?? ref('entitlements.expiresAt'),
+          }))
+          .where('entitlements.userId', '=', user.id),
+      )
+      .returningAll()
+      .executeTakeFirst();
+    if (!entitlement) throw refuse.receiptUsed();
+    return { ...entitlement, active: entitlement.expiresAt > context.clock.now() };
+  });
+}

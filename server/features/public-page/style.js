@@ -1,0 +1,72 @@
+import { createHash } from 'node:crypto';
+import { colors, fontFamily, fontSizes, layout, radii, shadows } from '../../../rules/tokens.js';
+
+const variables = (palette) =>
+  Object.entries(palette)
+    .map(([name, value]) => `--${name}:${value}`)
+    .join(';');
+
+export const style = `
+  :root { color-scheme: light dark; ${variables(colors.light)} }
+  @media (prefers-color-scheme: dark) { :root { ${variables(colors.dark)} } }
+  * { box-sizing: border-box; margin: 0; padding: 0 }
+  body {
+    max-width: ${layout.content}px; margin: auto; padding: ${layout.gutter}px;
+    background: var(--page); color: var(--body);
+    font: ${fontSizes.body}px/1.5 ${fontFamily}; overflow-wrap: anywhere
+  }
+  a { color: var(--brand); text-decoration: none }
+  a:hover, a:active { opacity: .8 }
+  ul { list-style: none }
+  svg { flex: none; width: 18px; height: 18px }
+  h1, h2 { color: var(--heading); line-height: 1.25 }
+  h1 { font-size: ${fontSizes.pageTitle}px }
+  h2 { font-size: ${fontSizes.sheetTitle}px; margin-bottom: 8px }
+  .wordmark { display: inline-block; font-size: ${fontSizes.wordmark}px; font-weight: 300; color: var(--heading) }
+  .wordmark b { font-weight: 700; color: var(--brand) }
+  section {
+    margin-top: ${layout.cardGap}px; padding: 20px; overflow: hidden;
+    background: var(--card); border-radius: ${radii.card}px; box-shadow: ${shadows.card}
+  }
+  .summary { display: flex; gap: 16px; justify-content: space-between; align-items: center; margin-top: 16px }
+  .portrait {
+    flex: none; width: min(34vw, 168px); height: auto; aspect-ratio: 1;
+    border-radius: ${radii.sheet}px; object-fit: cover; background: var(--tint)
+  }
+  .facts li, .links a { display: flex; gap: 12px; align-items: center; min-height: ${layout.touchTarget}px; font-weight: 500 }
+  .disc { flex: none; display: grid; place-items: center; width: 32px; height: 32px; border-radius: 50%; background: var(--pill); color: var(--onPill) }
+  .bio { margin-top: 16px; white-space: pre-line }
+  .actions {
+    display: flex; flex-wrap: wrap; gap: 12px; margin: 20px -20px -20px; padding: 16px 20px;
+    background: var(--conversation); border-top: 1px solid var(--line)
+  }
+  .pill {
+    display: inline-flex; flex: 1; gap: 8px; justify-content: center; align-items: center;
+    min-height: ${layout.touchTarget}px; padding: 0 20px; border: 1px solid var(--inputBorder); border-radius: 99px;
+    background: var(--card); color: var(--heading); font-weight: 600; white-space: nowrap
+  }
+  .filled { background: var(--brand); border-color: var(--brand); color: var(--onBrand) }
+  .services li { display: flex; gap: 16px; justify-content: space-between; padding: 12px 0 }
+  .services li + li { border-top: 1px solid var(--line) }
+  .services b { flex: none; max-width: 55%; text-align: end; color: var(--heading); font-weight: 600 }
+  .gallery { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(30%, 150px), 1fr)); gap: 8px; margin-top: 12px }
+  .gallery img { display: block; width: 100%; aspect-ratio: 1; object-fit: cover; border-radius: ${radii.control}px; background: var(--fill) }
+  .gallery li:first-child { grid-column: 1 / -1 }
+  .gallery li:first-child img { aspect-ratio: 4 / 3 }
+  .notice { display: grid; gap: 8px; justify-items: center; padding: 32px 20px; text-align: center }
+  .notice h2 { margin: 0 }
+  .notice p { margin-bottom: 8px; color: var(--secondary) }
+  .notice .disc { width: 64px; height: 64px }
+  .notice .disc svg { width: 30px; height: 30px }
+`
+  .replace(/\s+/g, ' ')
+  .trim();
+
+export const contentSecurityPolicy = [
+  "default-src 'none'",
+  "img-src 'self'",
+  `style-src 'sha256-${createHash('sha256').update(style).digest('base64')}'`,
+  "base-uri 'none'",
+  "form-action 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
