@@ -13,6 +13,9 @@ export const limits = {
   contactsPerMatch: 5000,
   contactsPerDay: 10000,
   connections: 5000,
+  requestsPerDay: 500,
+  lookupsPerDay: 50,
+  lookupDays: 30,
   saved: 5000,
   savedNote: 200,
 
@@ -34,5 +37,7 @@ export const limits = {
   documentBytes: 20 * MEGABYTE,
   imagePixels: 120_000_000,
 
+  reportDetails: 500,
+  reportsPerDay: 50,
   erasureDays: 30,
 };

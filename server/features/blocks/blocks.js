@@ -1,0 +1,48 @@
+import { sql } from 'kysely';
+import { inTransaction } from '../../database/transaction.js';
+import { page } from '../../http/shapes.js';
+import { person } from '../account/users.js';
+import { endConnection } from '../circle/connections.js';
+import { announceCircleChange, lockPair, pairOf } from '../circle/pairs.js';
+import { refuse } from '../circle/refusals.js';
+
+/** Ends the connection. Everything else that a block stops reads the `barred` view. */
+export const block = (outer, user, blockedId) =>
+  inTransaction(outer, async (context) => {
+    if (blockedId === user.id) throw refuse.thatIsYou();
+    const pair = pairOf(user.id, blockedId);
+    if ((await lockPair(context, pair)).length < 2) throw refuse.personUnavailable();
+    await context.db
+      .insertInto('blocks')
+      .values({ blockerId: user.id, blockedId, createdAt: context.clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await endConnection(context, pair, 'removed');
+    await announceCircleChange(context, [user.id, blockedId]);
+  });
+
+export async function unblock(context, user, blockedId) {
+  const lifted = await context.db
+    .deleteFrom('blocks')
+    .where((where) => where.and({ blockerId: user.id, blockedId }))
+    .returning('blockedId')
+    .executeTakeFirst();
+  if (lifted) await announceCircleChange(context, [user.id, blockedId]);
+}
+
+export async function listBlocked({ db }, user, { limit, cursor }) {
+  const rows = await db
+    .selectFrom('blocks')
+    .innerJoin('users', 'users.id', 'blockedId')
+    .select(['id', 'displayName', 'photoId', 'blocks.createdAt'])
+    .where((where) => where.and({ blockerId: user.id, status: 'active' }))
+    .$if(Boolean(cursor), (query) =>
+      query.where(sql`(blocks.created_at, id) < (${cursor[0]}, ${cursor[1]})`),
+    )
+    .orderBy('blocks.createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const { items, nextCursor } = page(rows, limit, (last) => [last.createdAt, last.id]);
+  return { items: items.map(person), nextCursor };
+}

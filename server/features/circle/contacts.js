@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import { limits } from '../../../rules/limits.js';
+import { DAY } from '../../../rules/time.js';
+import { person } from '../account/users.js';
+import { keyedHash } from '../auth/hashes.js';
+import { spendQuota } from '../auth/quotas.js';
+import { reachableBy } from './pairs.js';
+import { refuse } from './refusals.js';
+
+const contactQuota = { name: 'contacts', limit: limits.contactsPerDay, window: DAY };
+
+/** The people behind these hashes whom the user could still ask. The hashes are not kept. */
+export async function matchContacts(context, user, hashes) {
+  const phoneHashes = [...new Set(hashes)].map((hash) => keyedHash(context, hash));
+  if (!(await spendQuota(context, contactQuota, user.id, phoneHashes.length))) {
+    throw refuse.tooManyContacts();
+  }
+  const people = await context.db
+    .selectFrom('users')
+    .select(['id', 'displayName', 'photoId'])
+    .where(sql`phone_hash = any(${phoneHashes})`)
+    .where('id', '<>', user.id)
+    .where('displayName', '<>', '')
+    .where(reachableBy(user.id))
+    .where(
+      sql`not exists (select from connections
+        where user_a = least(users.id, ${user.id}) and user_b = greatest(users.id, ${user.id})
+          and state in ('pending', 'accepted'))`,
+    )
+    .orderBy(sql`lower(display_name)`)
+    .execute();
+  return people.map(person);
+}

@@ -1,0 +1,51 @@
+import { limits } from '../../../rules/limits.js';
+import { DAY, later } from '../../../rules/time.js';
+import { inTransaction } from '../../database/transaction.js';
+import { hashColumn, identifierHash } from '../auth/hashes.js';
+import { spendQuota } from '../auth/quotas.js';
+import { hasAsked, makeFriends } from './connections.js';
+import { announceRequestChange, lockPair, pairOf, reachableBy } from './pairs.js';
+import { refuse } from './refusals.js';
+
+const lookupQuota = { name: 'look-ups', limit: limits.lookupsPerDay, window: DAY };
+
+async function reachRecipient(context, sender, column, hash) {
+  const recipient = await context.db
+    .selectFrom('users')
+    .select('id')
+    .where(column, '=', hash)
+    .where(reachableBy(sender.id))
+    .executeTakeFirst();
+  if (!recipient) return;
+  const pair = pairOf(sender.id, recipient.id);
+  await lockPair(context, pair);
+  if (await hasAsked(context, pair, recipient.id)) await makeFriends(context, sender, recipient.id);
+  else await announceRequestChange(context, [recipient.id]);
+}
+
+/** Asks whoever has this phone number or e-mail address. The answer holds only what was typed. */
+export const sendLookup = (outer, user, identifier) =>
+  inTransaction(outer, async (context) => {
+    const column = hashColumn[identifier.kind];
+    const hash = identifierHash(context, identifier);
+    if (user[column] === hash) throw refuse.thatIsYou();
+    if (context.settings.rateLimits && !(await spendQuota(context, lookupQuota, user.id))) {
+      throw refuse.tooManyLookups();
+    }
+    const fresh = { closed: false, createdAt: context.clock.now() };
+    const lookup = await context.db
+      .insertInto('lookups')
+      .values({ senderId: user.id, identifierHash: hash, typed: identifier.value, ...fresh })
+      .onConflict((conflict) => conflict.columns(['senderId', 'identifierHash']).doUpdateSet(fresh))
+      .returning(['id', 'typed', 'createdAt'])
+      .executeTakeFirst();
+    await reachRecipient(context, user, column, hash);
+    return { ...lookup, person: null };
+  });
+
+/** A look-up holds the address of someone who may never have joined, so it is not kept long. */
+export const forgetOldLookups = ({ db, clock }) =>
+  db
+    .deleteFrom('lookups')
+    .where('createdAt', '<=', later(clock.now(), -limits.lookupDays * DAY))
+    .execute();
