@@ -65,3 +65,7 @@ export function parseIdentifier(typed, region) {
   const lacksCountry = !knownCountry(region) && nationalNumber.test(text);
   return { problem: lacksCountry ? 'needsCountry' : 'invalid' };
 }
+
+/** A parsed identifier's `value`, with a phone number's digits in their usual groups. */
+export const formatIdentifier = (value) =>
+  parsePhoneNumberFromString(value, { extract: false })?.formatInternational() ?? value;

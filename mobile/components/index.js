@@ -10,6 +10,7 @@ export { Notice } from './Notice';
 export { OfflineBanner } from './OfflineBanner';
 export { PagedList } from './PagedList';
 export { ErrorState, QueryState, RefetchNotice } from './QueryState';
+export { RadioList } from './RadioList';
 export { SectionLabel, SettingsRow, SwitchRow } from './Rows';
 export { Screen } from './Screen';
 export { SearchBox } from './SearchBox';

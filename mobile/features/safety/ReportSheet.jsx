@@ -1,0 +1,57 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { reportInput, reportReasons } from '../../../rules/input/report.js';
+import { limits } from '../../../rules/limits.js';
+import { Button, FieldError, FormError, FormField, RadioList, Sheet, Text } from '../../components';
+import { useZodForm } from '../../hooks/useZodForm';
+import { api } from '../../platform/api';
+import { toast } from '../../platform/toast';
+
+function ReportForm({ target, onClose }) {
+  const { t } = useTranslation('safety');
+  const { control, formState, submit } = useZodForm(reportInput, {
+    defaultValues: { kind: target.kind, targetId: target.id, reason: null, details: '' },
+  });
+  const reason = useController({ control, name: 'reason' });
+
+  const send = submit(async (report) => {
+    await api.post('/reports', report);
+    onClose();
+    toast(t('report.sent'));
+  });
+
+  return (
+    <Sheet
+      title={t(`report.title.${target.kind}`)}
+      dirty={Boolean(formState.dirtyFields.details)}
+      onClose={onClose}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button title={t('report.send')} loading={formState.isSubmitting} onPress={send} />
+        </>
+      }
+    >
+      <Text variant="secondary">{t(`report.whoSees.${target.kind}`)}</Text>
+      <RadioList
+        label={t('report.reason')}
+        options={reportReasons.map((value) => ({ value, title: t(`report.reasons.${value}`) }))}
+        value={reason.field.value}
+        onChange={reason.field.onChange}
+      />
+      <FieldError message={reason.fieldState.error?.message} />
+      <FormField
+        multiline
+        control={control}
+        name="details"
+        label={t('report.details')}
+        max={limits.reportDetails}
+      />
+    </Sheet>
+  );
+}
+
+/** `target` is `{ kind: 'message' | 'recommendation', id }`. Without one, nothing shows. */
+export function ReportSheet({ target, onClose }) {
+  return target ? <ReportForm key={target.id} target={target} onClose={onClose} /> : null;
+}
