@@ -18,7 +18,7 @@ export function ProfessionalSummary({ professional, showArea = false }) {
     <View className="flex-row gap-3">
       <Avatar square size={60} name={displayName} photoUrl={photoUrl} />
       <View className="flex-1">
-        <Text variant="name" numberOfLines={2} className="pr-9">
+        <Text variant="name" numberOfLines={2} className="pr-9" testID="professional-name">
           {displayName}
         </Text>
         <Text variant="secondary" className="pr-6">

@@ -24,6 +24,7 @@ import { ContactActions, OwnerActions } from './ProfileActions';
 import { ProfileDetails } from './ProfileDetails';
 import { ProfileHero } from './ProfileHero';
 import { useProfile, useProfilePreview } from './queries';
+import { SafetyMenu } from './SafetyMenu';
 import { TrustCard } from './TrustCard';
 
 const nothing = <></>;
@@ -115,6 +116,7 @@ export function ProfileScreen() {
           onClose={() => router.setParams({ recommend: undefined })}
         />
       )}
+      {menuFor && <SafetyMenu recommendation={menuFor} onClose={() => setMenuFor(null)} />}
     </Screen>
   );
 }
