@@ -21,12 +21,6 @@ import { SavedList } from './SavedList';
 import { SavedMap } from './SavedMap';
 import { MOST_SHARED_AT_ONCE, shareProfessionals } from './share';
 
-const orderIcons = {
-  recent: 'time-outline',
-  trust: 'shield-checkmark-outline',
-  distance: 'navigate-outline',
-};
-
 /** The search text. Home hands one over as `?q=`. */
 function useSearchText() {
   const { q: handedOver } = useLocalSearchParams();
@@ -130,7 +124,7 @@ export function SavedScreen() {
       updatedAt={query.dataUpdatedAt}
     >
       {rows.length > 0 && (
-        <View className={`gap-1 px-4 ${onMap ? 'pb-3' : ''}`}>
+        <View className={`gap-1 px-4 ${onMap ? 'pb-3' : 'pb-1'}`}>
           <SearchBox value={searchText} onChangeText={setSearchText} placeholder={t('search')} />
           {picking && <Notice icon="lock-closed" text={t('sharing.hint')} className="my-1" />}
           {!picking && !onMap && (
@@ -140,19 +134,13 @@ export function SavedScreen() {
                   <Chip
                     key={choice}
                     role="radio"
-                    icon={orderIcons[choice]}
                     title={t(`order.${choice}`)}
                     selected={choice === order}
                     onPress={() => setOrder(choice)}
                   />
                 ))}
               </View>
-              <Chip
-                icon="albums-outline"
-                title={t('group')}
-                selected={grouped}
-                onPress={() => setGrouped(!grouped)}
-              />
+              <Chip title={t('group')} selected={grouped} onPress={() => setGrouped(!grouped)} />
             </ChipRow>
           )}
         </View>
