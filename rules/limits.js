@@ -31,11 +31,13 @@ export const limits = {
 
   message: 4000,
   amount: 1_000_000,
+  quoteDescription: 1000,
   quoteValidDays: { min: 1, max: 60 },
 
   imageBytes: 10 * MEGABYTE,
   documentBytes: 20 * MEGABYTE,
   imagePixels: 120_000_000,
+  uploadsPerDay: 300,
 
   reportDetails: 500,
   reportsPerDay: 50,

@@ -4,7 +4,8 @@ import { languageOf } from './language.js';
 
 /**
  * Lets signed-in apps open a socket, and returns `onEvent(name, schema, handle)`.
- * An event is acknowledged with what `handle` returns, or with `{ error }`.
+ * An event is acknowledged with what `handle` returns, or with `{ error }`. Given the option
+ * `answerEvent`, the same answer is also emitted under that name, with the payload's `id`.
  */
 export function serveSockets(app) {
   const { context } = app;
@@ -51,6 +52,8 @@ export function serveSockets(app) {
       if (!events.has(name)) return;
       queue = queue.then(async () => {
         const reply = await answer(socket, events.get(name), payload);
+        const { answerEvent } = events.get(name);
+        if (answerEvent) socket.emit(answerEvent, { id: payload?.id, ...reply });
         if (typeof acknowledge === 'function') acknowledge(reply);
       });
     });
@@ -59,5 +62,5 @@ export function serveSockets(app) {
   // Closing the transport, unlike a disconnect, makes apps reconnect by themselves.
   app.addHook('preClose', async () => void io.engine.close());
 
-  return (name, schema, handle) => events.set(name, { schema, handle });
+  return (name, schema, handle, options) => events.set(name, { schema, handle, ...options });
 }

@@ -1,0 +1,63 @@
+import { sql } from 'kysely';
+import { defineRefusals } from '../../http/refusals.js';
+
+export const refuse = defineRefusals({
+  conversationUnknown: {
+    status: 404,
+    en: 'This conversation is not available.',
+    de: 'Diese Unterhaltung ist nicht verfügbar.',
+  },
+  blocked: {
+    status: 403,
+    en: 'You can’t exchange messages with this person.',
+    de: 'Mit dieser Person kannst du keine Nachrichten austauschen.',
+  },
+  recipientDeleted: {
+    status: 403,
+    en: 'This person has deleted their account.',
+    de: 'Diese Person hat ihr Konto gelöscht.',
+  },
+});
+
+const bySide = (userId, asSeeker, asProvider) =>
+  sql`(case when conversations.seeker_id = ${userId}
+    then ${sql.ref(`conversations.${asSeeker}`)} else ${sql.ref(`conversations.${asProvider}`)} end)`;
+
+export const readSeqOf = (userId) => bySide(userId, 'seekerReadSeq', 'providerReadSeq');
+
+/** The user's conversations, and no others, as they see them. Every query on chat starts here. */
+export const conversationsOf = (db, userId) =>
+  db
+    .selectFrom('conversations')
+    .innerJoin('users as other', (join) =>
+      join.on('other.id', '=', bySide(userId, 'providerId', 'seekerId')),
+    )
+    .selectAll('conversations')
+    .select([
+      'other.id as otherId',
+      readSeqOf(userId).as('readSeq'),
+      bySide(userId, 'providerReadSeq', 'seekerReadSeq').as('otherReadSeq'),
+      sql`case when other.status <> 'active' then 'deleted'
+        when exists (select from barred where user_id = ${userId} and other_id = other.id) then 'blocked'
+        end`.as('closed'),
+    ])
+    .where((where) => where.or({ seekerId: userId, providerId: userId }));
+
+/** With `lock`, writers to the conversation take turns until the transaction ends. */
+export async function requireConversation({ db }, userId, id, { lock = false } = {}) {
+  const conversation = await conversationsOf(db, userId)
+    .where('conversations.id', '=', id)
+    .$if(lock, (query) => query.forNoKeyUpdate('conversations'))
+    .executeTakeFirst();
+  if (!conversation) throw refuse.conversationUnknown();
+  return conversation;
+}
+
+export function requireOpen({ closed }) {
+  if (closed) throw closed === 'blocked' ? refuse.blocked() : refuse.recipientDeleted();
+}
+
+export const membersOf = ({ seekerId, providerId }) => [seekerId, providerId];
+
+export const readColumn = (conversation, userId) =>
+  conversation.seekerId === userId ? 'seekerReadSeq' : 'providerReadSeq';

@@ -1,0 +1,129 @@
+import { afterCommit, inTransaction } from '../../database/transaction.js';
+import { defineRefusals } from '../../http/refusals.js';
+import { person } from '../account/users.js';
+import { notifyUser } from '../notifications/notify.js';
+import { recheckPending } from '../recommendations/verification.js';
+import { presentMessages } from './history.js';
+import { membersOf, readColumn, requireConversation, requireOpen } from './membership.js';
+
+const PREVIEW_LENGTH = 140;
+
+const refuse = defineRefusals({
+  idTaken: {
+    status: 409,
+    field: 'id',
+    en: 'Another message already has this id.',
+    de: 'Eine andere Nachricht hat bereits diese ID.',
+  },
+  attachmentUnknown: {
+    status: 400,
+    field: 'mediaId',
+    en: 'The attachment is no longer on the server. Send it again.',
+    de: 'Der Anhang liegt nicht mehr auf dem Server. Sende ihn erneut.',
+  },
+});
+
+/** The message as first stored, if this sender has sent this id here before. */
+export async function alreadySent(context, conversation, senderId, id) {
+  const row = await context.db
+    .selectFrom('messages')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!row) return null;
+  if (row.senderId !== senderId || row.conversationId !== conversation.id) throw refuse.idTaken();
+  return (await presentMessages(context, [row]))[0];
+}
+
+async function announce(context, conversation, message) {
+  const sender = await context.db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', message.senderId)
+    .executeTakeFirst();
+  context.realtime.emit(membersOf(conversation), 'message:new', message);
+  if (message.quote) context.realtime.emit(membersOf(conversation), 'quote:update', message.quote);
+  await notifyUser(context, conversation.otherId, {
+    kind: message.quote ? 'quotes' : 'messages',
+    event: message.kind === 'decision' ? message.quote.state : message.kind,
+    from: person(sender),
+    conversationId: conversation.id,
+    text: [...message.text].slice(0, PREVIEW_LENGTH).join(''),
+  });
+}
+
+/** Gives a message the next number of a conversation that the caller has locked. */
+export async function appendMessage(context, conversation, columns) {
+  const { db, clock } = context;
+  const seq = conversation.lastSeq + 1;
+  const createdAt = clock.now();
+  const row = await db
+    .insertInto('messages')
+    .values({ ...columns, conversationId: conversation.id, seq, createdAt })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!row) throw refuse.idTaken();
+
+  // A message from an outbox must not mark as read what its sender has yet to see.
+  const caughtUp = conversation.readSeq === conversation.lastSeq;
+  await db
+    .updateTable('conversations')
+    .set({
+      lastSeq: seq,
+      lastMessageAt: createdAt,
+      ...(caughtUp && { [readColumn(conversation, row.senderId)]: seq }),
+    })
+    .where('id', '=', conversation.id)
+    .execute();
+
+  if (seq === 1)
+    for (const userId of membersOf(conversation)) await recheckPending(context, userId);
+
+  const [message] = await presentMessages(context, [row]);
+  await afterCommit(context, (committed) => announce(committed, conversation, message));
+  return message;
+}
+
+async function kindOfOwnUpload({ db }, uploadedBy, id) {
+  const upload = await db
+    .selectFrom('media')
+    .select('kind')
+    .where((where) => where.and({ id, uploadedBy }))
+    .forShare()
+    .executeTakeFirst();
+  if (!upload) throw refuse.attachmentUnknown();
+  return upload.kind;
+}
+
+/** Resolves once the message is committed. Sending the same id again changes nothing. */
+export const sendMessage = (outer, senderId, { conversationId, id, text, mediaId }) =>
+  inTransaction(outer, async (context) => {
+    const conversation = await requireConversation(context, senderId, conversationId, {
+      lock: true,
+    });
+    // Asked first: a message that got through before a block is delivered, not refused.
+    const repeated = await alreadySent(context, conversation, senderId, id);
+    if (repeated) return repeated;
+
+    requireOpen(conversation);
+    const kind = mediaId ? await kindOfOwnUpload(context, senderId, mediaId) : 'text';
+    return appendMessage(context, conversation, { id, senderId, kind, text, mediaId });
+  });
+
+/** Moves the user's read mark forwards, never back or past the last message. */
+export async function markRead(context, userId, { conversationId, seq: wanted }) {
+  const conversation = await requireConversation(context, userId, conversationId);
+  const column = readColumn(conversation, userId);
+  const seq = Math.max(conversation.readSeq, Math.min(wanted, conversation.lastSeq));
+  await context.db
+    .updateTable('conversations')
+    .set(column, seq)
+    .where('id', '=', conversationId)
+    .where(column, '<', seq)
+    .execute();
+
+  const mark = { conversationId, userId, seq };
+  context.realtime.emit(conversation.closed ? [userId] : membersOf(conversation), 'read', mark);
+  return mark;
+}

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { fromMinorUnits } from '../../../rules/money.js';
+import { quoteExpiry, quoteState } from '../../../rules/quotes.js';
+
+export const quoteShape = z.object({
+  id: z.string(),
+  conversationId: z.string(),
+  description: z.string(),
+  amount: z.number(),
+  currency: z.string(),
+  validDays: z.number(),
+  state: z.enum(['sent', 'accepted', 'declined', 'expired']),
+  createdAt: z.date(),
+  expiresAt: z.date(),
+});
+
+/** Expiry is worked out on every read, so it never waits for a sweep. */
+export function presentQuote({ amountMinor, ...row }, now) {
+  const quote = {
+    ...row,
+    amount: fromMinorUnits(amountMinor, row.currency),
+    expiresAt: quoteExpiry(row.createdAt, row.validDays),
+  };
+  return { ...quote, state: quoteState(quote, now) };
+}
