@@ -64,8 +64,8 @@ const dark = {
   onInverse: '#0F172A',
   inverseBrand: '#1D4ED8',
 
-  land: '#1C2638',
-  water: '#0D1B33',
+  land: '#27334A',
+  water: '#101D36',
 };
 
 export const colors = { light, dark };

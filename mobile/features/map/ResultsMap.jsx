@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { categoryIcon, categoryName } from '../profile/category';
-import { boundsOf, cameraFitting } from './camera';
+import { boundsOf, cameraFitting, cameraUncovering } from './camera';
 import { clusterPins, groupsInView, openCluster } from './clusters';
 import { MapFrame } from './MapFrame';
 import { MapNotes } from './MapNotes';
@@ -10,6 +10,7 @@ import { MiniCard } from './MiniCard';
 import { OneSpotSheet } from './OneSpotSheet';
 
 const CLOSEST_FIT = 13;
+const MINI_CARD_REACH = 220;
 
 function useMarkers(groups, center, selected) {
   const { t } = useTranslation('map');
@@ -51,11 +52,20 @@ function Results({ view, pins, capped, center, onBoundsChange }) {
 
   function pressMarker(id) {
     const group = groups.find((candidate) => candidate.id === id);
-    setSelectedId(group?.pin?.id);
-    if (!group || group.pin) return;
-    const opened = openCluster(tree, group.clusterId, size);
-    if (opened.camera) view.moveTo(opened.camera);
-    else setOneSpot(opened.pins);
+    if (!group) return;
+    setSelectedId(group.pin?.id);
+    const next = group.pin
+      ? {
+          camera: cameraUncovering(
+            group,
+            camera,
+            size,
+            Math.min(MINI_CARD_REACH, size.height - 30),
+          ),
+        }
+      : openCluster(tree, group.clusterId, size);
+    if (next.camera) view.moveTo(next.camera);
+    if (next.pins) setOneSpot(next.pins);
   }
 
   return (

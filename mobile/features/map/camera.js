@@ -5,6 +5,8 @@ export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 17;
 const EDGE_LATITUDE = 85;
 const EQUATOR_KM = 40_075;
+// Fitted points stay clear of the legend above them and the buttons to their right.
+const MARGIN = { left: 32, right: 84, vertical: 70 };
 
 const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 const worldSize = (zoom) => 256 * 2 ** zoom;
@@ -44,15 +46,20 @@ export function cameraFitting(points, { width, height }, closestZoom = MAX_ZOOM)
   const norths = points.map(({ lat }) => northing(lat));
   const [west, east] = [Math.min(...lngs), Math.max(...lngs)];
   const [south, north] = [Math.min(...norths), Math.max(...norths)];
-  const zoom = Math.min(
-    zoomShowing(east - west, Math.max(width - 80, width / 2)),
-    zoomShowing(360 * (north - south), Math.max(height - 150, height / 2)),
+  const fitting = Math.min(
+    zoomShowing(east - west, Math.max(width - MARGIN.left - MARGIN.right, width / 2)),
+    zoomShowing(360 * (north - south), Math.max(height - 2 * MARGIN.vertical, height / 2)),
   );
-  return {
-    lat: latitudeAt((south + north) / 2),
-    lng: wrapLng((west + east) / 2),
-    zoom: clamp(Math.floor(zoom * 4) / 4, MIN_ZOOM, closestZoom),
-  };
+  const zoom = clamp(Math.floor(fitting * 4) / 4, MIN_ZOOM, closestZoom);
+  const shift = (360 * (MARGIN.right - MARGIN.left)) / worldSize(zoom);
+  return { lat: latitudeAt((south + north) / 2), lng: wrapLng((west + east + shift) / 2), zoom };
+}
+
+/** The camera that lifts a point above something `covered` high at the map's foot, if needed. */
+export function cameraUncovering({ lat }, camera, { height }, covered) {
+  const lowest = northing(camera.lat) - (height / 2 - covered) / worldSize(camera.zoom);
+  const lift = lowest - northing(lat);
+  return lift > 0 ? { ...camera, lat: latitudeAt(northing(camera.lat) - lift) } : null;
 }
 
 /** Wider bounds on a coarse grid, so that small moves of the map ask the server nothing new. */

@@ -28,8 +28,8 @@ export function clusterPins(pins) {
 /** What to draw in and around the view: lone pins, and clusters with their count. */
 export function groupsInView(tree, camera, size) {
   const { west, south, east, north } = paddedBounds(boundsOf(camera, size));
-  // A native map reports zoom 12 as 11.9999.
-  const zoom = Math.min(Math.floor(camera.zoom + 0.05), MAX_ZOOM);
+  // Near the next whole zoom, its finer clusters already have room.
+  const zoom = Math.min(Math.floor(camera.zoom + 0.3), MAX_ZOOM);
   return tree.getClusters([west, south, east, north], zoom).map(({ geometry, properties }) => {
     const { pin, cluster_id: clusterId, point_count: count, inCircle } = properties;
     const [lng, lat] = geometry.coordinates;

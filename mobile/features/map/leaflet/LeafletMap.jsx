@@ -1,7 +1,7 @@
 'use dom';
 
 // On Android this file runs in a web view, so its props are plain data and top-level callbacks.
-import 'leaflet/dist/leaflet.css';
+import './leaflet.css';
 import * as L from 'leaflet';
 import { useEffect, useRef, useState } from 'react';
 import { MAX_ZOOM, MIN_ZOOM } from '../camera';

@@ -56,24 +56,31 @@ export function drawNames(map, { towns = [], rings, markers }, colors) {
     const middle = map.project([lat, lng]);
     return L.bounds(middle.subtract(reach), middle.add(reach));
   };
+  const view = map.getPixelBounds();
   const taken = markers.map((marker) => boxAround(marker, [MARKER_REACH, MARKER_REACH]));
 
-  function claimRoom(entry) {
+  // A name sits on its point or, if that is taken, one of `drops` pixels lower.
+  function place(entry, drops) {
     const reach = nameSize(entry).divideBy(2);
-    const box = boxAround(entry, reach);
-    if (taken.some((other) => other.overlaps(box))) return false;
-    taken.push(boxAround(entry, reach.add([NAME_SPACING, NAME_SPACING])));
-    return true;
+    for (const drop of drops) {
+      const spot = map.unproject(map.project([entry.lat, entry.lng]).add([0, drop]));
+      const box = boxAround(spot, reach);
+      const isCutOff = view.intersects(box) && !view.contains(box);
+      if (isCutOff || taken.some((other) => other.overlaps(box))) continue;
+      taken.push(boxAround(spot, reach.add([NAME_SPACING, NAME_SPACING])));
+      return [{ ...entry, ...spot }];
+    }
+    return [];
   }
 
+  const pill = { color: colors.onPill, background: colors.pill, borderRadius: '8px' };
   const distances = rings
-    .map(({ lat, lng, km, label }) => ({ lat: lat + km / KM_PER_DEGREE, lng, name: label }))
-    .filter(claimRoom)
-    .map((ring) =>
-      drawName(ring, { color: colors.onPill, background: colors.pill, borderRadius: '8px' }),
-    );
+    .flatMap(({ lat, lng, km, label }) =>
+      place({ lat: lat + km / KM_PER_DEGREE, lng, name: label }, [0]),
+    )
+    .map((ring) => drawName(ring, pill));
   const names = towns
-    .filter(claimRoom)
+    .flatMap((town) => place(town, town.isCity ? [0, 30, -30] : [0]))
     .map((town) =>
       drawName(
         town,
