@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeIssue } from '../../../rules/input/describe.js';
 import { professionalInput } from '../../../rules/input/professional.js';
@@ -13,15 +13,15 @@ import { useSaveProfile } from './queries';
 function useStoredEdits() {
   const [stored, store] = useAccountValue('profile-edits', null, { persist: true });
   const [edits, setEdits] = useState(stored);
-  const keep = useEffectEvent(store);
-  useEffect(() => void keep(edits), [edits]);
+  // State of its own, since the store answers too late for a text field's cursor.
+  const latest = useRef(stored);
 
-  function discard() {
-    setEdits(null);
-    // The screen may close before the effect runs.
-    store(null);
+  function updateEdits(update) {
+    latest.current = update(latest.current);
+    setEdits(latest.current);
+    store(latest.current);
   }
-  return { edits, setEdits, discard };
+  return [edits, updateEdits];
 }
 
 function errorsIn(values, language) {
@@ -34,7 +34,7 @@ export function useProfileForm(profile) {
   const { t, i18n } = useTranslation('editor');
   const saved = valuesOf(profile, useMe());
   const saving = useSaveProfile();
-  const { edits, setEdits, discard } = useStoredEdits();
+  const [edits, updateEdits] = useStoredEdits();
   // What the last refused attempt to save wanted besides the edits. Errors show only after one.
   const [attempt, setAttempt] = useState(null);
 
@@ -48,7 +48,7 @@ export function useProfileForm(profile) {
     saving.mutate(withPublicPoint(data, values.exactAddress), {
       onSuccess() {
         // What was typed while the save was under way is still unsaved.
-        setEdits((latest) => differences(latest, values));
+        updateEdits((latest) => differences(latest, values));
         toast(message);
       },
     });
@@ -64,14 +64,14 @@ export function useProfileForm(profile) {
     values,
     errors,
     discard() {
-      discard();
+      updateEdits(() => null);
       setAttempt(null);
       saving.reset();
     },
     unsaved: differences(edits, saved) !== null,
     saving: saving.isPending,
     failure: saving.error && errorMessage(saving.error),
-    change: (changes) => setEdits((earlier) => ({ ...earlier, ...changes })),
+    change: (changes) => updateEdits((earlier) => ({ ...earlier, ...changes })),
     save: () => save(),
     setPublished: (published) => (published ? save({ published }, t('published')) : unpublish()),
   };

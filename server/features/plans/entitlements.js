@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { PLUS_PERIOD_DAYS, PLUS_PRODUCT_ID } from '../../../rules/plans.js';
 import { DAY, later } from '../../../rules/time.js';
 import { inTransaction } from '../../database/transaction.js';
@@ -24,17 +25,10 @@ const refuse = defineRefusals({
   },
 });
 
-/** A condition that the user in this column has Plus. It reads the clock, so a lapse needs no sweep. */
-export const hasPlus =
-  ({ db, clock }, userIdColumn) =>
-  (where) =>
-    where.exists(
-      db
-        .selectFrom('entitlements as entitlement')
-        .select('entitlement.userId')
-        .whereRef('entitlement.userId', '=', userIdColumn)
-        .where('entitlement.expiresAt', '>', clock.now()),
-    );
+/** SQL for "the user in this column has Plus". It reads the clock, so a lapse needs no sweep. */
+export const hasPlus = ({ clock }, userIdColumn) => sql`exists (
+  select from entitlements where entitlements.user_id = ${sql.ref(userIdColumn)}
+    and expires_at > ${clock.now()})`;
 
 /** `expiresAt` is when Plus ends or ended, and null for someone who never had it. */
 export async function planOf({ db, clock }, userId) {
