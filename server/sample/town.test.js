@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { categoryIds } from '../../rules/categories.js';
+import { startTestServer } from '../testing/server.js';
+import { sampleTown } from './accounts.js';
+import { drawUpTown } from './blueprint.js';
+import { seedSampleTown } from './town.js';
+
+const server = await startTestServer();
+after(() => server.close());
+await seedSampleTown(server.context);
+
+function signInAs(wanted) {
+  const { identifier } = sampleTown.accounts.find(({ role }) => role === wanted);
+  return server.signUp({ identifier, name: null });
+}
+
+const itemsAt = async (person, path) => (await person.get(path)).items;
+
+test('the town is the same every time, and nobody in it can be reached', () => {
+  const [first, second] = [drawUpTown(), drawUpTown()];
+  assert.deepEqual(first.recommendations, second.recommendations);
+  assert.equal(new Set(first.people.map(({ identifier }) => identifier)).size, 300);
+  assert.ok(first.people.every(({ identifier }) => identifier.endsWith('@example.com')));
+});
+
+test('every category has professionals, and the real rules verify every recommendation', async () => {
+  const valuesOf = async (table, column) =>
+    (await server.context.db.selectFrom(table).select(column).distinct().execute()).map(
+      (row) => row[column],
+    );
+  assert.deepEqual((await valuesOf('professionals', 'category')).sort(), categoryIds.toSorted());
+  assert.deepEqual(await valuesOf('recommendations', 'state'), ['verified']);
+});
+
+test("the seeker finds a friends' plumber first, and something on every tab", async () => {
+  const seeker = await signInAs('seeker');
+  const [first] = await itemsAt(seeker, '/feed?mode=circle');
+  assert.deepEqual(
+    [first.displayName, first.category, first.circleCount],
+    ['Tomasz Nowak', 'plumbing', 4],
+  );
+  assert.equal((await itemsAt(seeker, '/saved')).length, 5);
+  const [chat] = await itemsAt(seeker, '/conversations');
+  assert.equal(chat.lastMessage.quote.state, 'sent');
+  assert.ok(chat.unreadCount > 0);
+});
+
+test('the newcomer has no circle yet, but sees what locals recommend', async () => {
+  const newcomer = await signInAs('newcomer');
+  assert.deepEqual(await itemsAt(newcomer, '/feed?mode=circle'), []);
+  assert.equal((await itemsAt(newcomer, '/feed?mode=local')).length, 20);
+});
