@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Bone, QueryState, Skeleton } from '../../components';
+import { useIsFarFromHome } from '../places/FarFromHome';
 import { useHome } from '../places/useHome';
 import { usePins } from './queries';
 import { ResultsMap } from './ResultsMap';
@@ -12,6 +14,7 @@ const loading = (
 );
 
 function LoadedMap({ all }) {
+  const { t } = useTranslation('map');
   const home = useHome();
   const { filters } = all;
   const filterKey = JSON.stringify(filters);
@@ -20,10 +23,12 @@ function LoadedMap({ all }) {
   const { data: inView } = usePins(filters, { bounds, enabled: all.capped && bounds !== null });
   const shown = all.capped && JSON.stringify(inView?.filters) === filterKey ? inView : all;
   const { lat, lng } = filters.lat == null ? home : filters;
+  const isFar = useIsFarFromHome({ lat, lng });
   return (
     <ResultsMap
       pins={shown.items}
       capped={shown.capped}
+      emptyText={t(isFar && filters.mode === 'local' ? 'farFromHome' : 'empty')}
       center={{ lat, lng }}
       fitTo={all.items}
       fitKey={`${filterKey} ${lat} ${lng}`}

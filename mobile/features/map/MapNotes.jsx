@@ -14,9 +14,9 @@ function Key({ swatch, children }) {
 }
 
 /** What the pins' colours mean, and whether any are left out. */
-export function MapNotes({ count, capped }) {
+export function MapNotes({ count, capped, emptyText }) {
   const { t } = useTranslation('map');
-  const note = capped ? t('capped', { count }) : count === 0 && t('empty');
+  const note = capped ? t('capped', { count }) : count === 0 && emptyText;
   return (
     <View pointerEvents="none" className="absolute left-3 right-16 top-3 items-start">
       <Card padded={false} className="gap-1 px-3 py-1.5">

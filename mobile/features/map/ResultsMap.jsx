@@ -9,7 +9,7 @@ import { MapSurface } from './MapSurface';
 import { MiniCard } from './MiniCard';
 import { OneSpotSheet } from './OneSpotSheet';
 
-const CLOSEST_FIT = 13;
+const CLOSEST_FIT = 12;
 const MINI_CARD_REACH = 220;
 
 function useMarkers(groups, center, selected) {
@@ -39,7 +39,7 @@ function useMarkers(groups, center, selected) {
   return [{ kind: 'centre', id: 'centre', ...center, label: t('centre') }, ...groups.map(markerOf)];
 }
 
-function Results({ view, pins, capped, center, onBoundsChange }) {
+function Results({ view, pins, capped, emptyText, center, onBoundsChange }) {
   const { camera, size } = view;
   const tree = useMemo(() => clusterPins(pins), [pins]);
   const groups = groupsInView(tree, camera, size);
@@ -77,7 +77,7 @@ function Results({ view, pins, capped, center, onBoundsChange }) {
         onMarkerPress={pressMarker}
         onPointPress={() => setSelectedId(null)}
       />
-      <MapNotes count={pins.length} capped={capped} />
+      <MapNotes count={pins.length} capped={capped} emptyText={emptyText} />
       {selected && <MiniCard pin={selected} onClose={() => setSelectedId(null)} />}
       {oneSpot && <OneSpotSheet pins={oneSpot} onClose={() => setOneSpot(null)} />}
     </>

@@ -50,6 +50,6 @@ export function openCluster(tree, clusterId, size) {
   if (partsAt > MAX_ZOOM || pins.every((pin) => distanceKm(pin, pins[0]) < ONE_SPOT_KM)) {
     return { pins };
   }
-  const camera = cameraFitting(pins, size, Math.min(partsAt + 2, MAX_ZOOM));
+  const camera = cameraFitting(pins, size, Math.min(partsAt + 1, MAX_ZOOM));
   return { camera: { ...camera, zoom: Math.max(camera.zoom, partsAt) } };
 }

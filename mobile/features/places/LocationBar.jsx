@@ -39,10 +39,9 @@ export function LocationBar({ near, onNearChange, radiusKm = null, onRadiusChang
   }
 
   return (
-    <View className="flex-row items-center justify-between gap-2">
-      <View
-        className={`shrink flex-row items-center rounded-full ${near ? 'bg-pill pl-3' : 'pl-1'}`}
-      >
+    <View className="flex-row items-center justify-between gap-2 pt-1">
+      <View className={`shrink flex-row items-center ${near ? 'pl-3' : 'pl-1'}`}>
+        {near && <View className="absolute inset-x-0 inset-y-1 rounded-full bg-pill" />}
         <Opener
           icon={near ? 'location' : 'home'}
           title={place}
@@ -51,7 +50,9 @@ export function LocationBar({ near, onNearChange, radiusKm = null, onRadiusChang
           onPress={() => setOpenSheet('near')}
           className="shrink"
         />
-        {near && <IconButton icon="close" label={t('near.backHome')} onPress={goHome} />}
+        {near && (
+          <IconButton icon="close" variant="plain" label={t('near.backHome')} onPress={goHome} />
+        )}
       </View>
       <Opener
         icon="locate"

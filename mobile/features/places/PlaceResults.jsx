@@ -16,10 +16,13 @@ import {
 import { errorMessage, isRefusal } from '../../platform/api-error';
 import { useDistanceText } from './useDistanceText';
 
+const DISTANCE_TOLD_WITHIN_KM = 300;
+
 function PlaceRow({ place, near, onChoose, onAdjust }) {
   const { t } = useTranslation('places');
   const distanceText = useDistanceText();
-  const away = near && t('away', { distance: distanceText(distanceKm(near, place)) });
+  const km = near ? distanceKm(near, place) : Infinity;
+  const away = km <= DISTANCE_TOLD_WITHIN_KM && t('away', { distance: distanceText(km) });
   const notes = {
     address: t('townOnly'),
     coordinates: t('atPoint', { point: formatPoint(place, 4) }),
