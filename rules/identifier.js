@@ -1,5 +1,5 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
-import exampleMobiles from 'libphonenumber-js/mobile/examples';
+import exampleMobiles from 'libphonenumber-js/examples.mobile';
 
 const LONGEST_EMAIL = 254;
 const LONGEST_SHORT_CODE = 6;

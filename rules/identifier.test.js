@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { getCountries, getExampleNumber } from 'libphonenumber-js';
-import exampleMobiles from 'libphonenumber-js/mobile/examples';
+import exampleMobiles from 'libphonenumber-js/examples.mobile';
 import { parseIdentifier, toE164 } from './identifier.js';
 
 test('every spelling of a phone number is the same person', () => {

@@ -1,5 +1,1 @@
-import { Screen } from '../components';
-
-export default function Route() {
-  return <Screen title="onboarding" />;
-}
+export { OnboardingScreen as default } from '../features/onboarding/OnboardingScreen';

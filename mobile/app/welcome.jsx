@@ -1,5 +1,1 @@
-import { Screen } from '../components';
-
-export default function Route() {
-  return <Screen title="welcome" />;
-}
+export { WelcomeScreen as default } from '../features/sign-in/WelcomeScreen';

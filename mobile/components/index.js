@@ -4,6 +4,7 @@ export { Button, IconButton } from './Button';
 export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { EmptyState } from './EmptyState';
+export { Fact, Facts } from './Facts';
 export { BackButton, goBack, Header, Wordmark } from './Header';
 export { Icon, IconDisc } from './Icon';
 export { Notice } from './Notice';

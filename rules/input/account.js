@@ -34,12 +34,14 @@ export const oneTimeCode = z
   .overwrite((typed) => typed.normalize('NFKC').replace(/[\s\p{Cf}-]/gu, ''))
   .refine((code) => /^\d{6}$/.test(code), problem('Enter the 6 digits.', 'Gib die 6 Ziffern ein.'));
 
+export const codeInput = z.object({ code: oneTimeCode });
 export const requestCodeInput = withIdentifier('identifier');
 export const verifyCodeInput = withIdentifier('identifier', { code: oneTimeCode });
 export const requestPhoneCodeInput = withIdentifier('phone');
 export const verifyPhoneInput = withIdentifier('phone', { code: oneTimeCode });
 
 export const displayName = line({ min: 1, max: limits.displayName });
+export const nameInput = z.object({ displayName });
 
 export const notificationSwitches = z.object({
   messages: z.boolean(),

@@ -1,5 +1,1 @@
-import { Screen } from '../../components';
-
-export default function Route() {
-  return <Screen title="circle" />;
-}
+export { CircleScreen as default } from '../../features/circle/CircleScreen';

@@ -1,4 +1,5 @@
 // Features register their outbox handlers on import, so unsent changes go out from any screen.
+import { useLiveCircle } from '../circle/queries';
 import { useLiveTrust } from '../home/useLiveTrust';
 import { useSavedSync } from '../saved/sync';
 
@@ -6,5 +7,6 @@ import { useSavedSync } from '../saved/sync';
 export function SignedInServices() {
   useSavedSync();
   useLiveTrust();
+  useLiveCircle();
   return null;
 }

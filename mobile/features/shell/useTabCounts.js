@@ -1,1 +1,3 @@
-export const useTabCounts = () => ({});
+import { useIncomingCount } from '../circle/queries';
+
+export const useTabCounts = () => ({ circle: useIncomingCount() });

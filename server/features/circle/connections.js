@@ -3,6 +3,8 @@ import { limits } from '../../../rules/limits.js';
 import { DAY } from '../../../rules/time.js';
 import { inTransaction } from '../../database/transaction.js';
 import { spendQuota } from '../auth/quotas.js';
+import { person } from '../account/users.js';
+import { notifyUser } from '../notifications/notify.js';
 import {
   announceCircleChange,
   announceRequestChange,
@@ -16,6 +18,9 @@ import {
 import { refuse } from './refusals.js';
 
 const requestQuota = { name: 'connection requests', limit: limits.requestsPerDay, window: DAY };
+
+export const notifyOf = (context, event, from, userId) =>
+  notifyUser(context, userId, { kind: 'connections', event, from: person(from) });
 
 function save({ db, clock }, pair, state, requestedBy) {
   const columns = { state, requestedBy, createdAt: clock.now() };
@@ -46,6 +51,7 @@ export async function makeFriends(context, accepter, askerId) {
   await requireRoom(context, both);
   await db.deleteFrom('lookups').where('id', 'in', lookupsBetween(db, pair)).execute();
   await announceCircleChange(context, both);
+  await notifyOf(context, 'accepted', accepter, askerId);
   return save(context, pair, 'accepted', askerId);
 }
 
@@ -73,6 +79,7 @@ export const requestConnection = (outer, user, otherId) =>
       throw refuse.tooManyConnectionRequests();
     }
     await announceRequestChange(context, [user.id, otherId]);
+    await notifyOf(context, 'requested', user, otherId);
     return save(context, pair, 'pending', user.id);
   });
 

@@ -11,14 +11,14 @@ const contactQuota = { name: 'contacts', limit: limits.contactsPerDay, window: D
 
 /** The people behind these hashes whom the user could still ask. The hashes are not kept. */
 export async function matchContacts(context, user, hashes) {
-  const phoneHashes = [...new Set(hashes)].map((hash) => keyedHash(context, hash));
-  if (!(await spendQuota(context, contactQuota, user.id, phoneHashes.length))) {
+  const sent = new Map(hashes.map((hash) => [keyedHash(context, hash), hash]));
+  if (!(await spendQuota(context, contactQuota, user.id, sent.size))) {
     throw refuse.tooManyContacts();
   }
   const people = await context.db
     .selectFrom('users')
-    .select(['id', 'displayName', 'photoId'])
-    .where(sql`phone_hash = any(${phoneHashes})`)
+    .select(['id', 'displayName', 'photoId', 'phoneHash'])
+    .where(sql`phone_hash = any(${[...sent.keys()]})`)
     .where('id', '<>', user.id)
     .where('displayName', '<>', '')
     .where(reachableBy(user.id))
@@ -29,5 +29,5 @@ export async function matchContacts(context, user, hashes) {
     )
     .orderBy(sql`lower(display_name)`)
     .execute();
-  return people.map(person);
+  return people.map((row) => ({ ...person(row), hash: sent.get(row.phoneHash) }));
 }

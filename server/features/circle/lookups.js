@@ -1,10 +1,10 @@
 import { limits } from '../../../rules/limits.js';
 import { DAY, later } from '../../../rules/time.js';
-import { inTransaction } from '../../database/transaction.js';
+import { afterCommit, inTransaction } from '../../database/transaction.js';
 import { hashColumn, identifierHash } from '../auth/hashes.js';
 import { spendQuota } from '../auth/quotas.js';
-import { hasAsked, makeFriends } from './connections.js';
-import { announceRequestChange, lockPair, pairOf, reachableBy } from './pairs.js';
+import { hasAsked, makeFriends, notifyOf } from './connections.js';
+import { announceRequestChange, connectionOf, lockPair, pairOf, reachableBy } from './pairs.js';
 import { refuse } from './refusals.js';
 
 const lookupQuota = { name: 'look-ups', limit: limits.lookupsPerDay, window: DAY };
@@ -19,8 +19,14 @@ async function reachRecipient(context, sender, column, hash) {
   if (!recipient) return;
   const pair = pairOf(sender.id, recipient.id);
   await lockPair(context, pair);
-  if (await hasAsked(context, pair, recipient.id)) await makeFriends(context, sender, recipient.id);
-  else await announceRequestChange(context, [recipient.id]);
+  if (await hasAsked(context, pair, recipient.id))
+    return makeFriends(context, sender, recipient.id);
+  if ((await connectionOf(context, pair))?.state === 'accepted') return;
+  await announceRequestChange(context, [recipient.id]);
+  // Not awaited: the time that a push takes would show the sender that somebody is there.
+  await afterCommit(context, (committed) => {
+    notifyOf(committed, 'requested', sender, recipient.id);
+  });
 }
 
 /** Asks whoever has this phone number or e-mail address. The answer holds only what was typed. */

@@ -105,7 +105,7 @@ export default async function circleRoutes(app) {
       schema: {
         summary: 'Find people by the SHA-256 of their phone numbers in E.164',
         body: contactsInput,
-        response: { 200: listOf(personShape) },
+        response: { 200: listOf(personShape.extend({ hash: z.string() })) },
       },
     },
     async ({ user, body }) => ({

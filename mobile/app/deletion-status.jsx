@@ -1,0 +1,1 @@
+export { DeletionStatusScreen as default } from '../features/sign-in/DeletionStatusScreen';

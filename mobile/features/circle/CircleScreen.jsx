@@ -1,0 +1,80 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { limits } from '../../../rules/limits.js';
+import {
+  EmptyState,
+  IconButton,
+  PagedList,
+  Screen,
+  SearchBox,
+  SectionLabel,
+} from '../../components';
+import { useDebounced } from '../../hooks/useDebounced';
+import { AddPersonSheet } from './AddPersonSheet';
+import { ContactSuggestions } from './ContactSuggestions';
+import { FriendRow } from './FriendRow';
+import { InviteCard } from './InviteCard';
+import { refreshCircle, useFriends } from './queries';
+import { Requests } from './Requests';
+
+const SEARCHABLE_FROM = 8;
+
+const renderFriend = ({ item }) => <FriendRow friend={item} />;
+
+export function CircleScreen() {
+  const { t } = useTranslation('circle');
+  const queryClient = useQueryClient();
+  const [adding, setAdding] = useState(false);
+  const [typed, setTyped] = useState('');
+  const search = useDebounced(typed.trim(), 200);
+  const friends = useFriends(search);
+  const total = friends.data?.pages[0].total ?? 0;
+  const add = () => setAdding(true);
+
+  const header = (
+    <>
+      {(total >= SEARCHABLE_FROM || typed !== '') && (
+        <SearchBox
+          value={typed}
+          onChangeText={setTyped}
+          placeholder={t('friends.search')}
+          maxLength={limits.searchText}
+        />
+      )}
+      {!search && (
+        <>
+          <InviteCard />
+          <Requests direction="incoming" />
+          <ContactSuggestions />
+          <Requests direction="sent" />
+          {total > 0 && <SectionLabel>{t('friends.title', { count: total })}</SectionLabel>}
+        </>
+      )}
+    </>
+  );
+  const empty = (
+    <EmptyState
+      icon={search ? 'search' : 'people'}
+      title={search ? t('friends.noMatch', { search }) : t('friends.emptyTitle')}
+      text={search ? undefined : t('friends.emptyText')}
+      action={{ title: t('friends.emptyAction'), icon: 'person-add', onPress: add }}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('common:tabs.circle')}
+      updatedAt={friends.dataUpdatedAt}
+      actions={<IconButton icon="person-add-outline" label={t('add.title')} onPress={add} />}
+    >
+      <PagedList
+        query={{ ...friends, refetch: () => refreshCircle(queryClient) }}
+        header={header}
+        empty={empty}
+        renderItem={renderFriend}
+      />
+      {adding && <AddPersonSheet onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}

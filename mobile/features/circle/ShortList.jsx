@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Notice, SectionLabel } from '../../components';
+import { itemsOf } from '../../hooks/usePagedQuery';
+import { errorMessage } from '../../platform/api-error';
+
+const FIRST_ROWS = 3;
+const MORE_ROWS = 20;
+
+/** A section above the friends. It starts short so that they stay in reach, and hides if empty. */
+export function ShortList({ title, query, Row }) {
+  const { t } = useTranslation('circle');
+  const [shown, setShown] = useState(FIRST_ROWS);
+  const items = itemsOf(query.data);
+  const failed = query.error && query.error.code !== 'offline';
+  if (items.length === 0 && !failed) return null;
+
+  function showMore() {
+    setShown(shown + MORE_ROWS);
+    if (query.hasNextPage && shown + MORE_ROWS > items.length) query.fetchNextPage();
+  }
+
+  const retry = (
+    <Button small variant="outlined" title={t('common:retry')} onPress={() => query.refetch()} />
+  );
+  return (
+    <View className="gap-3">
+      <SectionLabel>{title}</SectionLabel>
+      {failed && <Notice tone="danger" text={errorMessage(query.error)} action={retry} />}
+      {items.slice(0, shown).map((item) => (
+        <Row key={item.id} item={item} />
+      ))}
+      {(shown < items.length || query.hasNextPage) && (
+        <Button
+          small
+          variant="plain"
+          title={t('showMore')}
+          label={`${t('showMore')}: ${title}`}
+          onPress={showMore}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { limits } from '../../../rules/limits.js';
+import { itemsOf, usePagedQuery } from '../../hooks/usePagedQuery';
+import { api } from '../../platform/api';
+import { useSocketEvent } from '../../platform/socket';
+import { toastError } from '../../platform/toast';
+import { refreshTrust } from '../profile/queries';
+
+export const circleKey = ['circle'];
+const ownInviteKey = ['own-invite'];
+
+export const refreshCircle = (queryClient) =>
+  queryClient.invalidateQueries({ queryKey: circleKey });
+
+export const useFriends = (q) =>
+  usePagedQuery({
+    queryKey: [...circleKey, 'friends', q],
+    path: '/connections',
+    params: { q, limit: 50 },
+    placeholderData: keepPreviousData,
+    meta: { persist: q === '' },
+  });
+
+/** `direction` is 'incoming' or 'sent'. */
+export const useRequests = (direction) =>
+  usePagedQuery({
+    queryKey: [...circleKey, direction],
+    path: `/connections/${direction}`,
+    params: { limit: limits.pageSize },
+    meta: { persist: true },
+  });
+
+export const useIncomingCount = () => itemsOf(useRequests('incoming').data).length;
+
+export const useOwnInvite = () =>
+  useQuery({
+    queryKey: ownInviteKey,
+    queryFn: ({ signal }) => api.get('/me/invite', undefined, { signal }),
+    meta: { persist: true },
+  });
+
+export function useRenewInvite() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.post('/me/invite/renew'),
+    onSuccess: (invite) => queryClient.setQueryData(ownInviteKey, invite),
+    onError: toastError,
+  });
+}
+
+export const invitationQuery = (code) => ({
+  queryKey: [...circleKey, 'invitation', code],
+  queryFn: ({ signal }) => api.get(`/invites/${encodeURIComponent(code)}`, undefined, { signal }),
+});
+
+/** A call that changes the circle. It stays pending until the lists show the result. */
+export function useCircleChange(call) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: call,
+    onError: toastError,
+    onSettled() {
+      refreshTrust(queryClient);
+      return refreshCircle(queryClient);
+    },
+  });
+}
+
+/** Keeps the circle current as others ask and answer, and catches up after a lost socket. */
+export function useLiveCircle() {
+  const queryClient = useQueryClient();
+  useSocketEvent('circle:changed', () => refreshCircle(queryClient));
+  useSocketEvent('connect', () => refreshCircle(queryClient));
+}

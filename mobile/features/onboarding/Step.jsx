@@ -1,0 +1,70 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, View } from 'react-native';
+import { Button, Screen, Text, Wordmark } from '../../components';
+import { signOut } from '../../platform/session';
+
+function useAndroidBack(onBack) {
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !onBack) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+}
+
+function Progress({ number, total }) {
+  const { t } = useTranslation('onboarding');
+  const label = t('progress', { number, total });
+  return (
+    <View className="gap-2">
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={total}
+        aria-valuenow={number}
+        className="h-2 rounded-full bg-pill"
+      >
+        <View
+          className="h-2 rounded-full bg-brand"
+          style={{ width: `${(100 * number) / total}%` }}
+        />
+      </View>
+      <Text aria-hidden variant="caption">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** One topic under the progress bar. `next` holds the props of the Continue button. */
+export function Step({ topic, number, total, onBack, next, children }) {
+  const { t } = useTranslation('onboarding');
+  useAndroidBack(onBack);
+  return (
+    <Screen
+      scroll
+      title={<Wordmark />}
+      actions={
+        <Button small variant="plain" title={t('settings:signOut')} onPress={() => signOut()} />
+      }
+      footer={
+        <View className="flex-row gap-3">
+          {onBack && <Button variant="outlined" title={t('common:back')} onPress={onBack} />}
+          <Button title={t('common:continue')} className="flex-1" {...next} />
+        </View>
+      }
+    >
+      <Progress number={number} total={total} />
+      <View className="gap-1 py-3">
+        <Text variant="title">{t(`${topic}.title`)}</Text>
+        <Text tone="secondary">{t(`${topic}.text`)}</Text>
+      </View>
+      {children}
+    </Screen>
+  );
+}

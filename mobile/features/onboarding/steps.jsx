@@ -1,0 +1,88 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { nameInput } from '../../../rules/input/account.js';
+import { Card, FormError, FormField, Notice } from '../../components';
+import { useZodForm } from '../../hooks/useZodForm';
+import { errorMessage } from '../../platform/api-error';
+import { useMe } from '../../platform/session';
+import { ContactSuggestions } from '../circle/ContactSuggestions';
+import { InviteCard } from '../circle/InviteCard';
+import { Requests } from '../circle/Requests';
+import { PlaceField } from '../places/PlaceField';
+import { changeMe, homeFields } from '../settings/account';
+import { PhotoField } from '../settings/PhotoField';
+import { Step } from './Step';
+
+export function NameStep({ position, onNext }) {
+  const { t } = useTranslation('settings');
+  const { control, formState, submit } = useZodForm(nameInput, {
+    defaultValues: { displayName: useMe().displayName },
+  });
+  const save = submit(async (name) => {
+    await changeMe(name);
+    onNext();
+  });
+  return (
+    <Step topic="name" {...position} next={{ loading: formState.isSubmitting, onPress: save }}>
+      <Card className="gap-3">
+        <FormField
+          autoFocus
+          control={control}
+          name="displayName"
+          label={t('profile.name')}
+          autoCapitalize="words"
+          autoComplete="name"
+          enterKeyHint="next"
+          onSubmitEditing={save}
+        />
+        <FormError control={control} />
+      </Card>
+    </Step>
+  );
+}
+
+export function PhotoStep({ position, onNext }) {
+  const { t } = useTranslation('onboarding');
+  const title = useMe().photoUrl ? t('common:continue') : t('photo.skip');
+  return (
+    <Step topic="photo" {...position} next={{ title, onPress: onNext }}>
+      <Card padded={false} className="p-6">
+        <PhotoField size={144} />
+      </Card>
+    </Step>
+  );
+}
+
+export function HomeStep({ position, home, onHomeChange, onNext }) {
+  const { t } = useTranslation('onboarding');
+  const [tried, setTried] = useState(false);
+  return (
+    <Step topic="home" {...position} next={{ onPress: home ? onNext : () => setTried(true) }}>
+      <Card>
+        <PlaceField
+          label={t('settings:profile.home')}
+          value={home}
+          onChange={onHomeChange}
+          error={tried && !home ? t('home.missing') : undefined}
+        />
+      </Card>
+      <Notice icon="lock-closed" text={t('home.privacy')} />
+    </Step>
+  );
+}
+
+/** Saving the home is what completes an account, so it waits for this last step. */
+export function CircleStep({ position, home }) {
+  const { t } = useTranslation('onboarding');
+  const finish = useMutation({ mutationFn: () => changeMe(homeFields(home)) });
+  const next = { title: t('finish'), loading: finish.isPending, onPress: () => finish.mutate() };
+  return (
+    <Step topic="circle" {...position} next={next}>
+      {finish.error && <Notice tone="danger" text={errorMessage(finish.error)} />}
+      <Requests direction="incoming" />
+      <ContactSuggestions explain />
+      <InviteCard />
+    </Step>
+  );
+}

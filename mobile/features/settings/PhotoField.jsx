@@ -1,0 +1,57 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Button, FieldError, Icon } from '../../components';
+import { errorMessage } from '../../platform/api-error';
+import { useMe } from '../../platform/session';
+import { usePhotoUpload } from '../media/usePhotoUpload';
+import { changeMe } from './account';
+
+/** The user's photo. A change is saved at once. */
+export function PhotoField({ size = 96 }) {
+  const { t } = useTranslation('settings');
+  const { displayName, photoUrl } = useMe();
+  const upload = usePhotoUpload();
+  const saving = useMutation({ mutationFn: (photoId) => changeMe({ photoId }) });
+  const busy = upload.uploading || saving.isPending;
+
+  async function choose() {
+    const media = await upload.choose();
+    if (media) saving.mutate(media.id);
+  }
+
+  return (
+    <View className="items-center gap-3">
+      {photoUrl ? (
+        <Avatar size={size} name={displayName} photoUrl={photoUrl} />
+      ) : (
+        <View
+          style={{ width: size, height: size }}
+          className="items-center justify-center rounded-full border-2 border-dashed border-brand bg-tint"
+        >
+          <Icon name="camera-outline" size={size / 3} tone="brand" />
+        </View>
+      )}
+      <View className="flex-row flex-wrap justify-center gap-2">
+        <Button
+          small
+          variant="tinted"
+          title={t(photoUrl ? 'photo.change' : 'photo.choose')}
+          loading={busy}
+          disabled={upload.denied}
+          onPress={choose}
+        />
+        {photoUrl && (
+          <Button
+            small
+            variant="grey"
+            title={t('photo.remove')}
+            disabled={busy}
+            onPress={() => saving.mutate(null)}
+          />
+        )}
+      </View>
+      <FieldError message={upload.error ?? (saving.error && errorMessage(saving.error))} />
+    </View>
+  );
+}

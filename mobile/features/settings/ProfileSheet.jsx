@@ -1,0 +1,56 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { nameInput } from '../../../rules/input/account.js';
+import { limits } from '../../../rules/limits.js';
+import { Button, FormError, FormField, Sheet } from '../../components';
+import { useZodForm } from '../../hooks/useZodForm';
+import { useMe } from '../../platform/session';
+import { PlaceField } from '../places/PlaceField';
+import { useHome } from '../places/useHome';
+import { refreshTrust } from '../profile/queries';
+import { changeMe, homeFields } from './account';
+import { PhotoField } from './PhotoField';
+
+export function ProfileSheet({ onClose }) {
+  const { t } = useTranslation('settings');
+  const queryClient = useQueryClient();
+  const home = useHome();
+  const [newHome, setNewHome] = useState(null);
+  const { control, formState, submit } = useZodForm(nameInput, {
+    defaultValues: { displayName: useMe().displayName },
+  });
+
+  const save = submit(async (name) => {
+    await changeMe({ ...name, ...(newHome && homeFields(newHome)) });
+    refreshTrust(queryClient);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={t('profile.edit')}
+      dirty={formState.isDirty || newHome !== null}
+      onClose={onClose}
+      action={
+        <Button small title={t('common:save')} loading={formState.isSubmitting} onPress={save} />
+      }
+    >
+      <FormError control={control} />
+      <PhotoField />
+      <FormField
+        control={control}
+        name="displayName"
+        label={t('profile.name')}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <PlaceField
+        label={t('profile.home')}
+        hint={t('profile.homeHint', { count: limits.homeChangesPerDay })}
+        value={newHome ?? home}
+        onChange={setNewHome}
+      />
+    </Sheet>
+  );
+}

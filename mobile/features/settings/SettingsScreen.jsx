@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Card, IconDisc, Screen, SectionLabel, SettingsRow, Text } from '../../components';
+import { signOut, useMe } from '../../platform/session';
+import { LanguageSheet } from './LanguageSheet';
+import { PhoneSheet } from './PhoneSheet';
+import { ProfileSheet } from './ProfileSheet';
+
+const sheets = { profile: ProfileSheet, phone: PhoneSheet, language: LanguageSheet };
+
+const LinkRow = ({ to, ...props }) => <SettingsRow onPress={() => router.push(to)} {...props} />;
+
+function OwnCard({ me, onPress }) {
+  const { t } = useTranslation('settings');
+  return (
+    <Card label={t('profile.edit')} onPress={onPress} className="flex-row items-center gap-4">
+      <Avatar size={64} name={me.displayName} photoUrl={me.photoUrl} />
+      <View className="flex-1">
+        <Text variant="heading" numberOfLines={2}>
+          {me.displayName}
+        </Text>
+        <Text variant="secondary" numberOfLines={2}>
+          {me.homeLabel}
+        </Text>
+      </View>
+      <IconDisc name="pencil" />
+    </Card>
+  );
+}
+
+export function SettingsScreen() {
+  const { t } = useTranslation('settings');
+  const me = useMe();
+  const [sheet, setSheet] = useState(null);
+  const OpenSheet = sheets[sheet];
+
+  return (
+    <Screen scroll back title={t('title')}>
+      <OwnCard me={me} onPress={() => setSheet('profile')} />
+      <LinkRow to="/my-recommendations" icon="thumbs-up" title={t('myRecommendations')} />
+      <LinkRow
+        to="/my-profile"
+        icon="briefcase"
+        title={t('professional.title')}
+        text={me.professionalId ? undefined : t('professional.start')}
+      />
+
+      <SectionLabel>{t('sections.account')}</SectionLabel>
+      <SettingsRow
+        icon="call"
+        title={t('phone.title')}
+        text={t(me.phoneVerified ? 'phone.verified' : 'phone.missing')}
+        onPress={() => setSheet('phone')}
+      />
+      <LinkRow to="/settings/notifications" icon="notifications" title={t('notifications.title')} />
+      <SettingsRow
+        icon="language"
+        title={t('language.title')}
+        text={t('language.ownName')}
+        onPress={() => setSheet('language')}
+      />
+
+      <SectionLabel>{t('sections.privacy')}</SectionLabel>
+      <LinkRow to="/settings/blocked" icon="ban" title={t('safety:blocked.title')} />
+      <LinkRow to="/settings/data" icon="shield-checkmark" title={t('data.title')} />
+      <LinkRow to="/settings/delete" icon="trash" title={t('delete.action')} />
+
+      <SectionLabel>{t('sections.app')}</SectionLabel>
+      <LinkRow to="/settings/credits" icon="heart" title={t('credits.title')} />
+      <SettingsRow danger icon="log-out" title={t('signOut')} onPress={() => signOut()} />
+      {OpenSheet && <OpenSheet onClose={() => setSheet(null)} />}
+    </Screen>
+  );
+}

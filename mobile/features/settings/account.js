@@ -1,0 +1,10 @@
+import { api } from '../../platform/api';
+import { setMe } from '../../platform/session';
+
+export const changeMe = async (changes) => setMe(await api.patch('/me', changes));
+
+export const homeFields = ({ lat, lng, label }) => ({
+  homeLat: lat,
+  homeLng: lng,
+  homeLabel: label,
+});

@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { Button, FormError, FormField } from '../../components';
+import { useZodForm } from '../../hooks/useZodForm';
+import { deviceRegion } from '../../platform/i18n';
+
+const keyboards = {
+  identifier: { inputMode: 'email' },
+  phone: { inputMode: 'tel', autoComplete: 'tel' },
+};
+
+/** One field, `name` in `schema`. `onSubmit` gets the number or address in its one true spelling. */
+export function IdentifierForm({
+  schema,
+  name = 'identifier',
+  initial = '',
+  action,
+  onSubmit,
+  ...fieldProps
+}) {
+  const { control, formState, submit } = useZodForm(schema, {
+    defaultValues: { [name]: initial, region: deviceRegion() },
+  });
+  const send = submit((input) => onSubmit(input[name].value));
+  return (
+    <View className="gap-3">
+      <FormField
+        control={control}
+        name={name}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={formState.isSubmitting ? undefined : send}
+        {...keyboards[name]}
+        {...fieldProps}
+      />
+      <FormError control={control} />
+      <Button title={action} loading={formState.isSubmitting} onPress={send} />
+    </View>
+  );
+}

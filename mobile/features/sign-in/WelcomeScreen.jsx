@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Facts, Screen, Text, Wordmark } from '../../components';
+import { useWide } from '../../hooks/useWide';
+import { LanguageButton } from '../settings/LanguageSheet';
+import { CirclePicture } from './CirclePicture';
+import { SignInCards } from './SignInCards';
+
+const SHORT_SCREEN = 700;
+const promises = { circle: 'people', verified: 'shield-checkmark', chat: 'chatbubbles' };
+
+function Pitch() {
+  const { t } = useTranslation('sign-in');
+  return (
+    <View className="gap-1 px-1 py-1">
+      <Text variant="title">{t('headline')}</Text>
+      <Text tone="secondary">{t('subline')}</Text>
+    </View>
+  );
+}
+
+function Poster() {
+  return (
+    <View className="max-w-xl flex-1 overflow-hidden rounded-sheet bg-card">
+      <View className="overflow-hidden bg-brand pb-2 pt-12">
+        <CirclePicture scale={1.35} />
+      </View>
+      <View className="gap-4 p-6">
+        <Facts prefix="sign-in:promises" icons={promises} />
+      </View>
+    </View>
+  );
+}
+
+export function WelcomeScreen() {
+  const wide = useWide();
+  const roomy = useWindowDimensions().height > SHORT_SCREEN;
+  const [sentTo, setSentTo] = useState(null);
+  return (
+    <Screen scroll fullWidth={wide} title={<Wordmark />} actions={<LanguageButton />}>
+      <View className={wide ? 'grow flex-row items-center justify-center gap-10 pb-12' : ''}>
+        {wide && <Poster />}
+        <View className={wide ? 'w-96 gap-3' : 'gap-3'}>
+          {!sentTo && !wide && (
+            <View className="overflow-hidden rounded-sheet bg-brand">
+              <CirclePicture scale={roomy ? 1 : 0.8} />
+            </View>
+          )}
+          {!sentTo && <Pitch />}
+          <SignInCards sentTo={sentTo} onSentToChange={setSentTo} />
+        </View>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import { api } from '../../platform/api';
+import { signIn } from '../../platform/session';
+
+export const requestCode = (identifier) => api.post('/auth/request-code', { identifier });
+
+export const signInWithCode = async (identifier, code) =>
+  signIn(await api.post('/auth/verify', { identifier, code }));
