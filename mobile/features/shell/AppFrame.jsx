@@ -4,7 +4,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { ErrorState, Screen } from '../../components';
 import { Overlays } from '../../components/Overlays';
 import { Sidebar } from '../../components/TabBar';
@@ -20,10 +20,21 @@ import { dismissToast } from '../../platform/toast';
 import { gateFor, RouteGuard } from './RouteGuard';
 import { SignedInServices } from './SignedInServices';
 import { useTabCounts } from './useTabCounts';
+import { WhileFocused } from './WhileFocused';
 
 SplashScreen.preventAutoHideAsync();
 
-const guarded = (props) => <RouteGuard {...props} />;
+const guarded = (props) => (
+  <WhileFocused>
+    <RouteGuard {...props} />
+  </WhileFocused>
+);
+
+// In a browser a covered screen would otherwise leave the layout, and its list lose its place.
+const screenOptions = {
+  headerShown: false,
+  ...(Platform.OS === 'web' && { presentation: 'transparentModal' }),
+};
 
 function CountedSidebar() {
   return <Sidebar counts={useTabCounts()} />;
@@ -39,7 +50,7 @@ function Navigation() {
     <View className="flex-1 flex-row">
       {inside && wide && <CountedSidebar key={accountId} />}
       <View className="flex-1">
-        <Stack screenOptions={{ headerShown: false }} screenLayout={guarded} />
+        <Stack screenOptions={screenOptions} screenLayout={guarded} />
         {inside && <SignedInServices key={accountId} />}
       </View>
     </View>

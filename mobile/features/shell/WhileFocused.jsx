@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { Platform, View } from 'react-native';
 
-/** In a browser a tab that was left stays in the page, where the keyboard would still reach it. */
+/** In a browser a screen that was left stays in the page, where the keyboard would still reach it. */
 export function WhileFocused({ children }) {
   const hidden = !useIsFocused() && Platform.OS === 'web';
   return <View style={[{ flex: 1 }, hidden && { visibility: 'hidden' }]}>{children}</View>;
