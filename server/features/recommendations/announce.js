@@ -1,4 +1,9 @@
 import { afterCommit } from '../../database/transaction.js';
+import { person } from '../account/users.js';
+import { viewerOf } from '../discovery/viewer.js';
+import { notifyUser } from '../notifications/notify.js';
+
+const kind = 'recommendations';
 
 /** Tells the open apps of an author and their friends to load the feed again. */
 export const announceFeedChange = (outer, authorId) =>
@@ -11,6 +16,34 @@ export const announceFeedChange = (outer, authorId) =>
     realtime.emit([authorId, ...friends.map(({ friendId }) => friendId)], 'feed:changed', {});
   });
 
-export async function announceVerified(context, recommendation) {
+// Even the professional hears only of a recommendation that they may see.
+async function tellProfessional(context, { id, professionalId }) {
+  const { db } = context;
+  const owner = await db
+    .selectFrom('professionals as p')
+    .innerJoin('users', 'users.id', 'p.userId')
+    .selectAll('users')
+    .where('p.id', '=', professionalId)
+    .executeTakeFirst();
+  const author = await db
+    .selectFrom('recommendations as r')
+    .innerJoin('users', 'users.id', 'r.authorId')
+    .select(['users.id', 'displayName', 'photoId'])
+    .where('r.id', '=', id)
+    .where(viewerOf(owner).sees)
+    .executeTakeFirst();
+  if (author)
+    await notifyUser(context, owner.id, {
+      kind,
+      event: 'received',
+      from: person(author),
+      professionalId,
+    });
+}
+
+/** `hasWaited` is false for one verified as it is posted, whose author is looking at the answer. */
+export async function announceVerified(context, recommendation, { hasWaited }) {
   await announceFeedChange(context, recommendation.authorId);
+  await afterCommit(context, (committed) => tellProfessional(committed, recommendation));
+  if (hasWaited) await notifyUser(context, recommendation.authorId, { kind, event: 'verified' });
 }

@@ -14,7 +14,7 @@ export const waitingFor = ({ clock }) => sql`array_remove(array[
 ], null)`;
 
 /** Verifies the pending recommendations that now pass every check: one author's, or everyone's. */
-export async function recheckPending(context, authorId) {
+export async function recheckPending(context, authorId, { justPostedId } = {}) {
   const verified = await context.db
     .updateTable('recommendations as r')
     .from('users as author')
@@ -25,7 +25,11 @@ export async function recheckPending(context, authorId) {
     .where(sql`cardinality(${waitingFor(context)})`, '=', 0)
     .returning(['r.id', 'r.authorId', 'r.professionalId'])
     .execute();
-  for (const recommendation of verified) await announceVerified(context, recommendation);
+  for (const recommendation of verified) {
+    await announceVerified(context, recommendation, {
+      hasWaited: recommendation.id !== justPostedId,
+    });
+  }
 }
 
 export const rejectExpired = ({ db, clock }) =>

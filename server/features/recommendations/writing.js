@@ -88,7 +88,7 @@ export const recommend = (outer, author, { professionalId, serviceName, text, hi
       })
       .returning('id')
       .executeTakeFirst();
-    await recheckPending(context, author.id);
+    await recheckPending(context, author.id, { justPostedId: id });
     return ownRecommendation(context, viewer, id);
   });
 

@@ -1,0 +1,100 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { DAY, HOUR, MINUTE } from '../../../rules/time.js';
+import { apiClient } from '../../testing/client.js';
+import { newEmail } from '../../testing/people.js';
+import { startTestServer } from '../../testing/server.js';
+
+let lastCode;
+const codeDelivery = { send: async ({ code }) => (lastCode = code) };
+const server = await startTestServer({ mode: 'real', replacements: { codeDelivery } });
+after(() => server.close());
+test.beforeEach(() => server.clock.advance(DAY));
+
+const call = (path, body) => server.visitor.request('POST', path, body);
+const ask = (identifier, region) => call('/auth/request-code', { identifier, region });
+const verify = (identifier, code, region) => call('/auth/verify', { identifier, code, region });
+const refresh = ({ refreshToken }) => call('/auth/refresh', { refreshToken });
+const statusOfMe = async ({ accessToken }) =>
+  (await apiClient(server.url, () => accessToken).request('GET', '/me')).status;
+const wrongCode = () => (lastCode === '111111' ? '222222' : '111111');
+
+async function signIn(identifier = newEmail(), region) {
+  await ask(identifier, region);
+  return (await verify(identifier, ` ${lastCode.slice(0, 3)} ${lastCode.slice(3)} `, region)).body;
+}
+
+test('every spelling of an identifier is one account', async () => {
+  for (const spellings of [
+    [' Name@Example.COM ', 'name@example.com'],
+    ['+44 7400 123456', '07400 123456', '(0044) 7400-123456'],
+  ]) {
+    const ids = new Set();
+    for (const spelling of spellings) ids.add((await signIn(spelling, 'GB')).user.id);
+    assert.equal(ids.size, 1);
+  }
+  assert.match((await ask('07400 123456')).body.message, /^identifier: Add the country code/);
+});
+
+test('a code works once, and for ten minutes', async () => {
+  const identifier = newEmail();
+  await ask(identifier);
+  server.clock.advance(9 * MINUTE);
+  const statuses = (
+    await Promise.all([verify(identifier, lastCode), verify(identifier, lastCode)])
+  ).map(({ status }) => status);
+  assert.deepEqual(statuses.sort(), [200, 400]);
+  await ask(identifier);
+  server.clock.advance(10 * MINUTE);
+  assert.equal((await verify(identifier, lastCode)).body.code, 'code_expired');
+});
+
+test('a code dies after five wrong tries, and an identifier gets twenty a day', async () => {
+  const identifier = newEmail();
+  for (let round = 1; round <= 4; round += 1) {
+    await ask(identifier);
+    const tries = await Promise.all(
+      Array.from({ length: 5 }, () => verify(identifier, wrongCode())),
+    );
+    assert.ok(tries.every(({ body }) => body.code === 'code_wrong'));
+    assert.equal(
+      (await verify(identifier, lastCode)).body.code,
+      round < 4 ? 'code_expired' : 'too_many_wrong_codes',
+    );
+  }
+  await ask(identifier);
+  assert.equal((await verify(identifier, lastCode)).status, 429);
+  server.clock.advance(DAY);
+  assert.equal(await statusOfMe(await signIn(identifier)), 200);
+});
+
+test('an identifier gets five codes an hour, and an address thirty', async () => {
+  const identifier = newEmail();
+  const statuses = (await Promise.all(Array.from({ length: 7 }, () => ask(identifier)))).map(
+    ({ status }) => status,
+  );
+  assert.deepEqual(statuses.sort(), [200, 200, 200, 200, 200, 429, 429]);
+  for (let sent = 5; sent < 30; sent += 1) assert.equal((await ask(newEmail())).status, 200);
+  assert.equal((await ask(newEmail())).status, 429);
+  server.clock.advance(HOUR);
+  assert.equal((await ask(identifier)).status, 200);
+});
+
+test('a rotated refresh token works until its successor is used', async () => {
+  const first = await signIn();
+  server.clock.advance(HOUR);
+  assert.equal(await statusOfMe(first), 401);
+  await refresh(first);
+  const { body: second } = await refresh(first);
+  assert.equal(await statusOfMe(second), 200);
+  assert.equal((await refresh(second)).status, 200);
+  assert.equal((await refresh(first)).status, 401);
+});
+
+test('a session outlives a restart, and ends at sign-out', async () => {
+  const session = await signIn();
+  await server.restart();
+  assert.equal(await statusOfMe(session), 200);
+  await call('/auth/sign-out', { refreshToken: session.refreshToken });
+  assert.deepEqual([await statusOfMe(session), (await refresh(session)).status], [401, 401]);
+});

@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { bruteForceFeed, rankFacts } from '../../testing/brute-force.js';
+import { randomTown, townCategories, townWords } from '../../testing/random-town.js';
+import { startTestServer } from '../../testing/server.js';
+
+const server = await startTestServer();
+after(() => server.close());
+
+function queryFor({ mode, category = '', radiusKm = '', word = '', near }) {
+  return new URLSearchParams({ mode, category, radiusKm, q: word, ...near });
+}
+
+async function allPages(viewer, query, limit) {
+  const cards = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await viewer.api.get(
+      `/feed?${query}&limit=${limit}${cursor && `&cursor=${cursor}`}`,
+    );
+    assert.ok(page.nextCursor === null || page.items.length === limit);
+    cards.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return cards;
+}
+
+async function compareOneFeed({ chance, active, recommendations, somePoint }) {
+  const sometimes = (value) => (chance.happens(0.25) ? value : undefined);
+  const viewer = chance.pick(active());
+  const filters = {
+    mode: chance.pick(['circle', 'local', 'local']),
+    category: sometimes(chance.pick(townCategories)),
+    radiusKm: sometimes(chance.pick([10, 25, 50])),
+    word: sometimes(chance.pick(townWords)),
+    near: sometimes(somePoint()),
+  };
+  const expectedWith = (others) =>
+    bruteForceFeed(recommendations, viewer, { ...filters, ...others });
+  const expected = expectedWith({});
+  const query = queryFor(filters);
+
+  const cards = await allPages(viewer, query, chance.pick([1, 2, 3, 20]));
+  assert.deepEqual(cards.map(rankFacts), expected.map(rankFacts), `${query}`);
+  cards.forEach((card, at) =>
+    assert.ok(Math.abs(card.distanceKm - expected[at].distanceKm) < 1e-5),
+  );
+
+  const pins = await viewer.api.get(`/feed/pins?${query}`);
+  assert.deepEqual(pins.items.map(rankFacts), expected.map(rankFacts), 'the map holds the list');
+
+  const overview = await viewer.api.get(`/feed/overview?${query}`);
+  const [mode, category] = [chance.pick(['circle', 'local']), chance.pick(townCategories)];
+  assert.equal(overview.categories[category] ?? 0, expectedWith({ category }).length);
+  assert.equal(overview[mode][25], expectedWith({ mode, radiusKm: 25 }).length);
+  assert.equal(overview[mode].any, expectedWith({ mode, radiusKm: undefined }).length);
+  return expected.length;
+}
+
+const centres = {
+  'on the equator': { lat: 0, lng: 0 },
+  'across longitude 180': { lat: -16.8, lng: 179.95 },
+  'at 78° N': { lat: 78.2, lng: 15.6 },
+  'by the North Pole': { lat: 89.4, lng: -60 },
+};
+
+Object.entries(centres).forEach(([where, centre], at) => {
+  test(`the feed matches a brute-force scorer through every kind of change, ${where}`, async () => {
+    const town = await randomTown(server, { seed: 101 + at, centre, size: 30 });
+    let compared = 0;
+    for (const change of Object.values(town.changes)) {
+      await change();
+      await change();
+      for (let round = 0; round < 3; round += 1) compared += await compareOneFeed(town);
+    }
+    assert.ok(compared > 60, `only ${compared} cards were compared`);
+  });
+});

@@ -1,0 +1,118 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { after, test } from 'node:test';
+import { categoryIds } from '../../../rules/categories.js';
+import { startTestServer } from '../../testing/server.js';
+
+const server = await startTestServer();
+after(() => server.close());
+
+const viewer = await server.signUp();
+const friend = await server.signUp({ name: 'Bea' });
+await server.connect(viewer, friend);
+
+const service = (name) => [{ name, price: 50, currency: 'EUR', unit: 'fixed' }];
+async function trusted(fields, text) {
+  const professional = await server.signUpProfessional({
+    bio: '',
+    services: service('Visit'),
+    ...fields,
+  });
+  await server.recommend(friend, professional, text && { text });
+  return professional;
+}
+
+for (const category of categoryIds) await trusted({ name: 'Kim Doe', category });
+await trusted({
+  name: 'Øystein Łukasz Gießen',
+  category: 'legal',
+  bio: 'From Tromsø by way of Łódź and München.',
+});
+await trusted(
+  { name: 'Marta Reis', services: service('Kombucha brewing') },
+  'Rescued our aquarium on a Sunday.',
+);
+await trusted({ name: '王小明', category: 'tutoring' }, 'خدمة ممتازة وسريعة');
+
+const search = (q) => viewer.get(`/feed?${new URLSearchParams({ q })}`);
+const namesFor = async (q) => (await search(q)).items.map(({ displayName }) => displayName);
+
+test('case, accents and special letters are folded', async () => {
+  for (const q of ['Tromso', 'Lodz', 'Giessen', 'MÜNCHEN', 'muenchen', 'oystein lukasz']) {
+    assert.deepEqual(await namesFor(q), ['Øystein Łukasz Gießen'], q);
+  }
+  for (const q of ['小明', 'ممتازة']) assert.deepEqual(await namesFor(q), ['王小明'], q);
+});
+
+test('words match by their start, in any order, with one typo, across all texts', async () => {
+  for (const q of ['reis marta', 'Mar', 'kombuhca', 'sundya', 'marta plumber', 'sunday kombucha']) {
+    assert.deepEqual(await namesFor(q), ['Marta Reis'], q);
+  }
+  assert.deepEqual((await namesFor('plumer')).sort(), ['Kim Doe', 'Marta Reis']);
+  assert.deepEqual(await namesFor('marta tromso'), []);
+});
+
+test('a card says what matched', async () => {
+  const matchFor = async (q) => (await search(q)).items[0].match;
+  assert.deepEqual(await matchFor('marta'), { source: 'name', text: 'Marta Reis' });
+  assert.deepEqual(await matchFor('kombucha'), { source: 'service', text: 'Kombucha brewing' });
+  assert.equal((await matchFor('tromso')).source, 'bio');
+  assert.deepEqual(await matchFor('Rohrbruch'), { source: 'category', text: 'plumbing' });
+  assert.deepEqual(await matchFor('rescued'), {
+    source: 'recommendation',
+    text: 'Rescued our aquarium on a Sunday.',
+    authorName: 'Bea',
+  });
+});
+
+test('punctuation, emoji and control characters are only text', async () => {
+  for (const q of ['%', '_', "'", '\\', '🦄', "' or 1=1; --", 'zq%'])
+    assert.deepEqual(await namesFor(q), [], q);
+  assert.deepEqual(await namesFor('mar\u0000ta'), ['Marta Reis']);
+});
+
+test('a renamed professional is found by the new name only, in the feed and by name', async () => {
+  const professional = await trusted({ name: 'Quentin Oldname' });
+  await professional.patch('/me', { displayName: 'Quentin Freshfield' });
+  assert.deepEqual(
+    [await namesFor('oldname'), await namesFor('freshfield')],
+    [[], ['Quentin Freshfield']],
+  );
+  const byName = async (name) => (await viewer.get(`/professionals?name=${name}`)).items.length;
+  assert.deepEqual(
+    [await byName('freshfeild'), await byName('oldname'), await byName('kombucha')],
+    [1, 0, 0],
+  );
+});
+
+test('a professional whom nobody recommends is found by name but is in no feed', async () => {
+  await server.signUpProfessional({ name: 'Ulrike Unsung' });
+  await server.signUpProfessional({ name: 'Ulrike Unpublished', published: false });
+  assert.deepEqual(await namesFor('ulrike'), []);
+  const { items } = await viewer.get('/professionals?name=ulrike');
+  assert.deepEqual(
+    items.map(({ displayName }) => displayName),
+    ['Ulrike Unsung'],
+  );
+});
+
+test('nine in ten model-labelled queries find the right category', async (t) => {
+  const file = await readFile(
+    new URL('../../testing/model-labelled-queries.tsv', import.meta.url),
+    'utf8',
+  );
+  const queries = file
+    .trim()
+    .split('\n')
+    .slice(1)
+    .map((line) => line.split('\t'));
+  const missed = [];
+  for (const [, q, category] of queries) {
+    const found = new Set((await search(q)).items.map((card) => card.category));
+    // Listing everybody would find it too, so it must be one of at most three.
+    if (!found.has(category) || found.size > 3) missed.push(q);
+  }
+  t.diagnostic(`${queries.length - missed.length} of ${queries.length} found`);
+  assert.equal(queries.length, 60);
+  assert.ok(missed.length <= 6, missed.join('; '));
+});
