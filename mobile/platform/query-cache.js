@@ -37,7 +37,7 @@ function serialize({ queryKey, state, meta }) {
   const text = (data) =>
     JSON.stringify({ version: VERSION, queryKey, persist: meta.persist, updatedAt, data });
   const whole = text(firstPages(state.data));
-  const room = MAX_LENGTH * 0.8;
+  const room = MAX_LENGTH * 0.7;
   return whole.length > room && meta.shrink ? text(meta.shrink(state.data, room)) : whole;
 }
 

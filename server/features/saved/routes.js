@@ -7,6 +7,8 @@ import { savedParams, savedShape } from './shapes.js';
 export default async function savedRoutes(app) {
   const { context } = app;
 
+  const tellDevices = (user, change) => context.realtime.emit([user.id], 'saved:changed', change);
+
   app.get(
     '/saved',
     {
@@ -39,6 +41,7 @@ export default async function savedRoutes(app) {
     async ({ user, params, body }) => {
       const row = await saveProfessional(context, user, params.professionalId, body);
       const [saved] = await withProfessionals(context, user, [row]);
+      tellDevices(user, { professionalId: row.professionalId, row: savedShape.parse(saved) });
       return saved;
     },
   );
@@ -54,6 +57,7 @@ export default async function savedRoutes(app) {
     },
     async ({ user, params }) => {
       await removeSaved(context, user, params.professionalId);
+      tellDevices(user, { professionalId: params.professionalId, row: null });
       return { ok: true };
     },
   );
