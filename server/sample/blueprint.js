@@ -26,7 +26,7 @@ function professional(chance, person, category, bio) {
   const scenes = scenesByCategory[category];
   return {
     person,
-    scenes: chance.some(scenes, chance.integer(2, scenes.length)),
+    scenes: chance.some(scenes, chance.pick([1, 2, 2])),
     profile: {
       category,
       bio: `${bio} ${chance.pick(workingHabits)}\n\n${SAMPLE_NOTE}`,
@@ -57,7 +57,7 @@ function inventFriendships(chance, people) {
     .slice(0, -1)
     .flatMap((person, index) =>
       chance
-        .some(people.slice(index + 1), chance.integer(1, 3), (other) => closeness(person, other))
+        .some(people.slice(index + 1), chance.integer(0, 1), (other) => closeness(person, other))
         .map((friend) => [person, friend]),
     );
 }
@@ -97,6 +97,7 @@ export function drawUpTown() {
   ];
 
   const [plumber, ...others] = professionals;
+  plumber.scenes = scenesByCategory.plumbing;
   const strangers = neighbours.filter((person) => !circle.includes(person));
   const clientsOf = (pro, from, count) =>
     chance.some(from, count, (person) => closeness(person, pro.person) ** 2);

@@ -31,7 +31,7 @@ function settle(builder, { chance, cast, people, circle, professionals }) {
   const arrivals = people.map((person) => ({
     person,
     days: person === cast.newcomer ? 0 : FOUNDED_DAYS_AGO,
-    portrait: (known.has(person) || chance.happens(0.6)) && drawPortrait(chance, person.looks),
+    portrait: (known.has(person) || chance.happens(0.4)) && drawPortrait(chance, person.looks),
   }));
   return forEachAtOnce(arrivals, ({ person, days, portrait }) =>
     builder.signUp(builder.daysAgo(days), person, portrait),

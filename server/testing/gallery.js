@@ -1,23 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
+import { uploadPhoto } from './files.js';
 
-export const plainPicture = (background = 'teal') =>
-  sharp({ create: { width: 48, height: 36, channels: 3, background } })
-    .png()
-    .toBuffer();
-
-export async function upload(person, bytes, name = 'work.png') {
-  const form = new FormData();
-  form.append('file', new Blob([bytes]), name);
-  return person.post('/media', form);
-}
-
-/** Uploads `count` pictures into a professional's gallery, and gives their Media records. */
+/** Uploads `count` photos into a professional's gallery, and gives their Media records. */
 export async function fillGallery(pro, count) {
-  const picture = await plainPicture();
   const images = [];
   while (images.length < count) {
-    images.push(await upload(pro, picture));
+    images.push(await uploadPhoto(pro));
     await pro.post('/me/professional/gallery', { mediaId: images.at(-1).id });
   }
   return images;

@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY } from '../../../rules/time.js';
-import { buyPlus, fillGallery, plainPicture, upload } from '../../testing/gallery.js';
+import { upload, uploadPhoto } from '../../testing/files.js';
+import { buyPlus, fillGallery } from '../../testing/gallery.js';
 import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();
 after(() => server.close());
 
 const GALLERY = '/me/professional/gallery';
-const picture = await plainPicture();
 const seeker = await server.signUp();
 
 const idsOf = (images) => images.map(({ id }) => id);
@@ -33,7 +33,7 @@ const toOwnerAlone = { visitor: false, user: false, owner: true };
 test('the free plan holds six images, even when two race for the last place', async () => {
   const pro = await server.signUpProfessional();
   const five = await fillGallery(pro, 5);
-  const rivals = [await upload(pro, picture), await upload(pro, picture)];
+  const rivals = [await uploadPhoto(pro), await uploadPhoto(pro)];
   const answers = await Promise.all(rivals.map((image) => add(pro, image)));
   assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 409]);
   assert.match(answers.find(({ status }) => status === 409).body.message, /holds 6 images/);
@@ -45,7 +45,7 @@ test('Plus holds forty', async () => {
   const pro = await server.signUpProfessional();
   await buyPlus(pro);
   await fillGallery(pro, 40);
-  assert.equal((await add(pro, await upload(pro, picture))).body.code, 'gallery_full');
+  assert.equal((await add(pro, await uploadPhoto(pro))).body.code, 'gallery_full');
   assert.equal((await shownFor(pro)).length, 40);
 });
 
@@ -94,7 +94,7 @@ test("a gallery takes only its owner's images, and only its owner changes it", a
   const [pro, rival] = [await server.signUpProfessional(), await server.signUpProfessional()];
   const [image] = await fillGallery(pro, 1);
   await buyPlus(rival);
-  const document = await upload(rival, Buffer.from('Price list'), 'prices.txt');
+  const document = await upload(rival, 'prices.txt', 'Price list');
   assert.equal((await add(rival, document)).body.code, 'image_unknown');
   assert.equal((await add(rival, image)).body.code, 'image_unknown');
   assert.equal((await move(rival, image, 0)).status, 404);
