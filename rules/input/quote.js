@@ -13,3 +13,11 @@ export const quoteInput = z
     validDays: z.int().min(limits.quoteValidDays.min).max(limits.quoteValidDays.max),
   })
   .superRefine(exactInCurrency('amount'));
+
+/** The same rules for a form's typed text. `readAmount` gives `{ amount }` or `{ error }`. */
+export const quoteForm = (readAmount) =>
+  z.preprocess((typed, check) => {
+    const { amount, error } = readAmount(typed.amount, typed.currency);
+    if (error) check.addIssue({ code: 'custom', message: error, path: ['amount'] });
+    return { ...typed, amount, validDays: Number(typed.validDays) };
+  }, quoteInput);

@@ -1,5 +1,1 @@
-import { Screen } from '../../components';
-
-export default function Route() {
-  return <Screen title="chats" />;
-}
+export { ChatsScreen as default } from '../../features/chat/ChatsScreen';

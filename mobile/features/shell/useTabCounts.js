@@ -1,3 +1,4 @@
+import { useUnreadCount } from '../chat/useUnreadCount';
 import { useIncomingCount } from '../circle/queries';
 
-export const useTabCounts = () => ({ circle: useIncomingCount() });
+export const useTabCounts = () => ({ chats: useUnreadCount(), circle: useIncomingCount() });

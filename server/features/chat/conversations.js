@@ -27,7 +27,8 @@ const unreadBy = (userId) => sql`(
 const detailed = (db, userId) =>
   conversationsOf(db, userId)
     .leftJoin('professionals', 'professionals.id', 'professionalId')
-    .select(['other.displayName', 'other.photoId', 'category', unreadBy(userId).as('unreadCount')]);
+    .select(['other.displayName', 'other.photoId', 'category', unreadBy(userId).as('unreadCount')])
+    .select(sql`services -> 0 ->> 'currency'`.as('currency'));
 
 async function present(context, { user, language }, rows) {
   if (rows.length === 0) return [];

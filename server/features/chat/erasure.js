@@ -1,4 +1,9 @@
+import { afterCommit } from '../../database/transaction.js';
 import { removeUploadsOf } from '../media/removal.js';
+import { presentMessages } from './history.js';
+import { membersOf } from './membership.js';
+
+const emptied = { kind: 'erased', text: '', mediaId: null, quoteId: null };
 
 /** Erases what a user wrote, quoted and uploaded. Empty messages stay, to keep the numbering whole. */
 export async function eraseChatsAndUploads(context, userId) {
@@ -10,11 +15,35 @@ export async function eraseChatsAndUploads(context, userId) {
     .where('conversationId', 'in', asProvider);
   await db
     .updateTable('messages')
-    .set({ kind: 'erased', text: '', mediaId: null, quoteId: null })
+    .set(emptied)
     .where((where) =>
       where.or([where('senderId', '=', userId), where('quoteId', 'in', theirQuotes)]),
     )
     .execute();
   await db.deleteFrom('quotes').where('conversationId', 'in', asProvider).execute();
   await removeUploadsOf(context, userId);
+}
+
+/** Empties one message, and with a quote also the answer to it. A file is left to the sweep. */
+export async function takeDownMessage(context, id) {
+  const { db } = context;
+  const message = await db
+    .selectFrom('messages')
+    .innerJoin('conversations', 'conversations.id', 'conversationId')
+    .select(['kind', 'quoteId', 'seekerId', 'providerId'])
+    .where('messages.id', '=', id)
+    .executeTakeFirst();
+  const isQuote = message.kind === 'quote';
+  const rows = await db
+    .updateTable('messages')
+    .set(emptied)
+    .where((where) => where.and(isQuote ? { quoteId: message.quoteId } : { id }))
+    .returningAll()
+    .execute();
+  if (isQuote) await db.deleteFrom('quotes').where('id', '=', message.quoteId).execute();
+  for (const erased of await presentMessages(context, rows)) {
+    await afterCommit(context, ({ realtime }) =>
+      realtime.emit(membersOf(message), 'message:new', erased),
+    );
+  }
 }

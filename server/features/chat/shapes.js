@@ -24,6 +24,8 @@ export const conversationShape = z.object({
   role: z.enum(['seeker', 'professional']),
   other: personShape,
   category: z.string().nullable(),
+  // Of the professional's first service, to start a quote with.
+  currency: z.string().nullable(),
   closed: z.enum(['blocked', 'deleted']).nullable(),
   lastMessage: messageShape.nullable(),
   unreadCount: z.number(),

@@ -1,22 +1,10 @@
 import { conversationsOf } from '../chat/membership.js';
-import { visibleGalleries } from '../gallery/gallery.js';
+import { isPublicGalleryImage } from '../gallery/gallery.js';
 
 export const findMedia = ({ db }, id) =>
   db.selectFrom('media').selectAll().where('id', '=', id).executeTakeFirst();
 
 const exists = async (query) => Boolean(await query.limit(1).executeTakeFirst());
-
-async function isShownInGallery(context, media) {
-  const profile = await context.db
-    .selectFrom('galleryImages')
-    .innerJoin('professionals', 'professionals.id', 'professionalId')
-    .innerJoin('users', 'users.id', 'userId')
-    .select('professionals.id')
-    .where((where) => where.and({ mediaId: media.id, published: true, status: 'active' }))
-    .executeTakeFirst();
-  const shown = profile && (await visibleGalleries(context, [profile.id])).get(profile.id);
-  return Boolean(shown?.some(({ id }) => id === media.id));
-}
 
 /** Anyone may open an active user's photo, and the gallery images that a public page shows. */
 export async function isPublic(context, media) {
@@ -24,7 +12,7 @@ export async function isPublic(context, media) {
     .selectFrom('users')
     .select('id')
     .where((where) => where.and({ photoId: media.id, status: 'active' }));
-  return (await exists(asPhoto)) || isShownInGallery(context, media);
+  return (await exists(asPhoto)) || isPublicGalleryImage(context, media.id);
 }
 
 /** Any other file opens for its uploader, and for the two in a conversation that it was sent to. */

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Badge, Card, Icon, Text } from '../../components';
+import { formatDay, formatTime, isSameDay } from '../../platform/dates';
+import { unsentMessage } from './rows';
+import { nameOf, summaryOf } from './wording';
+
+const stamp = (date) => (isSameDay(date, Date.now()) ? formatTime(date) : formatDay(date));
+
+export function ConversationCard({ conversation }) {
+  const { t } = useTranslation('chat');
+  const { id, other, closed, unreadCount, unsent } = conversation;
+  const message = unsent ? unsentMessage(unsent) : conversation.lastMessage;
+  const summary = summaryOf(message).replace(/\s+/g, ' ');
+  const line = message.senderId === other.id ? summary : t('fromYou', { text: summary });
+  const status = unsent && t(unsent.refusal ? 'status.refused' : 'status.pending');
+  const name = nameOf(conversation);
+  const unread = unreadCount > 0;
+
+  return (
+    <Card
+      tinted={unread}
+      label={[name, unread && t('unread', { count: unreadCount }), status, line]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => router.push(`/chat/${id}`)}
+      className="flex-row items-center gap-3"
+    >
+      <Avatar name={closed === 'deleted' ? null : name} photoUrl={other.photoUrl} size={56} />
+      <View className="flex-1 gap-1">
+        <View className="flex-row items-center gap-2">
+          <Text variant="name" numberOfLines={1} className="flex-1">
+            {name}
+          </Text>
+          <Text variant="caption" tone={unread ? 'brand' : 'secondary'}>
+            {stamp(message.createdAt)}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-1.5">
+          {unsent && (
+            <Icon
+              name={unsent.refusal ? 'alert-circle' : 'time-outline'}
+              tone={unsent.refusal ? 'danger' : 'secondary'}
+              size={16}
+            />
+          )}
+          <Text
+            variant="secondary"
+            tone={unread ? 'heading' : 'secondary'}
+            weight={unread ? 'medium' : 'normal'}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {line}
+          </Text>
+          {unread && <Badge tone="onBrand">{unreadCount > 99 ? '99+' : unreadCount}</Badge>}
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Bone, ErrorState, Screen, Skeleton } from '../../components';
+import { hasUsableData } from '../../components/QueryState';
+import { Composer } from './Composer';
+import { ConversationHeader } from './ConversationHeader';
+import { MessageList } from './MessageList';
+import { useConversation, useTranscript } from './queries';
+
+const bubbles = (
+  <View className="w-full max-w-content flex-1 self-center p-4">
+    <Skeleton>
+      <Bone className="h-14 w-3/5" />
+      <Bone className="h-14 w-1/2 self-end" />
+      <Bone className="h-20 w-2/3" />
+    </Skeleton>
+  </View>
+);
+
+function Conversation({ id, suggestion }) {
+  const { t } = useTranslation();
+  const details = useConversation(id);
+  const transcript = useTranscript(id);
+
+  if (!hasUsableData(details)) {
+    return (
+      <Screen back title={t('tabs.chats')}>
+        {details.error ? <ErrorState error={details.error} onRetry={details.refetch} /> : bubbles}
+      </Screen>
+    );
+  }
+
+  const conversation = details.data;
+  // Without its history, a conversation still shows and takes what waits to be sent.
+  const loading = transcript.query.data === undefined && transcript.query.errorUpdateCount === 0;
+  return (
+    <Screen fullWidth header={<ConversationHeader conversation={conversation} />}>
+      <View className="flex-1 border-t border-line bg-conversation">
+        {loading ? bubbles : <MessageList conversation={conversation} {...transcript} />}
+      </View>
+      <Composer conversation={conversation} suggestion={suggestion} />
+    </Screen>
+  );
+}
+
+export function ConversationScreen() {
+  const { id, draft } = useLocalSearchParams();
+  return <Conversation key={id} id={id} suggestion={typeof draft === 'string' ? draft : ''} />;
+}

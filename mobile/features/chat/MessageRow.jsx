@@ -1,0 +1,72 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, IconButton, Text } from '../../components';
+import { formatDay } from '../../platform/dates';
+import { Bubble } from './Bubble';
+import { QuoteCard, quoteBadges } from './QuoteCard';
+import { UnsentNote } from './UnsentNote';
+import { summaryOf } from './wording';
+
+function DayPill({ date }) {
+  return (
+    <View className="my-3 flex-row items-center gap-3">
+      <View className="h-px flex-1 bg-line" />
+      <Text
+        variant="caption"
+        weight="medium"
+        className="overflow-hidden rounded-full bg-fill px-3 py-1"
+      >
+        {formatDay(date)}
+      </Text>
+      <View className="h-px flex-1 bg-line" />
+    </View>
+  );
+}
+
+function Entry({ message, status, onMenu, ...quoteProps }) {
+  const { t } = useTranslation('chat');
+  if (message.kind === 'decision') {
+    return (
+      <Badge {...quoteBadges[message.quote.state]} className="my-1 max-w-full self-center">
+        {summaryOf(message)}
+      </Badge>
+    );
+  }
+  const received = status === 'received';
+  const openMenu = () => onMenu(message);
+  return (
+    <View className={`flex-row items-center ${received ? 'justify-start' : 'justify-end'}`}>
+      {message.kind === 'quote' ? (
+        <QuoteCard message={message} status={status} {...quoteProps} />
+      ) : (
+        <Bubble
+          message={message}
+          status={status}
+          onPress={received && message.kind === 'text' ? openMenu : null}
+        />
+      )}
+      {/* Files and quotes hold controls of their own, so their menu sits beside them. */}
+      {received && (message.media || message.quote) ? (
+        <IconButton
+          icon="ellipsis-horizontal"
+          variant="plain"
+          tone="secondary"
+          label={t('messageOptions')}
+          onPress={openMenu}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+export const MessageRow = memo(function MessageRow({ startsDay, ...props }) {
+  const { message } = props;
+  return (
+    <View className="py-1">
+      {startsDay && <DayPill date={message.createdAt} />}
+      <Entry {...props} />
+      {message.unsent && <UnsentNote {...message.unsent} />}
+    </View>
+  );
+});

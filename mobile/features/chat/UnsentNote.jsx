@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, FieldError, Text } from '../../components';
+import { useAccount } from '../../platform/session';
+import { toastError } from '../../platform/toast';
+import { removeQueued, useUploads } from './sending';
+
+function UploadProgress({ progress }) {
+  const { t } = useTranslation('chat');
+  const percent = Math.round(progress * 100);
+  return (
+    <>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('uploading')}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        className="h-1.5 w-24 overflow-hidden rounded-full bg-line"
+      >
+        <View className="h-full bg-brand" style={{ width: `${percent}%` }} />
+      </View>
+      <Text variant="caption">{t('percent', { percent })}</Text>
+    </>
+  );
+}
+
+/** Under a queued message: why it was refused, or how far its file has got. */
+export function UnsentNote({ payload, refusal }) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const upload = useUploads((uploads) => uploads[payload.id]);
+  const remove = () => removeQueued(account, payload).catch(toastError);
+
+  if (refusal) {
+    return (
+      <View className="max-w-[80%] items-end self-end pt-1">
+        <FieldError message={refusal.message} />
+        <View className="flex-row">
+          <Button small variant="plain" title={t('remove')} onPress={remove} />
+          <Button
+            small
+            variant="plain"
+            title={t('retry')}
+            onPress={() => account.outbox.retry(payload.id)}
+          />
+        </View>
+      </View>
+    );
+  }
+  // Once its file is up, a message may have arrived already and can't be called back.
+  if (!payload.file || upload?.mediaId) return null;
+  return (
+    <View className="flex-row items-center gap-2 self-end">
+      {upload && <UploadProgress progress={upload.progress} />}
+      <Button small variant="plain" title={t('cancel')} onPress={remove} />
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { withMessages, withQuote } from '../../../rules/transcript.js';
+import { chatKeys } from './keys';
+import { changeCached } from './queries';
+
+/** Cancels first, because react-query would settle for a first load that is already under way. */
+async function refresh(queryClient, queryKey) {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+export function receiveMessage({ queryClient }, message) {
+  changeCached(queryClient, chatKeys.transcript(message.conversationId), (transcript) =>
+    withMessages(transcript, [message]),
+  );
+}
+
+export function receiveQuote({ queryClient }, quote) {
+  changeCached(queryClient, chatKeys.transcript(quote.conversationId), (transcript) =>
+    withQuote(transcript, quote),
+  );
+}
+
+function receiveRead({ id: myId, queryClient }, { conversationId, userId, seq }) {
+  const mark = userId === myId ? 'readSeq' : 'otherReadSeq';
+  changeCached(queryClient, chatKeys.conversation(conversationId), (conversation) => ({
+    ...conversation,
+    [mark]: Math.max(conversation[mark], seq),
+  }));
+  if (userId === myId) refresh(queryClient, chatKeys.list);
+}
+
+/** Keeps the cache in step with the socket. Returns the way to stop. */
+export function followChat(account) {
+  const { socket, queryClient } = account;
+  const listeners = Object.entries({
+    'message:new'(message) {
+      receiveMessage(account, message);
+      refresh(queryClient, chatKeys.list);
+    },
+    'quote:update': (quote) => receiveQuote(account, quote),
+    read: (mark) => receiveRead(account, mark),
+    // Events are not replayed, so whatever happened while disconnected is fetched.
+    connect: () => refresh(queryClient, chatKeys.all),
+  });
+  listeners.forEach(([event, listener]) => socket.on(event, listener));
+  return () => listeners.forEach(([event, listener]) => socket.off(event, listener));
+}

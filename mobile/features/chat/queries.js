@@ -1,0 +1,78 @@
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { catchUp, hasGap, PAGE_SIZE, withMessages } from '../../../rules/transcript.js';
+import { itemsOf, usePagedQuery } from '../../hooks/usePagedQuery';
+import { useAccount } from '../../platform/session';
+import { chatKeys } from './keys';
+
+const meta = { persist: true };
+
+const messagesPath = (id) => `/conversations/${id}/messages`;
+
+export const useConversations = () =>
+  usePagedQuery({ queryKey: chatKeys.list, path: '/conversations', meta });
+
+export function useConversation(id) {
+  const { api, queryClient } = useAccount();
+  const listed = () =>
+    itemsOf(queryClient.getQueryData(chatKeys.list)).find((conversation) => conversation.id === id);
+  return useQuery({
+    queryKey: chatKeys.conversation(id),
+    queryFn: ({ signal }) => api.get(`/conversations/${id}`, undefined, { signal }),
+    initialData: listed,
+    staleTime: 0,
+    meta,
+  });
+}
+
+const transcriptQuery = ({ api, queryClient }, id) =>
+  queryOptions({
+    queryKey: chatKeys.transcript(id),
+    queryFn: ({ queryKey, signal }) =>
+      catchUp(
+        (params) => api.get(messagesPath(id), params, { signal }),
+        queryClient.getQueryData(queryKey),
+      ),
+    staleTime: 0,
+    // Long lists are merged by number already; comparing them again would only cost time.
+    structuralSharing: false,
+    meta,
+  });
+
+/** Applies a repeatable change now, and again after a fetch in flight, which may predate it. */
+export function changeCached(queryClient, queryKey, change) {
+  const apply = () => queryClient.setQueryData(queryKey, (data) => data && change(data));
+  const query = queryClient.getQueryCache().find({ queryKey });
+  apply();
+  if (query?.state.fetchStatus === 'fetching') query.promise?.then(apply, () => {});
+}
+
+export function useTranscript(id) {
+  const account = useAccount();
+  const { api, queryClient } = account;
+  const query = useQuery(transcriptQuery(account, id));
+  const { data, refetch, fetchStatus, isError } = query;
+
+  const incomplete = data !== undefined && hasGap(data);
+  useEffect(() => {
+    if (incomplete && fetchStatus === 'idle' && !isError) refetch();
+  }, [incomplete, fetchStatus, isError, refetch]);
+
+  // What stays on the device is the last page, however far back the user read.
+  useEffect(
+    () => () =>
+      void queryClient.setQueryData(
+        chatKeys.transcript(id),
+        (kept) => kept && { ...kept, messages: kept.messages.slice(-PAGE_SIZE) },
+      ),
+    [queryClient, id],
+  );
+
+  const older = useMutation({
+    mutationFn: () => api.get(messagesPath(id), { cursor: data.messages[0].seq, limit: PAGE_SIZE }),
+    onSuccess: ({ items }) =>
+      changeCached(queryClient, chatKeys.transcript(id), (shown) => withMessages(shown, items)),
+  });
+
+  return { query, older };
+}

@@ -1,0 +1,32 @@
+import { isSameDay } from '../../platform/dates';
+
+/** An outbox entry in the shape of a message. */
+export const unsentMessage = ({ id, payload, createdAt, refusal }) => ({
+  id,
+  createdAt,
+  kind: payload.file?.kind ?? 'text',
+  text: payload.text ?? '',
+  media: payload.file ?? null,
+  unsent: { payload, refusal },
+});
+
+function statusOf(message, { other, otherReadSeq }) {
+  if (message.unsent) return message.unsent.refusal ? 'refused' : 'pending';
+  if (message.senderId === other.id) return 'received';
+  return message.seq <= otherReadSeq ? 'read' : 'delivered';
+}
+
+/** What the conversation shows, newest first: the transcript, then what waits in the outbox. */
+export function conversationRows(conversation, { messages }, entries) {
+  const stored = new Set(messages.map(({ id }) => id));
+  const waiting = entries
+    .filter(({ id, payload }) => payload.conversationId === conversation.id && !stored.has(id))
+    .map(unsentMessage);
+  return [...messages, ...waiting]
+    .map((message, index, all) => ({
+      message,
+      status: statusOf(message, conversation),
+      startsDay: index === 0 || !isSameDay(message.createdAt, all[index - 1].createdAt),
+    }))
+    .reverse();
+}

@@ -1,0 +1,69 @@
+import { create } from 'zustand';
+import { deliverMessage } from '../../../rules/message-delivery.js';
+import { ApiError, localError } from '../../platform/api-error';
+import { findUnsent, keepUnsent, removeUnsent } from '../../platform/files';
+import { i18n } from '../../platform/i18n';
+import { newId } from '../../platform/ids';
+import { registerOutboxHandler } from '../../platform/outbox';
+import { uploadFile } from '../../platform/transfers';
+import { receiveMessage } from './live';
+
+export const MESSAGE = 'message';
+
+/** By message id: `{ progress, cancel }` while its file goes up, then `{ mediaId }`. */
+export const useUploads = create(() => ({}));
+
+export function queueText(account, conversationId, text) {
+  const id = newId();
+  return account.outbox.add({ id, kind: MESSAGE, payload: { id, conversationId, text } });
+}
+
+export async function queueFile(account, conversationId, { uri, ...file }) {
+  const id = newId();
+  await keepUnsent(account.id, id, uri).catch(() => {
+    throw localError('storage');
+  });
+  await account.outbox.add({ id, kind: MESSAGE, payload: { id, conversationId, file } });
+}
+
+/** The entry goes before its file: a crash in between must not leave an entry without one. */
+export async function removeQueued(account, { id, file }) {
+  await account.outbox.discard(id);
+  if (!file) return;
+  useUploads.getState()[id]?.cancel?.();
+  useUploads.setState({ [id]: undefined });
+  await removeUnsent(account.id, id).catch(() => {});
+}
+
+async function uploadOnce(account, { id, file }) {
+  const earlier = useUploads.getState()[id]?.mediaId;
+  if (earlier) return earlier;
+
+  const uri = await findUnsent(account.id, id);
+  if (!uri) throw new ApiError({ status: 410, code: 'fileGone', message: i18n.t('chat:fileGone') });
+
+  const controller = new AbortController();
+  const onProgress = (progress) =>
+    useUploads.setState({ [id]: { progress, cancel: () => controller.abort() } });
+  let media;
+  try {
+    onProgress(0);
+    media = await uploadFile(account, { ...file, uri }, { onProgress, signal: controller.signal });
+    return media.id;
+  } finally {
+    useUploads.setState({ [id]: media && { mediaId: media.id } });
+  }
+}
+
+registerOutboxHandler(MESSAGE, {
+  async send(payload, account) {
+    const { file, ...message } = payload;
+    if (file) message.mediaId = await uploadOnce(account, payload);
+    const stored = await deliverMessage(account.socket, message);
+    receiveMessage(account, stored);
+    await removeQueued(account, payload);
+  },
+
+  // The upload may be what was refused, so a retry starts with a new one.
+  onRefused: ({ id }) => useUploads.setState({ [id]: undefined }),
+});

@@ -1,0 +1,28 @@
+import { focusManager } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { syncedSeq } from '../../../rules/transcript.js';
+import { onForeground } from '../../platform/reachability';
+import { useAccount } from '../../platform/session';
+
+/** Marks the transcript as read whenever the user has it in front of them. */
+export function useReadMark({ id: conversationId, readSeq }, transcript) {
+  const { id: myId, socket } = useAccount();
+  const focused = useIsFocused();
+  const seq = syncedSeq(transcript);
+  const unread = transcript.messages.some(
+    (message) => message.seq > readSeq && message.senderId !== myId,
+  );
+
+  useEffect(() => {
+    if (!unread || !focused) return;
+    const report = () => focusManager.isFocused() && socket.emit('read', { conversationId, seq });
+    report();
+    socket.on('connect', report);
+    const stopWatching = onForeground(report);
+    return () => {
+      socket.off('connect', report);
+      stopWatching();
+    };
+  }, [socket, conversationId, seq, unread, focused]);
+}

@@ -1,0 +1,3 @@
+import { useConversations } from './queries';
+
+export const useUnreadCount = () => useConversations().data?.pages[0].unreadCount ?? 0;

@@ -1,0 +1,22 @@
+import { formatMoney } from '../../../rules/money.js';
+import { currentLocale, i18n } from '../../platform/i18n';
+
+export const nameOf = ({ other, closed }) =>
+  closed === 'deleted' ? i18n.t('deletedUser') : other.displayName;
+
+export const quoteAmount = ({ amount, currency }) => formatMoney(amount, currency, currentLocale());
+
+/** Any message as one line of text. */
+export function summaryOf({ kind, text, media, quote }) {
+  if (kind === 'quote') return i18n.t('chat:summary.quote', { amount: quoteAmount(quote) });
+  if (kind === 'decision')
+    return i18n.t(`chat:summary.${quote.state}`, { amount: quoteAmount(quote) });
+  if (kind === 'document' && media && !text) return media.name;
+  return text || i18n.t(kind === 'image' ? 'chat:summary.photo' : 'chat:summary.erased');
+}
+
+export function formatSize(bytes) {
+  const kilobytes = Math.max(1, Math.round(bytes / 1024));
+  if (kilobytes < 1024) return `${kilobytes} KB`;
+  return `${(kilobytes / 1024).toLocaleString(currentLocale(), { maximumFractionDigits: 1 })} MB`;
+}

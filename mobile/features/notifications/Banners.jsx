@@ -1,0 +1,94 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SECOND } from '../../../rules/time.js';
+import { shadows } from '../../../rules/tokens.js';
+import { Card, IconButton, IconDisc, Tappable, Text } from '../../components';
+import { useSocketEvent } from '../../platform/socket';
+import { useDeviceRegistration } from './useDeviceRegistration';
+
+const SHOWN_FOR = 6 * SECOND;
+
+const icons = {
+  messages: 'chatbubble',
+  quotes: 'receipt',
+  connections: 'people',
+  recommendations: 'thumbs-up',
+};
+
+function destinationOf({ kind, event, conversationId, professionalId }) {
+  if (conversationId) return `/chat/${conversationId}`;
+  if (kind === 'connections') return '/circle';
+  return event === 'verified' ? '/my-recommendations' : `/pro/${professionalId}`;
+}
+
+/** The newest push notification, across the top of whatever screen is open. */
+export function Banners() {
+  const { t } = useTranslation('notifications');
+  const { top } = useSafeAreaInsets();
+  const pathname = usePathname();
+  const [banner, setBanner] = useState(null);
+  const dismiss = () => setBanner(null);
+  useDeviceRegistration();
+
+  useSocketEvent('notification', (notification) => {
+    const { kind, event, from, conversationId } = notification;
+    const destination = destinationOf(notification);
+    // An open conversation shows its own messages.
+    if (conversationId && destination === pathname) return;
+    const title = from?.displayName ?? t(`${kind}.title`);
+    const text =
+      notification.text || t(`${kind}.${event}`, { context: from ? undefined : 'unnamed' });
+    setBanner({ title, text, destination, icon: icons[kind] });
+    AccessibilityInfo.announceForAccessibility(`${title}: ${text}`);
+  });
+
+  useEffect(() => {
+    if (!banner) return;
+    const timer = setTimeout(() => setBanner(null), SHOWN_FOR);
+    return () => clearTimeout(timer);
+  }, [banner]);
+
+  if (!banner) return null;
+
+  function open() {
+    dismiss();
+    router.navigate(banner.destination);
+  }
+
+  return (
+    <View
+      role="status"
+      aria-label={t('label')}
+      className="absolute w-full max-w-sheet self-center px-3"
+      style={{ top: top + 8 }}
+    >
+      <Card
+        padded={false}
+        className="flex-row items-center border border-line pr-2"
+        style={{ boxShadow: shadows.floating }}
+      >
+        <Tappable onPress={open} className="flex-1 flex-row items-center gap-3 p-3">
+          <IconDisc name={banner.icon} size={40} />
+          <View className="flex-1">
+            <Text variant="name" numberOfLines={1}>
+              {banner.title}
+            </Text>
+            <Text variant="secondary" numberOfLines={2}>
+              {banner.text}
+            </Text>
+          </View>
+        </Tappable>
+        <IconButton
+          icon="close"
+          variant="plain"
+          tone="secondary"
+          label={t('dismiss')}
+          onPress={dismiss}
+        />
+      </Card>
+    </View>
+  );
+}
