@@ -1,0 +1,3 @@
+import { buildWebApp } from './support/setup.js';
+
+await buildWebApp();

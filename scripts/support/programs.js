@@ -1,0 +1,28 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const root = fileURLToPath(new URL('../..', import.meta.url));
+export const mobile = join(root, 'mobile');
+export const expo = join(mobile, 'node_modules/expo/bin/cli');
+export const offlineExpo = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+/** Starts a Node program in the project's root. `env` adds to this process's. */
+export const startNode = (args, { env, ...options } = {}) =>
+  spawn(process.execPath, args, {
+    cwd: root,
+    stdio: 'inherit',
+    env: { ...process.env, ...env },
+    ...options,
+  });
+
+export async function succeeds(args, options) {
+  const [code] = await once(startNode(args, options), 'exit');
+  return code === 0;
+}
+
+/** Runs a Node program, and ends this one if it fails. The program has said why. */
+export async function run(args, options) {
+  if (!(await succeeds(args, options))) process.exit(1);
+}

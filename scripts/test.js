@@ -1,0 +1,97 @@
+// `npm test` runs every suite; `npm test -- server browser` runs those named.
+import { readdirSync } from 'node:fs';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { availableParallelism, tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { mobile, root, succeeds } from './support/programs.js';
+import { buildWebApp, installApp, installServer } from './support/setup.js';
+
+const FILE_TIMEOUT_MS = 8 * 60_000;
+const workers = Math.min(availableParallelism(), 4);
+const { TEST_DATABASE_URL } = process.env;
+
+// No test may reach the data or the mail server of whoever runs it.
+for (const name of Object.keys(process.env)) {
+  if (/^(DATABASE_URL|DATA_DIR|PORT|HOST|PUBLIC_URL|SMTP_URL)$/.test(name))
+    delete process.env[name];
+}
+
+const testsIn = (folder, except) =>
+  readdirSync(join(root, folder), { recursive: true })
+    .filter((file) => file.endsWith('.test.js') && !(except && file.endsWith(except)))
+    .map((file) => join(folder, file));
+
+const readReport = (file) => readFile(file, 'utf8').catch(() => '');
+
+async function nodeTests(files, report, env) {
+  const ok = await succeeds(
+    [
+      ...['--test', `--test-concurrency=${workers}`, `--test-timeout=${FILE_TIMEOUT_MS}`],
+      ...['--test-reporter=spec', '--test-reporter-destination=stdout'],
+      ...['--test-reporter=tap', `--test-reporter-destination=${report}`],
+      ...files,
+    ],
+    { env: { SCRATCH_DATABASE_URL: '', ...env } },
+  );
+  const tap = await readReport(report);
+  const count = (name) => Number(tap.match(new RegExp(`^# ${name} (\\d+)$`, 'm'))?.[1] ?? 0);
+  return { ok, passed: count('pass'), failed: count('fail') + count('cancelled') };
+}
+
+async function phoneTests(report) {
+  const flags = [`--maxWorkers=${workers}`, '--json', `--outputFile=${report}`];
+  const ok = await succeeds(['node_modules/jest/bin/jest.js', ...flags], { cwd: mobile });
+  const { numPassedTests = 0, numFailedTests = 0 } = JSON.parse((await readReport(report)) || '{}');
+  return { ok, passed: numPassedTests, failed: numFailedTests };
+}
+
+// A server test runs on both databases, unless its name ends in the one that it is about.
+const suites = {
+  rules: (report) => nodeTests([...testsIn('rules'), ...testsIn('scripts')], report),
+  server: (report) => nodeTests(testsIn('server', '.postgres.test.js'), report),
+  postgres: (report) =>
+    nodeTests(testsIn('server', '.embedded.test.js'), report, {
+      SCRATCH_DATABASE_URL: TEST_DATABASE_URL,
+    }),
+  async browser(report) {
+    await buildWebApp();
+    (await import('../e2e/support/browser.js')).ensureBrowser();
+    return nodeTests(testsIn('e2e'), report);
+  },
+  async phone(report) {
+    await installApp();
+    return phoneTests(report);
+  },
+};
+
+const available = Object.keys(suites).filter((name) => name !== 'postgres' || TEST_DATABASE_URL);
+const chosen = process.argv.length > 2 ? process.argv.slice(2) : available;
+if (!chosen.every((name) => available.includes(name))) {
+  console.error(
+    `The suites are ${Object.keys(suites).join(', ')}. postgres needs TEST_DATABASE_URL.`,
+  );
+  process.exit(1);
+}
+
+await installServer();
+const reports = await mkdtemp(join(tmpdir(), 'goodword-reports-'));
+const results = {};
+for (const name of chosen) {
+  console.log(`\n== ${name} ==`);
+  const started = Date.now();
+  const { ok, passed, failed } = await suites[name](join(reports, name));
+  // A suite that broke outside any test has failed too.
+  results[name] = {
+    passed,
+    failed: Math.max(failed, ok && passed > 0 ? 0 : 1),
+    seconds: Math.round((Date.now() - started) / 1000),
+  };
+}
+await rm(reports, { recursive: true });
+
+const total = (column) => Object.values(results).reduce((sum, row) => sum + row[column], 0);
+console.table(results);
+if (!TEST_DATABASE_URL)
+  console.log("Set TEST_DATABASE_URL to run the server's tests on PostgreSQL too.");
+console.log(`${total('passed')} passed, ${total('failed')} failed`);
+process.exitCode = total('failed') > 0 ? 1 : 0;
