@@ -2,6 +2,7 @@ const MEGABYTE = 1024 * 1024;
 
 export const limits = {
   jsonBodyBytes: MEGABYTE,
+  requestsPerMinute: 1200,
   pageSize: 100,
   mapPins: 500,
 

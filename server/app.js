@@ -13,10 +13,9 @@ import { invalidInput, refuse, sendError } from './http/errors.js';
 import { languageOf } from './http/language.js';
 import { describeApi } from './http/openapi.js';
 import { serveSockets } from './http/sockets.js';
+import { spareRoomGuard } from './http/spare-room.js';
 import { webApp } from './http/web-app.js';
 import { createSweeps } from './sweeps.js';
-
-const REQUESTS_PER_MINUTE = 1200;
 
 const securityHeaders = {
   contentSecurityPolicy: {
@@ -63,6 +62,7 @@ export async function buildApp(context) {
 
   app.decorate('context', context);
   app.decorate('sweeps', createSweeps(context));
+  app.decorate('requireSpareRoom', spareRoomGuard(context));
   app.decorate('onSocketEvent', serveSockets(app));
   app.decorateRequest('user', null);
   app.decorateRequest('language', {
@@ -80,10 +80,11 @@ export async function buildApp(context) {
     if (request.is404 || request.routeOptions.config.public) return;
     reply.header('cache-control', 'no-store');
     request.user = await authenticateRequest(context, request);
+    if (/^(POST|PUT|PATCH)$/.test(request.method)) await app.requireSpareRoom();
   });
   if (settings.rateLimits) {
     await app.register(rateLimit, {
-      max: REQUESTS_PER_MINUTE,
+      max: limits.requestsPerMinute,
       keyGenerator: (request) => request.user?.id ?? request.ip,
       errorResponseBuilder: refuse.tooManyRequests,
     });
@@ -97,6 +98,6 @@ export async function buildApp(context) {
     dirNameRoutePrefix: false,
     forceESM: true,
   });
-  app.addHook('onClose', () => app.sweeps.stop());
+  app.addHook('preClose', () => app.sweeps.stop());
   return app;
 }

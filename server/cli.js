@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { createRequire } from 'node:module';
 import { program } from 'commander';
-import { OperatorError } from './operator-error.js';
+import { reportFailure } from './operator-error.js';
 import { settingDescriptions } from './settings.js';
 
 const { description, version } = createRequire(import.meta.url)('../package.json');
@@ -36,9 +36,16 @@ program
   .description('run the server with a sample town, in a data folder of its own')
   .action(lazily('demo', 'demo'));
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  console.error(error instanceof OperatorError ? error.message : error);
-  process.exit(1);
-}
+program
+  .command('backup')
+  .description('save the database, keys and media into a new folder; the server may be running')
+  .argument('<folder>')
+  .action(lazily('backup', 'backup'));
+
+program
+  .command('restore')
+  .description('load a backup into a new DATA_DIR, or into an empty PostgreSQL database')
+  .argument('<folder>')
+  .action(lazily('backup', 'restore'));
+
+await program.parseAsync().catch(reportFailure);

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { connect } from './database/connect.js';
-import { openInstallation } from './database/installation.js';
+import { modeOfFolder, openInstallation, refuseOtherMode } from './database/installation.js';
 import { createCodeDelivery } from './gateways/code-delivery.js';
 import { createFolderStorage } from './gateways/file-storage.js';
 import { createLocalPush } from './gateways/push.js';
@@ -13,12 +13,13 @@ const systemClock = { now: () => new Date() };
 /** Everything that a feature works with. Any gateway, the clock or the log can be replaced. */
 export async function openContext(settings, replacements = {}) {
   const log = replacements.log ?? createLog(settings.logLevel);
+  refuseOtherMode(await modeOfFolder(settings.dataDir), settings.mode);
   const { db, pool, close } = await connect(settings, log);
-  const keys = await openInstallation(db, settings.mode).catch(async (error) => {
+  const keys = await openInstallation(db, settings).catch(async (error) => {
     await close();
     throw error;
   });
-  const realtime = createRealtime({ log, sharedPool: settings.databaseUrl && pool });
+  const realtime = await createRealtime({ log, databaseUrl: settings.databaseUrl });
   return {
     settings,
     log,

@@ -1,25 +1,37 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { limits } from '../rules/limits.js';
+import { createRelay } from './socket-relay.js';
 
 /**
  * The sockets of signed-in apps, each in a room for its user and one for its session.
- * With `sharedPool`, events reach the sockets of every process on that PostgreSQL.
+ * With `databaseUrl`, events reach the sockets of every process on that PostgreSQL.
  */
-export function createRealtime({ log, sharedPool }) {
-  const errorHandler = (error) => log.warn({ err: error }, 'socket relay failed');
-  const io = new Server({
-    serveClient: false,
-    maxHttpBufferSize: limits.jsonBodyBytes,
-    ...(sharedPool && { adapter: createAdapter(sharedPool, { errorHandler }) }),
-  });
+export async function createRealtime({ log, databaseUrl }) {
+  const io = new Server({ serveClient: false, maxHttpBufferSize: limits.jsonBodyBytes });
+
+  // Closing the transport, unlike a disconnect, makes apps reconnect and fetch what they missed.
+  const reconnectAll = () => io.engine?.close();
+
+  let relay;
+  if (databaseUrl) {
+    await new Promise((resolve) => {
+      const onListening = () => resolve(reconnectAll());
+      relay = createRelay({ databaseUrl, log, onListening });
+      io.adapter(relay.adapter);
+    });
+  }
+
   return {
     io,
+    reconnectAll,
     emit(userIds, event, payload) {
       // To Socket.IO, no rooms means everybody.
       if (userIds.length > 0) io.to(userIds).emit(event, payload);
     },
     disconnect: (userOrSessionId) => io.in(userOrSessionId).disconnectSockets(true),
-    close: async () => io.of('/').adapter.close(),
+    async close() {
+      io.of('/').adapter.close();
+      await relay?.close();
+    },
   };
 }

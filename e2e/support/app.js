@@ -5,6 +5,7 @@ import { startTestServer } from '../../server/testing/server.js';
 import { launchBrowser } from './browser.js';
 import { openPage } from './pages.js';
 
+export { eventually } from '../../server/testing/wait.js';
 export { screenshot, visit } from './pages.js';
 
 /**
@@ -27,16 +28,4 @@ export async function startApp(serverOptions) {
   after(() => Promise.all([browser.close(), server.close()]));
 
   return { server, open: (options) => openPage(browser, server.url, options, faults) };
-}
-
-/** Waits until `check` stops throwing, for conditions that no locator can express. */
-export async function eventually(check, deadline = Date.now() + 45_000) {
-  for (;;) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-      await new Promise((resolve) => setTimeout(resolve, 50));
-    }
-  }
 }

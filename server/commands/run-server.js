@@ -1,19 +1,23 @@
 import { listen } from '../listen.js';
 import { acceptTasks } from '../operator/control.js';
 
-/** Serves until the process is told to stop, then finishes what is under way. */
+/** Serves until a signal or `shutDown`, then finishes what is under way and ends the process. */
 export async function runServer(context, { afterStop } = {}) {
-  const { app, url, stop } = await listen(context);
   const stopTasks = context.settings.databaseUrl ? undefined : await acceptTasks(context);
-  app.sweeps.start();
+  const { app, url, stop } = await listen(context);
 
   let stopping;
-  const shutDown = async () => {
+  async function stopAll() {
     await stopTasks?.();
     await stop();
     await afterStop?.();
-    process.exit(0);
-  };
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= shutDown()));
-  return url;
+    process.exit();
+  }
+  // Ctrl-C arrives twice under npm: from the terminal, and passed on.
+  const shutDown = () => (stopping ??= stopAll());
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, shutDown);
+
+  app.sweeps.start();
+  console.error(`Goodword is listening at ${url}`);
+  return { url, shutDown };
 }

@@ -12,6 +12,7 @@ export async function serve({ test }) {
     settings.dataDir = await mkdtemp(join(tmpdir(), 'goodword-test-'));
     afterStop = () => rm(settings.dataDir, { recursive: true, force: true });
   }
-  const url = await runServer(await openContext(settings), { afterStop });
-  console.error(`Goodword is listening at ${url}`);
+  const lacksAddress = !test && !settings.publicUrl;
+  const { url } = await runServer(await openContext(settings), { afterStop });
+  if (lacksAddress) console.error(`PUBLIC_URL is not set, so shared links will start with ${url}.`);
 }

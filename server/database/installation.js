@@ -1,27 +1,47 @@
 import { randomBytes } from 'node:crypto';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { sql } from 'kysely';
+import { orNullIfMissing } from '../disk.js';
 import { OperatorError } from '../operator-error.js';
 import { migrate } from './migrate.js';
 
 const owners = { real: 'a real server', demo: 'the demo', test: 'a test server' };
 
-const read = (db) => db.selectFrom('installation').selectAll().executeTakeFirst();
-
 // Demo and test servers let anyone in with a fixed code, so no mode opens another's data.
-function refuseOtherMode(installation, mode) {
-  if (installation && installation.mode !== mode) {
+export function refuseOtherMode(owner, mode) {
+  if (owner && owner !== mode) {
     throw new OperatorError(
-      `This data belongs to ${owners[installation.mode]}, so ${owners[mode]} will not open it. ` +
+      `This data belongs to ${owners[owner]}, so ${owners[mode]} will not open it. ` +
         'Point DATA_DIR or DATABASE_URL elsewhere.',
     );
   }
 }
 
-/** Migrates the database and returns its keys, which the first start generates. */
-export async function openInstallation(db, mode) {
-  const { rows } = await sql`select to_regclass('installation') is not null as exists`.execute(db);
-  if (rows[0].exists) refuseOtherMode(await read(db), mode);
+// The folder is marked as well as the database, since with PostgreSQL it holds only media.
+export const modeOfFolder = (dataDir) => orNullIfMissing(readFile(join(dataDir, 'mode'), 'utf8'));
 
+export async function markFolder(dataDir, mode) {
+  if (await modeOfFolder(dataDir)) return;
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  await writeFile(join(dataDir, 'mode'), mode, { flush: true });
+}
+
+/** The mode and keys of a database, unless no server has ever started on it. */
+export async function findInstallation(db) {
+  const probe = sql`select to_regclass('installation') is not null as exists`;
+  const { rows } = await probe.execute(db).catch((error) => {
+    throw new OperatorError(
+      `The database did not answer (${error.message || error.code}). ` +
+        'Check DATABASE_URL, and that PostgreSQL is running.',
+    );
+  });
+  return rows[0].exists ? db.selectFrom('installation').selectAll().executeTakeFirst() : undefined;
+}
+
+/** Migrates the database and returns its keys, which the first start generates. */
+export async function openInstallation(db, { mode, dataDir }) {
+  refuseOtherMode((await findInstallation(db))?.mode, mode);
   await migrate(db);
   await db
     .insertInto('installation')
@@ -29,7 +49,8 @@ export async function openInstallation(db, mode) {
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
-  const installation = await read(db);
-  refuseOtherMode(installation, mode);
+  const installation = await findInstallation(db);
+  refuseOtherMode(installation.mode, mode);
+  await markFolder(dataDir, mode);
   return { signing: installation.signingKey, hashing: installation.hashingKey };
 }

@@ -3,23 +3,11 @@ import { createWriteStream } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { orNullIfMissing, syncFolder } from '../disk.js';
 
 const KEY = /^[a-z0-9]{2}[a-z0-9.-]*$/;
 const SHARD_LENGTH = 2;
 const OWNER_ONLY = { folder: 0o700, file: 0o600 };
-
-const orNullIfMissing = (promise) =>
-  promise.catch((error) => {
-    if (error.code === 'ENOENT') return null;
-    throw error;
-  });
-
-async function syncFolder(path) {
-  // Windows cannot open a folder, and journals its entries itself.
-  if (process.platform === 'win32') return;
-  const handle = await open(path, 'r');
-  await handle.sync().finally(() => handle.close());
-}
 
 async function makeFolder(path) {
   const created = await mkdir(path, { recursive: true, mode: OWNER_ONLY.folder });

@@ -43,8 +43,9 @@ export function invalidInput({ issues: [issue] }) {
   return new Refusal({ status: 400, code: 'invalid_input', field, wording });
 }
 
-// SQLSTATE classes 08 and 57P are lost connections and shutdowns; 53300 is "too many clients".
-const outageCode = /^(08|57P|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)/;
+// SQLSTATE classes 08 and 57P are lost connections and shutdowns, 53300 is "too many clients",
+// and 25006 comes from a standby during a failover.
+const outageCode = /^(08|57P|53300|25006|ECONN|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_)/;
 // node-postgres gives these faults no code.
 const outageMessage = /Connection terminated|not queryable|timeout exceeded when trying to connect/;
 const diskFullCode = /^(53100|ENOSPC|EDQUOT)$/;
@@ -65,5 +66,6 @@ export function asRefusal(error, log) {
 
 export function sendError(error, request, reply) {
   const refusal = asRefusal(error, request.log);
+  if (refusal.status === 503) reply.header('retry-after', 2);
   return reply.code(refusal.status).send(refusal.body(request.language ?? 'en'));
 }

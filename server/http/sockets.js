@@ -1,6 +1,20 @@
+import { limits } from '../../rules/limits.js';
+import { MINUTE } from '../../rules/time.js';
 import { authenticate } from '../features/auth/sessions.js';
 import { asRefusal, invalidInput } from './errors.js';
 import { languageOf } from './language.js';
+
+const shortText = (value) => (typeof value === 'string' && value.length < 2000 ? value : undefined);
+
+/** Returns a function that counts an event, and tells whether it is one too many this minute. */
+function floodMeter() {
+  let count = 0;
+  let since = Date.now();
+  return () => {
+    if (Date.now() - since > MINUTE) [count, since] = [0, Date.now()];
+    return ++count > limits.requestsPerMinute;
+  };
+}
 
 /**
  * Lets signed-in apps open a socket, and returns `onEvent(name, schema, handle)`.
@@ -9,7 +23,7 @@ import { languageOf } from './language.js';
  */
 export function serveSockets(app) {
   const { context } = app;
-  const { io } = context.realtime;
+  const { io, reconnectAll } = context.realtime;
   const events = new Map();
   io.attach(app.server);
 
@@ -20,12 +34,11 @@ export function serveSockets(app) {
 
   io.use(async (socket, next) => {
     const { auth, headers } = socket.handshake;
-    socket.data.language = languageOf({
-      'accept-language': String(auth.language ?? headers['accept-language']),
-    });
+    const language = shortText(auth.language) ?? headers['accept-language'];
+    socket.data.language = languageOf({ 'accept-language': language });
     try {
-      const token = String(auth.token ?? headers.authorization).replace(/^Bearer /i, '');
-      const { id, sessionId } = await authenticate(context, token);
+      const token = shortText(auth.token) ?? headers.authorization ?? '';
+      const { id, sessionId } = await authenticate(context, token.replace(/^Bearer /i, ''));
       Object.assign(socket.data, { userId: id, sessionId });
       next();
     } catch (error) {
@@ -34,10 +47,10 @@ export function serveSockets(app) {
     }
   });
 
-  async function answer(socket, { schema, handle }, payload) {
+  async function answer(socket, { handle }, { data, error }) {
     try {
-      const { data, error } = schema.safeParse(payload);
       if (error) throw invalidInput(error);
+      await app.requireSpareRoom();
       return await handle(data, socket);
     } catch (error) {
       return { error: errorBody(error, socket) };
@@ -46,21 +59,26 @@ export function serveSockets(app) {
 
   io.on('connection', (socket) => {
     socket.join([socket.data.userId, socket.data.sessionId]);
+    const isFlooding = floodMeter();
     // One socket's events are handled in the order in which they were sent.
     let queue = Promise.resolve();
+
     socket.onAny((name, payload, acknowledge) => {
-      if (!events.has(name)) return;
+      if (context.settings.rateLimits && isFlooding()) return socket.conn.close();
+      const event = events.get(name);
+      if (!event) return;
+      // Checked before it waits, so that only what the schema keeps is held in memory.
+      const parsed = event.schema.safeParse(payload);
+      const id = shortText(payload?.id);
       queue = queue.then(async () => {
-        const reply = await answer(socket, events.get(name), payload);
-        const { answerEvent } = events.get(name);
-        if (answerEvent) socket.emit(answerEvent, { id: payload?.id, ...reply });
+        const reply = await answer(socket, event, parsed);
+        if (event.answerEvent) socket.emit(event.answerEvent, { id, ...reply });
         if (typeof acknowledge === 'function') acknowledge(reply);
       });
     });
   });
 
-  // Closing the transport, unlike a disconnect, makes apps reconnect by themselves.
-  app.addHook('preClose', async () => void io.engine.close());
+  app.addHook('preClose', async () => void reconnectAll());
 
   return (name, schema, handle, options) => events.set(name, { schema, handle, ...options });
 }

@@ -1,10 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 import { defineRefusals } from './refusals.js';
-
-const root = fileURLToPath(new URL('../../web', import.meta.url));
 
 const refuse = defineRefusals({
   noWebApp: {
@@ -24,6 +21,7 @@ const isFingerprinted = (path) => /^(_expo|assets)\//.test(path);
 
 /** Serves the web build under /app. Any address that is not a file is a screen of the app. */
 export async function webApp(app) {
+  const root = app.context.settings.webRoot;
   await app.register(fastifyStatic, {
     root,
     serve: false,

@@ -6,6 +6,7 @@ import { json } from 'node:stream/consumers';
 import Fastify from 'fastify';
 import { openContext } from '../context.js';
 import { FolderInUseError } from '../database/folder-lock.js';
+import { modeOfFolder } from '../database/installation.js';
 import { OperatorError } from '../operator-error.js';
 import { tasks } from './tasks.js';
 
@@ -40,7 +41,10 @@ async function askServer(settings, name, options) {
   const response = await new Promise((resolve, reject) => {
     const headers = { 'content-type': 'application/json' };
     request(`${address}/${name}`, { method: 'POST', headers }, resolve)
-      .on('error', reject)
+      .on('error', (error) =>
+        // The address is a crashed server's, and another command holds the folder.
+        reject(error.code === 'ECONNREFUSED' ? new FolderInUseError(settings.dataDir) : error),
+      )
       .end(JSON.stringify(options));
   });
   const { result, failure } = await json(response);
@@ -50,9 +54,13 @@ async function askServer(settings, name, options) {
 
 /** Runs a task here, or in the server that holds the data folder. */
 export async function runTask(settings, name, options = {}) {
+  // Opening a mistyped folder would make an empty database, and report on that.
+  const mode = await modeOfFolder(settings.dataDir);
+  if (!mode)
+    throw new OperatorError(`There is no Goodword data in ${settings.dataDir}. Check DATA_DIR.`);
   let context;
   try {
-    context = await openContext({ ...settings, logLevel: 'error' });
+    context = await openContext({ ...settings, mode, logLevel: 'error' });
   } catch (error) {
     if (error instanceof FolderInUseError) return askServer(settings, name, options);
     throw error;

@@ -1,0 +1,48 @@
+import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { sql } from 'kysely';
+import { orNullIfMissing, syncFolder } from '../disk.js';
+import { createFolderStorage } from '../gateways/file-storage.js';
+import { OperatorError } from '../operator-error.js';
+import { copyFiles, measureFiles } from './files.js';
+import { writeManifest } from './manifest.js';
+import { dumpTables } from './tables.js';
+
+const dumpSnapshot = (db, folder) =>
+  db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (snapshot) => {
+      const last = await sql`select max(name) as migration from kysely_migration`.execute(snapshot);
+      return { ...last.rows[0], rows: await dumpTables(snapshot, folder) };
+    });
+
+async function fill({ db, storage, settings, clock }, folder) {
+  const copies = createFolderStorage(join(folder, 'media'));
+  // The first pass keeps files that go after the snapshot; the second, those that came before it.
+  const copied = await copyFiles(storage, copies);
+  const createdAt = clock.now().toISOString();
+  const database = await dumpSnapshot(db.withoutPlugins(), folder);
+  await copyFiles(storage, copies, copied);
+  const media = await measureFiles(copies);
+  return writeManifest(folder, { createdAt, mode: settings.mode, ...database, media });
+}
+
+/** Writes the database as of one moment, with its keys and the media, into a new folder. */
+export async function createBackup(context, { folder }) {
+  if ((await orNullIfMissing(readdir(folder)))?.length > 0) {
+    throw new OperatorError(`${folder} is not empty. Name a new folder for the backup.`);
+  }
+  await mkdir(dirname(folder), { recursive: true });
+  // Only a whole backup bears the name that was asked for.
+  const draft = await mkdtemp(`${folder}.unfinished-`);
+  try {
+    const manifest = await fill(context, draft);
+    await syncFolder(draft);
+    await rename(draft, folder);
+    await syncFolder(dirname(folder));
+    return manifest;
+  } finally {
+    await rm(draft, { recursive: true, force: true });
+  }
+}
