@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { SECOND } from '../../rules/time.js';
+import { PreparingClient } from './prepared.js';
 
 // Counts and minor units stay far below 2^53.
 const types = new pg.TypeOverrides();
@@ -18,7 +19,7 @@ export async function connect({ databaseUrl, dataDir }, log) {
     ? standalone(databaseUrl)
     : await (await import('./embedded.js')).openEmbedded(dataDir);
 
-  const pool = new pg.Pool({ ...engine.poolConfig, types });
+  const pool = new pg.Pool({ ...engine.poolConfig, types, Client: PreparingClient });
   // A dropped connection fails its query and leaves the pool. Unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) =>

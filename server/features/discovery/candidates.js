@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { opaque } from '../../database/prepared.js';
 import { limits } from '../../../rules/limits.js';
 import { cellsWithin, distanceMm, insideBounds, MM_PER_KM } from './geometry.js';
 
@@ -14,7 +15,7 @@ export const circleTable = (viewer) => sql`circle as materialized (
 
 /** No professional beyond the largest service radius can cover the viewer. */
 export const nearbyCells = (viewer, radiusKm = Infinity) =>
-  cellsWithin(Math.min(radiusKm, limits.serviceRadiusKm.max), viewer.point);
+  opaque(cellsWithin(Math.min(radiusKm, limits.serviceRadiusKm.max), viewer.point), 'int[]');
 
 export const coversViewer = (viewer) =>
   sql`${distanceMm(viewer.point)} <= p.radius_km * ${sql.lit(MM_PER_KM)}`;
@@ -30,7 +31,7 @@ export const hasLocal = (viewer) => sql`exists (select ${localRecommendations(vi
 export const passesFilters = (viewer, { category, radiusKm, bounds, search }) =>
   allOf([
     viewer.seesProfessional,
-    category && sql`p.category = ${category}`,
+    category && sql`p.category = ${opaque(category, 'text')}`,
     search?.mayMatch,
     radiusKm && sql`${distanceMm(viewer.point)} <= ${radiusKm * MM_PER_KM}`,
     bounds && insideBounds(bounds),
@@ -52,7 +53,7 @@ export function everyoneListed(viewer, search) {
     select 'local', ${columns}
     from (
       select p.id, p.category, p.x, p.y, p.z from professionals p
-      where p.cell = any(${nearbyCells(viewer)}::int[]) and p.live_count > 0
+      where p.cell = any(${nearbyCells(viewer)}) and p.live_count > 0
         and ${wanted} and ${coversViewer(viewer)} offset 0
     ) p where ${hasLocal(viewer)} and ${matches}`;
 }

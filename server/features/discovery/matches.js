@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { opaque, prepared } from '../../database/prepared.js';
 import { holds, textHolds } from './words.js';
 
 function matchInProfile(card, needles) {
@@ -15,8 +16,8 @@ function matchInProfile(card, needles) {
 async function matchesInRecommendations({ db }, viewer, ids, needles) {
   if (ids.length === 0) return new Map();
   const { rows } = await sql`
-    select p.id, r.text, u.display_name
-    from unnest(${ids}::uuid[]) as p (id), lateral (
+    ${prepared} select p.id, r.text, u.display_name
+    from unnest(${opaque(ids, 'uuid[]')}) as p (id), lateral (
       select r.text, r.author_id from recommendations r
       where r.professional_id = p.id and ${viewer.sees}
         and (${sql.join(

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { prepared } from '../../database/prepared.js';
 import { radiusChoicesKm } from '../../../rules/trust.js';
 import { everyoneListed, sharedTables } from './candidates.js';
 import { MM_PER_KM } from './geometry.js';
@@ -9,7 +10,7 @@ const total = (rows, column) => rows.reduce((sum, row) => sum + row[column], 0);
 export async function overview({ db }, viewer, { mode, category, radiusKm, search }) {
   const within = (km) => sql`count(*) filter (where distance_mm <= ${km * MM_PER_KM})`;
   const { rows } = await sql`
-    with ${sharedTables(viewer, search)}
+    ${prepared} with ${sharedTables(viewer, search)}
     select mode, category, count(*) as "any", ${within(radiusKm ?? Infinity)} as chosen,
       ${sql.join(radiusChoicesKm.map((km) => sql`${within(km)} as ${sql.id(String(km))}`))}
     from (${everyoneListed(viewer, search)} offset 0) listed

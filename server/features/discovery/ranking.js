@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { opaque, prepared } from '../../database/prepared.js';
 import { CIRCLE_POINTS, LOCAL_POINTS } from '../../../rules/trust.js';
 import {
   allOf,
@@ -27,7 +28,7 @@ const points = (circle, local) =>
  */
 export function rankingQuery(viewer, filters, { count, after }) {
   const isLocalMode = filters.mode === 'local';
-  const batchSize = Math.ceil(FIRST_BATCH_FACTOR * (count + (after?.seen ?? 0)));
+  const batchSize = opaque(Math.ceil(FIRST_BATCH_FACTOR * (count + (after?.seen ?? 0))), 'bigint');
   const wanted = allOf([passesFilters(viewer, filters), isLocalMode && coversViewer(viewer)]);
   const candidate = (circleCount) => sql`p.id, p.category, ${circleCount} as circle_count,
     ${points(circleCount, sql`p.live_count`)} as ceiling, ${distanceMm(viewer.point)} as distance_mm`;
@@ -36,7 +37,7 @@ export function rankingQuery(viewer, filters, { count, after }) {
   const strangers = (until) =>
     isLocalMode
       ? sql`union all
-          select p.* from unnest(${nearbyCells(viewer, filters.radiusKm)}::int[]) as nearby (cell),
+          select p.* from unnest(${nearbyCells(viewer, filters.radiusKm)}) as nearby (cell),
           lateral (
             select ${candidate(sql`0`)} from professionals p
             where p.cell = nearby.cell and p.live_count > 0
@@ -58,7 +59,7 @@ export function rankingQuery(viewer, filters, { count, after }) {
 
   const bar = sql`(select score from bar)`;
   return sql`
-    with ${sharedTables(viewer, filters.search)},
+    ${prepared} with ${sharedTables(viewer, filters.search)},
     known as materialized (
       select ${candidate(sql`circle.circle_count`)}
       from circle join professionals p using (id) where ${wanted}
@@ -70,7 +71,7 @@ export function rankingQuery(viewer, filters, { count, after }) {
     first_scores as materialized (${scored(sql`first_batch`)}),
     bar as materialized (
       select coalesce(
-        (select trust_score from first_scores order by 1 desc offset ${count - 1} limit 1), 0
+        (select trust_score from first_scores order by 1 desc offset ${opaque(count - 1, 'int')} limit 1), 0
       ) as score
     ),
     second_batch as (
@@ -82,7 +83,7 @@ export function rankingQuery(viewer, filters, { count, after }) {
     select id, circle_count, local_count, trust_score, distance_mm
     from (select * from first_scores union all ${scored(sql`second_batch`)}) p
     order by trust_score desc, distance_mm, id
-    limit ${count}`;
+    limit ${opaque(count, 'int')}`;
 }
 
 export const rank = async ({ db }, viewer, filters, range) =>
@@ -91,11 +92,11 @@ export const rank = async ({ db }, viewer, filters, range) =>
 /** The same rows as `rank` for given professionals, leaving out those closed to the viewer. */
 export async function standingsOf({ db }, viewer, ids) {
   const { rows } = await sql`
-    with ${circleTable(viewer)}
+    ${prepared} with ${circleTable(viewer)}
     select p.id, coalesce(circle_count, 0) as circle_count, ${localCount(viewer)} as local_count,
       ${viewer.point ? distanceMm(viewer.point) : sql`null`} as distance_mm
     from professionals p left join circle using (id)
-    where p.id = any(${ids}::uuid[]) and ${viewer.mayOpenProfile}
+    where p.id = any(${opaque(ids, 'uuid[]')}) and ${viewer.mayOpenProfile}
     order by array_position(${ids}::uuid[], p.id)`.execute(db);
   return rows;
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { opaque, prepared } from '../../database/prepared.js';
 import { person } from '../account/users.js';
 
 const FACES = 3;
@@ -6,9 +7,12 @@ const FACES = 3;
 /** For each standing's id: a few recommenders, friends first, and a friend's latest words. */
 export async function recommendersOf({ db }, viewer, standings) {
   const idsWith = (count) =>
-    standings.filter((standing) => standing[count] > 0).map(({ id }) => id);
+    opaque(
+      standings.filter((standing) => standing[count] > 0).map(({ id }) => id),
+      'uuid[]',
+    );
   const { rows } = await sql`
-    select r.*, u.display_name, u.photo_id from (
+    ${prepared} select r.*, u.display_name, u.photo_id from (
       select professional_id, author_id, created_at, true as in_circle, is_local, local_friends,
         (select text from recommendations own
           where place = 1 and own.live and own.author_id = r.author_id
@@ -18,11 +22,11 @@ export async function recommendersOf({ db }, viewer, standings) {
           count(*) filter (where ${viewer.isLocal}) over (partition by r.professional_id) as local_friends,
           row_number() over (partition by r.professional_id order by r.created_at desc, r.author_id desc) as place
         from (select * from recommendations r where ${viewer.seesFromCircle} offset 0) r
-        where r.professional_id = any(${idsWith('circleCount')}::uuid[])
+        where r.professional_id = any(${idsWith('circleCount')})
       ) r where place <= ${FACES}
       union all
       select p.id, r.author_id, r.created_at, false, true, 0, null
-      from unnest(${idsWith('localCount')}::uuid[]) as p (id), lateral (
+      from unnest(${idsWith('localCount')}) as p (id), lateral (
         select r.author_id, r.created_at from recommendations r
         where r.professional_id = p.id and ${viewer.seesFromLocal} and not ${viewer.inCircle}
         order by r.created_at desc, r.author_id desc limit ${FACES}

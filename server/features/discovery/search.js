@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { opaque, prepared } from '../../database/prepared.js';
 import { parseQuery } from '../../../rules/search/query.js';
 import { allOf, everyoneListed, nearbyCells, sharedTables } from './candidates.js';
 import { holds, leads, needle, needlesWithTypos } from './words.js';
@@ -10,13 +11,13 @@ import { holds, leads, needle, needlesWithTypos } from './words.js';
 function reading(viewer, terms) {
   const needles = terms.flatMap((term) => term.needles);
   const table = (found) => sql.id(`leads${needles.indexOf(found)}`);
-  const inReach = sql`(cell = any(${nearbyCells(viewer)}::int[]) or professional_id in (select id from circle))`;
+  const inReach = sql`(cell = any(${nearbyCells(viewer)}) or professional_id in (select id from circle))`;
 
   const everyTerm = (isFound) =>
     allOf(
       terms.map(({ categories, needles: sought }) => {
         const inTexts = sought.length > 0 ? allOf(sought.map(isFound)) : sql`false`;
-        return sql`(p.category = any(${categories}::text[]) or ${inTexts})`;
+        return sql`(p.category = any(${opaque(categories, 'text[]')}) or ${inTexts})`;
       }),
     );
 
@@ -36,7 +37,7 @@ function reading(viewer, terms) {
 }
 
 async function findsAnyone({ db }, viewer, search) {
-  const query = sql`with ${sharedTables(viewer, search)} ${everyoneListed(viewer, search)} limit 1`;
+  const query = sql`${prepared} with ${sharedTables(viewer, search)} ${everyoneListed(viewer, search)} limit 1`;
   return (await query.execute(db)).rows.length > 0;
 }
 

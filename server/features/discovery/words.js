@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { opaque } from '../../database/prepared.js';
 import { oneEditAway } from '../../../rules/fold.js';
 import { indexWords } from '../../../rules/search/query.js';
 
@@ -34,7 +35,7 @@ export async function needlesWithTypos({ db }, words) {
 
 // Folded words hold only letters and digits, so they need no escaping in a pattern.
 export const holds = (column, { prefix, typos }) =>
-  sql`${column} like any(${[`% ${prefix}%`, ...typos.map((typo) => `% ${typo} %`)]}::text[])`;
+  sql`${column} like any(${opaque([`% ${prefix}%`, ...typos.map((typo) => `% ${typo} %`)], 'text[]')})`;
 
 export const textHolds = (text, { prefix, typos }) =>
   indexWords(text).some((word) => word.startsWith(prefix) || typos.includes(word));
@@ -42,6 +43,6 @@ export const textHolds = (text, { prefix, typos }) =>
 /** SQL for the ids of professionals that a needle may lead to, among rows that meet `condition`. */
 export const leads = ({ prefix, typos }, condition = sql`true`) => sql`
   select professional_id from professional_words
-  where word >= ${prefix} and word < ${`${prefix}\u{10ffff}`} and ${condition}
+  where word >= ${opaque(prefix, 'text')} and word < ${opaque(`${prefix}\u{10ffff}`, 'text')} and ${condition}
   union all
-  select professional_id from professional_words where word = any(${typos}::text[]) and ${condition}`;
+  select professional_id from professional_words where word = any(${opaque(typos, 'text[]')}) and ${condition}`;
