@@ -48,4 +48,23 @@ program
   .argument('<folder>')
   .action(lazily('backup', 'restore'));
 
+const reports = program.command('reports').description('review what users have reported');
+
+reports
+  .command('list', { isDefault: true })
+  .description('show the open reports, oldest first')
+  .option('--all', 'include the closed ones')
+  .option('--json', 'print JSON')
+  .action(lazily('reports', 'list'));
+
+reports
+  .command('dismiss <number>')
+  .description('close a report and leave the content as it is')
+  .action(lazily('reports', 'dismiss'));
+
+reports
+  .command('take-down <number>')
+  .description('remove the reported message or recommendation')
+  .action(lazily('reports', 'takeDown'));
+
 await program.parseAsync().catch(reportFailure);

@@ -1,0 +1,62 @@
+import { sql } from 'kysely';
+import { limits } from '../../../rules/limits.js';
+import { DAY, later } from '../../../rules/time.js';
+import { inTransaction } from '../../database/transaction.js';
+import { eraseChatsAndUploads } from '../chat/erasure.js';
+
+// Until then, signing in shows the deletion status. The days to spare keep the promise through
+// an outage.
+const ERASE_AFTER = (limits.erasureDays - 2) * DAY;
+
+const ownedRows = {
+  reports: ['reporterId'],
+  recommendations: ['authorId'],
+  savedPros: ['userId'],
+  professionals: ['userId'],
+  entitlements: ['userId'],
+  connections: ['userA', 'userB'],
+  blocks: ['blockerId', 'blockedId'],
+  lookups: ['senderId'],
+  invites: ['userId'],
+  sessions: ['userId'],
+};
+
+/** What others' rows say of the user: their number as it was typed, or a complaint about them. */
+async function eraseMentions({ db }, { id, emailHash, phoneHash }) {
+  for (const table of ['lookups', 'oneTimeCodes']) {
+    await db.deleteFrom(table).where('identifierHash', 'in', [emailHash, phoneHash]).execute();
+  }
+  const messages = db.selectFrom('messages').select('id').where('senderId', '=', id);
+  await db.deleteFrom('reports').where('messageId', 'in', messages).execute();
+}
+
+const erase = (outer, user) =>
+  inTransaction(outer, async (context) => {
+    const { db } = context;
+    for (const [table, columns] of Object.entries(ownedRows)) {
+      await db
+        .deleteFrom(table)
+        .where((where) => where.or(columns.map((column) => where(column, '=', user.id))))
+        .execute();
+    }
+    await eraseMentions(context, user);
+    await eraseChatsAndUploads(context, user.id);
+    await sql`
+      update users set status = 'deleted', auth_id = default, email_hash = null, phone_hash = null,
+        display_name = '', photo_id = null, home_lat = null, home_lng = null, home_label = null,
+        notifications = default
+      where id = ${user.id}`.execute(db);
+  });
+
+/** One account that cannot be erased holds up no other, and is tried again in the next sweep. */
+export async function eraseDueAccounts(context) {
+  const due = await context.db
+    .selectFrom('users')
+    .select(['id', 'emailHash', 'phoneHash'])
+    .where('status', '=', 'deleting')
+    .where('deletionRequestedAt', '<=', later(context.clock.now(), -ERASE_AFTER))
+    .execute();
+  const failures = [];
+  for (const user of due) await erase(context, user).catch((error) => failures.push(error));
+  if (failures.length > 0) throw new AggregateError(failures, 'Some accounts were not erased');
+}
