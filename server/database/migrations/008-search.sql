@@ -5,29 +5,34 @@ alter table professionals
 alter table recommendations add words text not null default '';
 
 -- Which professionals a word may lead to. A word from a recommendation only names a candidate:
--- the search still checks that the viewer may see a recommendation that holds it.
+-- the search still checks that the viewer may see one of its sources.
 create table professional_words (
   word text collate "C" not null,
   professional_id uuid not null references professionals on delete cascade,
   cell int not null,
-  -- One for the profile, and one for each live recommendation that holds the word.
-  mentions int not null,
+  -- The ids of the live recommendations that hold the word, and the profile's own if it does.
+  sources uuid[] not null,
   primary key (professional_id, word)
 );
 create index professionals_by_word on professional_words (word, cell) include (professional_id);
 
-create function mention_words(professional uuid, mentioned text, change int) returns void
-language sql as $$
-  insert into professional_words (word, professional_id, cell, mentions)
-    select word, id, cell, change
-    from professionals, unnest(string_to_array(trim(mentioned), ' ')) as word
+create function index_words(professional uuid, source uuid, old_words text, new_words text)
+returns void language plpgsql as $$
+declare
+  dropped text[] := string_to_array(trim(old_words), ' ');
+begin
+  if dropped is not null then
+    delete from professional_words
+      where professional_id = professional and word = any(dropped) and sources = array[source];
+    update professional_words set sources = array_remove(sources, source)
+      where professional_id = professional and word = any(dropped);
+  end if;
+  insert into professional_words as known (word, professional_id, cell, sources)
+    select added, id, cell, array[source]
+    from professionals, unnest(string_to_array(trim(new_words), ' ')) as added
     where id = professional
-    on conflict (professional_id, word)
-    do update set mentions = professional_words.mentions + change;
-  delete from professional_words
-    where change < 0 and professional_id = professional and mentions = 0
-      and word = any(string_to_array(trim(mentioned), ' '));
-$$;
+    on conflict (professional_id, word) do update set sources = source || known.sources;
+end $$;
 
 create function index_profile() returns trigger language plpgsql as $$
 begin
@@ -35,7 +40,7 @@ begin
     update professional_words set cell = new.cell where professional_id = new.id;
   end if;
   if new.words is distinct from old.words then
-    perform mention_words(new.id, new.words, 1), mention_words(new.id, old.words, -1);
+    perform index_words(new.id, new.id, old.words, new.words);
   end if;
   return null;
 end $$;
@@ -44,10 +49,15 @@ create trigger index_profile after insert or update of words, lat, lng on profes
 
 -- Triggers fire in name order, so count_live has locked the professional by now.
 create function index_recommendation() returns trigger language plpgsql as $$
+declare
+  old_words text := case when old.live then old.words end;
+  new_words text := case when new.live then new.words end;
 begin
-  if (new.live, new.words) is distinct from (old.live, old.words) then
-    perform mention_words(new.professional_id, new.words, 1) where new.live;
-    perform mention_words(old.professional_id, old.words, -1) where old.live;
+  if new_words is distinct from old_words then
+    perform index_words(
+      coalesce(new.professional_id, old.professional_id), coalesce(new.id, old.id),
+      old_words, new_words
+    );
   end if;
   return null;
 end $$;

@@ -13,6 +13,10 @@ export const circleTable = (viewer) => sql`circle as materialized (
   select r.professional_id as id, count(*)::int as circle_count
   from recommendations r where ${viewer.seesFromCircle} group by 1)`;
 
+// OFFSET 0, here and below, keeps a subquery as one index probe for each row. Without it the
+// planner may turn it into a join over the whole city.
+export const circleProfessionals = sql`circle, lateral (select * from professionals where id = circle.id offset 0) p`;
+
 /** No professional beyond the largest service radius can cover the viewer. */
 export const nearbyCells = (viewer, radiusKm = Infinity) =>
   opaque(cellsWithin(Math.min(radiusKm, limits.serviceRadiusKm.max), viewer.point), 'int[]');
@@ -25,7 +29,6 @@ const localRecommendations = (viewer) =>
 
 export const localCount = (viewer) => sql`(select count(*)::int ${localRecommendations(viewer)})`;
 
-// OFFSET 0 keeps this one index probe for each professional, not a join over the whole city.
 export const hasLocal = (viewer) => sql`exists (select ${localRecommendations(viewer)} offset 0)`;
 
 export const passesFilters = (viewer, { category, radiusKm, bounds, search }) =>
@@ -48,7 +51,7 @@ export function everyoneListed(viewer, search) {
   const matches = search?.matches ?? sql`true`;
   return sql`
     select 'circle' as mode, ${columns}
-    from circle join professionals p using (id) where ${wanted} and ${matches}
+    from ${circleProfessionals} where ${wanted} and ${matches}
     union all
     select 'local', ${columns}
     from (

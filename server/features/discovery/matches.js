@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { opaque, prepared } from '../../database/prepared.js';
-import { holds, textHolds } from './words.js';
+import { sourcesOf, textHolds } from './words.js';
 
 function matchInProfile(card, needles) {
   const texts = [
@@ -18,14 +18,10 @@ async function matchesInRecommendations({ db }, viewer, ids, needles) {
   const { rows } = await sql`
     ${prepared} select p.id, r.text, u.display_name
     from unnest(${opaque(ids, 'uuid[]')}) as p (id), lateral (
-      select r.text, r.author_id from recommendations r
-      where r.professional_id = p.id and ${viewer.sees}
-        and (${sql.join(
-          needles.map((needle) => holds(sql`r.words`, needle)),
-          sql` or `,
-        )})
-      order by r.created_at desc, r.author_id desc limit 1
-    ) r join users u on u.id = r.author_id`.execute(db);
+      select r.* from (${sql.join(needles.map(sourcesOf), sql` union all `)}) mention, lateral (
+        select r.text, r.author_id from recommendations r where r.id = source and ${viewer.sees} offset 0
+      ) r limit 1
+    ) r, lateral (select display_name from users where id = r.author_id offset 0) u`.execute(db);
   return new Map(
     rows.map(({ id, text, displayName }) => [
       id,

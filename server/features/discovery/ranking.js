@@ -3,6 +3,7 @@ import { opaque, prepared } from '../../database/prepared.js';
 import { CIRCLE_POINTS, LOCAL_POINTS } from '../../../rules/trust.js';
 import {
   allOf,
+  circleProfessionals,
   circleTable,
   coversViewer,
   localCount,
@@ -62,7 +63,7 @@ export function rankingQuery(viewer, filters, { count, after }) {
     ${prepared} with ${sharedTables(viewer, filters.search)},
     known as materialized (
       select ${candidate(sql`circle.circle_count`)}
-      from circle join professionals p using (id) where ${wanted}
+      from ${circleProfessionals} where ${wanted}
     ),
     first_batch as materialized (
       select * from known ${strangers(sql`order by p.live_count desc limit ${batchSize}`)}

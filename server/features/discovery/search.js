@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { opaque, prepared } from '../../database/prepared.js';
 import { parseQuery } from '../../../rules/search/query.js';
 import { allOf, everyoneListed, nearbyCells, sharedTables } from './candidates.js';
-import { holds, leads, needle, needlesWithTypos } from './words.js';
+import { leads, needle, needlesWithTypos, sourcesOf } from './words.js';
 
 /**
  * One reading of a search as SQL over a professional `p`. `mayMatch` is a quick superset from the
@@ -26,12 +26,11 @@ function reading(viewer, terms) {
     tables: needles.map((found) => sql`${table(found)} as materialized (${leads(found, inReach)})`),
     mayMatch: everyTerm((found) => sql`(p.id in (select * from ${table(found)})) is true`),
     matches: everyTerm(
-      (found) => sql`(
-        exists (select from professionals own where own.id = p.id and ${holds(sql`own.words`, found)} offset 0)
-        or exists (
-          select from recommendations r
-          where r.professional_id = p.id and ${viewer.sees} and ${holds(sql`r.words`, found)} offset 0
-        ))`,
+      (found) => sql`exists (
+        select from (${sourcesOf(found)}) mention
+        where source = p.id
+          or exists (select from recommendations r where r.id = source and ${viewer.sees} offset 0)
+        offset 0)`,
     ),
   };
 }

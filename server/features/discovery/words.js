@@ -33,16 +33,19 @@ export async function needlesWithTypos({ db }, words) {
   );
 }
 
-// Folded words hold only letters and digits, so they need no escaping in a pattern.
-export const holds = (column, { prefix, typos }) =>
-  sql`${column} like any(${opaque([`% ${prefix}%`, ...typos.map((typo) => `% ${typo} %`)], 'text[]')})`;
-
 export const textHolds = (text, { prefix, typos }) =>
   indexWords(text).some((word) => word.startsWith(prefix) || typos.includes(word));
 
-/** SQL for the ids of professionals that a needle may lead to, among rows that meet `condition`. */
-export const leads = ({ prefix, typos }, condition = sql`true`) => sql`
-  select professional_id from professional_words
+// Two range scans, where one condition with OR would read the whole index.
+const wordRows = ({ prefix, typos }, columns, condition) => sql`
+  select ${columns} from professional_words
   where word >= ${opaque(prefix, 'text')} and word < ${opaque(`${prefix}\u{10ffff}`, 'text')} and ${condition}
-  union all
-  select professional_id from professional_words where word = any(${opaque(typos, 'text[]')}) and ${condition}`;
+  ${typos.length > 0 ? sql`union all select ${columns} from professional_words where word = any(${opaque(typos, 'text[]')}) and ${condition}` : sql``}`;
+
+/** SQL for the ids of professionals that a needle may lead to, among rows that meet `condition`. */
+export const leads = (found, condition = sql`true`) =>
+  wordRows(found, sql`professional_id`, condition);
+
+/** SQL for the `source` ids (profile or recommendation) where a needle is found for `p`. */
+export const sourcesOf = (found) =>
+  wordRows(found, sql`unnest(sources) as source`, sql`professional_id = p.id`);

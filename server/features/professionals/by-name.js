@@ -3,9 +3,13 @@ import { foldedWords } from '../../../rules/fold.js';
 import { indexWords } from '../../../rules/search/query.js';
 import { allOf } from '../discovery/candidates.js';
 import { distanceMm } from '../discovery/geometry.js';
-import { holds, leads, needlesWithTypos } from '../discovery/words.js';
+import { leads, needlesWithTypos } from '../discovery/words.js';
 
 const MOST_WORDS = 6;
+
+// Folded words hold only letters and digits, so they need no escaping in a pattern.
+const named = ({ prefix, typos }) =>
+  sql`p.name_words like any(${[`% ${prefix}%`, ...typos.map((typo) => `% ${typo} %`)]}::text[])`;
 
 /** Published professionals by name alone, exact spellings first, then nearest first. */
 export async function findByName(context, viewer, name, { count, skip }) {
@@ -16,7 +20,6 @@ export async function findByName(context, viewer, name, { count, skip }) {
     context,
     words.toSorted((a, b) => b.length - a.length),
   );
-  const named = (found) => holds(sql`p.name_words`, found);
   const { rows } = await sql`
     select p.id from professionals p
     where p.id in (${leads(needles[0])}) and ${allOf(needles.map(named))} and ${viewer.seesProfessional}
