@@ -14,7 +14,7 @@ function ScoreButton({ professional, onPress }) {
     <Tappable
       label={t('rank.open', { name, count })}
       onPress={onPress}
-      className="absolute bottom-1.5 right-1 min-h-touch min-w-touch items-center justify-center px-2"
+      className="absolute bottom-1.5 right-0.5 min-h-touch min-w-touch items-center justify-center px-2"
     >
       <Badge icon="shield-checkmark" className="py-1">
         {count}
@@ -29,7 +29,9 @@ function ScoreButton({ professional, onPress }) {
  */
 export function ProfessionalCard({ professional, onOpen, onExplain, children }) {
   const openProfile = useOpenProfile();
-  const { excerpt, circleCount } = professional;
+  const { excerpt, recommenders } = professional;
+  // The trust line names the first friend already.
+  const quoted = excerpt?.authorId === recommenders[0]?.id ? null : excerpt?.authorName;
 
   function open() {
     onOpen?.(professional);
@@ -40,11 +42,8 @@ export function ProfessionalCard({ professional, onOpen, onExplain, children }) 
     <Card padded={false} testID="professional-card">
       <Tappable onPress={open} className="gap-2.5 p-3">
         <ProfessionalSummary professional={professional} />
-        {children ??
-          (excerpt && (
-            <Excerpt caption={circleCount > 1 ? excerpt.authorName : null}>{excerpt.text}</Excerpt>
-          ))}
-        <TrustLine professional={professional} className={onExplain ? 'min-h-8 pr-14' : ''} />
+        {children ?? (excerpt && <Excerpt caption={quoted}>{excerpt.text}</Excerpt>)}
+        <TrustLine professional={professional} className={onExplain ? 'min-h-8 pr-12' : ''} />
       </Tappable>
       <View className="absolute right-1 top-1">
         <SaveButton variant="plain" professional={professional} />

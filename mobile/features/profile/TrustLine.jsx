@@ -31,9 +31,9 @@ function friendsText(t, { recommenders, circleCount }) {
 
 function Faces({ people }) {
   return (
-    <View className="flex-row pl-2">
+    <View className="flex-row pl-2.5">
       {people.map((person) => (
-        <View key={person.id} className="-ml-2.5 rounded-full border-2 border-card">
+        <View key={person.id} className="-ml-3 rounded-full border-2 border-card">
           <Avatar name={person.displayName} photoUrl={person.photoUrl} size={24} />
         </View>
       ))}
@@ -55,7 +55,7 @@ export function TrustLine({ professional, className = '' }) {
   const locals = localsText(t, professional);
   return (
     <View className={`flex-row items-center gap-2 ${className}`}>
-      <Faces people={professional.recommenders} />
+      <Faces people={professional.recommenders.filter(({ inCircle }) => inCircle || !friends)} />
       <View className="flex-1">
         <Text variant="label" weight="medium" tone={friends ? 'heading' : 'body'}>
           {t('trust.by', { who: friends ?? locals })}

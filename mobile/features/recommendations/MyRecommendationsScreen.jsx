@@ -51,14 +51,14 @@ export function MyRecommendationsScreen() {
   const query = useMyRecommendations();
   const find = () => router.push('/find');
   return (
-    <Screen
-      back
-      title={t('mine.title')}
-      actions={<IconButton icon="add" label={t('find.title')} onPress={find} />}
-      updatedAt={query.dataUpdatedAt}
-    >
+    <Screen back title={t('mine.title')} updatedAt={query.dataUpdatedAt}>
       <PagedList
         query={query}
+        header={
+          itemsOf(query.data).length > 0 && (
+            <SettingsRow icon="add" title={t('find.title')} onPress={find} />
+          )
+        }
         renderItem={({ item }) => <MyRecommendation recommendation={item} />}
         empty={
           <EmptyState
