@@ -4,7 +4,7 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** A choice if `selected` is given, else a small button. The target is taller than the pill. */
-export function Chip({ title, label, icon, count, selected, role, ...props }) {
+export function Chip({ title, label, icon, count, selected, role, lines = 1, ...props }) {
   const isChoice = selected !== undefined;
   return (
     <Tappable
@@ -21,7 +21,7 @@ export function Chip({ title, label, icon, count, selected, role, ...props }) {
         <Text
           variant="label"
           tone={selected ? 'onBrand' : 'body'}
-          numberOfLines={1}
+          numberOfLines={lines}
           className="shrink"
         >
           {title}

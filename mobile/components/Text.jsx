@@ -38,7 +38,7 @@ export function Text({ variant = 'body', tone, weight, className = '', ...props 
   return (
     <NativeText
       {...(style.level && { role: 'heading', 'aria-level': style.level })}
-      className={`${style.type} ${weights[weight ?? style.weight]} ${tones[tone ?? style.tone]} ${className}`}
+      className={`min-w-0 ${style.type} ${weights[weight ?? style.weight]} ${tones[tone ?? style.tone]} ${className}`}
       {...props}
     />
   );

@@ -42,7 +42,7 @@ export function CategoryChips({ counts, selected, onSelect }) {
             icon={categoryIcon(id)}
             title={categoryName(id)}
             label={counts && t('categories.label', { name: categoryName(id), count: countOf(id) })}
-            count={countOf(id)}
+            count={countOf(id) || undefined}
             selected={id === selected}
             onPress={() => toggle(id)}
           />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Header, IconButton, Screen, SearchBox, Wordmark } from '../../components';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
+import { useWide } from '../../hooks/useWide';
 import { FeedMap } from '../map/FeedMap';
 import { FeedControls } from './FeedControls';
 import { FeedList } from './FeedList';
@@ -23,6 +24,7 @@ export function HomeScreen() {
   const overview = useFeedOverview(filters);
   const recent = useRecentSearches();
   const bottomSpace = useBottomSpace();
+  const wide = useWide();
   const sideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
   const [prefersMap, setPrefersMap] = useState(false);
   // Losing focus leaves the suggestions be: the list would move between a press and its release.
@@ -57,7 +59,8 @@ export function HomeScreen() {
       />
     </>
   );
-  const title = sideBySide ? t('title') : <Wordmark role="heading" aria-level={1} />;
+  // The sidebar shows the wordmark already.
+  const title = wide ? t('title') : <Wordmark role="heading" aria-level={1} />;
 
   return (
     <Screen

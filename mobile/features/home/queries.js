@@ -1,7 +1,12 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { SECOND } from '../../../rules/time.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { api } from '../../platform/api';
 import { feedKey } from '../profile/queries';
+
+// The socket announces what friends do. This catches what locals do, and any event that was lost.
+const REFRESH_EVERY = 50 * SECOND;
 
 // Searches and other places come and go; the plain feeds are what opens offline.
 function persistence({ q, category, lat }) {
@@ -10,18 +15,19 @@ function persistence({ q, category, lat }) {
 }
 
 // Each set of filters has its own key, so a slow reply can never replace a newer one.
-const options = (name, filters) => ({
+const useOptions = (name, filters) => ({
   queryKey: [...feedKey, name, filters],
   placeholderData: keepPreviousData,
+  refetchInterval: useIsFocused() && REFRESH_EVERY,
   meta: { persist: persistence(filters) },
 });
 
 export const useFeed = (filters) =>
-  usePagedQuery({ ...options('list', filters), path: '/feed', params: filters });
+  usePagedQuery({ ...useOptions('list', filters), path: '/feed', params: filters });
 
 /** How many results each category, mode and radius would give. */
 export const useFeedOverview = (filters) =>
   useQuery({
-    ...options('overview', filters),
+    ...useOptions('overview', filters),
     queryFn: ({ signal }) => api.get('/feed/overview', filters, { signal }),
   });

@@ -4,12 +4,13 @@ import { View } from 'react-native';
 import {
   Avatar,
   EmptyState,
-  IconButton,
   PagedList,
   Screen,
+  SettingsRow,
   Tappable,
   Text,
 } from '../../components';
+import { itemsOf } from '../../hooks/usePagedQuery';
 import { categoryName } from '../profile/category';
 import { useOpenProfile } from '../profile/queries';
 import { OwnRecommendation } from './OwnRecommendation';

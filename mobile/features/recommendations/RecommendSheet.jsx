@@ -44,6 +44,7 @@ function ServiceField({ control, names }) {
           <Chip
             key={name}
             role="radio"
+            lines={3}
             title={name}
             selected={name === field.value}
             onPress={() => field.onChange(name)}
