@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../platform/api';
+import { LOOKUP_TIMEOUT } from '../places/queries';
 import { feedKey } from '../profile/queries';
 import { paddedBounds, wrappedBounds } from './camera';
 
@@ -11,7 +12,7 @@ export function useScenery(view) {
   const bounds = boundsText(paddedBounds(view));
   return useQuery({
     queryKey: ['scenery', i18n.language, bounds],
-    queryFn: ({ signal }) => api.get('/map', { bounds }, { signal }),
+    queryFn: ({ signal }) => api.get('/map', { bounds }, { signal, timeout: LOOKUP_TIMEOUT }),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
     gcTime: 60_000,

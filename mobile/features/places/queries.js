@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { roundToArea } from '../../../rules/distance.js';
 import { limits } from '../../../rules/limits.js';
 import { formatPoint, isLink, parsePoint } from '../../../rules/map-links.js';
+import { SECOND } from '../../../rules/time.js';
 import { api } from '../../platform/api';
+
+// A server's first look-up waits for its index of places to be built.
+export const LOOKUP_TIMEOUT = 45 * SECOND;
 
 // Map links outgrow the limit on search text, so only their point is sent.
 function searchText(typed) {
@@ -17,7 +21,7 @@ export function usePlaceSearch(typed, near) {
   const params = { q: searchText(typed), ...(near && roundToArea(near)) };
   return useQuery({
     queryKey: ['places', i18n.language, params],
-    queryFn: ({ signal }) => api.get('/places', params, { signal }),
+    queryFn: ({ signal }) => api.get('/places', params, { signal, timeout: LOOKUP_TIMEOUT }),
     enabled: params.q !== '',
     placeholderData: keepPreviousData,
     staleTime: Infinity,
