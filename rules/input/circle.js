@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { readInviteCode } from '../invite-code.js';
 import { limits } from '../limits.js';
+import { list } from './list.js';
 import { withIdentifier } from './account.js';
 import { problem } from './describe.js';
 
@@ -25,5 +26,5 @@ export const inviteInput = z.object({
 
 /** Each is the SHA-256, in hex, of a number in E.164. */
 export const contactsInput = z.object({
-  hashes: z.array(z.hash('sha256').toLowerCase()).max(limits.contactsPerMatch),
+  hashes: list(z.hash('sha256').toLowerCase(), { max: limits.contactsPerMatch }),
 });
