@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, FieldError, Text } from '../../components';
+import { Button, Text } from '../../components';
+import { FieldError } from '../../components/TextField';
 import { useAccount } from '../../platform/session';
 import { toastError } from '../../platform/toast';
 import { removeQueued, useUploads } from './sending';

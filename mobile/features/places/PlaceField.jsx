@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FieldError, Icon, Tappable, Text } from '../../components';
+import { Icon, Tappable, Text } from '../../components';
+import { FieldError } from '../../components/TextField';
 import { PlacePicker } from './PlacePicker';
 
 /** A form field whose value is `{ lat, lng, label }`, or null. */

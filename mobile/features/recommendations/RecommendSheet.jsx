@@ -5,17 +5,8 @@ import { View } from 'react-native';
 import { recommendationInput } from '../../../rules/input/recommendation.js';
 import { limits } from '../../../rules/limits.js';
 import { spamReason } from '../../../rules/spam.js';
-import {
-  Button,
-  Chip,
-  FieldError,
-  FormError,
-  FormField,
-  Notice,
-  Sheet,
-  SwitchRow,
-  Text,
-} from '../../components';
+import { Button, Chip, Notice, Sheet, SwitchRow, Text } from '../../components';
+import { FieldError, FormError, FormField } from '../../components/TextField';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useZodForm } from '../../hooks/useZodForm';
 import { haptics } from '../../platform/haptics';

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { savedNoteInput } from '../../../rules/input/saved.js';
 import { limits } from '../../../rules/limits.js';
-import { Button, FormError, FormField, Icon, Tappable, Text } from '../../components';
+import { Button, Icon, Tappable, Text } from '../../components';
+import { FormError, FormField } from '../../components/TextField';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useSavedActions } from './useSavedActions';
 
