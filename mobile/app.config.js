@@ -51,7 +51,7 @@ module.exports = () =>
     extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
     plugins: [
       ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
-      ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+      ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
         {

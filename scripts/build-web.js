@@ -1,5 +1,5 @@
 // Exports the web app into web/, unless that was built from the same sources.
-// With --quick it skips tree shaking and hard compression: larger, but ready in seconds.
+// With --quick it compresses lightly, which saves some seconds.
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
@@ -9,13 +9,11 @@ import { fileURLToPath } from 'node:url';
 import { parseArgs, promisify } from 'node:util';
 import zlib from 'node:zlib';
 
-const { values: options } = parseArgs({
-  options: { quick: { type: 'boolean', default: false }, out: { type: 'string', default: 'web' } },
-});
+const { values: options } = parseArgs({ options: { quick: { type: 'boolean', default: false } } });
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const mobile = path.join(root, 'mobile');
-const target = path.resolve(root, options.out);
+const target = path.join(root, 'web');
 const STAMP = '.sources';
 const NOT_SOURCES = /^(node_modules|tests|dist|ios|android|\..*|.*\.test\.jsx?)$/;
 
@@ -58,10 +56,6 @@ function exportApp(folder) {
         EXPO_NO_DOTENV: '1',
         EXPO_PUBLIC_SERVER_URL: '',
         GOODWORD_WEB_BASE: '/app',
-        ...(!options.quick && {
-          EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-          EXPO_UNSTABLE_TREE_SHAKING: '1',
-        }),
       },
     },
   );

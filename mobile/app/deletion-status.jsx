@@ -1,1 +1,3 @@
-export { DeletionStatusScreen as default } from '../features/sign-in/DeletionStatusScreen';
+import { deferred } from '../features/shell/deferred';
+
+export default deferred('DeletionStatusScreen');

@@ -1,1 +1,3 @@
-export { FindScreen as default } from '../features/recommendations/FindScreen';
+import { deferred } from '../features/shell/deferred';
+
+export default deferred('FindScreen');

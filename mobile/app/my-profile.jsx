@@ -1,1 +1,3 @@
-export { EditorScreen as default } from '../features/editor/EditorScreen';
+import { deferred } from '../features/shell/deferred';
+
+export default deferred('EditorScreen');

@@ -1,1 +1,3 @@
-export { MyRecommendationsScreen as default } from '../features/recommendations/MyRecommendationsScreen';
+import { deferred } from '../features/shell/deferred';
+
+export default deferred('MyRecommendationsScreen');

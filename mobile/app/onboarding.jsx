@@ -1,1 +1,3 @@
-export { OnboardingScreen as default } from '../features/onboarding/OnboardingScreen';
+import { deferred } from '../features/shell/deferred';
+
+export default deferred('OnboardingScreen');

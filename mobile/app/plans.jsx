@@ -1,1 +1,3 @@
-export { PlansScreen as default } from '../features/plans/PlansScreen';
+import { deferred } from '../features/shell/deferred';
+
+export default deferred('PlansScreen');

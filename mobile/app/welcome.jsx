@@ -1,1 +1,3 @@
-export { WelcomeScreen as default } from '../features/sign-in/WelcomeScreen';
+import { deferred } from '../features/shell/deferred';
+
+export default deferred('WelcomeScreen');

@@ -1,1 +1,3 @@
-export { ChatsScreen as default } from '../../features/chat/ChatsScreen';
+import { deferred } from '../../features/shell/deferred';
+
+export default deferred('ChatsScreen');

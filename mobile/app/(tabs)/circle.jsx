@@ -1,1 +1,3 @@
-export { CircleScreen as default } from '../../features/circle/CircleScreen';
+import { deferred } from '../../features/shell/deferred';
+
+export default deferred('CircleScreen');

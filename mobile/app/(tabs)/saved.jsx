@@ -1,1 +1,3 @@
-export { SavedScreen as default } from '../../features/saved/SavedScreen';
+import { deferred } from '../../features/shell/deferred';
+
+export default deferred('SavedScreen');

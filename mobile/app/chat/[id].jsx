@@ -1,1 +1,3 @@
-export { ConversationScreen as default } from '../../features/chat/ConversationScreen';
+import { deferred } from '../../features/shell/deferred';
+
+export default deferred('ConversationScreen');

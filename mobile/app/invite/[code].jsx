@@ -1,1 +1,3 @@
-export { InvitationScreen as default } from '../../features/circle/InvitationScreen';
+import { deferred } from '../../features/shell/deferred';
+
+export default deferred('InvitationScreen');

@@ -1,1 +1,3 @@
-export { PersonScreen as default } from '../../features/recommendations/PersonScreen';
+import { deferred } from '../../features/shell/deferred';
+
+export default deferred('PersonScreen');

@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '../../features/profile/ProfileScreen';
+import { deferred } from '../../features/shell/deferred';
+
+export default deferred('ProfileScreen');

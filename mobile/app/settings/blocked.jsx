@@ -1,1 +1,3 @@
-export { BlockedScreen as default } from '../../features/safety/BlockedScreen';
+import { deferred } from '../../features/shell/deferred';
+
+export default deferred('BlockedScreen');

@@ -1,1 +1,3 @@
-export { CreditsScreen as default } from '../../features/settings/CreditsScreen';
+import { deferred } from '../../features/shell/deferred';
+
+export default deferred('CreditsScreen');

@@ -1,1 +1,3 @@
-export { YourDataScreen as default } from '../../features/settings/YourDataScreen';
+import { deferred } from '../../features/shell/deferred';
+
+export default deferred('YourDataScreen');

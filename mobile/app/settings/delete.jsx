@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '../../features/settings/DeleteAccountScreen';
+import { deferred } from '../../features/shell/deferred';
+
+export default deferred('DeleteAccountScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '../../features/settings/SettingsScreen';
+import { deferred } from '../../features/shell/deferred';
+
+export default deferred('SettingsScreen');

@@ -1,1 +1,3 @@
-export { NotificationsScreen as default } from '../../features/settings/NotificationsScreen';
+import { deferred } from '../../features/shell/deferred';
+
+export default deferred('NotificationsScreen');

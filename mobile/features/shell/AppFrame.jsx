@@ -12,11 +12,11 @@ import { Theme } from '../../components/Theme';
 import { useWide } from '../../hooks/useWide';
 import { localError } from '../../platform/api-error';
 import { restoreLanguage } from '../../platform/i18n';
-import { preloadRoutes } from '../../platform/preload-routes';
 import { createQueryClient } from '../../platform/query-cache';
 import { watchReachability } from '../../platform/reachability';
 import { refreshMe, startSession, useAccount, useSession } from '../../platform/session';
 import { dismissToast } from '../../platform/toast';
+import { loadDeferred } from './deferred';
 import { gateFor, RouteGuard } from './RouteGuard';
 import { SignedInServices } from './SignedInServices';
 import { useTabCounts } from './useTabCounts';
@@ -64,7 +64,7 @@ export function AppFrame() {
 
   useEffect(() => {
     restoreLanguage();
-    preloadRoutes();
+    loadDeferred();
   }, []);
   useEffect(watchReachability, []);
   useEffect(startSession, []);

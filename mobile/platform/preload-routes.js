@@ -1,2 +1,0 @@
-// Phones have every screen in their bundle.
-export function preloadRoutes() {}
