@@ -8,12 +8,14 @@ import { itemsOf } from '../../hooks/usePagedQuery';
 import { categoryName } from '../profile/category';
 import { ProfessionalCard } from '../profile/ProfessionalCard';
 import { RankSheet } from '../profile/RankSheet';
-import { SavedMatches } from '../saved/SavedMatches';
+import { deferred } from '../shell/deferred';
 import { EmptyFeed } from './EmptyFeed';
 import { FeedControls } from './FeedControls';
 import { needsShowing, SearchMatch } from './SearchMatch';
 import { useListInUse } from './useListInUse';
 import { useSteadyRows } from './useSteadyRows';
+
+const SavedMatches = deferred('SavedMatches');
 
 // A professional who rises while pages load can be in two of them.
 const distinct = (cards) => [...new Map(cards.map((card) => [card.id, card])).values()];

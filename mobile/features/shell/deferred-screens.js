@@ -20,3 +20,6 @@ export { SettingsScreen } from '../settings/SettingsScreen';
 export { YourDataScreen } from '../settings/YourDataScreen';
 export { DeletionStatusScreen } from '../sign-in/DeletionStatusScreen';
 export { WelcomeScreen } from '../sign-in/WelcomeScreen';
+
+// Part of Home, but it brings the search vocabulary, which only a search needs.
+export { SavedMatches } from '../saved/SavedMatches';
