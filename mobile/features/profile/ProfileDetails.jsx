@@ -1,7 +1,6 @@
-import * as Linking from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { linkIcon, linkText, networkName } from '../../../rules/links.js';
 import { formatPrice } from '../../../rules/money.js';
 import { Button, Card, Chip, Text } from '../../components';
@@ -50,6 +49,7 @@ function Services({ services }) {
   );
 }
 
+// React Native's Linking opens a new tab on the web, where Expo's would replace the app.
 function Links({ links }) {
   return (
     <View className="flex-row flex-wrap gap-x-2">

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Button, Card, Text } from '../../components';
 import { confirm } from '../../platform/dialog';
 import { toast, toastError } from '../../platform/toast';
+import { PhoneSheet } from '../settings/PhoneSheet';
 import { PendingReasons } from './PendingReasons';
 import { useWithdraw } from './queries';
 import { RecommendationText } from './RecommendationText';
@@ -13,6 +15,22 @@ const states = {
   rejected: { tone: 'danger', icon: 'close-circle', isActive: false },
   withdrawn: { tone: 'secondary', icon: 'arrow-undo', isActive: false },
 };
+
+function VerifyPhone() {
+  const { t } = useTranslation('recommendations');
+  const [verifying, setVerifying] = useState(false);
+  return (
+    <>
+      <Button
+        small
+        icon="call"
+        title={t('waiting.verifyPhone')}
+        onPress={() => setVerifying(true)}
+      />
+      {verifying && <PhoneSheet onClose={() => setVerifying(false)} />}
+    </>
+  );
+}
 
 /** The viewer's own recommendation, with its state. `heading` replaces "Your recommendation". */
 export function OwnRecommendation({ recommendation, heading, onReplace }) {
@@ -41,6 +59,7 @@ export function OwnRecommendation({ recommendation, heading, onReplace }) {
       </View>
       <RecommendationText recommendation={recommendation} />
       {state === 'pending' && <PendingReasons recommendation={recommendation} />}
+      {recommendation.waitingFor?.includes('account') && <VerifyPhone />}
       {state === 'rejected' && <Text variant="secondary">{t('rejected')}</Text>}
       {isActive && (
         <View className="flex-row flex-wrap gap-2">
