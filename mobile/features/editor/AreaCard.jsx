@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { toKm } from '../../../rules/units.js';
-import { SwitchRow } from '../../components';
+import { Notice, SwitchRow } from '../../components';
 import { PlaceField } from '../places/PlaceField';
 import { localUnit, useDistanceText } from '../places/useDistanceText';
 import { Choices } from './Choices';
 import { EditorCard } from './EditorCard';
+import { isExact } from './form-values';
 
 const radiusSteps = { km: [2, 5, 10, 15, 25, 40, 60, 100], mi: [1, 3, 5, 10, 15, 25, 40, 60] };
 
@@ -37,6 +38,7 @@ export function AreaCard({ form }) {
         value={exactAddress}
         onChange={(value) => form.change({ exactAddress: value })}
       />
+      {exactAddress && !isExact(form.values) && <Notice text={t('area.pickExact')} />}
       <Choices
         label={t('area.radius')}
         options={radiusOptions}

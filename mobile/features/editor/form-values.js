@@ -16,13 +16,16 @@ const blankValues = (me) => ({
   exactAddress: false,
 });
 
+export function isExact(point) {
+  const { lat, lng } = roundToArea(point);
+  return lat !== point.lat || lng !== point.lng;
+}
+
 /** What the form starts from: the saved profile, or the user's home area. */
 export function valuesOf(profile, me) {
   if (!profile) return blankValues(me);
   const { category, bio, services, socialLinks, lat, lng, areaLabel, radiusKm, published } =
     profile;
-  const rounded = roundToArea(profile);
-  const exactAddress = rounded.lat !== lat || rounded.lng !== lng;
   return {
     category,
     bio,
@@ -33,7 +36,7 @@ export function valuesOf(profile, me) {
     areaLabel,
     radiusKm,
     published,
-    exactAddress,
+    exactAddress: isExact(profile),
   };
 }
 
