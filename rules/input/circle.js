@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { readInviteCode } from '../invite-code.js';
 import { limits } from '../limits.js';
-import { list } from './list.js';
 import { withIdentifier } from './account.js';
 import { problem } from './describe.js';
 
@@ -26,5 +25,5 @@ export const inviteInput = z.object({
 
 /** Each is the SHA-256, in hex, of a number in E.164. */
 export const contactsInput = z.object({
-  hashes: list(z.hash('sha256').toLowerCase(), { max: limits.contactsPerMatch }),
+  hashes: z.array(z.hash('sha256').toLowerCase()).max(limits.contactsPerMatch),
 });

@@ -4,7 +4,6 @@ import { limits } from '../limits.js';
 import { linkKinds, normalizeLink } from '../links.js';
 import { isCurrency, priceUnits, toMinorUnits } from '../money.js';
 import { problem } from './describe.js';
-import { list } from './list.js';
 import { latitude, longitude } from './point.js';
 import { line, text } from './text.js';
 
@@ -65,8 +64,8 @@ export const professionalInput = z
   .object({
     category: z.enum(categoryIds),
     bio: text({ max: limits.bio }).default(''),
-    services: list(serviceInput, { max: limits.services }),
-    socialLinks: list(socialLinkInput, { max: limits.socialLinks }).default([]),
+    services: z.array(serviceInput).max(limits.services),
+    socialLinks: z.array(socialLinkInput).max(limits.socialLinks).default([]),
     lat: latitude,
     lng: longitude,
     areaLabel: line({ max: limits.placeLabel }),
