@@ -13,7 +13,11 @@ const kindName = (kind) => networkName(kind) ?? i18n.t(`editor:links.kinds.${kin
 
 function LinkSheet({ item, onDone, onClose }) {
   const { t } = useTranslation('editor');
-  const form = useZodForm(socialLinkInput, { defaultValues: item ?? { kind: 'website', url: '' } });
+  const defaultValues = {
+    kind: item?.kind ?? 'website',
+    url: item?.url.replace(/^tel:/, '') ?? '',
+  };
+  const form = useZodForm(socialLinkInput, { defaultValues });
   const { kind, url } = form.watch();
   const wording = networkName(kind) ? 'network' : kind;
 

@@ -56,9 +56,12 @@ export function useProfileForm(profile) {
 
   // Unpublishing must not wait for half-finished edits, so it leaves them unsaved.
   const unpublish = () =>
-    saving.mutate(professionalInput.parse({ ...saved, published: false }), {
-      onSuccess: () => toast(t('unpublished')),
-    });
+    saving.mutate(
+      { ...saved, published: false },
+      {
+        onSuccess: () => toast(t('unpublished')),
+      },
+    );
 
   return {
     values,

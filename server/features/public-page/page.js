@@ -62,7 +62,7 @@ function summary({ profile, language, words, inApp, device }) {
       <ul class="facts">
         <li>${disc(category.icon)}${category.name[language]}</li>
         <li>${disc('location')}<bdi>${profile.areaLabel}</bdi></li>
-        <li>${disc('navigate')}${words.radius(profile.radiusKm)}</li>
+        <li>${disc('navigate')}${words.radius(Math.round(profile.radiusKm))}</li>
       </ul>
       ${profile.photoUrl && html`<img class="portrait" src="${profile.photoUrl}" alt="${profile.displayName}" />`}
     </div>
