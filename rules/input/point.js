@@ -1,8 +1,16 @@
 import { z } from 'zod';
 import { problem } from './describe.js';
 
-export const latitude = z.number().min(-90).max(90);
-export const longitude = z.number().min(-180).max(180);
+// PostgreSQL raises an error when arithmetic on a vanishingly small number underflows.
+const degrees = (max) =>
+  z
+    .number()
+    .min(-max)
+    .max(max)
+    .overwrite((value) => (Math.abs(value) < 1e-12 ? 0 : value));
+
+export const latitude = degrees(90);
+export const longitude = degrees(180);
 
 /** A check that an object has both coordinates or neither. */
 export const bothOrNeither = (lat, lng) => (value, check) => {
