@@ -6,7 +6,7 @@ const quotesInput = ({ name, code }) => /^22...$/.test(code) || name === 'Syntax
 // Requests are logged by route pattern and errors without their details, since addresses,
 // query strings and the values in a database error can all hold personal data.
 const serializers = {
-  req: (request) => ({ method: request.method, route: request.routeOptions?.url }),
+  req: (request) => request && { method: request.method, route: request.routeOptions?.url },
   res: (reply) => ({ status: reply.statusCode }),
   err: (error) => ({
     name: error.name,

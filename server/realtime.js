@@ -10,7 +10,8 @@ export async function createRealtime({ log, databaseUrl }) {
   const io = new Server({ serveClient: false, maxHttpBufferSize: limits.jsonBodyBytes });
 
   // Closing the transport, unlike a disconnect, makes apps reconnect and fetch what they missed.
-  const reconnectAll = () => io.engine?.close();
+  const reconnectAll = () =>
+    Object.values(io.engine?.clients ?? {}).forEach((client) => client.close());
 
   let relay;
   if (databaseUrl) {
@@ -23,7 +24,6 @@ export async function createRealtime({ log, databaseUrl }) {
 
   return {
     io,
-    reconnectAll,
     emit(userIds, event, payload) {
       // To Socket.IO, no rooms means everybody.
       if (userIds.length > 0) io.to(userIds).emit(event, payload);

@@ -51,21 +51,21 @@ const outageMessage = /Connection terminated|not queryable|timeout exceeded when
 const diskFullCode = /^(53100|ENOSPC|EDQUOT)$/;
 
 /** The one error shape, for routes and socket events alike. */
-export function asRefusal(error, log) {
+export function asRefusal(error, log, request) {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 413) return refuse.bodyTooLarge();
   if (error.statusCode === 404) return refuse.notFound();
   if (error.statusCode < 500) {
     return Object.assign(refuse.unreadableRequest(), { status: error.statusCode });
   }
-  log.error({ err: error }, 'request failed');
+  log.error({ err: error, req: request }, 'request failed');
   if (diskFullCode.test(error.code)) return refuse.diskFull();
   const isOutage = outageCode.test(error.code) || outageMessage.test(error.message);
   return isOutage ? refuse.unavailable() : refuse.internal();
 }
 
 export function sendError(error, request, reply) {
-  const refusal = asRefusal(error, request.log);
+  const refusal = asRefusal(error, request.log, request);
   if (refusal.status === 503) reply.header('retry-after', 2);
   return reply.code(refusal.status).send(refusal.body(request.language ?? 'en'));
 }

@@ -23,7 +23,7 @@ function floodMeter() {
  */
 export function serveSockets(app) {
   const { context } = app;
-  const { io, reconnectAll } = context.realtime;
+  const { io } = context.realtime;
   const events = new Map();
   io.attach(app.server);
 
@@ -78,7 +78,8 @@ export function serveSockets(app) {
     });
   });
 
-  app.addHook('preClose', async () => void reconnectAll());
+  // Unlike a disconnect, this leaves apps to reconnect by themselves.
+  app.addHook('preClose', async () => void io.engine.close());
 
   return (name, schema, handle, options) => events.set(name, { schema, handle, ...options });
 }

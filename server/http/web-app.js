@@ -33,6 +33,8 @@ export async function webApp(app) {
   app.get('/app', hidden, (_request, reply) => reply.redirect('/app/'));
   app.get('/app/*', hidden, (request, reply) => {
     const path = request.params['*'];
+    // Or a shared cache could hand Brotli to a client that cannot read it.
+    reply.header('vary', 'accept-encoding');
     if (isFingerprinted(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
     if (!existsSync(join(root, 'index.html'))) throw refuse.noWebApp();
     const isFile = /^[\w-]+\.\w+$/.test(path) && existsSync(join(root, path));

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { settingDescriptions } from '../settings.js';
@@ -48,6 +48,7 @@ export async function startServerProcess({ args = ['serve', '--test'], env, node
   return {
     url,
     pid: child.pid,
+    megabytes: () => Math.round(execFileSync('ps', ['-o', 'rss=', '-p', child.pid]) / 1024),
     output,
     ended,
     ...peopleOn(url),

@@ -10,9 +10,10 @@ import { scratchData } from './scratch.js';
 /**
  * The real server on a free port, with empty data and a clock that can be moved.
  * `settings` overrides what the environment gave, and `replacements` swaps gateways.
+ * `data`, from `scratchData`, is served in place of new data, and removed on `close`.
  */
-export async function startTestServer({ mode = 'test', env, settings, replacements } = {}) {
-  const data = await scratchData();
+export async function startTestServer({ mode = 'test', env, settings, replacements, data } = {}) {
+  data ??= await scratchData();
   const clock = movableClock();
   let running;
 

@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { after, test } from 'node:test';
+import { limits } from '../../rules/limits.js';
+import { openSocket } from '../testing/chat.js';
+import { pdf } from '../testing/files.js';
+import { serverWithLimitCases } from '../testing/past-limits.js';
+import { startTestServer } from '../testing/server.js';
+
+const { server, seeker, cases, close } = await serverWithLimitCases();
+after(close);
+
+for (const [limit, words, call] of cases) {
+  test(`with little memory, the refusal names the limit: ${limit}`, async () => {
+    const { status, body } = await call();
+    assert.ok(status >= 400 && status < 500, `Status ${status}`);
+    assert.match(body.message, words);
+  });
+}
+
+test('a body that never ends is refused while it is still being sent', async () => {
+  const part = '--edge\r\ncontent-disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n';
+  const bodies = [
+    ['/blocks', 'application/json', Buffer.alloc(limits.jsonBodyBytes + 1, ' ')],
+    ['/media', 'multipart/form-data; boundary=edge', part + pdf(limits.documentBytes + 100)],
+  ];
+  for (const [path, type, start] of bodies) {
+    const headers = { authorization: `Bearer ${await seeker.token()}`, 'content-type': type };
+    const endless = request(server.url + path, { method: 'POST', headers });
+    endless.write(start);
+    const [{ statusCode }] = await once(endless, 'response');
+    endless.on('error', () => {}).destroy();
+    assert.equal(statusCode, 413);
+  }
+});
+
+test('a socket that sends too much, or too often, is closed', async (t) => {
+  const strict = await startTestServer({ settings: { rateLimits: true } });
+  t.after(() => strict.close());
+  const ana = await strict.signUp();
+  const excesses = [
+    (socket) => socket.emit('read', 'a'.repeat(limits.jsonBodyBytes)),
+    (socket) => {
+      for (let sent = 0; sent <= limits.requestsPerMinute; sent += 1) socket.emit('read', {});
+    },
+  ];
+  for (const exceed of excesses) {
+    const socket = openSocket(strict.url, ana, { reconnection: false });
+    await once(socket, 'connect');
+    exceed(socket);
+    assert.match((await once(socket, 'disconnect'))[0], /^transport/);
+  }
+});
