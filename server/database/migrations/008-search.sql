@@ -1,8 +1,10 @@
--- Folded words, each with a space before and after: ' burst pipe '.
+-- Folded words, with spaces between them.
 alter table professionals
-  add name_words text not null default '',
+  add name_words tsvector not null default '',
   add words text not null default '';
 alter table recommendations add words text not null default '';
+
+create index professionals_by_name on professionals using gin (name_words) where listed;
 
 -- Which professionals a word may lead to. A word from a recommendation only names a candidate:
 -- the search still checks that the viewer may see one of its sources.
@@ -14,12 +16,13 @@ create table professional_words (
   sources uuid[] not null,
   primary key (professional_id, word)
 );
-create index professionals_by_word on professional_words (word, cell) include (professional_id);
+create index professionals_by_word on professional_words (cell, word) include (professional_id);
+create index known_words on professional_words (word);
 
 create function index_words(professional uuid, source uuid, old_words text, new_words text)
 returns void language plpgsql as $$
 declare
-  dropped text[] := string_to_array(trim(old_words), ' ');
+  dropped text[] := string_to_array(old_words, ' ');
 begin
   if dropped is not null then
     delete from professional_words
@@ -29,7 +32,7 @@ begin
   end if;
   insert into professional_words as known (word, professional_id, cell, sources)
     select added, id, cell, array[source]
-    from professionals, unnest(string_to_array(trim(new_words), ' ')) as added
+    from professionals, unnest(string_to_array(new_words, ' ')) as added
     where id = professional
     on conflict (professional_id, word) do update set sources = source || known.sources;
 end $$;

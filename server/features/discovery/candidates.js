@@ -21,7 +21,7 @@ export const circleProfessionals = sql`circle, lateral (select * from profession
 export const nearbyCells = (viewer, radiusKm = Infinity) =>
   opaque(cellsWithin(Math.min(radiusKm, limits.serviceRadiusKm.max), viewer.point), 'int[]');
 
-export const coversViewer = (viewer) =>
+const coversViewer = (viewer) =>
   sql`${distanceMm(viewer.point)} <= p.radius_km * ${sql.lit(MM_PER_KM)}`;
 
 const localRecommendations = (viewer) =>
@@ -29,15 +29,18 @@ const localRecommendations = (viewer) =>
 
 export const localCount = (viewer) => sql`(select count(*)::int ${localRecommendations(viewer)})`;
 
-export const hasLocal = (viewer) => sql`exists (select ${localRecommendations(viewer)} offset 0)`;
+const hasLocal = (viewer) => sql`exists (select ${localRecommendations(viewer)} offset 0)`;
 
-export const passesFilters = (viewer, { category, radiusKm, bounds, search }) =>
+/** The conditions on a professional `p` that need no counting, the cheapest first. */
+export const passesFilters = (viewer, { mode, category, radiusKm, bounds, search }) =>
   allOf([
     viewer.seesProfessional,
     category && sql`p.category = ${opaque(category, 'text')}`,
-    search?.mayMatch,
+    mode === 'local' && search?.mayMatch,
+    mode === 'local' && coversViewer(viewer),
     radiusKm && sql`${distanceMm(viewer.point)} <= ${radiusKm * MM_PER_KM}`,
     bounds && insideBounds(bounds),
+    search?.matches,
   ]);
 
 /** The `with` list that a statement using `passesFilters` starts with. */
@@ -47,16 +50,14 @@ export const sharedTables = (viewer, search) =>
 /** Everyone in the Circle or the Local feed, unranked, as rows of `(mode, category, distance_mm)`. */
 export function everyoneListed(viewer, search) {
   const columns = sql`p.category, ${distanceMm(viewer.point)} as distance_mm`;
-  const wanted = passesFilters(viewer, { search });
-  const matches = search?.matches ?? sql`true`;
   return sql`
     select 'circle' as mode, ${columns}
-    from ${circleProfessionals} where ${wanted} and ${matches}
+    from ${circleProfessionals} where ${passesFilters(viewer, { mode: 'circle', search })}
     union all
     select 'local', ${columns}
     from (
       select p.id, p.category, p.x, p.y, p.z from professionals p
       where p.cell = any(${nearbyCells(viewer)}) and p.live_count > 0
-        and ${wanted} and ${coversViewer(viewer)} offset 0
-    ) p where ${hasLocal(viewer)} and ${matches}`;
+        and ${passesFilters(viewer, { mode: 'local', search })} offset 0
+    ) p where ${hasLocal(viewer)}`;
 }

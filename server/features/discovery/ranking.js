@@ -5,7 +5,6 @@ import {
   allOf,
   circleProfessionals,
   circleTable,
-  coversViewer,
   localCount,
   nearbyCells,
   passesFilters,
@@ -30,8 +29,8 @@ const points = (circle, local) =>
 export function rankingQuery(viewer, filters, { count, after }) {
   const isLocalMode = filters.mode === 'local';
   const batchSize = opaque(Math.ceil(FIRST_BATCH_FACTOR * (count + (after?.seen ?? 0))), 'bigint');
-  const wanted = allOf([passesFilters(viewer, filters), isLocalMode && coversViewer(viewer)]);
-  const candidate = (circleCount) => sql`p.id, p.category, ${circleCount} as circle_count,
+  const wanted = passesFilters(viewer, filters);
+  const candidate = (circleCount) => sql`p.id, ${circleCount} as circle_count,
     ${points(circleCount, sql`p.live_count`)} as ceiling, ${distanceMm(viewer.point)} as distance_mm`;
 
   // Walks down each nearby cell's index, most recommended first.
@@ -55,7 +54,6 @@ export function rankingQuery(viewer, filters, { count, after }) {
       isLocalMode && sql`local_count > 0`,
       after &&
         sql`(-trust_score, distance_mm, id) > (${-after.trustScore}, ${after.distanceMm}, ${after.id})`,
-      filters.search?.matches,
     ])}`;
 
   const bar = sql`(select score from bar)`;

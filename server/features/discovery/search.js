@@ -4,27 +4,35 @@ import { parseQuery } from '../../../rules/search/query.js';
 import { allOf, everyoneListed, nearbyCells, sharedTables } from './candidates.js';
 import { leads, needle, needlesWithTypos, sourcesOf } from './words.js';
 
+// A word with this many leads is so common that checking candidates directly is quicker.
+const MOST_LEADS = sql.lit(5000);
+
 /**
- * One reading of a search as SQL over a professional `p`. `mayMatch` is a quick superset from the
- * word index; `matches` is exact, and reads only recommendations that the viewer may see.
+ * One reading of a search as SQL over a professional `p`. `matches` is exact, and reads only
+ * recommendations that the viewer may see. `mayMatch` is a quick superset for those nearby.
  */
 function reading(viewer, terms) {
   const needles = terms.flatMap((term) => term.needles);
   const table = (found) => sql.id(`leads${needles.indexOf(found)}`);
-  const inReach = sql`(cell = any(${nearbyCells(viewer)}) or professional_id in (select id from circle))`;
 
   const everyTerm = (isFound) =>
     allOf(
       terms.map(({ categories, needles: sought }) => {
         const inTexts = sought.length > 0 ? allOf(sought.map(isFound)) : sql`false`;
-        return sql`(p.category = any(${opaque(categories, 'text[]')}) or ${inTexts})`;
+        return sql`(p.category = any(${opaque(categories, 'text[]')}) or ${inTexts}) is true`;
       }),
     );
 
   return {
     terms,
-    tables: needles.map((found) => sql`${table(found)} as materialized (${leads(found, inReach)})`),
-    mayMatch: everyTerm((found) => sql`(p.id in (select * from ${table(found)})) is true`),
+    tables: needles.map(
+      (found) =>
+        sql`${table(found)} as materialized (${leads(found, nearbyCells(viewer))} limit ${MOST_LEADS})`,
+    ),
+    mayMatch: everyTerm(
+      (found) =>
+        sql`((select count(*) = ${MOST_LEADS} from ${table(found)}) or p.id in (select * from ${table(found)}))`,
+    ),
     matches: everyTerm(
       (found) => sql`exists (
         select from (${sourcesOf(found)}) mention

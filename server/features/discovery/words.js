@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { opaque } from '../../database/prepared.js';
-import { oneEditAway } from '../../../rules/fold.js';
+import { foldedWords, oneEditAway } from '../../../rules/fold.js';
 import { indexWords } from '../../../rules/search/query.js';
 
 const LONGEST_WORD = 40;
@@ -11,7 +11,10 @@ const clip = (word) => [...word].slice(0, LONGEST_WORD).join('');
 
 /** Texts as the `words` columns hold them. */
 export const storedWords = (...texts) =>
-  ` ${[...new Set(indexWords(texts.join(' ')).map(clip))].join(' ')} `;
+  [...new Set(indexWords(texts.join(' ')).map(clip))].join(' ');
+
+/** Every word of a name counts, even one such as "Will" that other texts leave out. */
+export const nameWords = (name) => foldedWords(name).map(clip);
 
 /** A typed word finds words that start with it, and those spelled as one of its `typos`. */
 export const needle = (word, typos = []) => ({ prefix: clip(word), typos });
@@ -42,9 +45,10 @@ const wordRows = ({ prefix, typos }, columns, condition) => sql`
   where word >= ${opaque(prefix, 'text')} and word < ${opaque(`${prefix}\u{10ffff}`, 'text')} and ${condition}
   ${typos.length > 0 ? sql`union all select ${columns} from professional_words where word = any(${opaque(typos, 'text[]')}) and ${condition}` : sql``}`;
 
-/** SQL for the ids of professionals that a needle may lead to, among rows that meet `condition`. */
-export const leads = (found, condition = sql`true`) =>
-  wordRows(found, sql`professional_id`, condition);
+/** SQL for the ids of the professionals in some `cells` that a needle may lead to. */
+export const leads = (found, cells) => sql`
+  select lead.* from unnest(${cells}) as nearby (cell),
+  lateral (${wordRows(found, sql`professional_id`, sql`cell = nearby.cell`)} offset 0) lead`;
 
 /** SQL for the `source` ids (profile or recommendation) where a needle is found for `p`. */
 export const sourcesOf = (found) =>

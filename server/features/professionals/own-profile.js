@@ -1,10 +1,10 @@
 import { toMinorUnits } from '../../../rules/money.js';
-import { storedWords } from '../discovery/words.js';
+import { nameWords, storedWords } from '../discovery/words.js';
 import { profileRecord, refuse, withOwner } from './records.js';
 import { newSlug } from './slug.js';
 
 const searchColumns = ({ displayName }, { bio, services }) => ({
-  nameWords: storedWords(displayName),
+  nameWords: nameWords(displayName).join(' '),
   words: storedWords(displayName, bio, ...services.map(({ name }) => name)),
 });
 
