@@ -1,0 +1,157 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { eventually, startApp } from './support/app.js';
+import { button, card, cards, listedNames, newTown, service } from './support/discovery.js';
+
+const { server, open } = await startApp();
+
+const lists = (page, names) =>
+  eventually(async () => assert.deepEqual(await listedNames(page), names));
+const leads = (page, name) =>
+  eventually(async () => assert.equal((await listedNames(page))[0], name));
+
+test('Acceptance check 1: Empty start', async () => {
+  const page = await open({ user: await newTown(server).resident('Nina New') });
+
+  await button(page, 'Invite a professional').waitFor();
+  await button(page, 'Create a profile').waitFor();
+  await page.getByRole('radio', { name: 'Local' }).click();
+  await page.getByRole('radio', { name: 'Local', checked: true }).waitFor();
+
+  await button(page, 'Add connections').click();
+  await page.waitForURL('**/circle');
+});
+
+test('cards say who recommends, are ranked by trust, and explain their rank', async () => {
+  const town = newTown(server);
+  const viewer = await town.resident('Vera');
+  const ana = await town.friendOf(viewer, 'Ana');
+  const ben = await town.friendOf(viewer, 'Ben', { home: town.north(200) });
+  const [lea, leo] = [await town.resident('Lea'), await town.resident('Leo')];
+  await town.recommended([lea], 'One Local');
+  await town.recommended([lea, leo, viewer], 'Three Locals');
+  const single = await town.professional('One Friend', {
+    ...town.north(3),
+    services: [service('Boiler', 200), service('Tap', 45)],
+  });
+  await server.recommend(ana, single, { text: 'Came at midnight.' });
+  await town.recommended([ana, ben, lea], 'Two Friends');
+
+  const page = await open({ user: viewer });
+  await lists(page, ['Two Friends', 'One Friend']);
+  assert.match(
+    await card(page, 'One Friend').innerText(),
+    /Plumbing · 3 km.*€45.*Came at midnight.*Recommended by Ana\n/s,
+  );
+  await card(page, 'Two Friends')
+    .getByText(/^Recommended by (Ana|Ben) and 1 other in your circle$/)
+    .waitFor();
+
+  await page.getByRole('radio', { name: 'Local' }).click();
+  await lists(page, ['Two Friends', 'One Friend', 'Three Locals', 'One Local']);
+  await card(page, 'Three Locals').getByText('Recommended by you and 2 locals').waitFor();
+  await card(page, 'One Local').getByText('Recommended by 1 local', { exact: true }).waitFor();
+
+  await button(page, 'Why this rank: Two Friends, 8 points').click();
+  const sheet = page.getByRole('dialog', { name: 'Why this rank' });
+  await sheet.getByText('Lea', { exact: true }).waitFor();
+  const explanation = await sheet.innerText();
+  assert.match(explanation, /2 × 3 = 6.*2 × 1 = 2.*8 points.*Rank can't be bought/s);
+  assert.deepEqual(explanation.match(/\+\d/g).sort(), ['+1', '+3', '+4']);
+});
+
+test('chips count the trusted, the grid holds every category, and empty feeds offer ways out', async () => {
+  const town = newTown(server);
+  const viewer = await town.resident('Vera');
+  const [friend, local] = [await town.friendOf(viewer, 'Ana'), await town.resident('Lea')];
+  await town.recommended([friend], 'Paula Pipes');
+  await town.recommended([friend], 'Eli Sparks', { category: 'electrical' });
+  await town.recommended([local], 'Mona Hands', { category: 'massage' });
+  await town.recommended([local], 'Rolf Roofs', {
+    category: 'roofing',
+    ...town.north(40),
+    radiusKm: 60,
+  });
+
+  const page = await open({ user: viewer });
+  await page.getByRole('checkbox', { name: 'Electrical, 1 trusted' }).click();
+  await lists(page, ['Eli Sparks']);
+
+  async function pickFromGrid(name) {
+    await button(page, 'All categories').click();
+    const tiles = page.getByRole('dialog').getByRole('checkbox');
+    await tiles.nth(25).waitFor();
+    await tiles.filter({ hasText: name }).click();
+  }
+  await pickFromGrid('Massage');
+  await page.getByText('None in your circle').waitFor();
+  await button(page, '2 in other categories').waitFor();
+  await button(page, '1 in Local').click();
+  await lists(page, ['Mona Hands']);
+
+  await pickFromGrid('Roofing');
+  await button(page, '1 more within 50 km').click();
+  await lists(page, ['Rolf Roofs']);
+});
+
+test('a long feed pages, keeps its place, and takes news without jumping', async () => {
+  const town = newTown(server);
+  const viewer = await town.resident('Vera');
+  const [ana, ben] = [await town.friendOf(viewer, 'Ana'), await town.friendOf(viewer, 'Ben')];
+  for (let km = 1; km <= 24; km += 1)
+    await town.recommended([ana], `Plumber ${km}`, town.north(km));
+  assert.ok((await viewer.get('/feed')).nextCursor);
+  const page = await open({ user: viewer });
+  const last = card(page, 'Plumber 24');
+  await page.mouse.move(200, 500);
+  await eventually(async () => {
+    await page.mouse.wheel(0, 3000);
+    assert.ok((await last.count()) === 1 && (await last.boundingBox()).y < 600);
+  });
+  await last.getByText('Plumber 24').click();
+  await page.getByRole('heading', { name: 'Plumber 24' }).waitFor();
+  await button(page, 'Back').click();
+  await eventually(async () => assert.ok((await last.boundingBox()).y < 600));
+  const place = await last.boundingBox();
+
+  await town.recommended([ana, ben], 'New Favourite');
+  await button(page, 'New recommendations').waitFor();
+  assert.deepEqual(await last.boundingBox(), place);
+
+  await button(page, 'New recommendations').click();
+  await leads(page, 'New Favourite');
+
+  // At the top and untouched, the list takes news by itself.
+  await town.recommended([ana, ben, viewer], 'Newer Favourite');
+  await leads(page, 'Newer Favourite');
+});
+
+test('one round of requests fills Home, and the last feed outlasts a failing server', async () => {
+  const town = newTown(server);
+  const viewer = await town.resident('Vera');
+  await town.recommended([await town.friendOf(viewer, 'Ana')], 'Paula Pipes');
+  const isFeed = (url) => url.pathname.startsWith('/feed');
+
+  const waiting = [];
+  const page = await open({
+    user: viewer,
+    before: (fresh) => fresh.route(isFeed, (route) => waiting.push(route)),
+  });
+  await eventually(() => assert.equal(waiting.length, 2));
+  await page.getByRole('progressbar').first().waitFor();
+  await Promise.all(waiting.map((route) => route.continue()));
+  await cards(page).waitFor();
+  assert.deepEqual(waiting.map((route) => new URL(route.request().url()).pathname).sort(), [
+    '/feed',
+    '/feed/overview',
+  ]);
+
+  await page.route(isFeed, (route) => route.fulfill({ status: 503 }));
+  await page.reload();
+  await button(page, 'Retry').waitFor();
+  await lists(page, ['Paula Pipes']);
+
+  await page.context().setOffline(true);
+  await page.getByText('Offline').first().waitFor();
+  await lists(page, ['Paula Pipes']);
+});

@@ -1,0 +1,70 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { currentPath, launchApp, network, server } from './support/app';
+
+// A place of its own, since other test files share the server.
+const home = { lat: -20, lng: 60 };
+
+let viewer;
+let plumber;
+
+beforeAll(async () => {
+  viewer = await server.signUp({ name: 'Vera', home });
+  const friend = await server.signUp({ name: 'Ana', home });
+  await server.connect(viewer, friend);
+  plumber = await server.signUpProfessional({ name: 'Paula Pipes', ...home });
+  const electrician = await server.signUpProfessional({
+    name: 'Eli Sparks',
+    category: 'electrical',
+    ...home,
+  });
+  await server.recommend(friend, plumber, { text: 'Came at midnight.' });
+  await server.recommend(friend, electrician);
+});
+
+const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+
+test('Home searches by problem, explains a rank, and opens the profile', async () => {
+  await launchApp({ user: viewer });
+  await screen.findByText('Eli Sparks');
+
+  fireEvent.changeText(screen.getByLabelText('Search'), 'burst pipe');
+  await screen.findByText(/Matches Plumbing/);
+  await waitFor(() => expect(screen.queryByText('Eli Sparks')).not.toBeOnTheScreen());
+  expect(screen.getByText('Recommended by Ana')).toBeOnTheScreen();
+
+  await press('button', 'Why this rank: Paula Pipes, 4 points');
+  await screen.findByText('1 × 3 = 3');
+  await press('button', 'Close');
+
+  fireEvent.press(screen.getByText('Paula Pipes'));
+  await screen.findByText('Leak repair');
+  await screen.findByText('Says they hired');
+  expect(currentPath()).toBe(`/pro/${plumber.profile.id}`);
+});
+
+test('the last feed opens offline after a restart', async () => {
+  await launchApp({ user: viewer });
+  await screen.findByText('Paula Pipes');
+
+  network.cut();
+  await launchApp();
+  await screen.findByText('Paula Pipes');
+  await screen.findByText(/Offline/);
+});
+
+test('a recommendation fails visibly offline, keeps its text, and posts once back online', async () => {
+  await launchApp({ user: viewer, url: `/pro/${plumber.profile.slug}?recommend=1` });
+  fireEvent.changeText(await screen.findByLabelText('How did it go?'), 'Dry floors at last.');
+  await press('checkbox', 'I hired them');
+
+  network.cut();
+  await press('button', 'Post recommendation');
+  await screen.findByText(/No connection/);
+  expect(screen.getByLabelText('How did it go?')).toHaveDisplayValue('Dry floors at last.');
+
+  network.restore();
+  await waitFor(() => expect(screen.queryByText(/Offline/)).not.toBeOnTheScreen());
+  await press('button', 'Post recommendation');
+  await screen.findByText('Verified');
+  await waitFor(() => expect(screen.queryByLabelText('How did it go?')).not.toBeOnTheScreen());
+});
