@@ -18,10 +18,11 @@ export const withQuote = (transcript, quote) => ({
   ),
 });
 
-/** Adds messages that may come twice, late or in any order. */
+/** Adds messages that may come twice, late or in any order. An erasure replaces what was known. */
 export function withMessages(transcript, arrived) {
+  const erased = arrived.filter((message) => message.kind === 'erased');
   const bySeq = new Map(
-    [...arrived, ...transcript.messages].map((message) => [message.seq, message]),
+    [...arrived, ...transcript.messages, ...erased].map((message) => [message.seq, message]),
   );
   const messages = [...bySeq.values()].sort((a, b) => a.seq - b.seq);
   const quotes = arrived.flatMap((message) => message.quote ?? []);

@@ -69,3 +69,10 @@ test('catching up follows the cursor, or starts afresh when far behind or ahead'
   assert.deepEqual(afresh.messages, numbered(5001 - PAGE_SIZE, 5000));
   assert.ok(hasOlder(afresh));
 });
+
+test('an erased message replaces the known one, and a late copy does not bring it back', () => {
+  const original = { seq: 1, kind: 'text', text: 'Pay or else' };
+  const erased = { seq: 1, kind: 'erased', text: '' };
+  const transcript = withMessages({ messages: [original] }, [erased]);
+  assert.deepEqual(withMessages(transcript, [original]).messages, [erased]);
+});

@@ -39,6 +39,8 @@ export function followChat(account) {
     },
     'quote:update': (quote) => receiveQuote(account, quote),
     read: (mark) => receiveRead(account, mark),
+    // A block or a deletion closes a conversation.
+    'circle:changed': () => refresh(queryClient, chatKeys.all),
     // Events are not replayed, so whatever happened while disconnected is fetched.
     connect: () => refresh(queryClient, chatKeys.all),
   });
