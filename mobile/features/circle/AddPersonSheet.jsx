@@ -1,17 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatIdentifier } from '../../../rules/identifier.js';
-import { inviteInput, lookupInput } from '../../../rules/input/circle.js';
+import { inviteInput } from '../../../rules/input/circle.js';
 import { Button, FormError, FormField, Sheet } from '../../components';
 import { useZodForm } from '../../hooks/useZodForm';
-import { api } from '../../platform/api';
-import { toast } from '../../platform/toast';
-import { IdentifierForm } from '../sign-in/IdentifierForm';
-import { invitationQuery, refreshCircle } from './queries';
+import { LookupForm } from './LookupForm';
+import { invitationQuery } from './queries';
 
-function InviteCodeForm({ onDone }) {
+function InviteCodeForm({ onEdited, onDone }) {
   const { t } = useTranslation('circle');
   const queryClient = useQueryClient();
   const { control, formState, submit } = useZodForm(inviteInput, { defaultValues: { code: '' } });
@@ -30,6 +28,7 @@ function InviteCodeForm({ onDone }) {
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="go"
+        onEdited={onEdited}
         onSubmitEditing={open}
       />
       <FormError control={control} />
@@ -45,25 +44,12 @@ function InviteCodeForm({ onDone }) {
 
 export function AddPersonSheet({ onClose }) {
   const { t } = useTranslation('circle');
-  const queryClient = useQueryClient();
-
-  async function lookUp(identifier) {
-    await api.post('/connections/look-up', { identifier });
-    refreshCircle(queryClient);
-    onClose();
-    toast(t('add.sent', { name: formatIdentifier(identifier) }));
-  }
-
+  const [typed, setTyped] = useState({});
+  const track = (name) => (text) => setTyped({ ...typed, [name]: text.trim() });
   return (
-    <Sheet title={t('add.title')} onClose={onClose}>
-      <IdentifierForm
-        schema={lookupInput}
-        label={t('add.identifier')}
-        hint={t('add.hint')}
-        action={t('add.send')}
-        onSubmit={lookUp}
-      />
-      <InviteCodeForm onDone={onClose} />
+    <Sheet title={t('add.title')} dirty={Object.values(typed).some(Boolean)} onClose={onClose}>
+      <LookupForm onEdited={track('identifier')} onSent={onClose} />
+      <InviteCodeForm onEdited={track('code')} onDone={onClose} />
     </Sheet>
   );
 }

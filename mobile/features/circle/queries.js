@@ -7,6 +7,7 @@ import { toastError } from '../../platform/toast';
 import { refreshTrust } from '../profile/queries';
 
 export const circleKey = ['circle'];
+const friendsKey = [...circleKey, 'friends'];
 const ownInviteKey = ['own-invite'];
 
 export const refreshCircle = (queryClient) =>
@@ -14,7 +15,7 @@ export const refreshCircle = (queryClient) =>
 
 export const useFriends = (q) =>
   usePagedQuery({
-    queryKey: [...circleKey, 'friends', q],
+    queryKey: [...friendsKey, q],
     path: '/connections',
     params: { q, limit: 50 },
     placeholderData: keepPreviousData,
@@ -70,5 +71,6 @@ export function useCircleChange(call) {
 export function useLiveCircle() {
   const queryClient = useQueryClient();
   useSocketEvent('circle:changed', () => refreshCircle(queryClient));
+  useSocketEvent('feed:changed', () => queryClient.invalidateQueries({ queryKey: friendsKey }));
   useSocketEvent('connect', () => refreshCircle(queryClient));
 }

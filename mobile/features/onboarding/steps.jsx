@@ -8,6 +8,7 @@ import { errorMessage } from '../../platform/api-error';
 import { useMe } from '../../platform/session';
 import { ContactSuggestions } from '../circle/ContactSuggestions';
 import { InviteCard } from '../circle/InviteCard';
+import { LookupForm } from '../circle/LookupForm';
 import { Requests } from '../circle/Requests';
 import { PlaceField } from '../places/PlaceField';
 import { changeMe, homeFields } from '../settings/account';
@@ -83,6 +84,10 @@ export function CircleStep({ position, home }) {
       <Requests direction="incoming" />
       <ContactSuggestions explain />
       <InviteCard />
+      <Card>
+        <LookupForm variant="outlined" />
+      </Card>
+      <Requests direction="sent" />
     </Step>
   );
 }

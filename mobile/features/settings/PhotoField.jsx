@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Button, FieldError, Icon } from '../../components';
+import { Avatar, Button, FieldError, Icon, Tappable } from '../../components';
 import { errorMessage } from '../../platform/api-error';
 import { useMe } from '../../platform/session';
 import { usePhotoUpload } from '../media/usePhotoUpload';
@@ -25,12 +25,15 @@ export function PhotoField({ size = 96 }) {
       {photoUrl ? (
         <Avatar size={size} name={displayName} photoUrl={photoUrl} />
       ) : (
-        <View
+        <Tappable
+          label={t('photo.add')}
+          disabled={busy || upload.denied}
+          onPress={choose}
           style={{ width: size, height: size }}
           className="items-center justify-center rounded-full border-2 border-dashed border-brand bg-tint"
         >
           <Icon name="camera-outline" size={size / 3} tone="brand" />
-        </View>
+        </Tappable>
       )}
       <View className="flex-row flex-wrap justify-center gap-2">
         <Button

@@ -4,15 +4,15 @@ import { shadows } from '../../../rules/tokens.js';
 import { Icon, IconDisc, Text } from '../../components';
 
 // You in the middle, friends on the inner ring, and the trades they trust on the outer ones.
-const rings = [56, 104, 152, 200, 248];
+const rings = [56, 104, 148, 196, 244];
 const friends = [205, 330, 272];
 const trades = [
-  { icon: 'water', ring: 104, degrees: 222 },
-  { icon: 'flash', ring: 104, degrees: 312 },
-  { icon: 'barbell', ring: 152, degrees: 188 },
-  { icon: 'leaf', ring: 152, degrees: 349 },
-  { icon: 'cut', ring: 200, degrees: 212 },
-  { icon: 'brush', ring: 200, degrees: 325 },
+  { icon: 'water', ring: 104, degrees: 226 },
+  { icon: 'flash', ring: 104, degrees: 316 },
+  { icon: 'barbell', ring: 148, degrees: 180 },
+  { icon: 'cut', ring: 148, degrees: 204 },
+  { icon: 'brush', ring: 148, degrees: 337 },
+  { icon: 'leaf', ring: 148, degrees: 1 },
 ];
 
 /** A circle whose centre lies `ring` points from the picture's, in the direction of `degrees`. */
@@ -46,7 +46,7 @@ export function CirclePicture({ scale = 1 }) {
             </Disc>
           ))}
           {trades.map(({ icon, ...place }) => (
-            <Disc key={icon} size={42} className="bg-card" {...place}>
+            <Disc key={icon} size={40} className="bg-card" {...place}>
               <Icon name={icon} size={21} tone="brand" />
             </Disc>
           ))}

@@ -14,6 +14,7 @@ export function IdentifierForm({
   name = 'identifier',
   initial = '',
   action,
+  variant,
   onSubmit,
   ...fieldProps
 }) {
@@ -34,7 +35,7 @@ export function IdentifierForm({
         {...fieldProps}
       />
       <FormError control={control} />
-      <Button title={action} loading={formState.isSubmitting} onPress={send} />
+      <Button variant={variant} title={action} loading={formState.isSubmitting} onPress={send} />
     </View>
   );
 }

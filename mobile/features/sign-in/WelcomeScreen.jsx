@@ -23,7 +23,7 @@ function Pitch() {
 function Poster() {
   return (
     <View className="max-w-xl flex-1 overflow-hidden rounded-sheet bg-card">
-      <View className="overflow-hidden bg-brand pb-2 pt-12">
+      <View className="overflow-hidden bg-brand py-6">
         <CirclePicture scale={1.35} />
       </View>
       <View className="gap-4 p-6">
