@@ -31,6 +31,7 @@ export const limits = {
   recommendationText: { min: 10, max: 500 },
 
   message: 4000,
+  messagesPerMinute: 300,
   amount: 1_000_000,
   quoteDescription: 1000,
   quoteValidDays: { min: 1, max: 60 },

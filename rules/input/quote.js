@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits.js';
+import { problem } from './describe.js';
 import { currency, exactInCurrency } from './professional.js';
 import { text } from './text.js';
 
@@ -16,8 +17,16 @@ export const quoteInput = z
 
 /** The same rules for a form's typed text. `readAmount` gives `{ amount }` or `{ error }`. */
 export const quoteForm = (readAmount) =>
-  z.preprocess((typed, check) => {
-    const { amount, error } = readAmount(typed.amount, typed.currency);
-    if (error) check.addIssue({ code: 'custom', message: error, path: ['amount'] });
-    return { ...typed, amount, validDays: Number(typed.validDays) };
-  }, quoteInput);
+  z.unknown().transform((typed, check) => {
+    const { amount, error: unreadable } = readAmount(typed.amount, typed.currency);
+    const { data, error } = quoteInput.safeParse({
+      ...typed,
+      amount,
+      validDays: Number(typed.validDays),
+    });
+    for (const issue of error?.issues ?? []) {
+      const isUnreadable = unreadable && issue.path[0] === 'amount';
+      check.addIssue(isUnreadable ? problem(unreadable, unreadable, issue.path) : issue);
+    }
+    return data;
+  });

@@ -10,7 +10,14 @@ module.exports = class extends PhoneEnvironment {
     // Loaded here, outside Jest's sandbox, since it is the server's own Node code.
     const { peopleOn } = require('../../../server/testing/people.js');
     this.global.people = peopleOn(process.env.TEST_SERVER_URL);
-    this.global.savedFixtures = require('../../../server/testing/saved.js');
+    this.global.fixtures = {
+      ...require('../../../server/testing/saved.js'),
+      ...require('../../../server/testing/scene.js'),
+    };
+    this.global.chatFixtures = {
+      ...require('../../../server/testing/chat.js'),
+      ...require('../../../server/testing/files.js'),
+    };
     // The Expo preset replaces these with versions that need a phone; setup.js puts them back.
     this.global.nodeNetworking = {
       fetch,

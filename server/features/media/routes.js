@@ -11,7 +11,7 @@ import { findMedia, isPublic, mayOpen } from './access.js';
 import { mediaShape } from './shapes.js';
 import { storeMedia, thumbnailKey } from './store.js';
 
-const uploads = { name: 'uploads', limit: limits.uploadsPerDay, window: DAY };
+export const uploads = { name: 'uploads', limit: limits.uploadsPerDay, window: DAY };
 
 // One screen loads many pictures, and without a token a whole household counts as one client.
 const DOWNLOADS_PER_MINUTE = 6000;

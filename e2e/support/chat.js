@@ -1,0 +1,18 @@
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const composer = (page) => page.getByRole('textbox', { name: 'Message', exact: true });
+
+/** The clock or ticks on one's own messages: Pending, Delivered, Read or Not sent. */
+export const mark = (page, name) => page.getByRole('img', { name, exact: true });
+
+export async function type(page, text) {
+  await composer(page).fill(text);
+  await button(page, 'Send').click();
+}
+
+/** Opens a conversation for `user` in a browser of their own. */
+export async function openChat(open, user, conversation, options) {
+  const page = await open({ user, route: `/chat/${conversation.id}`, ...options });
+  await composer(page).waitFor();
+  return page;
+}

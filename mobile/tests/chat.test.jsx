@@ -1,0 +1,150 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useCameraPermissions } from 'expo-camera';
+import { getDocumentAsync } from 'expo-document-picker';
+import { disk } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync, useMediaLibraryPermissions } from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
+import { endSession } from '../platform/session';
+import { launchApp, network, quitApp, server } from './support/app';
+
+jest.mock('expo-file-system', () => require('./support/file-system'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  useMediaLibraryPermissions: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-camera', () => {
+  const { Component } = require('react');
+  class CameraView extends Component {
+    componentDidMount = () => this.props.onCameraReady();
+    takePictureAsync = async () => ({ uri: 'file:///cache/shot.jpg' });
+    render = () => null;
+  }
+  return { CameraView, useCameraPermissions: jest.fn() };
+});
+
+const { startChat, say, heic, pdf, picture } = globalThis.chatFixtures;
+
+function permit(status) {
+  const permission = { status, granted: status === 'granted', canAskAgain: false };
+  const answer = async () => permission;
+  useCameraPermissions.mockReturnValue([permission, answer, answer]);
+  useMediaLibraryPermissions.mockReturnValue([permission, answer, answer]);
+}
+
+beforeEach(() => permit('granted'));
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function type(text) {
+  fireEvent.changeText(await screen.findByLabelText('Message'), text);
+  await press('Send');
+}
+
+function offer(picker, name, bytes, more) {
+  const uri = `file:///cache/${name}`;
+  disk.set(uri, bytes);
+  picker.mockResolvedValueOnce({ canceled: false, assets: [{ uri, ...more }] });
+}
+
+async function attach(option) {
+  await press('Attach');
+  await press(option);
+}
+
+const sheetClosed = () => waitFor(() => expect(screen.queryByText('Gallery')).toBeNull());
+
+async function openChat() {
+  const chat = await startChat(server);
+  const url = `/chat/${chat.conversation.id}`;
+  await launchApp({ user: chat.seeker, url });
+  await screen.findByText('Say hello');
+  const serverHolds = (expected) =>
+    waitFor(async () => {
+      const { items } = await chat.pro.get(`/conversations/${chat.conversation.id}/messages`);
+      expect(items.map(({ text, media }) => media?.name ?? text)).toEqual(expected);
+    });
+  return { ...chat, url, serverHolds };
+}
+
+test('texts and a file queued offline outlive the app, and arrive once each, in order', async () => {
+  const { pro, conversation, url, serverHolds } = await openChat();
+  await type('Hello');
+  await screen.findByLabelText('Delivered');
+
+  network.cut();
+  const queued = Array.from({ length: 10 }, (_, index) => `Queued ${index}`);
+  for (const text of queued) await type(text);
+  offer(getDocumentAsync, 'picked', pdf(), { name: 'Orçamento 1.pdf' });
+  await attach(/^File/);
+  await sheetClosed();
+  fireEvent.changeText(screen.getByLabelText('Message'), 'One more');
+
+  await quitApp();
+  disk.delete('file:///cache/picked');
+  await launchApp({ url });
+  expect(await screen.findAllByLabelText('Pending')).toHaveLength(11);
+  await screen.findByDisplayValue('One more');
+
+  network.restore();
+  await press('Send');
+  await serverHolds(['Hello', ...queued, 'Orçamento 1.pdf', 'One more']);
+  await say(pro, conversation, 'Got them all');
+  await screen.findByText('Got them all');
+  expect(screen.queryByLabelText('Pending')).toBeNull();
+
+  await press('Open Orçamento 1.pdf');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri, { mimeType }] = shareAsync.mock.calls[0];
+  expect([uri.split('/').pop(), mimeType]).toEqual(['Orçamento 1.pdf', 'application/pdf']);
+  expect(disk.get(uri).equals(pdf())).toBe(true);
+
+  await endSession();
+  expect([...disk.keys()]).toEqual([]);
+});
+
+test('a HEIC photo is converted, the camera sends, and an oversized file never leaves', async () => {
+  const { serverHolds } = await openChat();
+  const jpeg = await picture().jpeg().toBuffer();
+  disk.set('file:///cache/shot.jpg', jpeg).set('file:///cache/converted.jpg', jpeg);
+  const image = { saveAsync: async () => ({ uri: 'file:///cache/converted.jpg' }), release() {} };
+  ImageManipulator.manipulate.mockReturnValue({ renderAsync: async () => image });
+
+  offer(getDocumentAsync, 'large', pdf(25 * 1024 * 1024), { name: 'plans.pdf' });
+  await attach(/^File/);
+  await screen.findByText(/Documents can be up to 20 MB/);
+
+  network.stall();
+  offer(launchImageLibraryAsync, 'a.heic', heic(), {
+    fileName: 'IMG_7.HEIC',
+    mimeType: 'image/heic',
+  });
+  await press(/^Gallery/);
+  expect(await screen.findByRole('progressbar', { name: 'Uploading' })).toHaveAccessibilityValue({
+    now: 50,
+  });
+  network.restore();
+
+  await sheetClosed();
+  await attach(/^Camera/);
+  await press('Take and send');
+  await serverHolds(['IMG_7.jpg', 'photo.jpg']);
+});
+
+test('a denied permission disables its option and says why', async () => {
+  permit('denied');
+  await openChat();
+  await press('Attach');
+
+  expect(await screen.findByRole('button', { name: /^Camera/ })).toBeDisabled();
+  expect(screen.getByRole('button', { name: /^Gallery/ })).toBeDisabled();
+  expect(screen.getByRole('button', { name: /^File/ })).toBeEnabled();
+  expect(screen.getByText(/Allow camera access/)).toBeTruthy();
+  expect(screen.getByText(/Allow photo access/)).toBeTruthy();
+});
