@@ -17,7 +17,13 @@ alter table professionals
     ((floor(lat)::int + 90) * 360 + (floor(lng)::int + 180) % 360) stored,
   -- Published, and the owner is active.
   add listed boolean not null default false,
-  add live_count int not null default 0;
+  add live_count int not null default 0,
+  -- The author of the latest live recommendation, and their home. For most viewers this one
+  -- shows that the professional has a local recommendation, with no further look-up.
+  add latest_author_id uuid,
+  add latest_x float8,
+  add latest_y float8,
+  add latest_z float8;
 
 alter table recommendations
   -- Verified, and the author is active.
@@ -28,7 +34,8 @@ alter table recommendations
   add z float8;
 
 create index professionals_by_popularity on professionals (cell, live_count desc)
-  include (id, user_id, category, radius_km, x, y, z) where listed and live_count > 0;
+  include (id, user_id, category, radius_km, x, y, z, latest_author_id, latest_x, latest_y, latest_z)
+  where listed and live_count > 0;
 create index live_by_professional on recommendations (professional_id, created_at, author_id)
   include (x, y, z) where live;
 create index live_by_author on recommendations (author_id) include (professional_id) where live;
@@ -74,10 +81,15 @@ create trigger refresh_copies after update on users for each row
 create function count_live() returns trigger language plpgsql as $$
 declare
   change int := coalesce(new.live, false)::int - coalesce(old.live, false)::int;
+  professional uuid := coalesce(new.professional_id, old.professional_id);
 begin
-  if change <> 0 then
-    update professionals set live_count = live_count + change
-      where id = coalesce(new.professional_id, old.professional_id);
+  if new.live or old.live then
+    -- Two statements: the second sees all that was committed while the first waited for the row.
+    update professionals set live_count = live_count + change where id = professional;
+    update professionals set (latest_author_id, latest_x, latest_y, latest_z) = (
+      select author_id, x, y, z from recommendations
+      where professional_id = professional and live order by created_at desc limit 1
+    ) where id = professional;
   end if;
   return null;
 end $$;

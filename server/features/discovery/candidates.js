@@ -29,7 +29,11 @@ const localRecommendations = (viewer) =>
 
 export const localCount = (viewer) => sql`(select count(*)::int ${localRecommendations(viewer)})`;
 
-const hasLocal = (viewer) => sql`exists (select ${localRecommendations(viewer)} offset 0)`;
+const latest = sql`(select true as live, p.latest_author_id as author_id, p.latest_x as x, p.latest_y as y, p.latest_z as z)`;
+
+const hasLocal = (viewer) => sql`(
+  exists (select from ${latest} r where ${viewer.seesFromLocal})
+  or exists (select ${localRecommendations(viewer)} offset 0))`;
 
 /** The conditions on a professional `p` that need no counting, the cheapest first. */
 export const passesFilters = (viewer, { mode, category, radiusKm, bounds, search }) =>
@@ -56,7 +60,8 @@ export function everyoneListed(viewer, search) {
     union all
     select 'local', ${columns}
     from (
-      select p.id, p.category, p.x, p.y, p.z from professionals p
+      select p.id, p.category, p.x, p.y, p.z, p.latest_author_id, p.latest_x, p.latest_y, p.latest_z
+      from professionals p
       where p.cell = any(${nearbyCells(viewer)}) and p.live_count > 0
         and ${passesFilters(viewer, { mode: 'local', search })} offset 0
     ) p where ${hasLocal(viewer)}`;

@@ -15,14 +15,15 @@ export async function recommendersOf({ db }, viewer, standings) {
     ${prepared} select r.*, u.display_name, u.photo_id from (
       select professional_id, author_id, created_at, true as in_circle, is_local, local_friends,
         (select text from recommendations own
-          where place = 1 and own.live and own.author_id = r.author_id
+          where place = 1 and own.state = 'verified' and own.author_id = r.author_id
             and own.professional_id = r.professional_id) as text
       from (
         select r.professional_id, r.author_id, r.created_at, ${viewer.isLocal} as is_local,
           count(*) filter (where ${viewer.isLocal}) over (partition by r.professional_id) as local_friends,
           row_number() over (partition by r.professional_id order by r.created_at desc, r.author_id desc) as place
-        from (select * from recommendations r where ${viewer.seesFromCircle} offset 0) r
-        where r.professional_id = any(${idsWith('circleCount')})
+        from recommendations r
+        -- IS TRUE keeps this a filter on the professionals' rows, whatever the circle's size.
+        where r.professional_id = any(${idsWith('circleCount')}) and ${viewer.sees} and (${viewer.inCircle}) is true
       ) r where place <= ${FACES}
       union all
       select p.id, r.author_id, r.created_at, false, true, 0, null

@@ -5,7 +5,7 @@ import { allOf, everyoneListed, nearbyCells, sharedTables } from './candidates.j
 import { leads, needle, needlesWithTypos, sourcesOf } from './words.js';
 
 // A word with this many leads is so common that checking candidates directly is quicker.
-const MOST_LEADS = sql.lit(5000);
+const MOST_LEADS = sql.lit(20_000);
 
 /**
  * One reading of a search as SQL over a professional `p`. `matches` is exact, and reads only
