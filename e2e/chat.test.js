@@ -111,7 +111,7 @@ test('a message raises a banner and a badge; long history pages back; the sender
   await say(seeker, conversation, 'Buy my pills');
   await page.getByRole('status', { name: 'Notification' }).getByText('Buy my pills').waitFor();
   await page.getByRole('tab', { name: 'Chats, 46 unread' }).click();
-  await page.getByRole('button', { name: /^Ana Sousa, 46 unread/ }).click();
+  await page.getByRole('button', { name: /^Ana Sousa, .*46 unread/ }).click();
   await eventually(async () => assert.equal((await pro.get('/conversations')).unreadCount, 0));
 
   await page.getByRole('button', { name: /^Buy my pills/ }).click();

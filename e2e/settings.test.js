@@ -46,7 +46,7 @@ test('name, home, phone, switches and language are changed in Settings, and last
   const taken = (await server.signUp()).identifier;
   const page = await open({ user: ana, route: '/settings' });
 
-  await button(page, 'Edit profile').click();
+  await button(page, /Edit profile$/).click();
   await field(page, 'Your name').fill('Ana Sousa');
   await choosePlace(page, 'Home area', 'Porto');
   await button(page, 'Close').click();

@@ -85,7 +85,7 @@ test('with contacts denied there are no suggestions, and the invite link is offe
 test('Settings changes the name and a switch, and requests deletion', async () => {
   const user = await server.signUp({ name: 'Olive' });
   await launchApp({ user, url: '/settings' });
-  await press('Edit profile');
+  await press(/Edit profile$/);
   await type('Your name', 'Olive Oyl');
   await press('Save');
   await screen.findByText('Olive Oyl');

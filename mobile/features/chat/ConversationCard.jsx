@@ -21,7 +21,13 @@ export function ConversationCard({ conversation }) {
   return (
     <Card
       tinted={unread}
-      label={[name, unread && t('unread', { count: unreadCount }), status, line]
+      label={[
+        name,
+        stamp(message.createdAt),
+        line,
+        unread && t('unread', { count: unreadCount }),
+        status,
+      ]
         .filter(Boolean)
         .join(', ')}
       onPress={() => router.push(`/chat/${id}`)}

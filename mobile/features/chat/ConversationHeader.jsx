@@ -32,7 +32,7 @@ function Identity({ conversation }) {
   return (
     <Tappable
       role="link"
-      label={t('viewProfile', { name })}
+      accessibilityHint={t('viewProfile', { name })}
       onPress={() => router.navigate(`/pro/${professionalId}`)}
       className={row}
     >

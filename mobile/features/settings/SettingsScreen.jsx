@@ -15,7 +15,11 @@ const LinkRow = ({ to, ...props }) => <SettingsRow onPress={() => router.push(to
 function OwnCard({ me, onPress }) {
   const { t } = useTranslation('settings');
   return (
-    <Card label={t('profile.edit')} onPress={onPress} className="flex-row items-center gap-4">
+    <Card
+      label={`${me.displayName}, ${me.homeLabel}. ${t('profile.edit')}`}
+      onPress={onPress}
+      className="flex-row items-center gap-4"
+    >
       <Avatar size={64} name={me.displayName} photoUrl={me.photoUrl} />
       <View className="flex-1">
         <Text variant="heading" numberOfLines={2}>
