@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Button, FieldError, Icon, Tappable } from '../../components';
+import { Avatar, Button, Icon, Tappable } from '../../components';
+import { FieldError } from '../../components/TextField';
 import { errorMessage } from '../../platform/api-error';
 import { useMe } from '../../platform/session';
 import { usePhotoUpload } from '../media/usePhotoUpload';

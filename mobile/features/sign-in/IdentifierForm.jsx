@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { Button, FormError, FormField } from '../../components';
+import { Button } from '../../components';
+import { FormError, FormField } from '../../components/TextField';
 import { useZodForm } from '../../hooks/useZodForm';
 import { deviceRegion } from '../../platform/i18n';
 
