@@ -94,7 +94,8 @@ test("no route shows or changes another user's private records", async () => {
     const views = {};
     for (const { name, example, send } of reads.filter(({ name }) => !/map|places/.test(name))) {
       const call = await example(world);
-      views[name] = (await send(world[call.as], call)).body;
+      const { body } = await send(world[call.as], call);
+      views[name] = Buffer.isBuffer(body) ? body : { ...body, serverTime: null };
     }
     return views;
   }
