@@ -14,6 +14,17 @@ const reasons = {
   location: 'Goodword uses your location to show professionals near you.',
 };
 
+const germanReasons = {
+  NSCameraUsageDescription:
+    'Goodword nutzt die Kamera, wenn du ein Foto für einen Chat oder dein Profil aufnimmst.',
+  NSPhotoLibraryUsageDescription:
+    'Goodword öffnet deine Fotos, wenn du eines für einen Chat oder dein Profil auswählst.',
+  NSContactsUsageDescription:
+    'Goodword findet Freunde über unkenntlich gemachte Nummern. Namen verlassen dein Handy nie.',
+  NSLocationWhenInUseUsageDescription:
+    'Goodword nutzt deinen Standort, um Profis in deiner Nähe zu zeigen.',
+};
+
 // Android caps AsyncStorage at 6 MB, which a long Saved list outgrows.
 const withRoomForOfflineData = (config) =>
   withGradleProperties(config, (gradle) => {
@@ -30,6 +41,7 @@ module.exports = () =>
     scheme: 'goodword',
     version,
     icon: './assets/images/icon.png',
+    locales: { de: { ios: germanReasons } },
     userInterfaceStyle: 'automatic',
     ios: { bundleIdentifier: APP_ID, supportsTablet: true },
     android: {

@@ -48,13 +48,16 @@ export async function openPage(browser, baseURL, options = {}, faults = []) {
   return page;
 }
 
-/** Saves a picture once fonts, images and skeletons have settled. */
-export async function screenshot(page, path) {
-  await page.waitForFunction(
+/** Waits for fonts and images, and for every skeleton to go. */
+export const settled = (page) =>
+  page.waitForFunction(
     () =>
       document.fonts.status === 'loaded' &&
-      [...document.images].every((image) => image.complete) &&
+      [...document.images].every((image) => image.complete || image.loading === 'lazy') &&
       !document.querySelector('[role=progressbar] [class*=animate-pulse]'),
   );
+
+export async function screenshot(page, path) {
+  await settled(page);
   await page.screenshot({ path, animations: 'disabled' });
 }

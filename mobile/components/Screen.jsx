@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../rules/tokens.js';
+import { scrollsByKeyboard } from '../constants/scrolling';
 import { useBottomSpace } from '../hooks/useBottomSpace';
 import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
@@ -33,6 +34,7 @@ export function Screen({
           <OfflineBanner updatedAt={updatedAt} />
           {scroll ? (
             <ScrollView
+              {...scrollsByKeyboard}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={{
                 flexGrow: 1,

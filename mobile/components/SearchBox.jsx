@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { limits } from '../../rules/limits.js';
+import { fontSizes } from '../../rules/tokens.js';
 import { useColors } from '../hooks/useColors';
 import { IconButton } from './Button';
 import { cardShadow } from './Card';
@@ -42,7 +43,8 @@ export function SearchBox({
           onFocus?.();
         }}
         onBlur={() => setFocused(false)}
-        className="min-h-touch min-w-0 flex-1 text-size-body text-heading web:outline-none"
+        className="min-h-touch min-w-0 flex-1 text-heading web:outline-none"
+        style={{ fontSize: fontSizes.body }}
         {...props}
       />
       {value ? (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, radii, scrim } from '../../rules/tokens.js';
+import { scrollsByKeyboard } from '../constants/scrolling';
 import { FloatingTabsContext } from '../hooks/useBottomSpace';
 import { useColors } from '../hooks/useColors';
 import { useWide } from '../hooks/useWide';
@@ -90,6 +91,7 @@ export function Sheet({
             <FloatingTabsContext value={false}>
               {scroll ? (
                 <ScrollView
+                  {...scrollsByKeyboard}
                   keyboardShouldPersistTaps="handled"
                   contentContainerClassName="gap-4 p-4"
                 >

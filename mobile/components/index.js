@@ -1,3 +1,4 @@
+// Text fields are imported from ./TextField, so that forms stay out of the first script on the web.
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Button, IconButton } from './Button';
@@ -21,4 +22,3 @@ export { confirmDiscard, Sheet } from './Sheet';
 export { Bone, Skeleton } from './Skeleton';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
-export { FieldError, FormError, FormField, TextField } from './TextField';

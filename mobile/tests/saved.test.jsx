@@ -9,7 +9,7 @@ import { readAllChunked, writeChunked } from '../platform/chunked-storage';
 import { currentAccount } from '../platform/session-state';
 import { launchApp, network, quitApp, server } from './support/app';
 
-const { anaWithSaved, notesOnServer } = globalThis.savedFixtures;
+const { anaWithSaved, notesOnServer } = globalThis.fixtures;
 
 const press = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));

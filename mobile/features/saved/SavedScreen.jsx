@@ -85,7 +85,6 @@ export function SavedScreen() {
   const { picking, start: startPicking } = usePicking(rows);
 
   useFocusEffect(useCallback(() => void queryClient.prefetchQuery(savedQuery), [queryClient]));
-  useEffect(() => prepareSearch(rows), [rows]);
 
   const found = useMemo(
     () => sortSaved(searchSaved(rows, searchText), order),
@@ -125,7 +124,12 @@ export function SavedScreen() {
     >
       {rows.length > 0 && (
         <View className={`gap-1 px-4 ${onMap ? 'pb-3' : 'pb-1'}`}>
-          <SearchBox value={searchText} onChangeText={setSearchText} placeholder={t('search')} />
+          <SearchBox
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t('search')}
+            onFocus={() => prepareSearch(rows)}
+          />
           {picking && <Notice icon="lock-closed" text={t('sharing.hint')} className="my-1" />}
           {!picking && !onMap && (
             <ChipRow>

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { limits } from '../../../rules/limits.js';
 import { applyChanges, fitRows, hasProfile } from '../../../rules/saved-changes.js';
@@ -21,10 +21,19 @@ async function fetchAllRows({ signal }) {
   return rows;
 }
 
+// Rows are matched by id, not position, so that one new save doesn't redraw and refold them all.
+function keepUnchangedRows(before = [], rows) {
+  const known = new Map(before.map((row) => [row.professionalId, row]));
+  const kept = rows.map((row) => replaceEqualDeep(known.get(row.professionalId), row));
+  const isSame = kept.length === before.length && kept.every((row, at) => row === before[at]);
+  return isSame ? before : kept;
+}
+
 // The whole list is on the device, with every profile, since it must work with no signal.
 export const savedQuery = {
   queryKey: ['saved'],
   queryFn: fetchAllRows,
+  structuralSharing: keepUnchangedRows,
   staleTime: ({ state }) => (state.data?.length ?? 0) * FRESH_MS_PER_ROW,
   meta: { persist: 'always', shrink: fitRows },
 };

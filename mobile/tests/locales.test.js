@@ -1,0 +1,48 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import de from '../assets/locales/de';
+import en from '../assets/locales/en';
+
+const flatten = (texts, prefix = '') =>
+  Object.entries(texts).flatMap(([key, text]) =>
+    typeof text === 'string' ? [[prefix + key, text]] : flatten(text, `${prefix}${key}.`),
+  );
+
+// "One friend" needs no count, so a singular may leave it out in either language.
+const placeholders = (key, text) =>
+  [...new Set(text.match(/{{\w+}}/g))]
+    .filter((name) => !(key.endsWith('_one') && name === '{{count}}'))
+    .sort();
+
+const outline = (texts) =>
+  Object.fromEntries(flatten(texts).map(([key, text]) => [key, placeholders(key, text)]));
+
+test('English and German have the same texts, with the same placeholders', () => {
+  expect(outline(de)).toEqual(outline(en));
+  expect([...flatten(en), ...flatten(de)].filter(([, text]) => !text.trim())).toEqual([]);
+});
+
+const hookCall = /useTranslation\('([\w-]+)'(?:, { keyPrefix: '([^']+)')?/g;
+
+test('every text that the code names exists', () => {
+  const known = new Set(flatten(en).map(([key]) => key.replace(/_(zero|one|other)$/, '')));
+  const missing = ['components', 'features', 'hooks', 'platform'].flatMap((name) => {
+    const folder = path.join(__dirname, '..', name);
+    const files = readdirSync(folder, { recursive: true }).filter((file) => /\.jsx?$/.test(file));
+    return files.flatMap((file) => {
+      const source = readFileSync(path.join(folder, file), 'utf8');
+      const declared = [...source.matchAll(hookCall)].map(([, space, prefix]) =>
+        prefix ? `${space}.${prefix}` : space,
+      );
+      // A file that is handed its `t` may use any namespace.
+      const spaces = declared.length > 0 ? [...declared, 'common'] : Object.keys(en);
+      const exists = (key) =>
+        key.includes(':')
+          ? known.has(key.replace(':', '.'))
+          : spaces.some((space) => known.has(`${space}.${key}`));
+      const keys = [...source.matchAll(/\bt\(\s*'([^']+)'/g)].map(([, key]) => key);
+      return keys.filter((key) => !exists(key)).map((key) => `${file}: ${key}`);
+    });
+  });
+  expect(missing).toEqual([]);
+});

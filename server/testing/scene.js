@@ -1,0 +1,35 @@
+import { say, sendOffer } from './chat.js';
+import { anaWithSaved } from './saved.js';
+
+/** People with something to show on every screen, and the routes of those screens. */
+export async function everyScreen(server) {
+  const { ana, bea, pat, eli } = await anaWithSaved(server);
+  const stranger = await server.signUp({ name: 'Sol Stranger' });
+  await stranger.post('/connections', { userId: ana.id });
+  await server.recommend(ana, eli, { text: 'Rewired the whole kitchen.' });
+  const conversation = await ana.post('/conversations', { professionalId: pat.professionalId });
+  await say(ana, conversation, 'Can you come on Monday?');
+  await say(pat, conversation, 'Yes, at nine.');
+  await sendOffer(pat, conversation);
+  const { code } = await stranger.get('/me/invite');
+
+  const settings = ['', '/blocked', '/credits', '/data', '/delete', '/notifications'];
+  const seekerRoutes = [
+    ...['/', '/chats', '/saved', '/circle', '/find', '/my-recommendations', '/nowhere'],
+    ...settings.map((page) => `/settings${page}`),
+    `/pro/${pat.professionalId}`,
+    `/pro/${pat.professionalId}?recommend=1`,
+    `/person/${bea.id}`,
+    `/chat/${conversation.id}`,
+    `/invite/${code}`,
+  ];
+  return {
+    publicUrl: pat.profile.publicUrl,
+    visits: [
+      { routes: ['/welcome'] },
+      { user: await server.signUp({ name: null }), routes: ['/onboarding'] },
+      { user: ana, routes: seekerRoutes },
+      { user: pat, routes: ['/my-profile', '/plans', `/chat/${conversation.id}`] },
+    ],
+  };
+}
