@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { uploadPhoto } from '../server/testing/files.js';
-import { eventually, startApp } from './support/app.js';
+import { eventually, startApp, visit } from './support/app.js';
 import { button, card, listedNames, newTown, service } from './support/discovery.js';
 
 const { server, open } = await startApp();
@@ -70,7 +70,7 @@ test('a profile opens at once from its card, then shows all that it holds', asyn
   assert.match(await page.getByRole('textbox').inputValue(), /quote for “New bathroom”/);
 });
 
-test("a friend's face leads to everyone they trust, by category", async () => {
+test("a friend's face, or their row in Circle, leads to everyone they trust, by category", async () => {
   const page = await open({ user: viewer, route });
   await button(page.getByTestId('recommendation'), /^Ana/).click();
 
@@ -79,6 +79,10 @@ test("a friend's face leads to everyone they trust, by category", async () => {
   await page.getByRole('heading', { name: 'Plumbing' }).waitFor();
   assert.deepEqual(await listedNames(page), ['Eli Sparks', 'Paula Pipes']);
   await card(page, 'Paula Pipes').getByText('Came at midnight.').waitFor();
+
+  await visit(page, '/circle');
+  await button(page, /Ana/).first().click();
+  await card(page, 'Eli Sparks').waitFor();
 });
 
 test('recommendations come circle first, with their evidence, page by page, and can be reported', async () => {

@@ -42,13 +42,16 @@ test('Home searches by problem, explains a rank, and opens the profile', async (
   expect(currentPath()).toBe(`/pro/${plumber.profile.id}`);
 });
 
-test('the last feed opens offline after a restart', async () => {
+test('pulling refreshes the feed, which then opens offline after a restart', async () => {
   await launchApp({ user: viewer });
   await screen.findByText('Paula Pipes');
+  await server.recommend(await server.signUp({ home }), plumber);
+  fireEvent(screen.getByTestId('feed'), 'refresh');
+  await screen.findByText('Also by 1 local');
 
   network.cut();
   await launchApp();
-  await screen.findByText('Paula Pipes');
+  await screen.findByText('Also by 1 local');
   await screen.findByText(/Offline/);
 });
 

@@ -25,7 +25,7 @@ function SearchReading({ search, cards }) {
   const found = search.categories.filter((id) => cards.some(({ category }) => category === id));
   if (found.length === 0) return null;
   return (
-    <Text variant="secondary" aria-live="polite" className="px-1">
+    <Text variant="secondary" aria-live="polite" className="p-1">
       {t(search.relaxed ? 'search.closest' : 'search.understood', {
         categories: found.map(categoryName).join(', '),
       })}

@@ -15,6 +15,7 @@ import { itemsOf } from '../../hooks/usePagedQuery';
 import { isRefusal } from '../../platform/api-error';
 import { useMe } from '../../platform/session';
 import { shareText } from '../../platform/share';
+import { toastError } from '../../platform/toast';
 import { OwnRecommendation } from '../recommendations/OwnRecommendation';
 import { useRecommendations } from '../recommendations/queries';
 import { RecommendationCard } from '../recommendations/RecommendationCard';
@@ -88,6 +89,10 @@ export function ProfileScreen() {
     );
   }
 
+  // The sheet lists the services, which a card alone does not hold.
+  const openRecommendSheet = () =>
+    query.error && !query.data ? toastError(query.error) : router.setParams({ recommend: '1' });
+
   const isOwn = professional.userId === me.id;
   const actions = (
     <>
@@ -107,7 +112,7 @@ export function ProfileScreen() {
         query={query}
         professional={professional}
         isOwn={isOwn}
-        onRecommend={() => router.setParams({ recommend: '1' })}
+        onRecommend={openRecommendSheet}
         onMenu={setMenuFor}
       />
       {recommend === '1' && query.data && !isOwn && (

@@ -24,7 +24,7 @@ function ServiceField({ control, names }) {
   const { field, fieldState } = useController({ control, name: 'serviceName' });
   const { error } = fieldState;
   return (
-    <View>
+    <View className="gap-1">
       <Text variant="label">{t('sheet.service')}</Text>
       <View
         role="radiogroup"
