@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { clampZoom } from './camera';
 import { MapButton } from './MapButton';
 
+const ROOM_FOR_ZOOM_BUTTONS = 240;
+
 function MeasuredMap({ size, fit, fitKey, children }) {
   const { t } = useTranslation('map');
   // The target is where the map was last sent; the camera is where the user has taken it since.
@@ -27,8 +29,12 @@ function MeasuredMap({ size, fit, fitKey, children }) {
       {children({ size, target, camera, moveTo, onCameraChange })}
       <View pointerEvents="box-none" className="absolute right-3 top-3 gap-2">
         <MapButton icon="scan-outline" label={t('recentre')} onPress={() => moveTo(fit(size))} />
-        <MapButton icon="add" label={t('zoomIn')} onPress={() => zoomBy(1)} />
-        <MapButton icon="remove" label={t('zoomOut')} onPress={() => zoomBy(-1)} />
+        {size.height >= ROOM_FOR_ZOOM_BUTTONS && (
+          <>
+            <MapButton icon="add" label={t('zoomIn')} onPress={() => zoomBy(1)} />
+            <MapButton icon="remove" label={t('zoomOut')} onPress={() => zoomBy(-1)} />
+          </>
+        )}
       </View>
     </>
   );

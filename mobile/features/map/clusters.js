@@ -2,7 +2,7 @@ import Supercluster from 'supercluster';
 import { distanceKm } from '../../../rules/distance.js';
 import { boundsOf, cameraFitting, lngNear, MAX_ZOOM, paddedBounds } from './camera.js';
 
-const CLUSTER_RADIUS = 46;
+const CLUSTER_RADIUS = 50;
 const ONE_SPOT_KM = 0.05;
 
 /** Groups pins, given best first, for every zoom. */

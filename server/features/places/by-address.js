@@ -9,6 +9,7 @@ import { keyOf } from './regions.js';
 import { textAt } from './text-list.js';
 
 const LONGEST_NAME = 5;
+const MOST_AREA_WORDS = 8;
 const points = { word: 4, edge: 2, unfinishedArea: -2, beforeHouseNumber: -5, typo: -5 };
 
 const plain = (words) => words.map(({ word }) => word);
@@ -74,7 +75,7 @@ function readingsOfName(index, words, start, end) {
     for (let at = from; at < to; at += 1) {
       const [id, kind] = [index.keyPlaces[at], index.keyKinds[at]];
       if (kind === nameKinds.ending) continue;
-      const areas = readAreas(index, id, words.slice(end));
+      const areas = readAreas(index, id, words.slice(end, end + MOST_AREA_WORDS));
       if (!name.at(-1).closes && !areas.follows) continue;
       readings.push({
         id,
