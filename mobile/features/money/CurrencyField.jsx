@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { currencyCodes } from '../../../rules/currencies.js';
 import { isCurrency } from '../../../rules/money.js';
-import { Chip, SearchBox, SelectField, Sheet, Text } from '../../components';
+import { Chip, SearchBox, Sheet, Text } from '../../components';
+import { SelectField } from '../../components/SelectField';
 
 const COMMON = ['EUR', 'GBP', 'USD', 'CHF'];
 
