@@ -14,6 +14,14 @@ const encode = (image, type, side) => {
   return encoded.toBuffer({ resolveWithObject: true });
 };
 
+// A progressive image is decoded whole, which at the limit takes over 500 MB. So those take turns.
+let progressiveTurn = Promise.resolve();
+function inTurn(work) {
+  const result = progressiveTurn.then(work);
+  progressiveTurn = result.catch(() => {});
+  return result;
+}
+
 /**
  * Turns an uploaded image upright and re-encodes it, which drops EXIF and with it the location.
  * Resolves to `{ photo, thumbnail, width, height }`, or to `{ problem }`.
@@ -22,10 +30,11 @@ export async function preparePhoto(path, type) {
   // Cameras write small faults that every viewer forgives; only real damage is refused.
   const upload = sharp(path, { limitInputPixels: false, failOn: 'error' });
   try {
-    const { width, height } = await upload.metadata();
+    const { width, height, isProgressive } = await upload.metadata();
     if (width * height > limits.imagePixels) return { problem: 'imageTooManyPixels' };
 
-    const photo = await encode(upload.rotate(), type, LONGEST_SIDE.photo);
+    const shrink = () => encode(upload.rotate(), type, LONGEST_SIDE.photo);
+    const photo = await (isProgressive ? inTurn(shrink) : shrink());
     const thumbnail = await encode(sharp(photo.data), type, LONGEST_SIDE.thumbnail);
     return {
       photo: photo.data,
