@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { absoluteUrl } from '../platform/server-address';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -8,6 +8,12 @@ function initials(name) {
   const letters = (name ?? '').split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
 }
+
+// In a browser CSS draws the initials, so they are no part of the text of the row they are in.
+const asDecoration = (letters) =>
+  Platform.OS === 'web'
+    ? { dataSet: { letters }, className: 'web:before:content-[attr(data-letters)]' }
+    : { children: letters };
 
 /** The photo lies over the initials, which therefore show while it loads, and offline. */
 export function Avatar({ name, photoUrl, size = 50, square = false }) {
@@ -24,9 +30,8 @@ export function Avatar({ name, photoUrl, size = 50, square = false }) {
           weight="semibold"
           allowFontScaling={false}
           style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
-        >
-          {letters}
-        </Text>
+          {...asDecoration(letters)}
+        />
       ) : (
         <Icon name="person" size={size / 2} tone="onPill" />
       )}

@@ -1,4 +1,4 @@
-// Text fields are imported from ./TextField, so that forms stay out of the first script on the web.
+// Form fields are imported from their own files, to keep forms out of the first script on the web.
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Button, IconButton } from './Button';
@@ -17,7 +17,6 @@ export { SectionLabel, SettingsRow, SwitchRow } from './Rows';
 export { Screen } from './Screen';
 export { SearchBox } from './SearchBox';
 export { Segmented } from './Segmented';
-export { SelectField } from './SelectField';
 export { confirmDiscard, Sheet } from './Sheet';
 export { Bone, Skeleton } from './Skeleton';
 export { Tappable } from './Tappable';

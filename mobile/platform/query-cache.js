@@ -23,7 +23,7 @@ export const createQueryClient = () =>
         staleTime: 15 * SECOND,
         gcTime: Infinity,
       },
-      mutations: { networkMode: 'always' },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 

@@ -9,8 +9,9 @@ import { serverUrl } from './server-address';
 // "Online" means that our server answers: no signal and a dead server look the same to a user.
 // The flag lives in react-query's manager, so that queries refetch when it turns true.
 
-const PROBE_TIMEOUT = 4 * SECOND;
+const PROBE_TIMEOUT = 6 * SECOND;
 
+let watching = false;
 let nextProbe;
 let failedProbes = 0;
 
@@ -35,7 +36,7 @@ export function reportReachable() {
 
 export function reportUnreachable() {
   onlineManager.setOnline(false);
-  nextProbe ??= setTimeout(probeServer, retryDelay(failedProbes));
+  if (watching) nextProbe ??= setTimeout(probeServer, retryDelay(failedProbes));
 }
 
 export async function probeServer() {
@@ -52,6 +53,7 @@ export async function probeServer() {
 }
 
 export function watchReachability() {
+  watching = true;
   onlineManager.setEventListener(() =>
     watchDeviceNetwork((connected) => (connected ? probeServer() : reportUnreachable())),
   );
@@ -61,6 +63,7 @@ export function watchReachability() {
   });
   probeServer();
   return () => {
+    watching = false;
     appState.remove();
     cancelProbe();
   };

@@ -85,7 +85,6 @@ export function PickableRow({ row, picked, onToggle }) {
   return (
     <Card
       role="checkbox"
-      label={name}
       aria-checked={picked}
       tinted={picked}
       padded={false}
