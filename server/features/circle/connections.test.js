@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { sql } from 'kysely';
 import { limits } from '../../../rules/limits.js';
 import { listenAs } from '../../testing/chat.js';
 import { circleOf, signUpAll } from '../../testing/circle.js';
+import { addFriends } from '../../testing/fill-to-limit.js';
 import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();
@@ -110,14 +110,7 @@ test('requests are paged without gaps or repeats', async () => {
 
 test('a full circle takes nobody more, and the refusal names the limit', async () => {
   const [ana, ben] = await signUpAll(server, 'Ana', 'Ben');
-  await sql`
-    with crowd as (
-      insert into users (created_at) select now() from generate_series(1, ${limits.connections}::int)
-      returning id)
-    insert into connections (user_a, user_b, state, requested_by, created_at)
-    select least(id, ${ana.id}), greatest(id, ${ana.id}), 'accepted', id, now() from crowd`.execute(
-    server.context.db,
-  );
+  await addFriends(server.context, ana, limits.connections);
   const { id } = await ask(ben, ana);
   const { status, body } = await ana.request('POST', `/connections/${id}/accept`);
   assert.deepEqual([status, body.message], [409, 'A circle holds at most 5,000 people.']);

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { sql } from 'kysely';
 import { limits } from '../../../rules/limits.js';
 import { DAY } from '../../../rules/time.js';
+import { addSaved } from '../../testing/fill-to-limit.js';
 import { plumberProfile } from '../../testing/people.js';
 import { startTestServer } from '../../testing/server.js';
 
@@ -119,17 +119,7 @@ test('pages run newest first, also where a device gave equal or impossible times
 test('the limit holds for saves that arrive together, and notes stay editable', async () => {
   const [ana, pat] = await pair();
   const other = await server.signUpProfessional();
-  await sql`
-    with owners as (
-      insert into users (created_at, email_hash)
-      select now(), md5(random()::text) from generate_series(2, ${limits.saved}) returning id
-    ), made as (
-      insert into professionals (user_id, category, bio, services, social_links, lat, lng,
-        area_label, radius_km, published, slug, created_at)
-      select id, 'plumbing', '', '[]', '[]', 0, 0, '', 1, false, id, now() from owners returning id
-    )
-    insert into saved_pros (user_id, professional_id, saved_at) select ${ana.id}, id, now() from made
-  `.execute(server.context.db);
+  await addSaved(server.context, ana, limits.saved - 1);
 
   const answers = await Promise.all([pat, other].map((pro) => ana.request('PUT', pathTo(pro), {})));
   const [accepted, refused] = answers.sort((a, b) => a.status - b.status);
