@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatIdentifier } from '../../../rules/identifier.js';
-import { Button } from '../../components';
+import { Button, IconButton } from '../../components';
 import { api } from '../../platform/api';
 import { formatAge } from '../../platform/dates';
 import { haptics } from '../../platform/haptics';
@@ -53,12 +53,11 @@ function SentRow({ item: { id, person, typed, createdAt } }) {
       title={name}
       text={t('sent.text', { age: formatAge(createdAt) })}
       actions={
-        <Button
-          small
+        <IconButton
+          icon="close"
           variant="grey"
-          title={t('sent.cancel')}
           label={t('sent.cancelLabel', { name })}
-          loading={withdrawal.isPending}
+          disabled={withdrawal.isPending}
           onPress={() => withdrawal.mutate()}
         />
       }
