@@ -26,6 +26,8 @@ const readReport = (file) => readFile(file, 'utf8').catch(() => '');
 async function nodeTests(files, report, env) {
   const ok = await succeeds(
     [
+      // Optimising the embedded database's code costs a short test more than it saves.
+      '--wasm-tiering-budget=100000000',
       ...['--test', `--test-concurrency=${workers}`, `--test-timeout=${FILE_TIMEOUT_MS}`],
       ...['--test-reporter=spec', '--test-reporter-destination=stdout'],
       ...['--test-reporter=tap', `--test-reporter-destination=${report}`],

@@ -42,7 +42,6 @@ export const installServer = ({ dev = true } = {}) => install(root, dev);
 export const installApp = () => install(mobile, true);
 
 export async function buildWebApp() {
-  await installServer({ dev: false });
-  await installApp();
+  await Promise.all([installServer({ dev: false }), installApp()]);
   await run(['scripts/build-web.js'], { stdio });
 }
