@@ -40,17 +40,25 @@ export const hasGap = (transcript) =>
 
 export const hasOlder = ({ messages }) => messages[0]?.seq > 1;
 
-/** Brings a `known` transcript up to date, or starts one from the last page. */
-export async function catchUp(fetchPage, known) {
+/** A server restored from a backup lacks messages that the device has, and reuses their numbers. */
+function wasRestored({ messages }, { items, lastSeq }) {
+  const ids = new Map(items.map(({ seq, id }) => [seq, id]));
+  return messages.some(({ seq, id }) => seq > lastSeq || (ids.has(seq) && ids.get(seq) !== id));
+}
+
+/**
+ * Brings a `known` transcript up to date, or starts one from the last page. It begins a page
+ * before the cursor, because messages that the device has may have been erased since.
+ */
+export async function catchUp(fetchPage, known, overlap = PAGE_SIZE) {
   const cursor = known && syncedSeq(known);
   const page = await fetchPage(
-    known ? { after: cursor, limit: limits.pageSize } : { limit: PAGE_SIZE },
+    known ? { after: Math.max(0, cursor - overlap), limit: limits.pageSize } : { limit: PAGE_SIZE },
   );
-  // A server restored from a backup has fewer messages than this device remembers.
-  if (known && (page.lastSeq < cursor || page.lastSeq > cursor + MAX_CATCH_UP))
+  if (known && (page.lastSeq > cursor + MAX_CATCH_UP || wasRestored(known, page)))
     return catchUp(fetchPage);
 
   const clockOffset = new Date(page.serverTime) - Date.now();
   const transcript = withMessages({ messages: known?.messages ?? [], clockOffset }, page.items);
-  return known && page.nextCursor ? catchUp(fetchPage, transcript) : transcript;
+  return known && page.nextCursor ? catchUp(fetchPage, transcript, 0) : transcript;
 }

@@ -76,3 +76,20 @@ test('an erased message replaces the known one, and a late copy does not bring i
   const transcript = withMessages({ messages: [original] }, [erased]);
   assert.deepEqual(withMessages(transcript, [original]).messages, [erased]);
 });
+
+test('catching up notices an erased message, and numbers that a restored server reused', async () => {
+  const known = {
+    messages: [
+      { seq: 1, id: 'a', kind: 'text' },
+      { seq: 2, id: 'b', kind: 'text' },
+    ],
+  };
+  for (const second of [
+    { id: 'b', kind: 'erased' },
+    { id: 'c', kind: 'text' },
+  ]) {
+    const items = [known.messages[0], { seq: 2, ...second }];
+    const fetchPage = async ({ after = 0 }) => ({ items: items.slice(after), lastSeq: 2 });
+    assert.deepEqual((await catchUp(fetchPage, known)).messages, items);
+  }
+});

@@ -28,12 +28,11 @@ export function useConversation(id) {
 const transcriptQuery = ({ api, queryClient }, id) =>
   queryOptions({
     queryKey: chatKeys.transcript(id),
-    queryFn({ queryKey, signal }) {
-      // A deleted user's messages get erased, which catching up would never notice.
-      const afresh = queryClient.getQueryData(chatKeys.conversation(id))?.closed === 'deleted';
-      const known = afresh ? undefined : queryClient.getQueryData(queryKey);
-      return catchUp((params) => api.get(messagesPath(id), params, { signal }), known);
-    },
+    queryFn: ({ queryKey, signal }) =>
+      catchUp(
+        (params) => api.get(messagesPath(id), params, { signal }),
+        queryClient.getQueryData(queryKey),
+      ),
     staleTime: 0,
     // Long lists are merged by number already; comparing them again would only cost time.
     structuralSharing: false,

@@ -39,8 +39,7 @@ export function Banners() {
     // An open conversation shows its own messages.
     if (conversationId && destination === pathname) return;
     const title = from?.displayName ?? t(`${kind}.title`);
-    const text =
-      notification.text || t(`${kind}.${event}`, { context: from ? undefined : 'unnamed' });
+    const text = notification.text || t(`${kind}.${event}`);
     setBanner({ title, text, destination, icon: icons[kind] });
     AccessibilityInfo.announceForAccessibility(`${title}: ${text}`);
   });
