@@ -2,7 +2,7 @@
 // Arguments go to `expo start`, and HOST names the address if the wrong one is found.
 import { networkInterfaces } from 'node:os';
 import { lanAddress } from './support/lan-address.js';
-import { expo, mobile, offlineExpo, startNode } from './support/programs.js';
+import { expo, mobile, offlineExpo, startNode, stopWhenNpmDoes } from './support/programs.js';
 import { buildWebApp } from './support/setup.js';
 
 const chosen = process.env.HOST?.trim();
@@ -11,6 +11,7 @@ if (!host) {
   console.error("No local network was found. Join the phone's Wi-Fi, or set HOST to your address.");
   process.exit(1);
 }
+stopWhenNpmDoes();
 await buildWebApp();
 
 const { startDemo } = await import('../server/commands/demo.js');

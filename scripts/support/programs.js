@@ -26,3 +26,10 @@ export async function succeeds(args, options) {
 export async function run(args, options) {
   if (!(await succeeds(args, options))) process.exit(1);
 }
+
+/** npm hands SIGTERM to its shell, and Debian's dies without passing it on. So watch for that. */
+export function stopWhenNpmDoes() {
+  const shell = process.ppid;
+  const check = () => process.ppid !== shell && process.kill(process.pid, 'SIGTERM');
+  if (process.env.npm_lifecycle_event) setInterval(check, 250).unref();
+}
