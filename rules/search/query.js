@@ -84,10 +84,16 @@ export function parseQuery(query) {
   const telling = readings.filter(
     ({ word }) => !isPadding(word) && !(isConfident && troubleWords.has(word)),
   );
+  // All that is left of "bad back" is "back", which texts about any trade hold ("came back").
+  const isPhraseRemnant = (reading) =>
+    telling.length === 1 && describesJob(reading) && !rankCategories([reading], []).isConfident;
   const terms = new Map(
     (telling.length > 0 ? telling : readings).map((reading) => [
       reading.word,
-      { words: [reading.word], categories: describesJob(reading) ? categories : [] },
+      {
+        words: isPhraseRemnant(reading) ? [] : [reading.word],
+        categories: describesJob(reading) ? categories : [],
+      },
     ]),
   );
   return { terms: [...terms.values()].slice(0, MAX_TERMS), categories };

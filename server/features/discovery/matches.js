@@ -39,10 +39,12 @@ export async function withMatches(context, viewer, cards, search) {
       ? { source: 'category', text: category }
       : null;
 
-  const matched = cards.map((card) => ({
-    ...card,
-    match: matchInProfile(card, needles) ?? byCategory(card),
-  }));
+  // That a plumber's bio says "plumber" is no news, and would take the place of a friend's words.
+  const matched = cards.map((card) => {
+    const inProfile = matchInProfile(card, needles);
+    const isTelling = inProfile && inProfile.source !== 'bio';
+    return { ...card, match: isTelling ? inProfile : (byCategory(card) ?? inProfile) };
+  });
   const unexplained = matched.filter(({ match }) => !match).map(({ id }) => id);
   const quoted = await matchesInRecommendations(context, viewer, unexplained, needles);
   return matched.map((card) => ({ ...card, match: card.match ?? quoted.get(card.id) ?? null }));

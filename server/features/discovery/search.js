@@ -2,10 +2,17 @@ import { sql } from 'kysely';
 import { opaque, prepared } from '../../database/prepared.js';
 import { parseQuery } from '../../../rules/search/query.js';
 import { allOf, everyoneListed, nearbyCells, sharedTables } from './candidates.js';
-import { leads, needle, needlesWithTypos, sourcesOf } from './words.js';
+import { leads, needle, needlesWithTypos, sourcesOf, wholeWordNeedle } from './words.js';
 
 // A word with this many leads is so common that checking candidates directly is quicker.
 const MOST_LEADS = sql.lit(20_000);
+
+// A short word that names a job is complete: "car" is not the start of "careful".
+const SHORT_WORD = 3;
+const needlesAsTyped = ({ words, categories }) =>
+  words.map((word) =>
+    categories.length > 0 && word.length <= SHORT_WORD ? wholeWordNeedle(word) : needle(word),
+  );
 
 /**
  * One reading of a search as SQL over a professional `p`. `matches` is exact, and reads only
@@ -61,7 +68,7 @@ export async function readSearch(context, viewer, text) {
   if (terms.length === 0) return byCategory;
 
   const asTyped = read(
-    terms.map((term) => ({ ...term, needles: term.words.map((word) => needle(word)) })),
+    terms.map((term) => ({ ...term, needles: needlesAsTyped(term) })),
     false,
   );
   if (await findsAnyone(context, viewer, asTyped)) return asTyped;

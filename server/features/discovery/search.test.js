@@ -65,6 +65,21 @@ test('a card says what matched', async () => {
   });
 });
 
+test('a problem does not find other trades through everyday words', async () => {
+  await trusted(
+    { name: 'Carla Mop', category: 'cleaning', bio: 'A careful cleaner.' },
+    'Not bad at all, and she came back with a power washer.',
+  );
+  await trusted({ name: 'Wanda Wash', category: 'cleaning', bio: 'I also wash cars.' });
+  for (const q of ['bad back', 'no power', 'car']) {
+    const names = await namesFor(q);
+    assert.ok(names.includes('Kim Doe') && !names.includes('Carla Mop'), q);
+  }
+  assert.ok((await namesFor('car')).includes('Wanda Wash'));
+  const sources = (await search('cleaner')).items.map(({ match }) => match.source);
+  assert.deepEqual(sources, ['category', 'category', 'category']);
+});
+
 test('punctuation, emoji and control characters are only text', async () => {
   for (const q of ['%', '_', "'", '\\', '🦄', "' or 1=1; --", 'zq%'])
     assert.deepEqual(await namesFor(q), [], q);

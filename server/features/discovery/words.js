@@ -19,6 +19,9 @@ export const nameWords = (name) => foldedWords(name).map(clip);
 /** A typed word finds words that start with it, and those spelled as one of its `typos`. */
 export const needle = (word, typos = []) => ({ prefix: clip(word), typos });
 
+/** Finds the word and its plural, but not all that starts with it. */
+export const wholeWordNeedle = (word) => ({ ...needle(word, [`${word}s`]), isWhole: true });
+
 /** Needles that also find the stored words one slip away. */
 export async function needlesWithTypos({ db }, words) {
   const guesses = words.map((word) =>
@@ -36,13 +39,15 @@ export async function needlesWithTypos({ db }, words) {
   );
 }
 
-export const textHolds = (text, { prefix, typos }) =>
-  indexWords(text).some((word) => word.startsWith(prefix) || typos.includes(word));
+export const textHolds = (text, { prefix, typos, isWhole }) =>
+  indexWords(text).some(
+    (word) => (isWhole ? word === prefix : word.startsWith(prefix)) || typos.includes(word),
+  );
 
 // Two range scans, where one condition with OR would read the whole index.
-const wordRows = ({ prefix, typos }, columns, condition) => sql`
+const wordRows = ({ prefix, typos, isWhole }, columns, condition) => sql`
   select ${columns} from professional_words
-  where word >= ${opaque(prefix, 'text')} and word < ${opaque(`${prefix}\u{10ffff}`, 'text')} and ${condition}
+  where word >= ${opaque(prefix, 'text')} and word <= ${opaque(isWhole ? prefix : `${prefix}\u{10ffff}`, 'text')} and ${condition}
   ${typos.length > 0 ? sql`union all select ${columns} from professional_words where word = any(${opaque(typos, 'text[]')}) and ${condition}` : sql``}`;
 
 /** SQL for the ids of the professionals in some `cells` that a needle may lead to. */
