@@ -2,7 +2,12 @@ import { foldedWords } from './fold.js';
 
 // Endings that are also words ("it", "me", "in") count only with a path, because people
 // often leave out the space after a full stop.
-const domainEndings = 'com|net|org|info|biz|io|co|uk|de|ch|eu|fr|nl|pl|ru|cn|xyz|app|shop|online';
+const domainEndings = [
+  'com|net|org|info|biz|io|co|xyz|app|dev|shop|online',
+  'uk|ie|de|ch|eu|fr|nl|pt|pl|cz|dk|fi|gr|hu|ro|ru|ua|tr|cn|jp|au|nz|ca|br',
+].join('|');
+// For the same reason, "Great service.Online booking was easy" is two sentences.
+const unspacedFullStop = /(\p{Ll})\.(?!(?:Com|Net|Org)\b)(?=\p{Lu}\p{Ll})/gu;
 const links = [
   /\b(?:https?|ftp):\/\/|\bjavascript:\S|\bwww\s?\./i,
   new RegExp(
@@ -20,13 +25,13 @@ const addresses = [
 
 const date =
   /(?<!\d[./])\b(?:\d{1,2}([./-])\d{1,2}\1(?:19|20)?\d\d|(?:19|20)\d\d-\d\d-\d\d)\b(?![./-]?\d)/g;
-const timeOfDay = /(?<!\d\.)\b\d{1,2}[.:]\d\d\b(?![.:]?\d)/g;
+const timeOrPrice = /(?<!\d\.)\b\d{1,4}[.:]\d\d\b(?![.:]?\d)/g;
 const yearList = /\b(?:19|20)\d\d(?:[ /-]{1,3}(?:19|20)\d\d)+\b/g;
 const digitRun = /\+?\p{Nd}(?:[ ()./-]{0,3}\p{Nd})+/gu;
 const priceRange = /^[1-9][\d. ]*0 ?- ?[1-9][\d. ]*00$/;
 
 function hasPhoneNumber(text) {
-  const rest = text.replace(date, '|').replace(timeOfDay, '|').replace(yearList, '|');
+  const rest = text.replace(date, '|').replace(timeOrPrice, '|').replace(yearList, '|');
   return (rest.match(digitRun) ?? []).some((run) => {
     const digits = run.match(/\p{Nd}/gu).length;
     return !priceRange.test(run) && digits >= (/^[+0]/.test(run) ? 7 : 9);
@@ -76,7 +81,8 @@ function isNoise(text) {
 export function spamReason(typed) {
   const text = typed.normalize('NFKC').replace(/[\u200b-\u200d\u2060\u00ad]/g, '');
   if (addresses.some((pattern) => pattern.test(text))) return 'contact';
-  if (links.some((pattern) => pattern.test(text))) return 'link';
+  const spaced = text.replace(unspacedFullStop, '$1. ');
+  if (links.some((pattern) => pattern.test(spaced))) return 'link';
   if (hasPhoneNumber(text)) return 'contact';
   return isNoise(text) ? 'noise' : null;
 }
