@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { categoryIds } from '../categories.js';
 import { limits } from '../limits.js';
-import { linkKinds, normalizeLink } from '../links.js';
+import { linkKinds, networkName, normalizeLink } from '../links.js';
 import { isCurrency, priceUnits, toMinorUnits } from '../money.js';
 import { problem } from './describe.js';
 import { latitude, longitude } from './point.js';
@@ -40,23 +40,38 @@ export const serviceInput = z
   })
   .superRefine(exactInCurrency('price'));
 
+/** A link to any other network is kept as a website. */
+const linkKind = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .overwrite((kind) => (linkKinds.includes(kind) ? kind : 'website'))
+  .describe(`One of ${linkKinds.join(', ')}. Any other is stored as website.`);
+
+function linkAdvice(kind) {
+  const network = networkName(kind);
+  if (network) {
+    return [
+      `Enter your ${network} name or a link to ${network}.`,
+      `Gib deinen Namen bei ${network} oder einen Link zu ${network} ein.`,
+    ];
+  }
+  return kind === 'phone'
+    ? [
+        'Enter a phone number with its country code.',
+        'Gib eine Telefonnummer mit Ländervorwahl ein.',
+      ]
+    : [
+        'Enter a web address, such as example.com/you.',
+        'Gib eine Webadresse ein, etwa example.com/du.',
+      ];
+}
+
 export const socialLinkInput = z
-  .object({ kind: z.enum(linkKinds), url: z.string().max(500) })
+  .object({ kind: linkKind, url: z.string().max(500) })
   .transform(({ kind, url }, check) => {
     const link = normalizeLink(kind, url);
-    if (!link) {
-      const wording =
-        kind === 'phone'
-          ? [
-              'Enter a phone number with its country code.',
-              'Gib eine Telefonnummer mit Ländervorwahl ein.',
-            ]
-          : [
-              'Enter a web address, such as example.com/you.',
-              'Gib eine Webadresse ein, etwa example.com/du.',
-            ];
-      check.addIssue(problem(...wording, ['url']));
-    }
+    if (!link) check.addIssue(problem(...linkAdvice(kind), ['url']));
     return { kind, url: link };
   });
 

@@ -3,8 +3,11 @@ import { z } from 'zod';
 // Control characters and halves of a surrogate pair cannot be shown, and some cannot be stored.
 const unprintable = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
 
+// Zero-width characters and blank fillers have their uses within a text, but are none by themselves.
+const blank = /^[\s\p{Cf}\u115f\u1160\u2800\u3164\uffa0]+$/u;
+
 const tidy = (typed) =>
-  typed.replace(/\r\n?/g, '\n').replace(unprintable, '').normalize('NFC').trim();
+  typed.replace(/\r\n?/g, '\n').replace(unprintable, '').replace(blank, '').normalize('NFC').trim();
 
 /** The one length rule: Unicode code points, as the database counts them. */
 export const textLength = (typed) => [...tidy(typed)].length;

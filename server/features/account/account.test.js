@@ -30,6 +30,29 @@ test('a refusal names the field, in the caller’s language, and changes nothing
   assert.equal((await user.get('/me')).homeLabel, user.homeLabel);
 });
 
+test('a name that shows nothing is refused, while joined emoji are kept', async () => {
+  const user = await server.signUp();
+  for (const displayName of ['\u200b', '\u3164 \u2060'])
+    assert.equal((await user.request('PATCH', '/me', { displayName })).body.field, 'displayName');
+  assert.equal((await user.patch('/me', { displayName: '👩‍🔧' })).displayName, '👩‍🔧');
+});
+
+test('a link may be of any kind, and one to the wrong network says so', async () => {
+  const pro = await server.signUpProfessional({
+    socialLinks: [
+      { kind: 'Instagram', url: '@pat' },
+      { kind: 'pinterest', url: 'pinterest.com/pat' },
+    ],
+  });
+  assert.deepEqual(pro.profile.socialLinks, [
+    { kind: 'instagram', url: 'https://instagram.com/pat' },
+    { kind: 'website', url: 'https://pinterest.com/pat' },
+  ]);
+  const socialLinks = [{ kind: 'instagram', url: 'https://example.com/pat' }];
+  const { body } = await pro.request('PUT', '/me/professional', { ...pro.profile, socialLinks });
+  assert.match(body.message, /a link to Instagram/);
+});
+
 test('a phone number in use is refused, and a sign-in code does not add one', async () => {
   const [owner, user] = [await server.signUp(), await server.signUp({ identifier: newEmail() })];
   const phone = owner.identifier;
