@@ -60,6 +60,36 @@ test('cards say who recommends, are ranked by trust, and explain their rank', as
   assert.deepEqual(explanation.match(/\+\d/g).sort(), ['+1', '+3', '+4']);
 });
 
+test("friends' faces on a card lead to everyone they trust", async () => {
+  const town = newTown(server);
+  const viewer = await town.resident('Vera');
+  const [ana, ben] = [await town.friendOf(viewer, 'Ana'), await town.friendOf(viewer, 'Ben')];
+  await town.recommended([ana], 'By Ana');
+  await town.recommended([ana, ben], 'By Both');
+  const page = await open({ user: viewer });
+
+  await button(card(page, 'By Both'), 'See whom a friend trusts').click();
+  await button(page.getByRole('dialog'), /^Ben/).click();
+  await page.getByRole('heading', { name: 'Ben' }).waitFor();
+  await lists(page, ['By Both']);
+  await button(page, 'Back').click();
+
+  await button(card(page, 'By Ana'), 'See whom Ana trusts').click();
+  await page.getByRole('heading', { name: 'Ana' }).waitFor();
+  // Her face on her own page adds nothing to go back through.
+  await button(card(page, 'By Ana'), 'See whom Ana trusts').click();
+  await button(card(page, 'By Both'), 'See whom a friend trusts').click();
+  await button(page.getByRole('dialog'), /^Ben/).click();
+  await page.getByRole('heading', { name: 'Ben' }).waitFor();
+  await button(page, 'Back').click();
+  await page.getByRole('heading', { name: 'Ana' }).waitFor();
+  await button(page, 'Back').click();
+  await page.getByRole('searchbox').waitFor();
+
+  await card(page, 'By Ana').getByText('Recommended by Ana').click();
+  await page.getByRole('heading', { name: 'By Ana' }).waitFor();
+});
+
 test('chips count the trusted, the grid holds every category, and empty feeds offer ways out', async () => {
   const town = newTown(server);
   const viewer = await town.resident('Vera');

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
@@ -36,6 +37,7 @@ export function GalleryViewer({ photos, isPublic, startAt, onClose }) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
+      <StatusBar style="light" />
       <View
         className="flex-1"
         style={{ backgroundColor: colors.dark.page, paddingTop: top, paddingBottom: bottom }}

@@ -14,7 +14,7 @@ function ScoreButton({ professional, onPress }) {
     <Tappable
       label={t('rank.open', { name, count })}
       onPress={onPress}
-      className="absolute bottom-1.5 right-0.5 min-h-touch min-w-touch items-center justify-center px-2"
+      className="min-h-touch min-w-touch items-center justify-center px-2"
     >
       <Badge icon="shield-checkmark" className="py-1">
         {count}
@@ -25,7 +25,7 @@ function ScoreButton({ professional, onPress }) {
 
 /**
  * A professional in a list. `children` take the place of the friend's words, and `onExplain` adds
- * the score. The buttons lie over the card, because controls must not nest.
+ * the score. The buttons lie outside the main one, because controls must not nest.
  */
 export function ProfessionalCard({ professional, onOpen, onExplain, children }) {
   const openProfile = useOpenProfile();
@@ -40,17 +40,24 @@ export function ProfessionalCard({ professional, onOpen, onExplain, children }) 
 
   return (
     <Card padded={false} testID="professional-card">
-      <Tappable onPress={open} className="gap-2.5 p-3">
+      <Tappable onPress={open} className="gap-2.5 p-3 pb-1">
         <ProfessionalSummary professional={professional} />
         {children ?? (excerpt && <Excerpt caption={quoted}>{excerpt.text}</Excerpt>)}
-        <TrustLine professional={professional} className={onExplain ? 'min-h-8 pr-12' : ''} />
       </Tappable>
+      <View className={`flex-row items-center pb-1.5 pl-3 ${onExplain ? 'pr-1' : 'pr-3'}`}>
+        <TrustLine
+          linksFriends
+          professional={professional}
+          onPress={open}
+          className="min-h-touch flex-1"
+        />
+        {onExplain && (
+          <ScoreButton professional={professional} onPress={() => onExplain(professional)} />
+        )}
+      </View>
       <View className="absolute right-1 top-1">
         <SaveButton variant="plain" professional={professional} />
       </View>
-      {onExplain && (
-        <ScoreButton professional={professional} onPress={() => onExplain(professional)} />
-      )}
     </Card>
   );
 }

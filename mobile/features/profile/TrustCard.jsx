@@ -13,7 +13,7 @@ export function TrustCard({ professional, onRecommend }) {
   const { excerpt, trustScore } = professional;
   return (
     <Card className="gap-3">
-      <TrustLine professional={professional} />
+      <TrustLine linksFriends professional={professional} />
       {excerpt && (
         <Excerpt lines={3} caption={excerpt.authorName}>
           {excerpt.text}

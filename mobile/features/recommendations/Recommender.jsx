@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Icon, Tappable, Text } from '../../components';
 
+// On that friend's own page, `navigate` does not pile up another copy of it.
+export const openFriend = ({ id }) => router.navigate(`/person/${id}`);
+
 function relation({ inCircle, isLocal }) {
   if (!inCircle) return 'local';
   return isLocal ? 'circleAndLocal' : 'circle';
@@ -33,7 +36,7 @@ export function Recommender({ recommendation, onLeave }) {
 
   function open() {
     onLeave?.();
-    router.push(`/person/${author.id}`);
+    openFriend(author);
   }
   return (
     <Tappable accessibilityHint={t('person.hint')} onPress={open} className={row}>

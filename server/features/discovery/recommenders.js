@@ -12,7 +12,11 @@ export async function recommendersOf({ db }, viewer, standings) {
       'uuid[]',
     );
   const { rows } = await sql`
-    ${prepared} select r.*, u.display_name, u.photo_id from (
+    ${prepared} select r.*, u.display_name, u.photo_id,
+      r.professional_id in (
+        select professional_id from recommendations where author_id = ${viewer.id} and live
+      ) as recommended_by_viewer
+    from (
       select professional_id, author_id, created_at, true as in_circle, is_local, local_friends,
         (select text from recommendations own
           where place = 1 and own.state = 'verified' and own.author_id = r.author_id
@@ -40,6 +44,7 @@ export async function recommendersOf({ db }, viewer, standings) {
     const [first] = shown;
     return {
       recommenderCount: circleCount + localCount - (first?.localFriends ?? 0),
+      recommendedByViewer: first?.recommendedByViewer ?? false,
       recommenders: shown.map((row) => ({
         ...person({ ...row, id: row.authorId }),
         inCircle: row.inCircle,

@@ -38,6 +38,7 @@ export const cardShape = pinShape.extend({
   covers: z.boolean(),
   lowestPrice: serviceShape.omit({ name: true }).nullable(),
   recommenderCount: z.int(),
+  recommendedByViewer: z.boolean(),
   recommenders: z.array(personShape.extend(relationShape)),
   excerpt: z.object({ authorId: z.string(), authorName: z.string(), text: z.string() }).nullable(),
 });

@@ -143,6 +143,17 @@ test('a profile lists the circle first, page by page, and shows a local friend o
   );
 });
 
+test('a card tells the viewer’s own recommendation even when others’ faces fill it', async () => {
+  const [viewer, professional] = [await server.signUp(), await server.signUpProfessional()];
+  const cardFor = (person) => person.get(`/professionals/${professional.profile.id}`);
+  await server.recommend(viewer, professional);
+  for (let count = 0; count < 3; count += 1)
+    await server.recommend(await server.signUp(), professional);
+  const { recommenders, recommendedByViewer } = await cardFor(viewer);
+  assert.ok(recommendedByViewer && !recommenders.some(({ isViewer }) => isViewer));
+  assert.equal((await cardFor(professional)).recommendedByViewer, false);
+});
+
 test('a friend’s list goes by category, keeps a service’s old name, and is closed to others', async () => {
   const [viewer, friend] = [await server.signUp(), await server.signUp()];
   await server.connect(viewer, friend);

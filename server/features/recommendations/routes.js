@@ -118,7 +118,9 @@ export default async function recommendationRoutes(app) {
         viewer,
         page(rows, query.limit, (last) => [last.category, last.professionalId]),
       );
-      return { ...list, person: person(friend) };
+      // A profile may have closed between the two reads.
+      const items = list.items.filter(({ professional }) => professional);
+      return { ...list, items, person: person(friend) };
     },
   );
 }
