@@ -12,11 +12,19 @@ export function BackButton({ onPress = goBack }) {
   return <IconButton icon="arrow-back" label={t('back')} onPress={onPress} />;
 }
 
-export function Wordmark(props) {
+export function Wordmark({ small = false, ...props }) {
+  const variant = small ? 'smallWordmark' : 'wordmark';
   return (
-    <Text variant="wordmark" tone="brand" maxFontSizeMultiplier={1.3} {...props}>
+    <Text
+      variant={variant}
+      tone="brand"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.3}
+      {...props}
+    >
       Good
-      <Text variant="wordmark" weight="light">
+      <Text variant={variant} weight="light">
         word
       </Text>
     </Text>

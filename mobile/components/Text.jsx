@@ -2,6 +2,7 @@ import { Text as NativeText } from 'react-native';
 
 const variants = {
   wordmark: { type: 'text-size-wordmark', weight: 'bold', tone: 'heading' },
+  smallWordmark: { type: 'text-size-page-title', weight: 'bold', tone: 'heading' },
   title: { type: 'text-size-page-title', weight: 'bold', tone: 'heading', level: 1 },
   heading: { type: 'text-size-sheet-title', weight: 'bold', tone: 'heading', level: 2 },
   name: { type: 'text-size-body', weight: 'semibold', tone: 'heading' },

@@ -19,8 +19,10 @@ export function EmptyFeed({ choices, overview }) {
   const { filters, radii, near, show, setNear, setCategory } = choices;
   const { mode, q, category } = filters;
   const isFar = useIsFarFromHome(near);
+  const ways = overview ? waysOut({ filters, radii, overview }) : [];
 
-  if (mode === 'local' && isFar) {
+  // Distance is the cause only when no search, category or radius is.
+  if (mode === 'local' && isFar && !q && ways.every(({ change }) => change === 'mode')) {
     return (
       <FarFromHome near={near} onShowCircle={() => show('circle')} onGoHome={() => setNear(null)} />
     );
@@ -43,7 +45,6 @@ export function EmptyFeed({ choices, overview }) {
     return { icon: 'expand', title, onPress };
   }
 
-  const ways = overview ? waysOut({ filters, radii, overview }) : [];
   const isFiltered = Boolean(q || category);
   const isFirstInTown =
     !isFiltered && !near && overview?.local.any === 0 && overview[mode].any === 0;

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { shadows } from '../../../rules/tokens.js';
 import { Button, PagedList, Skeleton, Text } from '../../components';
 import { itemsOf } from '../../hooks/usePagedQuery';
@@ -16,6 +16,9 @@ import { useListInUse } from './useListInUse';
 import { useSteadyRows } from './useSteadyRows';
 
 const SavedMatches = deferred('SavedMatches');
+
+// In a browser any scrolling counts as a drag, even the jump to the top for each new search.
+const keyboardDismissMode = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 // A professional who rises while pages load can be in two of them.
 const distinct = (cards) => [...new Map(cards.map((card) => [card.id, card])).values()];
@@ -73,6 +76,7 @@ export function FeedList({ choices, feed, overview, onOpen }) {
           isDiagnosing ? <Skeleton /> : <EmptyFeed choices={choices} overview={overview.data} />
         }
         onScroll={onScroll}
+        keyboardDismissMode={keyboardDismissMode}
         renderItem={({ item }) => (
           <View className={feed.isPlaceholderData ? 'opacity-60' : 'opacity-100'}>
             <ProfessionalCard professional={item} onOpen={onOpen} onExplain={setExplained}>

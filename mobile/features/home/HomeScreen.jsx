@@ -15,6 +15,8 @@ import { useRecentSearches } from './useRecentSearches';
 
 // Room for the sidebar, a list as wide as a large phone, and a map no narrower.
 const SIDE_BY_SIDE_FROM = 1080;
+// Below this the full-size wordmark does not fit beside three buttons.
+const NARROW_BELOW = 360;
 
 export function HomeScreen() {
   const { t } = useTranslation('home');
@@ -25,7 +27,8 @@ export function HomeScreen() {
   const recent = useRecentSearches();
   const bottomSpace = useBottomSpace();
   const wide = useWide();
-  const sideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
+  const { width } = useWindowDimensions();
+  const sideBySide = width >= SIDE_BY_SIDE_FROM;
   const [prefersMap, setPrefersMap] = useState(false);
   // Losing focus leaves the suggestions be: the list would move between a press and its release.
   const [suggesting, setSuggesting] = useState(false);
@@ -60,7 +63,11 @@ export function HomeScreen() {
     </>
   );
   // The sidebar shows the wordmark already.
-  const title = wide ? t('title') : <Wordmark role="heading" aria-level={1} />;
+  const title = wide ? (
+    t('title')
+  ) : (
+    <Wordmark small={width < NARROW_BELOW} role="heading" aria-level={1} />
+  );
 
   return (
     <Screen
