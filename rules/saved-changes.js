@@ -3,7 +3,7 @@
 //   { type: 'note', professionalId, savedAt, note }
 //   { type: 'remove', professionalId }
 
-export function applyChange(rows, { type, professionalId, note, ...saved }) {
+function applyChange(rows, { type, professionalId, note, ...saved }) {
   const isTarget = (row) => row.professionalId === professionalId;
   if (type === 'remove') return rows.filter((row) => !isTarget(row));
   if (rows.some(isTarget)) {

@@ -7,7 +7,7 @@ import { Text } from './Text';
 /** A screen opened from a link has nothing behind it, so back leads Home. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
-export function BackButton({ onPress = goBack }) {
+function BackButton({ onPress = goBack }) {
   const { t } = useTranslation();
   return <IconButton icon="arrow-back" label={t('back')} onPress={onPress} />;
 }

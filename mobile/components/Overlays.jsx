@@ -1,14 +1,15 @@
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
 import { SECOND } from '../../rules/time.js';
-import { layout, radii, scrim } from '../../rules/tokens.js';
+import { layout, radii } from '../../rules/tokens.js';
 import { useTabBarOffset } from '../hooks/useBottomSpace';
 import { useWide } from '../hooks/useWide';
 import { useDialog } from '../platform/dialog';
 import { dismissToast, useToast } from '../platform/toast';
+import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -18,15 +19,8 @@ function ConfirmDialog() {
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel, destructive, answer } = question;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => answer(false)}
-    >
-      <View className="flex-1 items-center justify-center p-6" style={{ backgroundColor: scrim }}>
+    <Backdrop label={title} onDismiss={() => answer(false)}>
+      <View className="flex-1 items-center justify-center p-6">
         <View className="w-full max-w-sm gap-2 rounded-sheet bg-card p-6">
           <Text variant="heading">{title}</Text>
           {message ? <Text>{message}</Text> : null}
@@ -46,7 +40,7 @@ function ConfirmDialog() {
           </View>
         </View>
       </View>
-    </Modal>
+    </Backdrop>
   );
 }
 

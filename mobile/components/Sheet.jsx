@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, radii, scrim } from '../../rules/tokens.js';
+import { layout, radii } from '../../rules/tokens.js';
 import { scrollsByKeyboard } from '../constants/scrolling';
 import { FloatingTabsContext } from '../hooks/useBottomSpace';
 import { useColors } from '../hooks/useColors';
 import { useWide } from '../hooks/useWide';
 import { confirm } from '../platform/dialog';
 import { i18n } from '../platform/i18n';
+import { Backdrop } from './Backdrop';
 import { IconButton } from './Button';
 import { Overlays } from './Overlays';
 import { SheetPanel } from './SheetPanel';
@@ -68,44 +69,35 @@ export function Sheet({
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={requestClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: scrim }}>
+    <Backdrop label={title} onDismiss={requestClose}>
+      <View
+        className={`flex-1 items-center ${wide ? 'justify-center pb-6' : 'justify-end'}`}
+        style={{ paddingTop: insets.top + 24 }}
+      >
         <View
-          className={`flex-1 items-center ${wide ? 'justify-center pb-6' : 'justify-end'}`}
-          style={{ paddingTop: insets.top + 24 }}
-        >
-          <View
-            aria-hidden
-            style={StyleSheet.absoluteFill}
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={requestClose}
-          />
-          <SheetPanel header={header} style={panel} onDragClosed={requestClose}>
-            <FloatingTabsContext value={false}>
-              {scroll ? (
-                <ScrollView
-                  {...scrollsByKeyboard}
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerClassName="gap-4 p-4"
-                >
-                  {children}
-                </ScrollView>
-              ) : (
-                <View className={tall ? 'flex-1' : 'shrink'}>{children}</View>
-              )}
-              {footer ? <View className="gap-3 border-t border-line p-4">{footer}</View> : null}
-            </FloatingTabsContext>
-          </SheetPanel>
-          <Overlays inSheet />
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={requestClose}
+        />
+        <SheetPanel header={header} style={panel} onDragClosed={requestClose}>
+          <FloatingTabsContext value={false}>
+            {scroll ? (
+              <ScrollView
+                {...scrollsByKeyboard}
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-4 p-4"
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View className={tall ? 'flex-1' : 'shrink'}>{children}</View>
+            )}
+            {footer ? <View className="gap-3 border-t border-line p-4">{footer}</View> : null}
+          </FloatingTabsContext>
+        </SheetPanel>
+        <Overlays inSheet />
+      </View>
+    </Backdrop>
   );
 }

@@ -6,7 +6,7 @@ export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { EmptyState } from './EmptyState';
 export { Fact, Facts } from './Facts';
-export { BackButton, goBack, Header, Wordmark } from './Header';
+export { goBack, Header, Wordmark } from './Header';
 export { Icon, IconDisc } from './Icon';
 export { Notice } from './Notice';
 export { OfflineBanner } from './OfflineBanner';

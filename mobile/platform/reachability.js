@@ -15,7 +15,7 @@ let watching = false;
 let nextProbe;
 let failedProbes = 0;
 
-export const isOnline = () => onlineManager.isOnline();
+const isOnline = () => onlineManager.isOnline();
 
 export const onReconnect = (listener) => onlineManager.subscribe((online) => online && listener());
 
