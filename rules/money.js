@@ -52,12 +52,16 @@ function readFigure(figure, currency, locale) {
  * Gives { amount }, or { problem }: 'empty', 'invalid', 'ambiguous', 'decimals' or 'currency'.
  */
 export function parseAmount(typed, currency, locale = 'en') {
+  // Normalising would make plain digits of the raised cents in "120⁵⁰".
+  if (/\p{No}/u.test(typed)) return { problem: 'invalid' };
+  // The dash of "120,-" stands for no cents, and only at the end.
   const text = withWesternDigits(typed)
-    .replace(/(\d)[.,][-–]/, '$1')
+    .replace(/(\d[.,])[-–—]+(?=\D*$)/, '$1')
     .trim();
   if (!text) return { problem: 'empty' };
 
-  const parts = text.match(/^((?:[^\d\s.,]+\.?)?)\s*([.,]?\d(?:[\d .,]*[\d.,])?)\s*(\D*)$/);
+  // A full stop belongs to the sign in "Fr.50", and to the figure in "$.50".
+  const parts = text.match(/^(\p{L}+\.|[^\d\s.,]*)\s*([.,]?\d(?:[\d .,]*[\d.,])?)\s*(\D*)$/u);
   if (!parts) return { problem: 'invalid' };
   const [, before, figure, after] = parts;
   for (const signed of [before, after].filter(Boolean).map(currenciesSigned)) {
