@@ -2,10 +2,8 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { limits } from '../../../rules/limits.js';
 import { tiers } from '../../../rules/plans.js';
-import { mediaShape, presentMedia } from '../media/shapes.js';
+import { mediaShape, presentMedia, withoutName } from '../media/shapes.js';
 import { hasPlus, planOf } from '../plans/entitlements.js';
-
-export const galleryImageShape = mediaShape;
 
 export const ownGalleryFields = {
   tier: z.enum(tiers),
@@ -45,7 +43,7 @@ export async function visibleGalleries(context, professionalIds) {
   const rows = await withMedia(context, professionalIds)
     .where('image.hidden', '=', false)
     .execute();
-  for (const row of rows) galleries.get(row.professionalId).push(presentMedia(row));
+  for (const row of rows) galleries.get(row.professionalId).push(presentMedia(withoutName(row)));
   return galleries;
 }
 

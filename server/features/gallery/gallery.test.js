@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY } from '../../../rules/time.js';
-import { upload, uploadPhoto } from '../../testing/files.js';
+import { picture, upload, uploadPhoto } from '../../testing/files.js';
 import { buyPlus, fillGallery } from '../../testing/gallery.js';
 import { startTestServer } from '../../testing/server.js';
 
@@ -39,6 +39,17 @@ test('the free plan holds six images, even when two race for the last place', as
   assert.match(answers.find(({ status }) => status === 409).body.message, /holds 6 images/);
   assert.equal((await add(pro, five[0])).body.gallery.length, 6);
   assert.deepEqual((await shownFor(pro)).slice(0, 5), idsOf(five));
+});
+
+test('nobody else learns the name that an image was uploaded under', async () => {
+  const pro = await server.signUpProfessional();
+  const image = await upload(pro, 'Mrs Smith, 12 High St.png', await picture().png().toBuffer());
+  await add(pro, image);
+
+  const { gallery } = await seeker.get(`/professionals/${pro.profile.id}`);
+  assert.equal(gallery[0].name, 'photo.png');
+  const { headers } = await fetch(server.url + image.url, { method: 'HEAD' });
+  assert.equal(headers.get('content-disposition'), "inline; filename*=UTF-8''photo.png");
 });
 
 test('Plus holds forty', async () => {

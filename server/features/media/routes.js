@@ -8,7 +8,7 @@ import { idParams } from '../../http/shapes.js';
 import { spendQuota } from '../auth/quotas.js';
 import { authenticateRequest } from '../auth/sessions.js';
 import { findMedia, isPublic, mayOpen } from './access.js';
-import { mediaShape } from './shapes.js';
+import { mediaShape, withoutName } from './shapes.js';
 import { storeMedia, thumbnailKey } from './store.js';
 
 export const uploads = { name: 'uploads', limit: limits.uploadsPerDay, window: DAY };
@@ -104,7 +104,7 @@ export default async function mediaRoutes(app) {
     return reply
       .type(media.mime)
       .header('content-length', file.sizeBytes)
-      .header('content-disposition', disposition(media))
+      .header('content-disposition', disposition(open ? withoutName(media) : media))
       .send(file.stream);
   };
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { typeOfMime } from '../../../rules/attachments.js';
 
 export const mediaShape = z.object({
   id: z.string(),
@@ -18,4 +19,10 @@ export const presentMedia = (row) => ({
   ...row,
   url: `/media/${row.id}`,
   thumbnailUrl: row.kind === 'image' ? `/media/${row.id}/thumbnail` : null,
+});
+
+/** For an image that anyone may see. The name that it was uploaded under could be a client's. */
+export const withoutName = (row) => ({
+  ...row,
+  name: `photo.${typeOfMime(row.mime).extensions[0]}`,
 });

@@ -1,14 +1,15 @@
 import { z } from 'zod';
 import { loadCards } from '../discovery/cards.js';
 import { cardShape } from '../discovery/shapes.js';
-import { galleryImageShape, visibleGalleries } from '../gallery/gallery.js';
+import { visibleGalleries } from '../gallery/gallery.js';
+import { mediaShape } from '../media/shapes.js';
 import { ownActiveRecommendations } from '../recommendations/lists.js';
 import { recommendationShape } from '../recommendations/shapes.js';
 import { profileFields } from './shapes.js';
 
 export const profileShape = cardShape.extend({
   ...profileFields,
-  gallery: z.array(galleryImageShape),
+  gallery: z.array(mediaShape),
   isOwn: z.boolean(),
   myRecommendation: recommendationShape.nullable(),
 });
