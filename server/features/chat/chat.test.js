@@ -54,6 +54,7 @@ test('messages sent at once get one gapless order, and pages cover it both ways'
   assert.deepEqual((await walk('cursor', '')).reverse().flat(), numbers);
   assert.deepEqual((await walk('after', 0)).flat(), numbers);
   assert.deepEqual(await walk('after', 25), [[]]);
+  await assert.rejects(messagesOf(pro, conversation, 'cursor='), /cursor/);
 });
 
 test('a refused message says why, and the next one goes through', async (t) => {
@@ -224,6 +225,17 @@ test('a deleting user shows as "Deleted user", and erasure empties what they sen
     ...Array(3).fill(['erased', '', null, null]),
   ]);
   assert.equal(await server.context.storage.read(report.id), null);
+});
+
+test('a socket that missed the deletion of its account can write nothing', async (t) => {
+  const { seeker, pro, conversation } = await startChat(server);
+  const { socket } = await listenAs(t, server, seeker);
+  t.mock.method(server.context.realtime, 'disconnect', () => {});
+  await seeker.delete('/me');
+
+  const { error } = await socket.emitWithAck('message:send', draft(conversation, 'Still here'));
+  assert.equal(error?.code, 'conversation_unknown');
+  assert.deepEqual((await messagesOf(pro, conversation)).items, []);
 });
 
 test('a recommendation with hired: false is verified by the first message', async () => {

@@ -25,7 +25,10 @@ const bySide = (userId, asSeeker, asProvider) =>
 
 export const readSeqOf = (userId) => bySide(userId, 'seekerReadSeq', 'providerReadSeq');
 
-/** The user's conversations, and no others, as they see them. Every query on chat starts here. */
+/**
+ * The user's conversations, and no others, as they see them. Every query on chat starts here.
+ * A deleted account has none: its socket may have got in just before, with events still waiting.
+ */
 export const conversationsOf = (db, userId) =>
   db
     .selectFrom('conversations')
@@ -41,7 +44,8 @@ export const conversationsOf = (db, userId) =>
         when exists (select from barred where user_id = ${userId} and other_id = other.id) then 'blocked'
         end`.as('closed'),
     ])
-    .where((where) => where.or({ seekerId: userId, providerId: userId }));
+    .where((where) => where.or({ seekerId: userId, providerId: userId }))
+    .where(sql`exists (select from users where id = ${userId} and status = 'active')`);
 
 /** With `lock`, writers to the conversation take turns until the transaction ends. */
 export async function requireConversation({ db }, userId, id, { lock = false } = {}) {

@@ -6,7 +6,7 @@ import { messagePage } from './history.js';
 import { sendMessage } from './messages.js';
 import { conversationShape, messageShape } from './shapes.js';
 
-const seq = z.coerce.number().int().min(0).max(MAX_SEQ).optional();
+const seqFrom = (lowest) => z.coerce.number().int().min(lowest).max(MAX_SEQ).optional();
 
 export default async function chatRoutes(app) {
   const { context } = app;
@@ -56,7 +56,7 @@ export default async function chatRoutes(app) {
       schema: {
         summary: 'The last messages, oldest first. `cursor` pages back, and `after` catches up',
         params: idParams,
-        querystring: z.object({ limit: paging().limit, cursor: seq, after: seq }),
+        querystring: z.object({ limit: paging().limit, cursor: seqFrom(1), after: seqFrom(0) }),
         response: {
           200: listOf(messageShape).extend({ lastSeq: z.number(), serverTime: z.date() }),
         },
