@@ -16,6 +16,9 @@ function remove(entry) {
 
 const uriIfExists = (file) => (file.exists ? file.uri : null);
 
+// Expo leaves these unescaped in a file's address, and Android then refuses to parse it.
+const addressable = (name) => name.replace(/\[/g, '(').replace(/]/g, ')').replace(/\^/g, '_');
+
 export const sizeOf = async (uri) => new File(uri).size;
 
 export const keepUnsent = (accountId, key, uri) =>
@@ -30,7 +33,7 @@ export const removeUnsent = async (accountId, key) =>
 
 /** A local address for a private file. `fetchBytes` runs only if the device has no copy. */
 export async function localCopy(accountId, { key, name }, fetchBytes) {
-  const file = new File(downloadFolder(accountId), key, name);
+  const file = new File(downloadFolder(accountId), key, addressable(name));
   if (!file.exists) {
     const bytes = await fetchBytes();
     // Renamed when whole, so that a full disk leaves no half file to be opened next time.

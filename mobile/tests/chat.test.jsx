@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { getDocumentAsync } from 'expo-document-picker';
-import { disk } from 'expo-file-system';
+import { disk, File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, useMediaLibraryPermissions } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
@@ -29,7 +29,7 @@ jest.mock('expo-camera', () => {
   return { CameraView, useCameraPermissions: jest.fn() };
 });
 
-const { startChat, say, heic, pdf, picture } = globalThis.chatFixtures;
+const { startChat, say, heic, pdf, picture, upload } = globalThis.chatFixtures;
 
 function permit(status) {
   const permission = { status, granted: status === 'granted', canAskAgain: false };
@@ -135,6 +135,35 @@ test('a HEIC photo is converted, the camera sends, and an oversized file never l
   await attach(/^Camera/);
   await press('Take and send');
   await serverHolds(['IMG_7.jpg', 'photo.jpg']);
+});
+
+test('a cancelled file is not sent, even if its upload could not be stopped', async () => {
+  const { seeker, serverHolds } = await openChat();
+  const uploaded = { status: 200, body: JSON.stringify(await upload(seeker, 'a.pdf', pdf())) };
+  const uploading = jest
+    .spyOn(File.prototype, 'upload')
+    .mockImplementationOnce(
+      (_, { signal }) =>
+        new Promise((resolve) => signal.addEventListener('abort', () => resolve(uploaded))),
+    );
+  offer(getDocumentAsync, 'picked', pdf(), { name: 'a.pdf' });
+  await attach(/^File/);
+  await sheetClosed();
+  await waitFor(() => expect(uploading).toHaveBeenCalled());
+  await press('Cancel');
+
+  await type('Wrong file, sorry');
+  await serverHolds(['Wrong file, sorry']);
+});
+
+test('a received file opens although its name has brackets', async () => {
+  const { pro, conversation } = await openChat();
+  const file = await upload(pro, 'Invoice [2].pdf', pdf());
+  await say(pro, conversation, '', { mediaId: file.id });
+  await press('Open Invoice [2].pdf');
+  await waitFor(() =>
+    expect(shareAsync.mock.lastCall?.[0]).toEqual(expect.stringContaining('/Invoice (2).pdf')),
+  );
 });
 
 test('a denied permission disables its option and says why', async () => {

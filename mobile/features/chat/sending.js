@@ -59,6 +59,8 @@ registerOutboxHandler(MESSAGE, {
   async send(payload, account) {
     const { file, ...message } = payload;
     if (file) message.mediaId = await uploadOnce(account, payload);
+    // Cancel may have been tapped too early or too late to stop the upload.
+    if (!account.outbox.entries().some(({ id }) => id === message.id)) return;
     const stored = await deliverMessage(account.socket, message);
     receiveMessage(account, stored);
     await removeQueued(account, payload);

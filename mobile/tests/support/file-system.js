@@ -22,6 +22,8 @@ class Directory {
 class File {
   constructor(...parts) {
     this.uri = join(parts);
+    // As java.net.URI does on Android, since Expo's own escaping misses these.
+    if (/[[\]^|]/.test(this.uri)) throw new Error(`Illegal character in path: ${this.uri}`);
   }
   get parentDirectory() {
     return new Directory(this.uri.replace(/\/[^/]*$/, ''));
