@@ -91,7 +91,11 @@ export function startSession() {
 /** Takes the answer of POST /auth/verify. */
 export const signIn = ({ accessToken, refreshToken, user }) =>
   inTurn(async () => {
-    if (user.status === 'deleting') return leave({ deletion: user });
+    if (user.status === 'deleting') {
+      await leave({ deletion: user });
+      // A deletion on another device forced this one out, which kept what was unsent.
+      return erase(user.id);
+    }
     const tokens = { userId: user.id, accessToken, refreshToken };
     await writeTokens(tokens);
     await enter(tokens, user);

@@ -65,6 +65,18 @@ test('a refused refresh leads to Welcome and keeps the outbox for that account a
   await waitFor(async () => expect(await notesOf(ana)).toEqual(['Secret note']));
 });
 
+test('learning of a deletion at sign-in clears what the device had kept', async () => {
+  const ana = await userWithUnsentNote();
+  const deletion = await ana.delete('/me');
+  network.restore();
+  await pathBecomes('/welcome');
+  expect(await storedFor(ana)).not.toEqual([]);
+
+  await act(() => signIn({ user: { ...ana.session.user, ...deletion } }));
+  await pathBecomes('/deletion-status');
+  expect(await storedFor(ana)).toEqual([]);
+});
+
 test('after a change of account, nothing of the first shows or is sent', async () => {
   const ana = await userWithUnsentNote();
   const firstAccount = currentAccount();
