@@ -36,6 +36,7 @@ for (const [query, expected] of [
   ['plumer', ['Ana Łukasik']],
   ['Heizung', ['Jörg Müller']],
   ['boiler broken', ['Jörg Müller']],
+  ['bad back', ['Will Best']],
   ['our key', ['gone']],
   ['👍', ['Jörg Müller']],
   ['%', ['Will Best']],

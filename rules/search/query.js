@@ -12,6 +12,7 @@ const CLOSE_SHARE = 0.85;
 // How many other words may stand between those of a phrase.
 const PHRASE_SLACK = 4;
 const MAX_TERMS = 12;
+const SHORT_WORD = 3;
 
 export const indexWords = (text) => [
   ...new Set(foldedWords(text).filter((word) => !stopWords.has(word))),
@@ -60,7 +61,8 @@ function rankCategories(readings, phrases) {
 
 /**
  * Reads a search as `terms`, which must all match, and the `categories` that it is most likely
- * about, best first. A term matches by one of its categories, or by its words in a text.
+ * about, best first. A term matches by one of its categories, or by its words in a text:
+ * by their start, unless it `isWhole`. The words of one that `isVague` say little by themselves.
  */
 export function parseQuery(query) {
   const words = foldedWords(query);
@@ -87,12 +89,17 @@ export function parseQuery(query) {
   // All that is left of "bad back" is "back", which texts about any trade hold ("came back").
   const isPhraseRemnant = (reading) =>
     telling.length === 1 && describesJob(reading) && !rankCategories([reading], []).isConfident;
+  // Neither is "car" the start of "careful", nor "back pain" that of "back painting".
+  const isWhole = (reading) =>
+    describesJob(reading) && (reading.word.length <= SHORT_WORD || phraseWords.has(reading.word));
   const terms = new Map(
     (telling.length > 0 ? telling : readings).map((reading) => [
       reading.word,
       {
-        words: isPhraseRemnant(reading) ? [] : [reading.word],
+        words: [reading.word],
         categories: describesJob(reading) ? categories : [],
+        ...(isWhole(reading) && { isWhole: true }),
+        ...(isPhraseRemnant(reading) && { isVague: true }),
       },
     ]),
   );

@@ -7,12 +7,8 @@ import { leads, needle, needlesWithTypos, sourcesOf, wholeWordNeedle } from './w
 // A word with this many leads is so common that checking candidates directly is quicker.
 const MOST_LEADS = sql.lit(20_000);
 
-// A short word that names a job is complete: "car" is not the start of "careful".
-const SHORT_WORD = 3;
-const needlesAsTyped = ({ words, categories }) =>
-  words.map((word) =>
-    categories.length > 0 && word.length <= SHORT_WORD ? wholeWordNeedle(word) : needle(word),
-  );
+const needlesAsTyped = ({ words, isWhole, isVague }) =>
+  isVague ? [] : words.map((word) => (isWhole ? wholeWordNeedle(word) : needle(word)));
 
 /**
  * One reading of a search as SQL over a professional `p`. `matches` is exact, and reads only

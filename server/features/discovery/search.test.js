@@ -68,10 +68,10 @@ test('a card says what matched', async () => {
 test('a problem does not find other trades through everyday words', async () => {
   await trusted(
     { name: 'Carla Mop', category: 'cleaning', bio: 'A careful cleaner.' },
-    'Not bad at all, and she came back with a power washer.',
+    'Not bad at all, and she came back with a power washer for the paint.',
   );
   await trusted({ name: 'Wanda Wash', category: 'cleaning', bio: 'I also wash cars.' });
-  for (const q of ['bad back', 'no power', 'car']) {
+  for (const q of ['bad back', 'back pain', 'no power', 'car']) {
     const names = await namesFor(q);
     assert.ok(names.includes('Kim Doe') && !names.includes('Carla Mop'), q);
   }
