@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '../rules/time.js';
+import { noReceipts } from '../server/gateways/receipts.js';
 import { picture } from '../server/testing/files.js';
 import { fillGallery } from '../server/testing/gallery.js';
 import { startApp, visit } from './support/app.js';
@@ -60,7 +61,7 @@ test('a new professional fills in a profile as people type, and no exact address
   await page.getByRole('radio', { name: 'Instagram' }).click();
   await field(page, 'Profile link or @name').fill('javascript:alert(1)');
   await button(page, 'Done').click();
-  await alert(page, 'Enter a web address').waitFor();
+  await alert(page, 'Enter your Instagram name').waitFor();
   await field(page, 'Profile link or @name').fill('@nina ');
   await button(page, 'Done').click();
 
@@ -103,6 +104,18 @@ test('unsaved edits outlive a failed save and a reload, and leaving asks first',
   await button(page, 'Save changes').click();
   await button(page, 'Save changes').waitFor({ state: 'detached' });
   assert.equal((await pro.get('/me/professional')).bio, 'Twenty years of pipes.');
+});
+
+test('Plans says so when the server is connected to no store, and offers no purchase', async (t) => {
+  const { receipts } = server.context;
+  server.context.receipts = noReceipts;
+  t.after(() => (server.context.receipts = receipts));
+
+  const page = await open({ user: await server.signUpProfessional(), route: '/plans' });
+  await page.getByText('Plus isn’t on sale here').waitFor();
+  for (const name of ['Buy Plus', 'Restore purchase'])
+    assert.ok(await button(page, name).isDisabled(), name);
+  assert.equal(await page.getByText('This is a test purchase').count(), 0);
 });
 
 // Last, since it moves the clock.
