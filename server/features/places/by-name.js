@@ -7,6 +7,7 @@ export const SHORTEST_WITH_TYPO = 4;
 // After three letters the user is most likely still typing, so a whole name counts for less.
 const unfinishedPoints = (key) => (key.length <= 3 ? -0.5 : -1.5);
 const TYPO_POINTS = -5;
+const COUNTRY_POINTS = -1;
 
 function offerRange(ranking, range, wholePoints, startPoints) {
   const { keys, keyPlaces, keyKinds, keyWeights } = ranking.index;
@@ -25,6 +26,19 @@ export function offerNamesStartingWith(ranking, words) {
   for (const key of nameKeys(words)) {
     offerRange(ranking, startingWith(ranking.index.keys, key), 0, unfinishedPoints(key));
   }
+}
+
+/** For a country's name, offers its largest city. Its two-letter code starts too many names. */
+export function offerCityOfCountry(ranking, words) {
+  const { regions, regionOf, weights } = ranking.index;
+  const key = words.join('');
+  const region = key.length > 2 && regions.find(({ country }) => country.keys.includes(key));
+  if (!region) return;
+  let largest;
+  regionOf.forEach((at, id) => {
+    if (regions[at].country === region.country && !(weights[largest] >= weights[id])) largest = id;
+  });
+  ranking.offer(largest, COUNTRY_POINTS, 'name');
 }
 
 /** Offers the names that are one typo away; with `unfinished`, those that start so as well. */

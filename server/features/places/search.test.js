@@ -55,6 +55,13 @@ const byName = {
     'Sao-Paulo': SAO_PAULO,
     Noumea: 'Nouméa, South Province, New Caledonia',
   },
+  'a country or county alone': {
+    Ireland: 'Dublin, Leinster, Ireland',
+    Deutschland: 'Berlin, Germany',
+    Kenya: NAIROBI,
+    'Co. Cork': 'Cork, Munster, Ireland',
+    'County Durham, UK': 'Durham, England, United Kingdom',
+  },
   'a name with a typo': {
     Lisbn: LISBON,
     Nairbi: NAIROBI,
