@@ -185,3 +185,25 @@ test('one round of requests fills Home, and the last feed outlasts a failing ser
   await page.getByText('Offline').first().waitFor();
   await lists(page, ['Paula Pipes']);
 });
+
+test('away from home, an empty Local blames the distance only when no filter is the cause', async () => {
+  const lisbon = await server.signUp({ name: 'Vera' });
+  const porto = { lat: 41.15, lng: -8.61 };
+  await server.recommend(
+    lisbon,
+    await server.signUpProfessional({ name: 'Paula Porto', ...porto }),
+  );
+  const page = await open({ user: lisbon });
+  await page.getByRole('radio', { name: 'Local' }).click();
+  await button(page, /^Near home/).click();
+  await page.getByRole('dialog').getByRole('searchbox').fill('porto');
+  await button(page.getByRole('dialog'), /^Porto, Portugal/)
+    .first()
+    .click();
+  await lists(page, ['Paula Porto']);
+
+  await button(page, 'All categories').click();
+  await page.getByRole('dialog').getByRole('checkbox').filter({ hasText: 'Massage' }).click();
+  await button(page, '1 in another category').click();
+  await lists(page, ['Paula Porto']);
+});
