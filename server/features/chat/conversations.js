@@ -18,7 +18,7 @@ const refuse = defineRefusals({
   },
 });
 
-const deletedName = { en: 'Deleted user', de: 'Gelöschter Nutzer' };
+const deletedName = { en: 'Deleted user', de: 'Gelöschtes Konto' };
 
 const unreadBy = (userId) => sql`(
   select count(*) from messages

@@ -35,14 +35,15 @@ export async function alreadySent(context, conversation, senderId, id) {
   return (await presentMessages(context, [row]))[0];
 }
 
+/** The events go first, so that a query that fails costs only the notification. */
 async function announce(context, conversation, message) {
+  context.realtime.emit(membersOf(conversation), 'message:new', message);
+  if (message.quote) context.realtime.emit(membersOf(conversation), 'quote:update', message.quote);
   const sender = await context.db
     .selectFrom('users')
     .selectAll()
     .where('id', '=', message.senderId)
     .executeTakeFirst();
-  context.realtime.emit(membersOf(conversation), 'message:new', message);
-  if (message.quote) context.realtime.emit(membersOf(conversation), 'quote:update', message.quote);
   await notifyUser(context, conversation.otherId, {
     kind: message.quote ? 'quotes' : 'messages',
     event: message.kind === 'decision' ? message.quote.state : message.kind,
