@@ -11,7 +11,11 @@ function keepPlaces(shown, fresh, takesFreshCards) {
   return [...kept, ...fresh.slice(lastShown + 1)];
 }
 
-const ranking = (cards) => cards.map(({ id, trustScore }) => `${id}:${trustScore}`).join();
+// A withdrawal changes the ranking too, but is no news.
+function hasGains(shown, fresh) {
+  const scores = new Map(shown.map(({ id, trustScore }) => [id, trustScore]));
+  return fresh.some(({ id, trustScore }) => trustScore > (scores.get(id) ?? 0));
+}
 
 /**
  * Holds a list still while it is `inUse`, and tells whether a newer ranking waits. Cards may
@@ -24,5 +28,5 @@ export function useSteadyRows(fresh, { listKey, inUse, isVisible }) {
     rows = inUse && shown.listKey === listKey ? keepPlaces(rows, fresh, !isVisible) : fresh;
     setShown({ listKey, inUse, fresh, rows });
   }
-  return { rows, hasNews: rows !== fresh && ranking(rows) !== ranking(fresh) };
+  return { rows, hasNews: rows !== fresh && hasGains(rows, fresh) };
 }

@@ -35,7 +35,7 @@ const hasLocal = (viewer) => sql`(
   exists (select from ${latest} r where ${viewer.seesFromLocal})
   or exists (select ${localRecommendations(viewer)} offset 0))`;
 
-/** The conditions on a professional `p` that need no counting, the cheapest first. */
+/** The cheap conditions on a professional `p`. With a search, `matchesSearch` must follow. */
 export const passesFilters = (viewer, { mode, category, radiusKm, bounds, search }) =>
   allOf([
     viewer.seesProfessional,
@@ -44,8 +44,9 @@ export const passesFilters = (viewer, { mode, category, radiusKm, bounds, search
     mode === 'local' && coversViewer(viewer),
     radiusKm && sql`${distanceMm(viewer.point)} <= ${radiusKm * MM_PER_KM}`,
     bounds && insideBounds(bounds),
-    search?.matches,
   ]);
+
+export const matchesSearch = (search) => search?.matches ?? sql`true`;
 
 /** The `with` list that a statement using `passesFilters` starts with. */
 export const sharedTables = (viewer, search) =>
@@ -57,12 +58,13 @@ export function everyoneListed(viewer, search) {
   return sql`
     select 'circle' as mode, ${columns}
     from ${circleProfessionals} where ${passesFilters(viewer, { mode: 'circle', search })}
+      and ${matchesSearch(search)}
     union all
     select 'local', ${columns}
     from (
       select p.id, p.category, p.x, p.y, p.z, p.latest_author_id, p.latest_x, p.latest_y, p.latest_z
       from professionals p
       where p.cell = any(${nearbyCells(viewer)}) and p.live_count > 0
-        and ${passesFilters(viewer, { mode: 'local', search })} offset 0
+        and ${passesFilters(viewer, { mode: 'local', search })} and ${matchesSearch(search)} offset 0
     ) p where ${hasLocal(viewer)}`;
 }

@@ -6,6 +6,7 @@ import {
   circleProfessionals,
   circleTable,
   localCount,
+  matchesSearch,
   nearbyCells,
   passesFilters,
   sharedTables,
@@ -30,7 +31,8 @@ export function rankingQuery(viewer, filters, { count, after }) {
   const isLocalMode = filters.mode === 'local';
   const batchSize = opaque(Math.ceil(FIRST_BATCH_FACTOR * (count + (after?.seen ?? 0))), 'bigint');
   const wanted = passesFilters(viewer, filters);
-  const candidate = (circleCount) => sql`p.id, ${circleCount} as circle_count,
+  const matches = matchesSearch(filters.search);
+  const candidate = (circleCount) => sql`p.id, p.category, ${circleCount} as circle_count,
     ${points(circleCount, sql`p.live_count`)} as ceiling, ${distanceMm(viewer.point)} as distance_mm`;
 
   // Walks down each nearby cell's index, most recommended first.
@@ -41,7 +43,7 @@ export function rankingQuery(viewer, filters, { count, after }) {
           lateral (
             select ${candidate(sql`0`)} from professionals p
             where p.cell = nearby.cell and p.live_count > 0
-              and p.id not in (select id from circle) and ${wanted} ${until}
+              and p.id not in (select id from circle) and ${wanted} and ${matches} ${until}
           ) p`
       : sql``;
 
@@ -64,7 +66,9 @@ export function rankingQuery(viewer, filters, { count, after }) {
       from ${circleProfessionals} where ${wanted}
     ),
     first_batch as materialized (
-      select * from known ${strangers(sql`order by p.live_count desc limit ${batchSize}`)}
+      (select * from (select * from known order by ceiling desc offset 0) p where ${matches}
+        order by ceiling desc limit ${batchSize})
+      ${strangers(sql`order by p.live_count desc limit ${batchSize}`)}
       order by ceiling desc limit ${batchSize}
     ),
     first_scores as materialized (${scored(sql`first_batch`)}),
@@ -75,7 +79,7 @@ export function rankingQuery(viewer, filters, { count, after }) {
     ),
     second_batch as (
       select * from (
-        select * from known where ceiling >= ${bar}
+        select * from known p where ceiling >= ${bar} and ${matches}
         ${strangers(sql`and p.live_count >= ${bar} / ${sql.lit(LOCAL_POINTS)} offset 0`)}
       ) p where id not in (select id from first_batch)
     )
