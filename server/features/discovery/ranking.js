@@ -66,8 +66,10 @@ export function rankingQuery(viewer, filters, { count, after }) {
       from ${circleProfessionals} where ${wanted}
     ),
     first_batch as materialized (
-      (select * from (select * from known order by ceiling desc offset 0) p where ${matches}
-        order by ceiling desc limit ${batchSize})
+      select * from (
+        select * from (select * from known order by ceiling desc offset 0) p
+        where ${matches} limit ${batchSize}
+      ) best_known
       ${strangers(sql`order by p.live_count desc limit ${batchSize}`)}
       order by ceiling desc limit ${batchSize}
     ),
