@@ -5,8 +5,10 @@ import { inTransaction } from '../../database/transaction.js';
 import { defineRefusals } from '../../http/refusals.js';
 import { identifierHash } from '../auth/hashes.js';
 import { spendQuota } from '../auth/quotas.js';
+import { holdOwnUpload } from '../media/access.js';
 import { reindexProfile } from '../professionals/own-profile.js';
 import { recheckPending } from '../recommendations/verification.js';
+import { lockUser } from './users.js';
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -44,24 +46,13 @@ async function homeColumns(context, user, point) {
   return { homeLat: lat, homeLng: lng };
 }
 
-async function requireOwnImage({ db }, user, id) {
-  const image = await db
-    .selectFrom('media')
-    .select('id')
-    .where((where) => where.and({ id, uploadedBy: user.id, kind: 'image' }))
-    .forShare()
-    .executeTakeFirst();
-  if (!image) throw refuse.photoUnknown();
+async function requireOwnImage(context, user, id) {
+  if ((await holdOwnUpload(context, user.id, id)) !== 'image') throw refuse.photoUnknown();
 }
 
 export const changeAccount = (outer, { id }, { homeLat, homeLng, notifications, ...changes }) =>
   inTransaction(outer, async (context) => {
-    const user = await context.db
-      .selectFrom('users')
-      .selectAll()
-      .where('id', '=', id)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
+    const user = await lockUser(context, id);
     if (changes.photoId) await requireOwnImage(context, user, changes.photoId);
     const changed = await update(context, id, {
       ...changes,

@@ -2,6 +2,7 @@ import { limits } from '../../../rules/limits.js';
 import { DAY, later } from '../../../rules/time.js';
 import { defineRefusals } from '../../http/refusals.js';
 import { hashColumn, identifierHash } from '../auth/hashes.js';
+import { thumbnailUrl } from '../media/shapes.js';
 
 const refuse = defineRefusals({
   onboardingNeeded: {
@@ -11,7 +12,7 @@ const refuse = defineRefusals({
   },
 });
 
-export const photoUrl = (photoId) => (photoId ? `/media/${photoId}/thumbnail` : null);
+export const photoUrl = (photoId) => (photoId ? thumbnailUrl(photoId) : null);
 
 /** What others may know of a user. */
 export const person = ({ id, displayName, photoId }) => ({
@@ -28,6 +29,13 @@ const isOnboarded = (user) => user.displayName !== '' && user.homeLat !== null;
 export function requireOnboarded(user) {
   if (!isOnboarded(user)) throw refuse.onboardingNeeded();
 }
+
+const selectUser = (db, id) => db.selectFrom('users').selectAll().where('id', '=', id);
+
+export const findUser = ({ db }, id) => selectUser(db, id).executeTakeFirst();
+
+/** Reads a user, and makes others who lock them wait until the transaction ends. */
+export const lockUser = ({ db }, id) => selectUser(db, id).forNoKeyUpdate().executeTakeFirst();
 
 /** A user as only they may see it. */
 export async function ownUser({ db }, user) {

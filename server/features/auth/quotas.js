@@ -32,3 +32,7 @@ export const spendQuota = (outer, quota, subject, amount = 1) =>
       .execute();
     return true;
   });
+
+/** Spends one of a quota that holds only where rate limits are on. True if the call may go on. */
+export const withinRateLimit = async (context, quota, subject) =>
+  !context.settings.rateLimits || spendQuota(context, quota, subject);

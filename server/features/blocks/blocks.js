@@ -1,9 +1,10 @@
-import { sql } from 'kysely';
+import { newestFirst } from '../../database/newest-first.js';
 import { inTransaction } from '../../database/transaction.js';
-import { page } from '../../http/shapes.js';
+import { page, rowsFor } from '../../http/paging.js';
 import { person } from '../account/users.js';
+import { announceCircleChange } from '../circle/announce.js';
 import { endConnection } from '../circle/connections.js';
-import { announceCircleChange, lockPair, pairOf } from '../circle/pairs.js';
+import { lockPair, pairOf } from '../circle/pairs.js';
 import { refuse } from '../circle/refusals.js';
 
 /** Ends the connection. Everything else that a block stops reads the `barred` view. */
@@ -30,19 +31,14 @@ export async function unblock(context, user, blockedId) {
   if (lifted) await announceCircleChange(context, [user.id, blockedId]);
 }
 
-export async function listBlocked({ db }, user, { limit, cursor }) {
+export async function listBlocked({ db }, user, query) {
   const rows = await db
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blockedId')
     .select(['id', 'displayName', 'photoId', 'blocks.createdAt'])
     .where((where) => where.and({ blockerId: user.id, status: 'active' }))
-    .$if(Boolean(cursor), (query) =>
-      query.where(sql`(blocks.created_at, id) < (${cursor[0]}, ${cursor[1]})`),
-    )
-    .orderBy('blocks.createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
+    .$call(newestFirst('blocks.createdAt', 'id', rowsFor(query)))
     .execute();
-  const { items, nextCursor } = page(rows, limit, (last) => [last.createdAt, last.id]);
+  const { items, nextCursor } = page(rows, query.limit, (last) => [last.createdAt, last.id]);
   return { items: items.map(person), nextCursor };
 }

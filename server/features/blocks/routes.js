@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { personInput } from '../../../rules/input/circle.js';
-import { cursorTime, done, id, listOf, paging } from '../../http/shapes.js';
+import { cursorTime, listOf, paging } from '../../http/paging.js';
+import { done, id } from '../../http/shapes.js';
 import { personShape } from '../account/shapes.js';
 import { block, listBlocked, unblock } from './blocks.js';
 

@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
+import { newestFirst } from '../../database/newest-first.js';
+import { page, rowsFor } from '../../http/paging.js';
 import { defineRefusals } from '../../http/refusals.js';
-import { page } from '../../http/shapes.js';
 import { person, requireOnboarded } from '../account/users.js';
+import { barredFrom } from '../blocks/conditions.js';
 import { presentMessages } from './history.js';
 import { conversationsOf, readSeqOf, refuse as refuseChat } from './membership.js';
 
@@ -72,17 +74,12 @@ async function unreadTotal({ db }, userId) {
 }
 
 /** Newest first. A conversation shows once it has a message, so opening one tells nobody. */
-export async function listConversations(context, viewer, { limit, cursor }) {
+export async function listConversations(context, viewer, query) {
   const rows = await detailed(context.db, viewer.user.id)
     .where('lastSeq', '>', 0)
-    .$if(Boolean(cursor), (query) =>
-      query.where(sql`(last_message_at, conversations.id) < (${cursor[0]}, ${cursor[1]})`),
-    )
-    .orderBy('lastMessageAt', 'desc')
-    .orderBy('conversations.id', 'desc')
-    .limit(limit + 1)
+    .$call(newestFirst('lastMessageAt', 'conversations.id', rowsFor(query)))
     .execute();
-  const { items, nextCursor } = page(rows, limit, (row) => [row.lastMessageAt, row.id]);
+  const { items, nextCursor } = page(rows, query.limit, (row) => [row.lastMessageAt, row.id]);
   return {
     items: await present(context, viewer, items),
     nextCursor,
@@ -97,11 +94,7 @@ export async function openConversation({ db, clock }, seeker, professionalId) {
     .selectFrom('professionals')
     .innerJoin('users', 'users.id', 'userId')
     .select(['userId as providerId', 'published'])
-    .select(
-      sql`exists (select from barred where user_id = ${seeker.id} and other_id = users.id)`.as(
-        'barred',
-      ),
-    )
+    .select(barredFrom(seeker.id).as('barred'))
     .where('professionals.id', '=', professionalId)
     .where('status', '=', 'active')
     .executeTakeFirst();

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { defineRefusals } from '../../http/refusals.js';
+import { barredFrom } from '../blocks/conditions.js';
 
 export const refuse = defineRefusals({
   conversationUnknown: {
@@ -41,7 +42,7 @@ export const conversationsOf = (db, userId) =>
       readSeqOf(userId).as('readSeq'),
       bySide(userId, 'providerReadSeq', 'seekerReadSeq').as('otherReadSeq'),
       sql`case when other.status <> 'active' then 'deleted'
-        when exists (select from barred where user_id = ${userId} and other_id = other.id) then 'blocked'
+        when ${barredFrom(userId, 'other')} then 'blocked'
         end`.as('closed'),
     ])
     .where((where) => where.or({ seekerId: userId, providerId: userId }))

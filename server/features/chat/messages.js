@@ -1,6 +1,7 @@
 import { afterCommit, inTransaction } from '../../database/transaction.js';
 import { defineRefusals } from '../../http/refusals.js';
-import { person } from '../account/users.js';
+import { findUser, person } from '../account/users.js';
+import { holdOwnUpload } from '../media/access.js';
 import { notifyUser } from '../notifications/notify.js';
 import { recheckPending } from '../recommendations/verification.js';
 import { presentMessages } from './history.js';
@@ -39,11 +40,7 @@ export async function alreadySent(context, conversation, senderId, id) {
 async function announce(context, conversation, message) {
   context.realtime.emit(membersOf(conversation), 'message:new', message);
   if (message.quote) context.realtime.emit(membersOf(conversation), 'quote:update', message.quote);
-  const sender = await context.db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', message.senderId)
-    .executeTakeFirst();
+  const sender = await findUser(context, message.senderId);
   await notifyUser(context, conversation.otherId, {
     kind: message.quote ? 'quotes' : 'messages',
     event: message.kind === 'decision' ? message.quote.state : message.kind,
@@ -86,17 +83,6 @@ export async function appendMessage(context, conversation, columns) {
   return message;
 }
 
-async function kindOfOwnUpload({ db }, uploadedBy, id) {
-  const upload = await db
-    .selectFrom('media')
-    .select('kind')
-    .where((where) => where.and({ id, uploadedBy }))
-    .forShare()
-    .executeTakeFirst();
-  if (!upload) throw refuse.attachmentUnknown();
-  return upload.kind;
-}
-
 /** Resolves once the message is committed. Sending the same id again changes nothing. */
 export const sendMessage = (outer, senderId, { conversationId, id, text, mediaId }) =>
   inTransaction(outer, async (context) => {
@@ -108,7 +94,8 @@ export const sendMessage = (outer, senderId, { conversationId, id, text, mediaId
     if (repeated) return repeated;
 
     requireOpen(conversation);
-    const kind = mediaId ? await kindOfOwnUpload(context, senderId, mediaId) : 'text';
+    const kind = mediaId ? await holdOwnUpload(context, senderId, mediaId) : 'text';
+    if (!kind) throw refuse.attachmentUnknown();
     return appendMessage(context, conversation, { id, senderId, kind, text, mediaId });
   });
 

@@ -2,12 +2,9 @@ import { sql } from 'kysely';
 import { limits } from '../../../rules/limits.js';
 import { DAY } from '../../../rules/time.js';
 import { inTransaction } from '../../database/transaction.js';
-import { spendQuota } from '../auth/quotas.js';
-import { person } from '../account/users.js';
-import { notifyUser } from '../notifications/notify.js';
+import { withinRateLimit } from '../auth/quotas.js';
+import { announceCircleChange, announceRequestChange, notifyOf } from './announce.js';
 import {
-  announceCircleChange,
-  announceRequestChange,
   connectionOf,
   lockPair,
   lookupsBetween,
@@ -18,9 +15,6 @@ import {
 import { refuse } from './refusals.js';
 
 const requestQuota = { name: 'connection requests', limit: limits.requestsPerDay, window: DAY };
-
-export const notifyOf = (context, event, from, userId) =>
-  notifyUser(context, userId, { kind: 'connections', event, from: person(from) });
 
 function save({ db, clock }, pair, state, requestedBy) {
   const columns = { state, requestedBy, createdAt: clock.now() };
@@ -75,7 +69,7 @@ export const requestConnection = (outer, user, otherId) =>
     if (['pending', 'accepted'].includes(standing?.state)) return standing;
 
     await requireRoom(context, [user.id]);
-    if (context.settings.rateLimits && !(await spendQuota(context, requestQuota, user.id))) {
+    if (!(await withinRateLimit(context, requestQuota, user.id))) {
       throw refuse.tooManyConnectionRequests();
     }
     await announceRequestChange(context, [user.id, otherId]);

@@ -4,7 +4,7 @@ import { DAY } from '../../../rules/time.js';
 import { person } from '../account/users.js';
 import { keyedHash } from '../auth/hashes.js';
 import { spendQuota } from '../auth/quotas.js';
-import { reachableBy } from './pairs.js';
+import { reachableBy } from '../blocks/conditions.js';
 import { refuse } from './refusals.js';
 
 const contactQuota = { name: 'contacts', limit: limits.contactsPerDay, window: DAY };

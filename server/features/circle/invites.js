@@ -1,22 +1,17 @@
-import { randomInt } from 'node:crypto';
 import { INVITE_ALPHABET, INVITE_LENGTH } from '../../../rules/invite-code.js';
 import { inTransaction } from '../../database/transaction.js';
+import { randomText } from '../../random-text.js';
 import { person } from '../account/users.js';
+import { reachableBy } from '../blocks/conditions.js';
 import { makeFriends, requestConnection } from './connections.js';
-import { connectionOf, lockPair, pairOf, reachableBy, requireReachable } from './pairs.js';
+import { connectionOf, lockPair, pairOf, requireReachable } from './pairs.js';
 import { refuse } from './refusals.js';
-
-const randomCode = () =>
-  Array.from(
-    { length: INVITE_LENGTH },
-    () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)],
-  ).join('');
 
 /** The user's invitation. With `renew` it gets a new code, and the old link stops working. */
 export async function ownInvite({ db, settings }, user, { renew = false } = {}) {
   const { code } = await db
     .insertInto('invites')
-    .values({ userId: user.id, code: randomCode() })
+    .values({ userId: user.id, code: randomText(INVITE_ALPHABET, INVITE_LENGTH) })
     .onConflict((conflict) =>
       conflict
         .column('userId')

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { fold } from '../../../rules/fold.js';
-import { page } from '../../http/shapes.js';
+import { page } from '../../http/paging.js';
 import { person } from '../account/users.js';
-import { reachableBy } from './pairs.js';
+import { reachableBy } from '../blocks/conditions.js';
 
 const personIn = (row) => person({ ...row, id: row.personId });
 
@@ -53,7 +53,7 @@ export async function listFriends(context, user, { q = '', limit, cursor }) {
   };
 }
 
-async function newestFirst({ db }, requests, { limit, cursor }) {
+async function requestPage({ db }, requests, { limit, cursor }) {
   const { rows } = await sql`
     select * from (${requests}) r
     where ${cursor ? sql`(created_at, id) < (${cursor[0]}, ${cursor[1]})` : sql`true`}
@@ -64,7 +64,7 @@ async function newestFirst({ db }, requests, { limit, cursor }) {
 
 /** One row for each person who is asking, however they asked. */
 export const listIncoming = (context, user, range) =>
-  newestFirst(
+  requestPage(
     context,
     sql`
       select distinct on (person_id)
@@ -83,7 +83,7 @@ export const listIncoming = (context, user, range) =>
   );
 
 export const listSent = (context, user, range) =>
-  newestFirst(
+  requestPage(
     context,
     sql`
       select c.id, c.created_at, person_id, display_name, photo_id, null as typed

@@ -2,9 +2,11 @@ import { limits } from '../../../rules/limits.js';
 import { DAY, later } from '../../../rules/time.js';
 import { afterCommit, inTransaction } from '../../database/transaction.js';
 import { hashColumn, identifierHash } from '../auth/hashes.js';
-import { spendQuota } from '../auth/quotas.js';
-import { hasAsked, makeFriends, notifyOf } from './connections.js';
-import { announceRequestChange, connectionOf, lockPair, pairOf, reachableBy } from './pairs.js';
+import { withinRateLimit } from '../auth/quotas.js';
+import { reachableBy } from '../blocks/conditions.js';
+import { announceRequestChange, notifyOf } from './announce.js';
+import { hasAsked, makeFriends } from './connections.js';
+import { connectionOf, lockPair, pairOf } from './pairs.js';
 import { refuse } from './refusals.js';
 
 const lookupQuota = { name: 'look-ups', limit: limits.lookupsPerDay, window: DAY };
@@ -35,7 +37,7 @@ export const sendLookup = (outer, user, identifier) =>
     const column = hashColumn[identifier.kind];
     const hash = identifierHash(context, identifier);
     if (user[column] === hash) throw refuse.thatIsYou();
-    if (context.settings.rateLimits && !(await spendQuota(context, lookupQuota, user.id))) {
+    if (!(await withinRateLimit(context, lookupQuota, user.id))) {
       throw refuse.tooManyLookups();
     }
     const fresh = { closed: false, createdAt: context.clock.now() };

@@ -1,5 +1,4 @@
-import { sql } from 'kysely';
-import { afterCommit } from '../../database/transaction.js';
+import { reachableBy } from '../blocks/conditions.js';
 import { refuse } from './refusals.js';
 
 /** Two people have one connection row, with the lower id first. */
@@ -16,10 +15,6 @@ export const connectionOf = ({ db }, pair) =>
     .selectAll()
     .where((where) => where.and(pair))
     .executeTakeFirst();
-
-/** Holds for a `users` row that is active and has no block with `userId`, either way. */
-export const reachableBy = (userId) => sql`users.status = 'active'
-  and not exists (select from barred where barred.user_id = ${userId} and other_id = users.id)`;
 
 /** Makes requests, answers, blocks and deletions that touch these two people take turns. */
 export const lockPair = ({ db }, { userA, userB }) =>
@@ -49,13 +44,3 @@ export const lookupsBetween = (db, { userA, userB }) =>
     .select('id')
     .where('senderId', 'in', [userA, userB])
     .where('recipientId', 'in', [userA, userB]);
-
-export const announceRequestChange = (outer, userIds) =>
-  afterCommit(outer, ({ realtime }) => realtime.emit(userIds, 'circle:changed', {}));
-
-/** For a change in who is whose friend, which also changes what their feeds show. */
-export const announceCircleChange = (outer, userIds) =>
-  afterCommit(outer, ({ realtime }) => {
-    realtime.emit(userIds, 'circle:changed', {});
-    realtime.emit(userIds, 'feed:changed', {});
-  });

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { contactsInput, lookupInput, personInput } from '../../../rules/input/circle.js';
 import { line } from '../../../rules/input/text.js';
 import { limits } from '../../../rules/limits.js';
-import { cursorTime, done, id, idParams, listOf, paging } from '../../http/shapes.js';
+import { cursorTime, listOf, paging } from '../../http/paging.js';
+import { done, id, idParams } from '../../http/shapes.js';
 import { personShape } from '../account/shapes.js';
 import {
   acceptRequest,

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { afterCommit, inTransaction } from '../../database/transaction.js';
-import { announceCircleChange } from '../circle/pairs.js';
+import { findUser } from '../account/users.js';
+import { announceCircleChange } from '../circle/announce.js';
 
 /** Tells the open apps that may show the user in a circle, a chat or a Circle feed to reload. */
 async function announceDeparture(context, id) {
@@ -33,5 +34,5 @@ export const requestDeletion = (outer, { id }) =>
 
     await afterCommit(context, ({ realtime }) => realtime.disconnect(id));
     await afterCommit(context, (committed) => announceDeparture(committed, id));
-    return db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+    return findUser(context, id);
   });

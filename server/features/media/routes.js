@@ -5,7 +5,7 @@ import { DAY } from '../../../rules/time.js';
 import { refuse as refuseRequest } from '../../http/errors.js';
 import { defineRefusals } from '../../http/refusals.js';
 import { idParams } from '../../http/shapes.js';
-import { spendQuota } from '../auth/quotas.js';
+import { withinRateLimit } from '../auth/quotas.js';
 import { authenticateRequest } from '../auth/sessions.js';
 import { findMedia, isPublic, mayOpen } from './access.js';
 import { mediaShape, withoutName } from './shapes.js';
@@ -66,7 +66,7 @@ export default async function mediaRoutes(app) {
 
   async function receive(request) {
     const { user, query } = request;
-    if (context.settings.rateLimits && !(await spendQuota(context, uploads, user.id))) {
+    if (!(await withinRateLimit(context, uploads, user.id))) {
       throw refuse.tooManyUploads();
     }
     const part = await request.file().catch(() => null);

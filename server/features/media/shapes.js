@@ -15,10 +15,12 @@ export const mediaShape = z.object({
   createdAt: z.date(),
 });
 
+export const thumbnailUrl = (id) => `/media/${id}/thumbnail`;
+
 export const presentMedia = (row) => ({
   ...row,
   url: `/media/${row.id}`,
-  thumbnailUrl: row.kind === 'image' ? `/media/${row.id}/thumbnail` : null,
+  thumbnailUrl: row.kind === 'image' ? thumbnailUrl(row.id) : null,
 });
 
 /** For an image that anyone may see. The name that it was uploaded under could be a client's. */

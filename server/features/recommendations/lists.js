@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { later } from '../../../rules/time.js';
+import { newestFirst } from '../../database/newest-first.js';
 import { person } from '../account/users.js';
 import { acceptedQuote, chatted } from './evidence.js';
 import { PENDING_LIFE, TRUSTED_ACCOUNT_AGE, waitingFor } from './verification.js';
@@ -54,15 +55,8 @@ export const ownActiveRecommendations = (context, viewer, professionalIds) =>
   );
 
 /** Newest first, in every state. `after` is `[createdAt, id]`. */
-export const ownRecommendations = (context, viewer, { count, after }) =>
-  read(
-    viewer,
-    selectOwn(context, viewer)
-      .$if(Boolean(after), (query) => query.where(sql`(r.created_at, r.id) < (${sql.join(after)})`))
-      .orderBy('r.createdAt', 'desc')
-      .orderBy('r.id', 'desc')
-      .limit(count),
-  );
+export const ownRecommendations = (context, viewer, range) =>
+  read(viewer, selectOwn(context, viewer).$call(newestFirst('r.createdAt', 'r.id', range)));
 
 /** The circle's first, then newest first. `after` is `[inCircle, createdAt, authorId]`. */
 export function recommendationsFor(context, viewer, professionalId, { count, after }) {

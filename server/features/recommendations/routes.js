@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { categoryIds } from '../../../rules/categories.js';
 import { recommendationInput } from '../../../rules/input/recommendation.js';
+import { cursorTime, listOf, page, paging, rowsFor } from '../../http/paging.js';
 import { defineRefusals } from '../../http/refusals.js';
-import { cursorTime, id, idParams, listOf, page, paging } from '../../http/shapes.js';
+import { id, idParams } from '../../http/shapes.js';
 import { personShape } from '../account/shapes.js';
 import { person } from '../account/users.js';
 import { loadCards } from '../discovery/cards.js';
@@ -23,7 +24,6 @@ const refuse = defineRefusals({
 
 const response = { 200: recommendationShape };
 const listWithCards = listOf(recommendationShape.extend({ professional: cardShape.nullable() }));
-const range = ({ limit, cursor }) => ({ count: limit + 1, after: cursor });
 
 export default async function recommendationRoutes(app) {
   const { context } = app;
@@ -68,7 +68,7 @@ export default async function recommendationRoutes(app) {
     },
     async ({ user, query }) => {
       const viewer = viewerOf(user);
-      const rows = await ownRecommendations(context, viewer, range(query));
+      const rows = await ownRecommendations(context, viewer, rowsFor(query));
       return withCards(
         viewer,
         page(rows, query.limit, (last) => [last.createdAt, last.id]),
@@ -89,7 +89,7 @@ export default async function recommendationRoutes(app) {
     async ({ user, params, query }) => {
       const viewer = viewerOf(user);
       await requireProfessional(context, viewer, params.id);
-      const rows = await recommendationsFor(context, viewer, params.id, range(query));
+      const rows = await recommendationsFor(context, viewer, params.id, rowsFor(query));
       return page(rows, query.limit, (last) => [last.inCircle, last.createdAt, last.authorId]);
     },
   );
@@ -113,7 +113,7 @@ export default async function recommendationRoutes(app) {
         .executeTakeFirst();
       if (!friend) throw refuse.notInCircle();
       const viewer = viewerOf(user);
-      const rows = await recommendationsBy(context, viewer, friend.id, range(query));
+      const rows = await recommendationsBy(context, viewer, friend.id, rowsFor(query));
       const list = await withCards(
         viewer,
         page(rows, query.limit, (last) => [last.category, last.professionalId]),

@@ -3,7 +3,7 @@ import { spamReason, textFingerprint } from '../../../rules/spam.js';
 import { inTransaction } from '../../database/transaction.js';
 import { refuse as refuseGenerally } from '../../http/errors.js';
 import { defineRefusals } from '../../http/refusals.js';
-import { requireOnboarded } from '../account/users.js';
+import { lockUser, requireOnboarded } from '../account/users.js';
 import { sha256 } from '../auth/hashes.js';
 import { viewerOf } from '../discovery/viewer.js';
 import { storedWords } from '../discovery/words.js';
@@ -66,12 +66,7 @@ export const recommend = (outer, author, { professionalId, serviceName, text, hi
     if (!service) throw refuse.serviceUnknown();
 
     // Two taps at once then replace each other in turn.
-    await db
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', author.id)
-      .forNoKeyUpdate()
-      .execute();
+    await lockUser(context, author.id);
     await withdrawWhere(context, author, { professionalId });
     const { id } = await db
       .insertInto('recommendations')

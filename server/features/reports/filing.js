@@ -4,7 +4,7 @@ import { DAY } from '../../../rules/time.js';
 import { inTransaction } from '../../database/transaction.js';
 import { refuse as refuseGenerally } from '../../http/errors.js';
 import { defineRefusals } from '../../http/refusals.js';
-import { spendQuota } from '../auth/quotas.js';
+import { withinRateLimit } from '../auth/quotas.js';
 import { viewerOf } from '../discovery/viewer.js';
 
 const reportQuota = { name: 'reports', limit: limits.reportsPerDay, window: DAY };
@@ -40,12 +40,12 @@ const targets = {
 /** Reporting the same thing again rewords the first report. */
 export const fileReport = (outer, user, { kind, targetId, ...complaint }) =>
   inTransaction(outer, async (context) => {
-    const { db, clock, log, settings } = context;
+    const { db, clock, log } = context;
     const { column, find } = targets[kind];
     const [target] = (await find(user, targetId).execute(db)).rows;
     if (!target) throw refuseGenerally.notFound();
     if (target.authorId === user.id) throw refuse.ownContent();
-    if (settings.rateLimits && !(await spendQuota(context, reportQuota, user.id))) {
+    if (!(await withinRateLimit(context, reportQuota, user.id))) {
       throw refuse.tooManyReports();
     }
     const { id } = await db

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { saveInput } from '../../../rules/input/saved.js';
-import { cursorTime, done, id, listOf, page, paging } from '../../http/shapes.js';
+import { cursorTime, listOf, page, paging, rowsFor } from '../../http/paging.js';
+import { done, id } from '../../http/shapes.js';
 import { removeSaved, savedRows, saveProfessional, withProfessionals } from './saved.js';
 import { savedParams, savedShape } from './shapes.js';
 
@@ -18,9 +19,9 @@ export default async function savedRoutes(app) {
         response: { 200: listOf(savedShape) },
       },
     },
-    async ({ user, query: { limit, cursor } }) => {
-      const rows = await savedRows(context, user, { count: limit + 1, after: cursor });
-      const { items, nextCursor } = page(rows, limit, (last) => [
+    async ({ user, query }) => {
+      const rows = await savedRows(context, user, rowsFor(query));
+      const { items, nextCursor } = page(rows, query.limit, (last) => [
         last.savedAt,
         last.professionalId,
       ]);

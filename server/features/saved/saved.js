@@ -1,7 +1,10 @@
 import { sql } from 'kysely';
 import { limits } from '../../../rules/limits.js';
+import { newestFirst } from '../../database/newest-first.js';
 import { inTransaction } from '../../database/transaction.js';
 import { defineRefusals } from '../../http/refusals.js';
+import { lockUser } from '../account/users.js';
+import { reachableBy } from '../blocks/conditions.js';
 import { viewerOf } from '../discovery/viewer.js';
 import { loadProfiles } from '../professionals/profiles.js';
 import { refuse as refuseProfile } from '../professionals/records.js';
@@ -15,17 +18,12 @@ const refuse = defineRefusals({
 });
 
 /** Newest first. `after` is the `[savedAt, professionalId]` of the row before the first. */
-export function savedRows({ db }, user, { count, after }) {
+export function savedRows({ db }, user, range) {
   return db
     .selectFrom('savedPros')
     .selectAll()
     .where('userId', '=', user.id)
-    .$if(Boolean(after), (query) =>
-      query.where(sql`(saved_at, professional_id) < (${after[0]}, ${after[1]})`),
-    )
-    .orderBy('savedAt', 'desc')
-    .orderBy('professionalId', 'desc')
-    .limit(count)
+    .$call(newestFirst('savedAt', 'professionalId', range))
     .execute();
 }
 
@@ -37,12 +35,7 @@ const namesOfUnpublished = ({ db }, user, ids) =>
     .select(['p.id', 'p.category', 'owner.displayName'])
     .where('p.id', '=', sql`any(${ids}::uuid[])`)
     .where('p.published', '=', false)
-    .where('owner.status', '=', 'active')
-    .where(
-      'owner.id',
-      'not in',
-      db.selectFrom('barred').select('otherId').where('userId', '=', user.id),
-    )
+    .where(reachableBy(user.id, 'owner'))
     .execute();
 
 /** Each row with as much of its professional as the user may see now. */
@@ -89,7 +82,7 @@ export const saveProfessional = (outer, user, professionalId, { note, savedAt })
     const { db, clock } = context;
     const key = { userId: user.id, professionalId };
     // One save at a time for each user, so that the limit holds.
-    await db.selectFrom('users').select('id').where('id', '=', user.id).forNoKeyUpdate().execute();
+    await lockUser(context, user.id);
 
     const existing = await db
       .updateTable('savedPros')
