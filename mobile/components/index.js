@@ -9,7 +9,6 @@ export { Fact, Facts } from './Facts';
 export { goBack, Header, Wordmark } from './Header';
 export { Icon, IconDisc } from './Icon';
 export { Notice } from './Notice';
-export { OfflineBanner } from './OfflineBanner';
 export { PagedList } from './PagedList';
 export { ErrorState, QueryState, RefetchNotice } from './QueryState';
 export { RadioList } from './RadioList';

@@ -29,7 +29,7 @@ export const withIdentifier = (field, others = {}) =>
       return { ...input, [field]: parsed };
     });
 
-export const oneTimeCode = z
+const oneTimeCode = z
   .string()
   .overwrite((typed) => typed.normalize('NFKC').replace(/[\s\p{Cf}-]/gu, ''))
   .refine((code) => /^\d{6}$/.test(code), problem('Enter the 6 digits.', 'Gib die 6 Ziffern ein.'));
@@ -40,7 +40,7 @@ export const verifyCodeInput = withIdentifier('identifier', { code: oneTimeCode 
 export const requestPhoneCodeInput = withIdentifier('phone');
 export const verifyPhoneInput = withIdentifier('phone', { code: oneTimeCode });
 
-export const displayName = line({ min: 1, max: limits.displayName });
+const displayName = line({ min: 1, max: limits.displayName });
 export const nameInput = z.object({ displayName });
 
 export const notificationSwitches = z.object({

@@ -9,7 +9,7 @@ export const MAX_SEQ = 2 ** 31 - 1;
 
 export const conversationInput = z.object({ professionalId: id });
 
-export const messageText = text({ max: limits.message });
+const messageText = text({ max: limits.message });
 
 /** `id` is made by the sender, so that the server knows a message that comes twice. */
 export const messageInput = z

@@ -2,7 +2,7 @@ import { foldedWords } from '../fold.js';
 import { vocabulary } from './vocabulary/index.js';
 
 /** How strongly each kind of entry speaks for its category. */
-export const weights = { trade: 10, clear: 6, specialities: 6, hints: 2 };
+const weights = { trade: 10, clear: 6, specialities: 6, hints: 2 };
 
 // A phrase outweighs its words, so that "move a piano" is not a music lesson.
 const PHRASE_BONUS = 3;

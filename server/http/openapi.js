@@ -3,7 +3,7 @@ import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { errorShape } from './shapes.js';
 
-export const { version } = createRequire(import.meta.url)('../../package.json');
+const { version } = createRequire(import.meta.url)('../../package.json');
 
 function transform({ schema, route, ...rest }) {
   const documented = {

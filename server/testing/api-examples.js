@@ -25,7 +25,7 @@ const asPro = () => ({ as: 'pro' });
  * A call that succeeds in a `livedInWorld`, for each operation that takes input: its `params`,
  * `query` and `body`, and whom it is made `as` if not the owner.
  */
-export const examples = {
+const examples = {
   'POST /auth/request-code': () => ({ body: { identifier: newPhone(), region: 'DE' } }),
   'POST /auth/verify': ({ owner }) => withCode(owner, '/auth/request-code', 'identifier'),
   'POST /auth/refresh': session,

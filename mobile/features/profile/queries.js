@@ -6,7 +6,7 @@ import { api } from '../../platform/api';
 import { savedQuery, useSavedProfile } from '../saved/queries';
 
 export const feedKey = ['feed'];
-export const professionalsKey = ['professionals'];
+const professionalsKey = ['professionals'];
 export const recommendationsKey = ['recommendations'];
 
 const previewKey = (id) => ['professional-preview', id];

@@ -27,7 +27,7 @@ const points = (circle, local) =>
  *
  * `after` is `{ trustScore, distanceMm, id, seen }`, the last row of the page before.
  */
-export function rankingQuery(viewer, filters, { count, after }) {
+function rankingQuery(viewer, filters, { count, after }) {
   const isLocalMode = filters.mode === 'local';
   const batchSize = opaque(Math.ceil(FIRST_BATCH_FACTOR * (count + (after?.seen ?? 0))), 'bigint');
   const wanted = passesFilters(viewer, filters);
