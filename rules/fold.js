@@ -33,6 +33,9 @@ export const foldedWords = (text) =>
     .replace(ideograph, ' $& ')
     .match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? [];
 
+/** One slip turns a shorter word into too many others. */
+export const SHORTEST_WITH_TYPO = 4;
+
 const LATIN = 'abcdefghijklmnopqrstuvwxyz';
 
 /** Every spelling that one slip (a letter dropped, added, changed or swapped) leads to. */

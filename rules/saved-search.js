@@ -1,8 +1,6 @@
 import { categoryById, categoryIds } from './categories.js';
-import { foldedWords, oneEditAway } from './fold.js';
+import { foldedWords, oneEditAway, SHORTEST_WITH_TYPO } from './fold.js';
 import { parseQuery } from './search/query.js';
-
-const SHORTEST_WORD_WITH_TYPOS = 4;
 
 // Folding costs far more than matching, so each row is folded once.
 const foldedRows = new WeakMap();
@@ -23,7 +21,7 @@ export const prepareSearch = (rows) => rows.forEach(wordsOf);
 const startsAWord = (typed) => (words) => words.some((word) => word.startsWith(typed));
 
 function allowingTypos(typed) {
-  const spellings = new Set(typed.length < SHORTEST_WORD_WITH_TYPOS ? [] : oneEditAway(typed));
+  const spellings = new Set(typed.length < SHORTEST_WITH_TYPO ? [] : oneEditAway(typed));
   return (words) => words.some((word) => word.startsWith(typed) || spellings.has(word));
 }
 

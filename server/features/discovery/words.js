@@ -1,11 +1,9 @@
 import { sql } from 'kysely';
 import { opaque } from '../../database/prepared.js';
-import { foldedWords, oneEditAway } from '../../../rules/fold.js';
+import { foldedWords, oneEditAway, SHORTEST_WITH_TYPO } from '../../../rules/fold.js';
 import { indexWords } from '../../../rules/search/query.js';
 
 const LONGEST_WORD = 40;
-// One letter changes a shorter word into too many others.
-const SHORTEST_WITH_TYPO = 4;
 
 const clip = (word) => [...word].slice(0, LONGEST_WORD).join('');
 

@@ -1,8 +1,7 @@
+import { SHORTEST_WITH_TYPO } from '../../../rules/fold.js';
 import { nameKeys } from './name-keys.js';
 import { startingOneSlipFrom, startingWith, wholeTexts } from './prefix-ranges.js';
 import { nameKindPoints } from './ranking.js';
-
-export const SHORTEST_WITH_TYPO = 4;
 
 // After three letters the user is most likely still typing, so a whole name counts for less.
 const unfinishedPoints = (key) => (key.length <= 3 ? -0.5 : -1.5);
