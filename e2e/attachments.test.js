@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import { startChat } from '../server/testing/chat.js';
 import { heic, pdf, picture, zip } from '../server/testing/files.js';
 import { eventually, startApp, visit } from './support/app.js';
-import { button, mark, openChat, type } from './support/chat.js';
+import { mark, openChat, type } from './support/chat.js';
+import { button } from './support/controls.js';
 
 const { server, open } = await startApp();
 

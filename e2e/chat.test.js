@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { DAY } from '../rules/time.js';
 import { say, sendOffer, startChat } from '../server/testing/chat.js';
 import { eventually, startApp } from './support/app.js';
-import { button, composer, mark, openChat, type } from './support/chat.js';
+import { composer, mark, openChat, type } from './support/chat.js';
+import { button } from './support/controls.js';
 
 const { server, open } = await startApp();
 

@@ -4,8 +4,7 @@ import { formatInviteCode } from '../rules/invite-code.js';
 import { circleOf, signUpAll } from '../server/testing/circle.js';
 import { newEmail } from '../server/testing/people.js';
 import { startApp } from './support/app.js';
-import { button } from './support/discovery.js';
-import { field } from './support/sign-in.js';
+import { button, field } from './support/controls.js';
 
 const { server, open } = await startApp();
 

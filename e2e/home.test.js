@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually, startApp } from './support/app.js';
-import { button, card, cards, listedNames, newTown, service } from './support/discovery.js';
+import { button } from './support/controls.js';
+import { card, cards, listedNames, newTown, service } from './support/discovery.js';
 
 const { server, open } = await startApp();
 

@@ -5,7 +5,7 @@ import { noReceipts } from '../server/gateways/receipts.js';
 import { picture } from '../server/testing/files.js';
 import { fillGallery } from '../server/testing/gallery.js';
 import { startApp, visit } from './support/app.js';
-import { button } from './support/discovery.js';
+import { button } from './support/controls.js';
 
 const { server, open } = await startApp();
 

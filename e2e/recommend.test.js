@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { DAY } from '../rules/time.js';
 import { newEmail } from '../server/testing/people.js';
 import { eventually, startApp, visit } from './support/app.js';
-import { button, card, cards, newTown, service } from './support/discovery.js';
+import { button } from './support/controls.js';
+import { card, cards, newTown, service } from './support/discovery.js';
 
 const { server, open } = await startApp();
 

@@ -4,8 +4,9 @@ import { LOOPBACK_CODE } from '../server/settings.js';
 import { say } from '../server/testing/chat.js';
 import { newEmail, newPhone } from '../server/testing/people.js';
 import { eventually, startApp, visit } from './support/app.js';
-import { button, card } from './support/discovery.js';
-import { choosePlace, field, signInAs } from './support/sign-in.js';
+import { button, field } from './support/controls.js';
+import { card } from './support/discovery.js';
+import { choosePlace, signInAs } from './support/sign-in.js';
 
 const { server, open } = await startApp();
 

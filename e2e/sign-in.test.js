@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import { sampleTown } from '../server/sample/accounts.js';
 import { picture } from '../server/testing/files.js';
 import { startApp } from './support/app.js';
-import { button } from './support/discovery.js';
-import { askForCode, choosePhoto, choosePlace, field, signInAs } from './support/sign-in.js';
+import { button, field } from './support/controls.js';
+import { askForCode, choosePhoto, choosePlace, signInAs } from './support/sign-in.js';
 
 // The demo's settings, without its town: each test makes its own people.
 const { server, open } = await startApp({ mode: 'demo', settings: { rateLimits: false } });

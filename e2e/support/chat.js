@@ -1,6 +1,6 @@
-export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { button, field } from './controls.js';
 
-export const composer = (page) => page.getByRole('textbox', { name: 'Message', exact: true });
+export const composer = (page) => field(page, 'Message');
 
 /** The clock or ticks on one's own messages: Pending, Delivered, Read or Not sent. */
 export const mark = (page, name) => page.getByRole('img', { name, exact: true });

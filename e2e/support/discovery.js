@@ -29,9 +29,6 @@ export function newTown(server) {
 
 export const service = (name, price, unit = 'fixed') => ({ name, price, currency: 'EUR', unit });
 
-export const button = (scope, name) =>
-  scope.getByRole('button', { name, exact: typeof name === 'string' });
-
 export const cards = (page) => page.getByTestId('professional-card').filter({ visible: true });
 
 export const card = (page, name) => cards(page).filter({ hasText: name });

@@ -1,7 +1,5 @@
 import { LOOPBACK_CODE } from '../../server/settings.js';
-import { button } from './discovery.js';
-
-export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+import { button, field } from './controls.js';
 
 export async function askForCode(page, identifier) {
   await field(page, 'Phone number or e-mail').fill(identifier);
