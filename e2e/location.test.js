@@ -173,6 +173,9 @@ describe('the map', () => {
     assert.equal(await page.evaluate(() => window.L), undefined, 'Leaflet waits for the first map');
     await button(page, 'Show map').click();
     await map(page).getByText('Coimbra').waitFor();
+    // Both lie under a marker, and are named beside it.
+    await map(page).getByText('Lisbon', { exact: true }).waitFor();
+    await map(page).getByText('Porto', { exact: true }).waitFor();
 
     await button(map(page), '3 professionals, with picks from your circle').click();
     await button(map(page), 'Nuno Near, Plumbing, recommended in your circle').click();

@@ -1,5 +1,12 @@
 import fc from 'fast-check';
-import { boundsOf, cameraFitting, lngNear, wrapLng, wrappedBounds } from '../features/map/camera';
+import {
+  boundsOf,
+  cameraFitting,
+  drawnAt,
+  lngNear,
+  wrapLng,
+  wrappedBounds,
+} from '../features/map/camera';
 import { clusterPins, groupsInView, openCluster } from '../features/map/clusters';
 
 const size = { width: 358, height: 420 };
@@ -39,16 +46,31 @@ test('the fitted view holds every pin, each counted once', () => {
   });
 });
 
+test('no marker covers another, at any zoom', () => {
+  forAllTowns((pins) => {
+    const tree = clusterPins(pins);
+    const fitted = cameraFitting(pins, size);
+    for (const zoom of [0, 0.25, 0.5, 0.75].map((less) => fitted.zoom - less)) {
+      const spots = groupsInView(tree, { ...fitted, zoom }, size).map((at) => drawnAt(at, zoom));
+      const gaps = spots.flatMap((a, at) =>
+        spots.slice(0, at).map((b) => Math.hypot(a.x - b.x, a.y - b.y)),
+      );
+      expect(Math.min(...gaps)).toBeGreaterThan(44);
+    }
+  });
+});
+
 test('tapping clusters always ends at pins or a list, and reaches everyone', () => {
   forAllTowns((pins) => {
     const tree = clusterPins(pins);
     const reached = new Set();
     const tapped = new Set();
     function tapAll(camera) {
-      for (const { id, pin, clusterId } of groupsInView(tree, camera, size)) {
-        if (tapped.has(id)) continue;
-        tapped.add(id);
-        const opened = pin ? { pins: [pin] } : openCluster(tree, clusterId, size);
+      for (const group of groupsInView(tree, camera, size)) {
+        const { id, pin } = group;
+        if (tapped.has(`${id} ${camera.zoom}`)) continue;
+        tapped.add(`${id} ${camera.zoom}`);
+        const opened = pin ? { pins: [pin] } : openCluster(tree, group, { camera, size });
         opened.pins?.forEach((member) => reached.add(member.id));
         if (!opened.camera) continue;
         expect(opened.camera.zoom).toBeGreaterThan(camera.zoom);

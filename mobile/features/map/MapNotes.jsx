@@ -17,6 +17,7 @@ function Key({ swatch, children }) {
 export function MapNotes({ count, capped, emptyText }) {
   const { t } = useTranslation('map');
   const note = capped ? t('capped', { count }) : count === 0 && emptyText;
+  if (count === 0 && !note) return null;
   return (
     <View pointerEvents="none" className="absolute left-3 right-16 top-3 items-start">
       <Card padded={false} className="gap-1 px-3 py-1.5">

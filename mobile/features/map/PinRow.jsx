@@ -30,11 +30,13 @@ export function PinRow({ pin, onOpen }) {
         <Text variant="secondary">
           {categoryName(pin.category)} · {distanceText(pin.distanceKm)}
         </Text>
-        <Text variant="caption" weight="medium" tone={isFriendsPick ? 'brand' : 'body'}>
-          {isFriendsPick
-            ? t('inCircle', { count: pin.circleCount })
-            : t('locals', { count: pin.localCount })}
-        </Text>
+        {(isFriendsPick || pin.localCount > 0) && (
+          <Text variant="caption" weight="medium" tone={isFriendsPick ? 'brand' : 'body'}>
+            {isFriendsPick
+              ? t('inCircle', { count: pin.circleCount })
+              : t('locals', { count: pin.localCount })}
+          </Text>
+        )}
       </View>
       <Icon name="chevron-forward" size={18} />
     </Tappable>

@@ -63,7 +63,7 @@ function Results({ view, pins, capped, emptyText, center, onBoundsChange }) {
             Math.min(MINI_CARD_REACH, size.height - 30),
           ),
         }
-      : openCluster(tree, group.clusterId, size);
+      : openCluster(tree, group, view);
     if (next.camera) view.moveTo(next.camera);
     if (next.pins) setOneSpot(next.pins);
   }

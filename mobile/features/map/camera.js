@@ -27,6 +27,12 @@ export const clampZoom = (zoom) => clamp(zoom, MIN_ZOOM, MAX_ZOOM);
 export const pointsPerKm = ({ lat, zoom }) =>
   worldSize(zoom) / (EQUATOR_KM * Math.cos(radians(lat)));
 
+/** Where a point is drawn on the whole map, in points east and north of 0, 0. */
+export const drawnAt = ({ lat, lng }, zoom) => ({
+  x: (lng / 360) * worldSize(zoom),
+  y: northing(lat) * worldSize(zoom),
+});
+
 export function boundsOf({ lat, lng, zoom }, { width, height }) {
   const halfWidth = (180 * width) / worldSize(zoom);
   const halfHeight = height / 2 / worldSize(zoom);

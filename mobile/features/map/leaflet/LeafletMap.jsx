@@ -6,7 +6,8 @@ import * as L from 'leaflet';
 import { useEffect, useRef, useState } from 'react';
 import { MAX_ZOOM, MIN_ZOOM } from '../camera';
 import { LeafletMarker } from './LeafletMarker';
-import { drawLand, drawNames, drawRings } from './scenery';
+import { drawNames } from './names';
+import { drawLand, drawRings } from './scenery';
 import { useLatest } from './useLatest';
 
 const show = (map, { lat, lng, zoom }) => map.setView([lat, lng], zoom, { animate: false });
