@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
 import { ResultsMap } from '../map/ResultsMap';
@@ -7,7 +8,8 @@ import { useHome } from '../places/useHome';
 // Every pin is on the device already, so moving the map needs nothing loaded.
 const ignoreBounds = () => {};
 
-export function SavedMap({ rows }) {
+export function SavedMap({ rows, searchText }) {
+  const { t } = useTranslation('saved');
   const { lat, lng } = useHome();
   const pins = useMemo(() => rows.map((row) => row.professional), [rows]);
   return (
@@ -16,7 +18,8 @@ export function SavedMap({ rows }) {
         pins={pins}
         center={{ lat, lng }}
         fitTo={pins}
-        fitKey={pins.length}
+        fitKey={searchText}
+        emptyText={t('noMatch.title')}
         onBoundsChange={ignoreBounds}
       />
     </View>

@@ -150,7 +150,7 @@ export function SavedScreen() {
         </View>
       )}
       {onMap ? (
-        <SavedMap rows={reachable} />
+        <SavedMap rows={reachable} searchText={searchText} />
       ) : (
         <SavedList
           // What was saved offline shows even if the list itself has never loaded.
