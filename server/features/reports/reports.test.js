@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import { after, test } from 'node:test';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { acceptTasks } from '../../operator/control.js';
 import { listenAs, say, sendOffer, startChat } from '../../testing/chat.js';
 import { signUpAll } from '../../testing/circle.js';
 import { uploadPhoto } from '../../testing/files.js';
+import { runCommand } from '../../testing/process.js';
 import { startTestServer } from '../../testing/server.js';
 import { listReports, takeDownReported } from './review.js';
 
@@ -17,11 +15,10 @@ const server = await startTestServer({
 });
 after(() => server.close());
 
-const cli = fileURLToPath(new URL('../../cli.js', import.meta.url));
-
 async function goodwordReports(...args) {
-  const options = { env: { PATH: process.env.PATH, ...server.env } };
-  return (await promisify(execFile)(process.execPath, [cli, 'reports', ...args], options)).stdout;
+  const { code, stdout, stderr } = await runCommand(['reports', ...args], server.env);
+  assert.equal(code, 0, stderr);
+  return stdout;
 }
 
 const report = (person, kind, { id }, more) =>
@@ -50,7 +47,9 @@ test('a reported message reaches the operator, who takes it down while the serve
   assert.deepEqual(items, [{ ...message, kind: 'erased', text: '', media: null }]);
   assert.deepEqual(await heard('message:new'), items);
   assert.equal((await seeker.request('GET', photo.url)).status, 404);
-  await assert.rejects(goodwordReports('dismiss', '999'), { code: 1, stderr: /no report 999/ });
+  const unknown = await runCommand(['reports', 'dismiss', '999'], server.env);
+  assert.equal(unknown.code, 1);
+  assert.match(unknown.stderr, /no report 999/);
 });
 
 test('taking a quote down removes its answer too', async () => {
