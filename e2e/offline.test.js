@@ -13,6 +13,8 @@ const card = (page, name) => page.getByRole('button', { name: new RegExp(`^${nam
 const banner = (page, age) =>
   page.getByRole('status').filter({ hasText: 'Offline' }).getByText(age);
 const storedKeys = (page) => page.evaluate(() => Object.keys(localStorage));
+const unsentKeys = async (page) =>
+  (await storedKeys(page)).filter((key) => key.includes(':outbox:'));
 
 /** Ana's browser after one visit to Home. She has opened neither Saved nor a profile. */
 async function returningUser(options) {
@@ -102,6 +104,50 @@ test('edits made offline survive a restart and sync in order', async () => {
     assert.deepEqual(await notesOnServer(ana), { 'Eli Sparks': 'Second thought' }),
   );
   await page.getByText('Not synced yet').waitFor({ state: 'detached' });
+});
+
+test('a note outlasts a run of server faults, and never overwrites a newer one', async () => {
+  const { page, ana } = await returningUser();
+  await button(page, 'Save Eli Sparks').click();
+  await eventually(async () => assert.ok('Eli Sparks' in (await notesOnServer(ana))));
+  await page.route('**/saved/*', (route) =>
+    route.request().postData()?.includes('Unlucky')
+      ? route.fulfill({ status: 500, json: { code: 'internal', message: 'It broke.' } })
+      : route.continue(),
+  );
+  await openTab(page, 'Saved');
+  await writeNote(page, 'Pat Plumber', 'Unlucky, and kept');
+  await writeNote(page, 'Eli Sparks', 'Unlucky, and replaced');
+  await writeNote(page, 'Eli Sparks', 'Newer');
+  await eventually(async () => assert.equal((await notesOnServer(ana))['Eli Sparks'], 'Newer'));
+  await savedRow(page, 'Pat Plumber').getByText('Unlucky, and kept').waitFor();
+  await savedRow(page, 'Eli Sparks').getByText('Not synced yet').waitFor({ state: 'detached' });
+
+  await page.unroute('**/saved/*');
+  await page.reload();
+  await eventually(async () => assert.deepEqual(await unsentKeys(page), []));
+  assert.deepEqual(await notesOnServer(ana), {
+    'Pat Plumber': 'Unlucky, and kept',
+    'Eli Sparks': 'Newer',
+  });
+});
+
+test('a second tab does not send an old note over a newer one', async () => {
+  const { page, ana } = await returningUser();
+  await page.route(isApi, (route) => route.abort());
+  await openTab(page, 'Saved');
+  await writeNote(page, 'Pat Plumber', 'Old');
+  const lateTab = await page.context().newPage();
+  await lateTab.route(isApi, (route) => route.abort());
+  await visit(lateTab, '/saved');
+  await lateTab.getByText('Not synced yet').waitFor();
+
+  await writeNote(page, 'Pat Plumber', 'New');
+  await page.unroute(isApi);
+  await eventually(async () => assert.deepEqual(await unsentKeys(page), []));
+  await lateTab.unroute(isApi);
+  await lateTab.getByText('Not synced yet').waitFor({ state: 'detached' });
+  assert.deepEqual(await notesOnServer(ana), { 'Pat Plumber': 'New' });
 });
 
 test('a corrupt cache is dropped, not fatal', async () => {

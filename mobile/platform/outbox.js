@@ -4,7 +4,7 @@ import { localError } from './api-error';
 import { newId } from './ids';
 import { onForeground, onReconnect } from './reachability';
 import { useAccount } from './session-state';
-import { accountPrefix, keysUnder, readJson, removeKeys, writeJson } from './storage';
+import { accountPrefix, isStored, keysUnder, readJson, removeKeys, writeJson } from './storage';
 
 const handlers = new Map();
 
@@ -27,10 +27,18 @@ const deviceStorage = (prefix) => ({
   remove: (id) => removeKeys([prefix + id]),
 });
 
+// Browser tabs share what is stored, so they take turns, and skip what another has sent.
+const inTurnWithOtherTabs = (name, task) =>
+  globalThis.navigator?.locks ? navigator.locks.request(name, task) : task();
+
 export async function openOutbox(account) {
+  const prefix = outboxPrefix(account.id);
   const outbox = await createOutbox({
-    storage: deviceStorage(outboxPrefix(account.id)),
-    send: ({ kind, payload }) => handlers.get(kind).send(payload, account),
+    storage: deviceStorage(prefix),
+    send: ({ id, kind, payload }) =>
+      inTurnWithOtherTabs(prefix, async () => {
+        if (await isStored(prefix + id)) await handlers.get(kind).send(payload, account);
+      }),
     onRefused: (entry) => handlers.get(entry.kind).onRefused?.(entry, account),
   });
   const subscriptions = [onReconnect(outbox.flush), onForeground(outbox.flush)];

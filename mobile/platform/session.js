@@ -97,6 +97,8 @@ export const signIn = ({ accessToken, refreshToken, user }) =>
       return erase(user.id);
     }
     const tokens = { userId: user.id, accessToken, refreshToken };
+    // Another tab may have signed somebody in meanwhile, whose screens must not stay.
+    if (currentAccount()) await leave({ phase: 'starting' });
     await writeTokens(tokens);
     await enter(tokens, user);
     setMe(user);
@@ -104,7 +106,8 @@ export const signIn = ({ accessToken, refreshToken, user }) =>
 
 /** True if nothing is unsent, or the user agrees to lose it. */
 export async function confirmLosingUnsent() {
-  const count = currentAccount()?.outbox.entries().length;
+  // What is stored counts, since another browser tab may have added to it.
+  const { length: count } = await keysUnder(outboxPrefix(currentAccount()?.id));
   if (!count) return true;
   return confirm({
     title: i18n.t('unsent.title'),

@@ -12,6 +12,8 @@ export async function readJson(key) {
   }
 }
 
+export const isStored = async (key) => (await AsyncStorage.getItem(key)) !== null;
+
 export const writeJson = (key, value) => AsyncStorage.setItem(key, JSON.stringify(value));
 
 export async function keysUnder(prefix) {

@@ -1,5 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { registerOutboxHandler } from '../../platform/outbox';
+import { useAccount } from '../../platform/session-state';
 import { useSocketEvent } from '../../platform/socket';
 import { toast } from '../../platform/toast';
 import { SAVED_CHANGE, savedQuery } from './queries';
@@ -17,16 +19,33 @@ async function storeRow(queryClient, { professionalId, row }) {
   if (!data || wasFetching) queryClient.invalidateQueries({ queryKey });
 }
 
-async function send({ type, professionalId, note, savedAt }, { api, queryClient, cacheStored }) {
+const isSetAside = ({ kind, refusal }) => kind === SAVED_CHANGE && refusal !== null;
+
+// Sent after a newer change to the same professional, an older one would undo it.
+function discardOvertaken(outbox, change) {
+  const entries = outbox.entries();
+  const position = entries.findIndex(({ payload }) => payload === change);
+  const overtaken = entries.filter(
+    (entry, at) =>
+      at < position && isSetAside(entry) && entry.payload.professionalId === change.professionalId,
+  );
+  return Promise.all(overtaken.map(({ id }) => outbox.discard(id)));
+}
+
+async function send(change, { api, outbox, queryClient, cacheStored }) {
+  const { type, professionalId, note, savedAt } = change;
   const path = `/saved/${professionalId}`;
   if (type === 'remove') await api.delete(path);
   const row = type === 'remove' ? null : await api.put(path, { note, savedAt });
+  await discardOvertaken(outbox, change);
   await storeRow(queryClient, { professionalId, row });
   // The change leaves the outbox next, so the list must be on the device by then.
   await cacheStored();
 }
 
 function onRefused({ id, refusal }, { outbox }) {
+  // A fault of the server's is no reason to lose a note: it stays, shown as not synced.
+  if (refusal.code === 'internal') return;
   outbox.discard(id);
   toast(refusal.message);
 }
@@ -36,6 +55,11 @@ registerOutboxHandler(SAVED_CHANGE, { send, onRefused });
 /** Keeps Saved loaded, and in step with the user's other devices, whichever screen is open. */
 export function useSavedSync() {
   const queryClient = useQueryClient();
-  useQuery({ ...savedQuery, notifyOnChangeProps: [] });
+  const { outbox } = useAccount();
+  const { dataUpdatedAt } = useQuery(savedQuery);
+  // A fresh list shows that the server works again.
+  useEffect(() => {
+    for (const { id } of outbox.entries().filter(isSetAside)) outbox.retry(id);
+  }, [outbox, dataUpdatedAt]);
   useSocketEvent('saved:changed', (change) => storeRow(queryClient, change));
 }
