@@ -49,3 +49,5 @@ export const categories = [
 export const categoryIds = categories.map(({ id }) => id);
 
 export const categoryById = Object.fromEntries(categories.map((entry) => [entry.id, entry]));
+
+export const categoriesIn = ({ id }) => categories.filter(({ group }) => group === id);

@@ -1,9 +1,10 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Platform, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { layout } from '../../../rules/tokens.js';
 import { hasOlder } from '../../../rules/transcript.js';
 import { Button, EmptyState, ErrorState, RefetchNotice } from '../../components';
+import { keyboardDismissMode } from '../../constants/scrolling';
 import { useOutboxEntries } from '../../platform/outbox';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
@@ -96,8 +97,7 @@ export function MessageList({ conversation, query, older }) {
         onEndReachedThreshold={0.5}
         ListFooterComponent={<Beginning query={query} older={older} />}
         maintainVisibleContentPosition={holdPosition}
-        // A browser reports every scroll as a drag, which would take the cursor out of the composer.
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        keyboardDismissMode={keyboardDismissMode}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={content}
       />

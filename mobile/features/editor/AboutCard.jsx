@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { categories, categoryGroups } from '../../../rules/categories.js';
+import { categoriesIn, categoryGroups } from '../../../rules/categories.js';
 import { limits } from '../../../rules/limits.js';
 import { Sheet } from '../../components';
 import { SelectField } from '../../components/SelectField';
@@ -17,9 +17,11 @@ function CategorySheet({ value, onPick, onClose }) {
         <Choices
           key={group.id}
           label={group.name[i18n.language]}
-          options={categories
-            .filter((category) => category.group === group.id)
-            .map(({ id, icon }) => ({ value: id, title: categoryName(id), icon }))}
+          options={categoriesIn(group).map(({ id, icon }) => ({
+            value: id,
+            title: categoryName(id),
+            icon,
+          }))}
           value={value}
           onChange={onPick}
         />

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, IconButton, SettingsRow, Sheet, SwitchRow, Text } from '../../components';
+import { Button, Card, IconButton, SettingsRow, SwitchRow, Text } from '../../components';
 import { copyText } from '../../platform/clipboard';
 import { shareText } from '../../platform/share';
 import { AskForRecommendation } from '../recommendations/AskForRecommendation';
@@ -72,11 +72,7 @@ export function PublishCard({ profile, form }) {
           onPress={() => setAsking(true)}
         />
       )}
-      {asking && (
-        <Sheet title={t('recommendations:ask.title')} onClose={() => setAsking(false)}>
-          <AskForRecommendation slug={profile.slug} />
-        </Sheet>
-      )}
+      {asking && <AskForRecommendation slug={profile.slug} onClose={() => setAsking(false)} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { categories, categoryGroups } from '../../../rules/categories.js';
+import { categoriesIn, categoryGroups } from '../../../rules/categories.js';
 import { Button, IconDisc, SectionLabel, Sheet, Tappable, Text } from '../../components';
 import { categoryName } from '../profile/category';
 
@@ -45,17 +45,15 @@ export function CategoryGrid({ countOf, selected, onPick, onClose }) {
         <View key={group.id} className="-mx-1 gap-1">
           <SectionLabel>{group.name[i18n.language]}</SectionLabel>
           <View className="flex-row flex-wrap">
-            {categories
-              .filter((category) => category.group === group.id)
-              .map((category) => (
-                <Tile
-                  key={category.id}
-                  category={category}
-                  count={countOf(category.id)}
-                  selected={category.id === selected}
-                  onPress={() => onPick(category.id)}
-                />
-              ))}
+            {categoriesIn(group).map((category) => (
+              <Tile
+                key={category.id}
+                category={category}
+                count={countOf(category.id)}
+                selected={category.id === selected}
+                onPress={() => onPick(category.id)}
+              />
+            ))}
           </View>
         </View>
       ))}

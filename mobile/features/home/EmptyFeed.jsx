@@ -7,8 +7,7 @@ import { FarFromHome, useIsFarFromHome } from '../places/FarFromHome';
 import { useDistanceText } from '../places/useDistanceText';
 import { useInviteProfessional } from '../recommendations/useInviteProfessional';
 import { waysOut } from './diagnose';
-
-const modeIcons = { circle: 'people', local: 'location' };
+import { modeIcons } from './mode-icons';
 
 /** Says why the feed is empty, with a button for each thing that would fill it. */
 export function EmptyFeed({ choices, overview }) {

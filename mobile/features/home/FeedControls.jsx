@@ -3,14 +3,15 @@ import { View } from 'react-native';
 import { Segmented } from '../../components';
 import { LocationBar } from '../places/LocationBar';
 import { CategoryChips } from './CategoryChips';
+import { modeIcons } from './mode-icons';
 
 export function FeedControls({ choices, overview }) {
   const { t } = useTranslation('home');
   const { filters, radii, near, show, setNear, setCategory } = choices;
   const { mode, category } = filters;
   const modes = [
-    { value: 'circle', icon: 'people', title: t('mode.circle') },
-    { value: 'local', icon: 'location', title: t('mode.local') },
+    { value: 'circle', icon: modeIcons.circle, title: t('mode.circle') },
+    { value: 'local', icon: modeIcons.local, title: t('mode.local') },
   ];
   return (
     <View>

@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { shadows } from '../../../rules/tokens.js';
 import { Button, PagedList, Skeleton, Text } from '../../components';
+import { keyboardDismissMode } from '../../constants/scrolling';
 import { itemsOf } from '../../hooks/usePagedQuery';
 import { categoryName } from '../profile/category';
 import { ProfessionalCard } from '../profile/ProfessionalCard';
@@ -16,9 +17,6 @@ import { useListInUse } from './useListInUse';
 import { useSteadyRows } from './useSteadyRows';
 
 const SavedMatches = deferred('SavedMatches');
-
-// In a browser any scrolling counts as a drag, even the jump to the top for each new search.
-const keyboardDismissMode = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 // A professional who rises while pages load can be in two of them.
 const distinct = (cards) => [...new Map(cards.map((card) => [card.id, card])).values()];

@@ -7,16 +7,10 @@ import { SECOND } from '../../../rules/time.js';
 import { shadows } from '../../../rules/tokens.js';
 import { Card, IconButton, IconDisc, Tappable, Text } from '../../components';
 import { useSocketEvent } from '../../platform/socket';
+import { kindIcons } from './kind-icons';
 import { useDeviceRegistration } from './useDeviceRegistration';
 
 const SHOWN_FOR = 6 * SECOND;
-
-const icons = {
-  messages: 'chatbubble',
-  quotes: 'receipt',
-  connections: 'people',
-  recommendations: 'thumbs-up',
-};
 
 function destinationOf({ kind, event, conversationId, professionalId }) {
   if (conversationId) return `/chat/${conversationId}`;
@@ -40,7 +34,7 @@ export function Banners() {
     if (conversationId && destination === pathname) return;
     const title = from?.displayName ?? t(`${kind}.title`);
     const text = notification.text || t(`${kind}.${event}`);
-    setBanner({ title, text, destination, icon: icons[kind] });
+    setBanner({ title, text, destination, icon: kindIcons[kind] });
     AccessibilityInfo.announceForAccessibility(`${title}: ${text}`);
   });
 

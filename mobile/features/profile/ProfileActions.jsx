@@ -71,13 +71,7 @@ export function OwnerActions({ professional: { slug, published } }) {
           onPress={() => setAsking(true)}
         />
       )}
-      <Sheet
-        visible={asking}
-        title={t('recommendations:ask.title')}
-        onClose={() => setAsking(false)}
-      >
-        <AskForRecommendation slug={slug} />
-      </Sheet>
+      {asking && <AskForRecommendation slug={slug} onClose={() => setAsking(false)} />}
     </>
   );
 }

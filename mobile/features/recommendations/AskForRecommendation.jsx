@@ -1,21 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '../../components';
+import { Sheet, Text } from '../../components';
 import { LinkToShare } from '../../components/LinkToShare';
 import { usePublicUrl } from '../../hooks/useConfig';
 
 /** A link and QR code that take a client, through sign-up if need be, to the Recommend sheet. */
-export function AskForRecommendation({ slug }) {
+export function AskForRecommendation({ slug, onClose }) {
   const { t } = useTranslation('recommendations');
   const link = `${usePublicUrl()}/app/pro/${encodeURIComponent(slug)}?recommend=1`;
   return (
-    <View className="gap-3">
-      <Text variant="secondary">{t('ask.text')}</Text>
-      <LinkToShare
-        link={link}
-        message={t('ask.message', { link })}
-        labels={{ code: t('ask.code'), share: t('ask.share'), copy: t('ask.copy') }}
-      />
-    </View>
+    <Sheet title={t('ask.title')} onClose={onClose}>
+      <View className="gap-3">
+        <Text variant="secondary">{t('ask.text')}</Text>
+        <LinkToShare
+          link={link}
+          message={t('ask.message', { link })}
+          labels={{ code: t('ask.code'), share: t('ask.share'), copy: t('ask.copy') }}
+        />
+      </View>
+    </Sheet>
   );
 }

@@ -3,14 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, Screen, SwitchRow, Text } from '../../components';
 import { useMe } from '../../platform/session';
 import { toastError } from '../../platform/toast';
+import { kindIcons } from '../notifications/kind-icons';
 import { changeMe } from './account';
-
-const icons = {
-  messages: 'chatbubble',
-  quotes: 'receipt',
-  connections: 'people',
-  recommendations: 'thumbs-up',
-};
 
 function NotificationSwitch({ kind }) {
   const { t } = useTranslation('settings', { keyPrefix: `notifications.${kind}` });
@@ -23,7 +17,7 @@ function NotificationSwitch({ kind }) {
   });
   return (
     <SwitchRow
-      icon={icons[kind]}
+      icon={kindIcons[kind]}
       title={t('title')}
       text={t('text')}
       value={change.isPending ? change.variables : saved}
@@ -37,7 +31,7 @@ export function NotificationsScreen() {
   return (
     <Screen scroll back title={t('notifications.title')}>
       <Card className="gap-3">
-        {Object.keys(icons).map((kind) => (
+        {Object.keys(kindIcons).map((kind) => (
           <NotificationSwitch key={kind} kind={kind} />
         ))}
       </Card>

@@ -1,0 +1,1 @@
+export const modeIcons = { circle: 'people', local: 'location' };

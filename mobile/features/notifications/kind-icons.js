@@ -1,0 +1,6 @@
+export const kindIcons = {
+  messages: 'chatbubble',
+  quotes: 'receipt',
+  connections: 'people',
+  recommendations: 'thumbs-up',
+};
