@@ -3,7 +3,7 @@ const path = require('node:path');
 // Packages that are published as ES modules or as JSX.
 const untranspiled = [
   '(@?react-native|@?expo|standard-navigation|nativewind|@shopify/flash-list)',
-  '(uuid|supercluster|kdbush|@formatjs)',
+  '(uuid|supercluster|kdbush)',
 ].join('|');
 
 function project(platform) {

@@ -1,4 +1,3 @@
-import './plural-rules';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -9,6 +8,8 @@ import en from '../assets/locales/en';
 import { readJson, writeJson } from './storage';
 
 const CHOICE_KEY = 'language';
+// Hermes has no Intl.PluralRules. i18next then tells one from many, which is all that these two
+// languages do: a language with more plural forms needs polyfills for it and for Intl.Locale.
 const resources = { en, de };
 
 export const languages = Object.keys(resources);

@@ -5,6 +5,18 @@ for (const [name, value] of Object.entries(globalThis.nodeNetworking)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
+// Hermes lacks these, and a library that needs one must fail here too.
+for (const name of [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+]) {
+  delete Intl[name];
+}
+
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 configure({ asyncUtilTimeout: 30_000 });
