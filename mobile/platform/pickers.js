@@ -1,12 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { extensionOf, fileTypes } from '../../rules/attachments.js';
 import { sizeOf } from './files';
 
 // Each picker resolves to { uri, name, mime, sizeBytes }, or to null when the user backs out.
 
 const HEIC = /^(image\/)?hei[cf]$/;
+
+const IOS_PICKER_CLOSING_MS = 700;
 
 const measured = async (file) => ({ ...file, sizeBytes: await sizeOf(file.uri) });
 
@@ -27,13 +30,22 @@ function fromAsset({ uri, name, fileName, mimeType }) {
   return isHeic ? toJpeg(file).catch(() => measured(file)) : measured(file);
 }
 
+// iOS answers while its picker is still sliding away, and gives no sign when it has gone. A sheet
+// that closes under it in that time is never dismissed, and blocks the app.
+async function afterPickerCloses(picked) {
+  const closed =
+    Platform.OS === 'ios' && new Promise((resolve) => setTimeout(resolve, IOS_PICKER_CLOSING_MS));
+  const [file] = await Promise.all([picked, closed]);
+  return file;
+}
+
 export async function pickPhoto() {
   const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
-  return canceled ? null : fromAsset(assets[0]);
+  return canceled ? null : afterPickerCloses(fromAsset(assets[0]));
 }
 
 /** Offers every file: a greyed-out one would not say why it can't be sent. */
 export async function pickFile() {
   const { canceled, assets } = await getDocumentAsync({ base64: false });
-  return canceled || assets.length === 0 ? null : fromAsset(assets[0]);
+  return canceled || assets.length === 0 ? null : afterPickerCloses(fromAsset(assets[0]));
 }

@@ -5,6 +5,7 @@ import { disk, File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, useMediaLibraryPermissions } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { endSession } from '../platform/session';
 import { launchApp, network, quitApp, server } from './support/app';
 
@@ -172,8 +173,14 @@ test('a denied permission disables its option and says why', async () => {
   await press('Attach');
 
   expect(await screen.findByRole('button', { name: /^Camera/ })).toBeDisabled();
-  expect(screen.getByRole('button', { name: /^Gallery/ })).toBeDisabled();
   expect(screen.getByRole('button', { name: /^File/ })).toBeEnabled();
   expect(screen.getByText(/Allow camera access/)).toBeTruthy();
-  expect(screen.getByText(/Allow photo access/)).toBeTruthy();
+  const gallery = screen.getByRole('button', { name: /^Gallery/ });
+  if (Platform.OS === 'android') {
+    // Its picker needs no permission, and older versions report one as denied regardless.
+    expect(gallery).toBeEnabled();
+  } else {
+    expect(gallery).toBeDisabled();
+    expect(screen.getByText(/Allow photo access/)).toBeTruthy();
+  }
 });

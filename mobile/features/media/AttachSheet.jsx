@@ -1,5 +1,4 @@
 import { useCameraPermissions } from 'expo-camera';
-import { useMediaLibraryPermissions } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,7 @@ import { errorMessage } from '../../platform/api-error';
 import { pickFile, pickPhoto } from '../../platform/pickers';
 import { checkFile } from '../../platform/transfers';
 import { CameraSheet } from './CameraSheet';
-import { usePermission } from './usePermission';
+import { usePermission, usePhotosPermission } from './usePermission';
 
 /** An option that needs a permission. Denied, it is disabled, with the reason and the way back. */
 function GuardedOption({ permission, explanation, onPress, ...row }) {
@@ -40,7 +39,7 @@ function GuardedOption({ permission, explanation, onPress, ...row }) {
 export function AttachSheet({ onFile, onClose }) {
   const { t } = useTranslation('media');
   const camera = usePermission(useCameraPermissions());
-  const photos = usePermission(useMediaLibraryPermissions());
+  const photos = usePhotosPermission();
   const [shooting, setShooting] = useState(false);
   const [failure, setFailure] = useState(null);
 

@@ -1,11 +1,10 @@
-import { useMediaLibraryPermissions } from 'expo-image-picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorMessage } from '../../platform/api-error';
 import { pickPhoto } from '../../platform/pickers';
 import { useAccount } from '../../platform/session';
 import { checkFile, uploadFile } from '../../platform/transfers';
-import { usePermission } from './usePermission';
+import { usePhotosPermission } from './usePermission';
 
 /**
  * `choose()` picks, converts, checks and uploads a photo. It resolves to the Media record, with a
@@ -15,7 +14,7 @@ import { usePermission } from './usePermission';
 export function usePhotoUpload() {
   const { t } = useTranslation('media');
   const account = useAccount();
-  const photos = usePermission(useMediaLibraryPermissions());
+  const photos = usePhotosPermission();
   const [progress, setProgress] = useState(null);
   const [failure, setFailure] = useState(null);
 
