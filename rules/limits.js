@@ -9,6 +9,7 @@ export const limits = {
   displayName: 80,
   placeLabel: 200,
   searchText: 200,
+  shortestNameSearch: 2,
   homeChangesPerDay: 3,
 
   contactsPerMatch: 5000,

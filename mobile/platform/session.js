@@ -1,3 +1,4 @@
+import { createTurns } from '../../rules/turns.js';
 import { openAccount } from './account';
 import { confirm } from './dialog';
 import { eraseFiles } from './files';
@@ -14,12 +15,7 @@ export { useAccount, useMe, useSession } from './session-state';
 const userKey = (accountId) => `${accountPrefix(accountId)}user`;
 
 // Signing in and out take turns, so that one account's clean-up never hits the next one's data.
-let turn = Promise.resolve();
-function inTurn(step) {
-  const done = turn.then(step);
-  turn = done.catch(() => {});
-  return done;
-}
+const inTurn = createTurns();
 
 /** Call this with every User that the server returns. */
 export function setMe(user) {

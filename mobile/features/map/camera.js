@@ -1,5 +1,6 @@
 // A camera is { lat, lng, zoom } on the Web Mercator map, whose world is 256 × 2^zoom points wide.
 // Longitudes here may run past ±180, so that a view across that line stays in one piece.
+import { radians } from '../../../rules/distance.js';
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 17;
@@ -10,7 +11,6 @@ const MARGIN = { left: 32, right: 84, vertical: 70 };
 
 const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 const worldSize = (zoom) => 256 * 2 ** zoom;
-const radians = (degrees) => (degrees * Math.PI) / 180;
 
 // How far north of the equator a latitude is drawn, in widths of the world.
 const northing = (lat) =>

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { limits } from '../../../rules/limits.js';
 import { Card, EmptyState, PagedList, Screen, SearchBox } from '../../components';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useMe } from '../../platform/session';
@@ -9,15 +10,13 @@ import { ProfessionalSummary } from '../profile/ProfessionalSummary';
 import { useOpenProfile, useProfessionalsNamed } from '../profile/queries';
 import { useInviteProfessional } from './useInviteProfessional';
 
-const SHORTEST_NAME = 2;
-
 /** Finds a published professional by name, to recommend them. Unlike the feed it ranks nobody. */
 export function FindScreen() {
   const { t } = useTranslation('recommendations');
   const me = useMe();
   const [typed, setTyped] = useState(useLocalSearchParams().name ?? '');
   const settled = useDebounced(typed.trim());
-  const name = settled.length >= SHORTEST_NAME ? settled : '';
+  const name = settled.length >= limits.shortestNameSearch ? settled : '';
   const query = useProfessionalsNamed(name);
   const openProfile = useOpenProfile();
   const invite = useInviteProfessional();

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { fileTypes } from '../../../rules/attachments.js';
 import { limits } from '../../../rules/limits.js';
+import { createTurns } from '../../../rules/turns.js';
 
 // A 120-megapixel photo would exhaust a phone's memory, and no screen shows more than this.
 const LONGEST_SIDE = { photo: 4096, thumbnail: 640 };
@@ -15,12 +16,7 @@ const encode = (image, type, side) => {
 };
 
 // A progressive image is decoded whole, which at the limit takes over 500 MB. So those take turns.
-let progressiveTurn = Promise.resolve();
-function inTurn(work) {
-  const result = progressiveTurn.then(work);
-  progressiveTurn = result.catch(() => {});
-  return result;
-}
+const inTurn = createTurns();
 
 /**
  * Turns an uploaded image upright and re-encodes it, which drops EXIF and with it the location.

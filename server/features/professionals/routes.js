@@ -71,7 +71,7 @@ export default async function professionalRoutes(app) {
       schema: {
         summary: 'Find a published professional by name, in order to recommend them',
         querystring: lookingNear({
-          name: line({ min: 2, max: limits.searchText }),
+          name: line({ min: limits.shortestNameSearch, max: limits.searchText }),
           ...paging(z.int32().min(0)),
         }),
         response: { 200: listOf(cardShape) },
