@@ -1,8 +1,35 @@
-import { KeyboardAvoidingView, Modal } from 'react-native';
+import { createContext, useContext, useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { scrim } from '../../rules/tokens.js';
+import { useFocusReturn } from '../hooks/useFocusReturn';
+
+const InsideBackdrop = createContext(false);
 
 /** Dims the whole window and holds the focus. Escape and Android's back button call `onDismiss`. */
 export function Backdrop({ label, onDismiss, children }) {
+  const stacked = useContext(InsideBackdrop);
+  useFocusReturn(true);
+
+  // KeyboardAvoidingView makes no room for a keyboard that was open before it mounted.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
+
+  const content = (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, backgroundColor: scrim }}
+      onAccessibilityEscape={onDismiss}
+    >
+      <InsideBackdrop value>{children}</InsideBackdrop>
+    </KeyboardAvoidingView>
+  );
+
+  // Told to dismiss a modal that presents another, iOS dismisses only the upper one, and the lower
+  // then swallows every touch. An overlay is no modal, but it covers pickers and share sheets too.
+  if (stacked && Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
+
   return (
     <Modal
       transparent
@@ -12,9 +39,7 @@ export function Backdrop({ label, onDismiss, children }) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: scrim }}>
-        {children}
-      </KeyboardAvoidingView>
+      {content}
     </Modal>
   );
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -10,6 +11,7 @@ const tones = {
 };
 
 export function Notice({ text, tone = 'brand', icon, action, className = '' }) {
+  useAnnouncement(tone === 'danger' && text);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

@@ -1,10 +1,11 @@
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
 import { SECOND } from '../../rules/time.js';
 import { layout, radii } from '../../rules/tokens.js';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTabBarOffset } from '../hooks/useBottomSpace';
 import { useWide } from '../hooks/useWide';
 import { useDialog } from '../platform/dialog';
@@ -20,7 +21,7 @@ function ConfirmDialog() {
   const { title, message, confirmLabel, cancelLabel, destructive, answer } = question;
   return (
     <Backdrop label={title} onDismiss={() => answer(false)}>
-      <View className="flex-1 items-center justify-center p-6">
+      <ScrollView contentContainerClassName="grow items-center justify-center px-6 py-16">
         <View className="w-full max-w-sm gap-2 rounded-sheet bg-card p-6">
           <Text variant="heading">{title}</Text>
           {message ? <Text>{message}</Text> : null}
@@ -39,7 +40,7 @@ function ConfirmDialog() {
             />
           </View>
         </View>
-      </View>
+      </ScrollView>
     </Backdrop>
   );
 }
@@ -49,6 +50,8 @@ function Toast() {
   const { shown, serial } = useToast();
   const aboveTabBar = useTabBarOffset() + layout.tabBarHeight;
   const wide = useWide();
+  // The Snackbar is a live region, which iOS doesn't have.
+  useAnnouncement(Platform.OS === 'ios' && shown?.message);
   if (!shown) return null;
   const undo = {
     label: t('undo'),

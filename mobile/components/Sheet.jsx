@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, radii } from '../../rules/tokens.js';
 import { scrollsByKeyboard } from '../constants/scrolling';
+import { useBottomInset } from '../hooks/useBottomInset';
 import { FloatingTabsContext } from '../hooks/useBottomSpace';
 import { useColors } from '../hooks/useColors';
 import { useWide } from '../hooks/useWide';
@@ -36,7 +37,8 @@ export function Sheet({
 }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   const wide = useWide();
   if (!visible) return null;
 
@@ -47,7 +49,7 @@ export function Sheet({
   const header = (
     <View className="flex-row items-center gap-3 border-b border-line px-4 py-3">
       <IconButton icon="close" variant="grey" label={t('close')} onPress={requestClose} />
-      <Text variant="heading" numberOfLines={2} className="flex-1">
+      <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.5} className="flex-1">
         {title}
       </Text>
       {action}
@@ -64,7 +66,7 @@ export function Sheet({
     ...(!wide && {
       borderBottomLeftRadius: 0,
       borderBottomRightRadius: 0,
-      paddingBottom: insets.bottom,
+      paddingBottom: bottom,
     }),
   };
 
@@ -72,7 +74,7 @@ export function Sheet({
     <Backdrop label={title} onDismiss={requestClose}>
       <View
         className={`flex-1 items-center ${wide ? 'justify-center pb-6' : 'justify-end'}`}
-        style={{ paddingTop: insets.top + 24 }}
+        style={{ paddingTop: top + 24 }}
       >
         <View
           aria-hidden

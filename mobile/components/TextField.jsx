@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { radii } from '../../rules/tokens.js';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../hooks/useColors';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" variant="secondary" tone="danger">

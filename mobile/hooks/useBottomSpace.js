@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../rules/tokens.js';
+import { useBottomInset } from './useBottomInset';
 
 export const FloatingTabsContext = createContext(false);
 
@@ -8,7 +9,7 @@ export const useTabBarOffset = () => Math.max(useSafeAreaInsets().bottom, layout
 
 /** The padding that keeps a screen's last row clear of the tab bar and the home bar. */
 export function useBottomSpace() {
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   const tabBarTop = useTabBarOffset() + layout.tabBarHeight;
   return (useContext(FloatingTabsContext) ? tabBarTop : bottom) + layout.gutter;
 }

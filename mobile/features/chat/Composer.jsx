@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { textLength } from '../../../rules/input/text.js';
 import { limits } from '../../../rules/limits.js';
 import { Chip, IconButton, Notice } from '../../components';
 import { FieldError } from '../../components/TextField';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { useColors } from '../../hooks/useColors';
 import { useAccount } from '../../platform/session';
 import { toastError } from '../../platform/toast';
@@ -83,7 +83,7 @@ function MessageField({ conversationId, suggestion, onAttach }) {
 export function Composer({ conversation, suggestion }) {
   const { t } = useTranslation('chat');
   const account = useAccount();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   const { id, closed, role } = conversation;
