@@ -3,8 +3,9 @@ import { test } from 'node:test';
 import { DAY, HOUR } from '../rules/time.js';
 import { anaWithSaved, notesOnServer } from '../server/testing/saved.js';
 import { eventually, startApp, visit } from './support/app.js';
+import { button } from './support/controls.js';
 import { storedSession } from './support/pages.js';
-import { button, openTab, savedRow, writeNote } from './support/saved-screen.js';
+import { openTab, savedRow, writeNote } from './support/saved-screen.js';
 
 const { server, open } = await startApp();
 

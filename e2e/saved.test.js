@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { plumberProfile } from '../server/testing/people.js';
 import { anaWithSaved, notesOnServer } from '../server/testing/saved.js';
 import { eventually, startApp } from './support/app.js';
-import { button, openTab, savedRow, writeNote } from './support/saved-screen.js';
+import { button } from './support/controls.js';
+import { openTab, savedRow, writeNote } from './support/saved-screen.js';
 
 const { server, open } = await startApp();
 

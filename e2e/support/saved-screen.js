@@ -1,4 +1,4 @@
-export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { button } from './controls.js';
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 

@@ -1,16 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Contact, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
 import { currentPath, launchApp, server } from './support/app';
+import { press, type } from './support/gestures';
 
 // A place of its own, since other test files share the server.
 const hobart = { lat: -42.88, lng: 147.33 };
 
 // What a handler returns is not awaited, since it may be waiting for the next press.
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const sixDigits = () => String(Math.floor(Math.random() * 1e6)).padStart(6, '0');
 const permission = (status, canAskAgain = true) => ({

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { currentPath, launchApp, network, server } from './support/app';
+import { press } from './support/gestures';
 
 // A place of its own, since other test files share the server.
 const home = { lat: -20, lng: 60 };
@@ -21,8 +22,6 @@ beforeAll(async () => {
   await server.recommend(friend, electrician);
 });
 
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
-
 test('Home searches by problem, explains a rank, and opens the profile', async () => {
   await launchApp({ user: viewer });
   await screen.findByText('Eli Sparks');
@@ -32,9 +31,9 @@ test('Home searches by problem, explains a rank, and opens the profile', async (
   await waitFor(() => expect(screen.queryByText('Eli Sparks')).not.toBeOnTheScreen());
   expect(screen.getByText('Recommended by Ana')).toBeOnTheScreen();
 
-  await press('button', 'Why this rank: Paula Pipes, 4 points');
+  await press('Why this rank: Paula Pipes, 4 points');
   await screen.findByText('1 × 3 = 3');
-  await press('button', 'Close');
+  await press('Close');
 
   fireEvent.press(screen.getByText('Paula Pipes'));
   await screen.findByText('Leak repair');
@@ -58,16 +57,16 @@ test('pulling refreshes the feed, which then opens offline after a restart', asy
 test('a recommendation fails visibly offline, keeps its text, and posts once back online', async () => {
   await launchApp({ user: viewer, url: `/pro/${plumber.profile.slug}?recommend=1` });
   fireEvent.changeText(await screen.findByLabelText('How did it go?'), 'Dry floors at last.');
-  await press('checkbox', 'I hired them');
+  await press('I hired them', 'checkbox');
 
   network.cut();
-  await press('button', 'Post recommendation');
+  await press('Post recommendation');
   await screen.findByText(/No connection/);
   expect(screen.getByLabelText('How did it go?')).toHaveDisplayValue('Dry floors at last.');
 
   network.restore();
   await waitFor(() => expect(screen.queryByText(/Offline/)).not.toBeOnTheScreen());
-  await press('button', 'Post recommendation');
+  await press('Post recommendation');
   await screen.findByText('Verified');
   await waitFor(() => expect(screen.queryByLabelText('How did it go?')).not.toBeOnTheScreen());
 });

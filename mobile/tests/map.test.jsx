@@ -5,6 +5,7 @@ import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { locateDevice } from '../platform/location';
 import { currentPath, launchApp, server } from './support/app';
+import { press } from './support/gestures';
 
 const mockAnimateToRegion = jest.fn();
 const mockWebView = { props: null };
@@ -73,8 +74,6 @@ beforeAll(async () => {
     nell ??= professional;
   }
 });
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function showMap({ hasGoogleMapsKey }) {
   Constants.expoConfig.extra = { hasGoogleMapsKey };

@@ -1,32 +1,30 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { currentPath, launchApp, server } from './support/app';
-
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+import { press, type } from './support/gestures';
 
 test('the editor makes, publishes and shares a profile', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
   const user = await server.signUp();
   await launchApp({ user, url: '/my-profile' });
 
-  await press('button', /^Category/);
-  await press('radio', 'Gardening');
-  await press('button', 'Add a service');
+  await press(/^Category/);
+  await press('Gardening', 'radio');
+  await press('Add a service');
   await type('Service name', 'Hedges');
   await type('Price', '120,50');
-  await press('radio', 'Per visit');
-  await press('button', 'Done');
+  await press('Per visit', 'radio');
+  await press('Done');
   await screen.findByText('£120.50 per visit');
 
-  await press('button', 'Add a link');
-  await press('radio', 'Phone');
+  await press('Add a link');
+  await press('Phone', 'radio');
   await type('Phone number', '07400 123456');
-  await press('button', 'Done');
+  await press('Done');
   await screen.findByText('+44 7400 123456');
 
-  await press('switch', 'Publish');
-  await press('button', 'Share');
+  await press('Publish', 'switch');
+  await press('Share');
   const { published, publicUrl } = await user.get('/me/professional');
   expect(published).toBe(true);
   expect(share).toHaveBeenCalledWith({ message: publicUrl });
@@ -39,8 +37,8 @@ test('unsaved edits outlive the app, and go only when the user says so', async (
 
   await launchApp({ url: '/my-profile' });
   await screen.findByDisplayValue('Half a thought');
-  await press('button', 'Back');
-  await press('button', 'Discard');
+  await press('Back');
+  await press('Discard');
   await waitFor(() => expect(currentPath()).toBe('/'));
 
   await launchApp({ url: '/my-profile' });
@@ -51,16 +49,16 @@ test("Plans sells Plus, and restores it for the buyer's account alone", async ()
   const [buyer, other] = [await server.signUp(), await server.signUp()];
   await launchApp({ user: buyer, url: '/plans' });
   await screen.findByText('€7.99');
-  await press('button', 'Restore purchase');
+  await press('Restore purchase');
   await screen.findByText('No running subscription was found.');
 
-  await press('button', 'Buy Plus');
+  await press('Buy Plus');
   await screen.findByText('Welcome to Plus');
   expect((await buyer.get('/me/plan')).tier).toBe('plus');
-  await press('button', 'Restore purchase');
+  await press('Restore purchase');
   await screen.findByText('Your purchase is restored');
 
   await launchApp({ user: other, url: '/plans' });
-  await press('button', 'Restore purchase');
+  await press('Restore purchase');
   await screen.findByText('This purchase belongs to another Goodword account.');
 });

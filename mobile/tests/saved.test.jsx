@@ -8,11 +8,10 @@ import { DAY, HOUR } from '../../rules/time.js';
 import { readAllChunked, writeChunked } from '../platform/chunked-storage';
 import { currentAccount } from '../platform/session-state';
 import { launchApp, network, quitApp, server } from './support/app';
+import { press } from './support/gestures';
 
 const { anaWithSaved, notesOnServer } = globalThis.fixtures;
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const serverHolds = (user, notes) =>
   waitFor(async () => expect(await notesOnServer(user)).toEqual(notes));
 

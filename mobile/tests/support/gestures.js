@@ -1,0 +1,7 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
