@@ -7,6 +7,15 @@ const APP_ID = 'app.goodword';
 // Optional. Without it, Android shows the bundled map.
 const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
+// Shared links are the server's addresses. They open the app once the server's host vouches for it.
+const linkHost = process.env.EXPO_PUBLIC_SERVER_URL?.match(/^https:\/\/([^/:]+)/)?.[1];
+const linkFilter = {
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: ['/app/', '/p/'].map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
+};
+
 const reasons = {
   camera: 'Goodword uses the camera when you take a photo for a chat or your profile.',
   photos: 'Goodword opens your photos when you pick one for a chat or your profile.',
@@ -43,9 +52,14 @@ module.exports = () =>
     icon: './assets/images/icon.png',
     locales: { de: { ios: germanReasons } },
     userInterfaceStyle: 'automatic',
-    ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+    ios: {
+      bundleIdentifier: APP_ID,
+      supportsTablet: true,
+      associatedDomains: linkHost && [`applinks:${linkHost}`],
+    },
     android: {
       package: APP_ID,
+      intentFilters: linkHost && [linkFilter],
       adaptiveIcon: {
         foregroundImage: './assets/images/adaptive-icon.png',
         monochromeImage: './assets/images/adaptive-icon.png',
@@ -55,6 +69,7 @@ module.exports = () =>
         'android.permission.RECORD_AUDIO',
         'android.permission.WRITE_CONTACTS',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
       ],
     },
@@ -82,6 +97,7 @@ module.exports = () =>
           cameraPermission: reasons.camera,
           microphonePermission: false,
           recordAudioAndroid: false,
+          barcodeScannerEnabled: false,
         },
       ],
       [

@@ -1,3 +1,6 @@
-// Shared links are web addresses under /app. Handed to the phone app, they name the same screens.
+// Shared links are web addresses: a screen under /app, or a public profile under /p. Handed to the
+// phone app, they name its screens.
 export const redirectSystemPath = ({ path }) =>
-  path.replace(/^(?:https?:\/\/[^/]+|goodword:\/)?\/app(?:\/|$)/, '/');
+  path
+    .replace(/^(?:https?:\/\/[^/]+|goodword:\/)?\/app(?:\/|$)/, '/')
+    .replace(/^(?:https?:\/\/[^/]+|goodword:\/)?\/p\//, '/pro/');
