@@ -4,9 +4,13 @@ import { absoluteUrl } from '../platform/server-address';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-function initials(name) {
+// Smaller faces are shown overlapping, which would cut a second letter in half.
+const TWO_LETTERS_FROM = 28;
+
+function initials(name, size) {
   const letters = (name ?? '').split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
-  return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
+  const last = size >= TWO_LETTERS_FROM ? letters.slice(1).at(-1) : '';
+  return [letters[0], last].join('').toUpperCase();
 }
 
 // In a browser CSS draws the initials, so they are no part of the text of the row they are in.
@@ -17,7 +21,7 @@ const asDecoration = (letters) =>
 
 /** The photo lies over the initials, which therefore show while it loads, and offline. */
 export function Avatar({ name, photoUrl, size = 50, square = false }) {
-  const letters = initials(name);
+  const letters = initials(name, size);
   return (
     <View
       aria-hidden

@@ -24,7 +24,7 @@ function Tab({ tab, count, inSidebar }) {
   return (
     <Tappable
       role="tab"
-      label={count ? t('tabs.withUnread', { tab: title, count }) : title}
+      label={count ? t(`tabs.withCount.${tab.id}`, { count }) : title}
       aria-selected={active}
       onPress={() => open(tab.href)}
       className={`items-center ${shape} ${active ? 'bg-tint' : 'bg-card'}`}
@@ -40,7 +40,7 @@ function Tab({ tab, count, inSidebar }) {
         {title}
       </Text>
       {count ? (
-        <Badge tone="onBrand" className={inSidebar ? 'ml-auto' : 'absolute left-1/2 top-0.5 ml-1'}>
+        <Badge tone="onBrand" className={inSidebar ? 'ml-auto' : 'absolute left-1/2 top-0 ml-2'}>
           {count > 99 ? '99+' : count}
         </Badge>
       ) : null}
@@ -64,7 +64,7 @@ export function FloatingTabBar({ counts }) {
   return (
     <View
       role="navigation"
-      className="absolute rounded-tab-bar bg-card"
+      className="absolute rounded-tab-bar border border-line bg-card"
       style={{
         left: tabBarInset,
         right: tabBarInset,
@@ -73,7 +73,7 @@ export function FloatingTabBar({ counts }) {
         boxShadow: shadows.floating,
       }}
     >
-      <TabList counts={counts} className="flex-1 flex-row p-1.5" />
+      <TabList counts={counts} className="flex-1 flex-row p-[5px]" />
     </View>
   );
 }

@@ -20,7 +20,6 @@ export function ConversationCard({ conversation }) {
 
   return (
     <Card
-      tinted={unread}
       label={[
         name,
         stamp(message.createdAt),
