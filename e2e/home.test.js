@@ -187,6 +187,36 @@ test('one round of requests fills Home, and the last feed outlasts a failing ser
   await lists(page, ['Paula Pipes']);
 });
 
+test('coming back to Home shows what locals did meanwhile', async () => {
+  const town = newTown(server);
+  const page = await open({
+    user: await town.resident('Vera'),
+    before: (blank) => blank.clock.install(),
+  });
+  await page.getByRole('radio', { name: 'Local' }).click();
+  await button(page, 'Invite a professional').waitFor();
+  await page.getByRole('tab', { name: 'Chats' }).click();
+  await page.getByText('No chats yet').waitFor();
+
+  await town.recommended([await town.resident('Lola')], 'Paula Pipes');
+  // Long enough to be stale. The feed's own timer would take longer than this test waits.
+  await page.clock.fastForward('00:20');
+  const reloaded = page.waitForResponse(/\/feed\?/);
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await reloaded;
+  await lists(page, ['Paula Pipes']);
+});
+
+test('a professional sees a new recommendation as it arrives', async () => {
+  const town = newTown(server);
+  const paula = await town.professional('Paula Pipes');
+  const page = await open({ user: paula });
+  await button(page, 'Invite a professional').waitFor();
+
+  await server.recommend(await town.resident('Lola'), paula);
+  await button(page, '1 in Local').waitFor();
+});
+
 test('away from home, an empty Local blames the distance only when no filter is the cause', async () => {
   const lisbon = await server.signUp({ name: 'Vera' });
   const porto = { lat: 41.15, lng: -8.61 };

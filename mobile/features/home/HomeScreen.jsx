@@ -8,7 +8,7 @@ import { useWide } from '../../hooks/useWide';
 import { FeedMap } from '../map/FeedMap';
 import { FeedControls } from './FeedControls';
 import { FeedList } from './FeedList';
-import { useFeed, useFeedOverview } from './queries';
+import { useFeed, useFeedOverview, useFeedRefreshOnReturn } from './queries';
 import { SearchSuggestions } from './SearchSuggestions';
 import { useFeedFilters } from './useFeedFilters';
 import { useRecentSearches } from './useRecentSearches';
@@ -24,6 +24,7 @@ export function HomeScreen() {
   const { filters, typed, setTyped } = choices;
   const feed = useFeed(filters);
   const overview = useFeedOverview(filters);
+  useFeedRefreshOnReturn();
   const recent = useRecentSearches();
   const bottomSpace = useBottomSpace();
   const wide = useWide();

@@ -1,5 +1,6 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import { useCallback } from 'react';
 import { SECOND } from '../../../rules/time.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { api } from '../../platform/api';
@@ -24,6 +25,21 @@ const useOptions = (name, filters) => ({
 
 export const useFeed = (filters) =>
   usePagedQuery({ ...useOptions('list', filters), path: '/feed', params: filters });
+
+/** Home stays mounted behind other screens, and its timer starts over with every return. */
+export function useFeedRefreshOnReturn() {
+  const queryClient = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      queryClient.refetchQueries({
+        queryKey: feedKey,
+        type: 'active',
+        stale: true,
+        fetchStatus: 'idle',
+      });
+    }, [queryClient]),
+  );
+}
 
 /** How many results each category, mode and radius would give. */
 export const useFeedOverview = (filters) =>

@@ -18,7 +18,7 @@ export const announceFeedChange = (outer, authorId) =>
 
 // Even the professional hears only of a recommendation that they may see.
 async function tellProfessional(context, { id, professionalId }) {
-  const { db } = context;
+  const { db, realtime } = context;
   const owner = await db
     .selectFrom('professionals as p')
     .innerJoin('users', 'users.id', 'p.userId')
@@ -32,13 +32,14 @@ async function tellProfessional(context, { id, professionalId }) {
     .where('r.id', '=', id)
     .where(viewerOf(owner).sees)
     .executeTakeFirst();
-  if (author)
-    await notifyUser(context, owner.id, {
-      kind,
-      event: 'received',
-      from: person(author),
-      professionalId,
-    });
+  if (!author) return;
+  realtime.emit([owner.id], 'feed:changed', {});
+  await notifyUser(context, owner.id, {
+    kind,
+    event: 'received',
+    from: person(author),
+    professionalId,
+  });
 }
 
 /** `hasWaited` is false for one verified as it is posted, whose author is looking at the answer. */
