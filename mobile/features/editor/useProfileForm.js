@@ -41,7 +41,7 @@ export function useProfileForm(profile) {
   const values = { ...saved, ...edits };
   const errors = attempt ? errorsIn({ ...values, ...attempt }, i18n.language) : {};
 
-  function save(change = {}, message = t('saved')) {
+  function save(change = {}, message = t(values.published ? 'saved' : 'savedUnpublished')) {
     const { data } = professionalInput.safeParse({ ...values, ...change });
     setAttempt(data ? null : change);
     if (!data) return;

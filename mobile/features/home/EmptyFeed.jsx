@@ -59,6 +59,11 @@ export function EmptyFeed({ choices, overview }) {
       title: t('empty.findByName'),
       onPress: () => router.push({ pathname: '/find', params: { name: q } }),
     },
+    isFirstInTown && {
+      icon: 'thumbs-up',
+      title: t('recommendations:find.title'),
+      onPress: () => router.push('/find'),
+    },
     (isFirstInTown || (category && ways.length === 0)) && inviteProfessional,
     isFirstInTown &&
       !professionalId && {

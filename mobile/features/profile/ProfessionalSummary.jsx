@@ -4,6 +4,7 @@ import { formatPrice } from '../../../rules/money.js';
 import { Avatar, Text } from '../../components';
 import { currentLocale } from '../../platform/i18n';
 import { CoverageNote } from '../places/CoverageNote';
+import { shortName } from '../places/short-name';
 import { useDistanceText } from '../places/useDistanceText';
 import { categoryName } from './category';
 
@@ -13,7 +14,8 @@ export function ProfessionalSummary({ professional, showArea = false }) {
   const distanceText = useDistanceText();
   const { displayName, photoUrl, category, areaLabel, distanceKm, lowestPrice, covers } =
     professional;
-  const facts = [categoryName(category), showArea && areaLabel, distanceText(distanceKm)];
+  const area = showArea && shortName({ label: areaLabel });
+  const facts = [categoryName(category), area, distanceText(distanceKm)];
   return (
     <View className="flex-row gap-3">
       <Avatar square size={60} name={displayName} photoUrl={photoUrl} />
