@@ -74,6 +74,17 @@ test('search forgives, shows what matched, never reorders, and keeps to what the
   await button(page, 'Find someone by name').waitFor();
 });
 
+test('a name that nobody recommends leads to the profile, not to the Recommend sheet', async () => {
+  await server.signUpProfessional({ name: 'Xaver Unsung' });
+  const page = await open({ user: viewer });
+  await finds(page, 'xaver', []);
+  await button(page, 'Find someone by name').click();
+  await button(page, /^Xaver Unsung/).click();
+
+  await button(page, 'Request quote').click({ trial: true });
+  assert.equal(await page.getByRole('dialog').count(), 0);
+});
+
 test('a slow reply never replaces a newer one', async () => {
   const page = await open({ user: viewer });
   const slow = [];

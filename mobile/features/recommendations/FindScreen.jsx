@@ -14,7 +14,9 @@ import { useInviteProfessional } from './useInviteProfessional';
 export function FindScreen() {
   const { t } = useTranslation('recommendations');
   const me = useMe();
-  const [typed, setTyped] = useState(useLocalSearchParams().name ?? '');
+  // Whoever brings a name from Home's search is looking for that person, not yet recommending.
+  const { name: sought } = useLocalSearchParams();
+  const [typed, setTyped] = useState(sought ?? '');
   const settled = useDebounced(typed.trim());
   const name = settled.length >= limits.shortestNameSearch ? settled : '';
   const query = useProfessionalsNamed(name);
@@ -22,7 +24,7 @@ export function FindScreen() {
   const invite = useInviteProfessional();
 
   return (
-    <Screen back title={t('find.title')}>
+    <Screen back title={t(sought ? 'find.byName' : 'find.title')}>
       <View className="px-4 pb-2">
         <SearchBox
           autoFocus
@@ -37,7 +39,9 @@ export function FindScreen() {
           <Card
             padded={false}
             className="p-3"
-            onPress={() => openProfile(item, item.userId === me.id ? {} : { recommend: '1' })}
+            onPress={() =>
+              openProfile(item, sought || item.userId === me.id ? {} : { recommend: '1' })
+            }
           >
             <ProfessionalSummary showArea professional={item} />
           </Card>

@@ -6,8 +6,9 @@ import { formatDate } from '../../platform/dates';
 const evidenceIcons = { hired: 'checkmark', chatted: 'chatbubble', acceptedQuote: 'receipt' };
 
 /** The words of a recommendation, with its service, date and evidence. */
-export function RecommendationText({ recommendation: { text, serviceName, createdAt, evidence } }) {
+export function RecommendationText({ recommendation }) {
   const { t } = useTranslation('recommendations');
+  const { text, serviceName, createdAt, evidence, isViewer } = recommendation;
   return (
     <View className="gap-2">
       <Text>{text}</Text>
@@ -17,7 +18,7 @@ export function RecommendationText({ recommendation: { text, serviceName, create
           .filter(([kind]) => evidence[kind])
           .map(([kind, icon]) => (
             <Badge key={kind} icon={icon} tone={kind === 'hired' ? 'secondary' : 'success'}>
-              {t(`evidence.${kind}`)}
+              {t(`evidence.${kind}`, { context: isViewer ? 'own' : undefined })}
             </Badge>
           ))}
       </View>
