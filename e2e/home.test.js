@@ -57,7 +57,7 @@ test('cards say who recommends, are ranked by trust, and explain their rank', as
   const sheet = page.getByRole('dialog', { name: 'Why this rank' });
   await sheet.getByText('Lea', { exact: true }).waitFor();
   const explanation = await sheet.innerText();
-  assert.match(explanation, /2 × 3 = 6.*2 × 1 = 2.*8 points.*Rank can't be bought/s);
+  assert.match(explanation, /2 × 3 = 6.*2 × 1 = 2.*8 points.*Rank can’t be bought/s);
   assert.deepEqual(explanation.match(/\+\d/g).sort(), ['+1', '+3', '+4']);
 });
 

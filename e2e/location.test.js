@@ -94,7 +94,7 @@ describe('radius and looking near', () => {
 
   test('looking near another town moves distance and coverage, and one tap undoes it', async () => {
     const page = await open({ user: ana });
-    await card(page, 'Paula Porto').getByText("Doesn't cover this area").waitFor();
+    await card(page, 'Paula Porto').getByText('Doesn’t cover this area').waitFor();
 
     await lookNear(page, 'oporto', /^Porto, Portugal/);
     await card(page, 'Paula Porto').getByText('under 1 km').waitFor();
@@ -157,7 +157,7 @@ describe('radius and looking near', () => {
     await button(picker, 'Use my current position').click();
     await picker
       .getByRole('alert')
-      .getByText(/isn't allowed to see your location/)
+      .getByText(/isn’t allowed to see your location/)
       .waitFor();
     await picker.getByRole('searchbox').fill('Springfield, IL');
     await button(picker, 'Springfield, Illinois, United States').click();

@@ -36,7 +36,7 @@ test('a professional whom nobody recommends is found by name, and the sheet lose
   const page = await open({ user: author });
 
   await button(page, 'Recommend someone').click();
-  await page.getByRole('searchbox', { name: "The professional's name" }).fill('quirin');
+  await page.getByRole('searchbox', { name: 'The professional’s name' }).fill('quirin');
   await button(page, /Quirin Quell/).click();
 
   await words(page).fill('Good');
@@ -49,7 +49,7 @@ test('a professional whom nobody recommends is found by name, and the sheet lose
     await page.getByRole('alert').filter({ hasText: message }).waitFor();
   }
   await words(page).fill('Good, see www.example.com');
-  await page.getByText("A text with a link can't be verified").waitFor();
+  await page.getByText('A text with a link can’t be verified').waitFor();
 
   await sheetOn(page).getByRole('radio', { name: 'Boiler' }).click();
   await page.context().setOffline(true);

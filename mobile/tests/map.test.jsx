@@ -141,7 +141,7 @@ test('the picker says why there is no position, and names one when there is', as
 
   Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await press('Use my current position');
-  await screen.findByText(/isn't allowed to see your location/);
+  await screen.findByText(/isn’t allowed to see your location/);
 
   const coords = { latitude: LAUNCESTON.lat, longitude: LAUNCESTON.lng };
   Location.getCurrentPositionAsync.mockResolvedValueOnce({ coords });
