@@ -6,9 +6,9 @@ import { openFriend, Recommender } from '../recommendations/Recommender';
 
 export function Faces({ people }) {
   return (
-    <View className="flex-row pl-2.5">
+    <View className="flex-row pl-2">
       {people.map((person) => (
-        <View key={person.id} className="-ml-3 rounded-full border-2 border-card">
+        <View key={person.id} className="-ml-2.5 rounded-full border-2 border-card">
           <Avatar name={person.displayName} photoUrl={person.photoUrl} size={24} />
         </View>
       ))}
