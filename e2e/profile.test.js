@@ -117,4 +117,5 @@ test('recommendations come circle first, with their evidence, page by page, and 
 test("an unknown profile gives the server's message", async () => {
   const page = await open({ user: viewer, route: '/pro/nobody-here' });
   await shown(page, 'Profile not available');
+  await button(page, 'Go to Home').waitFor();
 });

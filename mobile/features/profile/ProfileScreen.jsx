@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  EmptyState,
   ErrorState,
   IconButton,
   Notice,
@@ -12,7 +13,7 @@ import {
   Skeleton,
 } from '../../components';
 import { itemsOf } from '../../hooks/usePagedQuery';
-import { isRefusal } from '../../platform/api-error';
+import { errorMessage, isRefusal } from '../../platform/api-error';
 import { useMe } from '../../platform/session';
 import { shareText } from '../../platform/share';
 import { toastError } from '../../platform/toast';
@@ -80,6 +81,19 @@ export function ProfileScreen() {
   const preview = useProfilePreview(id);
   const [menuFor, setMenuFor] = useState(null);
   const professional = isRefusal(query.error) ? null : (query.data ?? preview);
+
+  if (query.error?.status === 404) {
+    return (
+      <Screen back scroll>
+        <EmptyState
+          icon="eye-off"
+          title={errorMessage(query.error)}
+          text={t('unavailableHint')}
+          action={{ title: t('common:missing.action'), onPress: () => router.dismissTo('/') }}
+        />
+      </Screen>
+    );
+  }
 
   if (!professional) {
     return (
