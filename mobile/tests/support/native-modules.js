@@ -62,6 +62,7 @@ jest.mock('expo-haptics', () => ({
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `goodword://${path}`,
+  getLinkingURL: jest.fn(() => null),
   addEventListener: () => ({ remove() {} }),
   openURL: jest.fn(async () => true),
 }));

@@ -1,0 +1,65 @@
+// What only the phones' own rules decide: links, modals, screen readers and Hermes.
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import { AccessibilityInfo, Linking, Modal, Platform } from 'react-native';
+import { i18n } from '../platform/i18n';
+import { signIn } from '../platform/session';
+import { currentPath, launchApp, server } from './support/app';
+
+const press = async (name) => {
+  fireEvent.press(await screen.findByRole('button', { name }));
+};
+
+/** A cold start in which the system hands over the link, each platform in its own way. */
+async function openSignedOut(link, user) {
+  getLinkingURL.mockReturnValue(link);
+  Linking.getInitialURL.mockResolvedValue(link);
+  await launchApp({ url: null });
+  await screen.findByLabelText('Phone number or e-mail');
+  const me = await user.get('/me');
+  await act(() => signIn({ ...user.session, user: me }));
+}
+
+test.each(['https://goodword.example/app/', 'goodword://'])(
+  'an invite link under %s opens after sign-in',
+  async (base) => {
+    const [host, guest] = [await server.signUp(), await server.signUp()];
+    const { code } = await host.get('/me/invite');
+    await openSignedOut(`${base}invite/${code}`, guest);
+    await waitFor(() => expect(currentPath()).toBe(`/invite/${code}`));
+  },
+);
+
+test('a public profile link opens the profile after sign-in', async () => {
+  const { profile } = await server.signUpProfessional();
+  await openSignedOut(`https://goodword.example/p/${profile.slug}`, await server.signUp());
+  await waitFor(() => expect(currentPath()).toBe(`/pro/${profile.slug}`));
+});
+
+test('an ask link opens its sheet after sign-in, where iOS stacks no second modal', async () => {
+  const { profile } = await server.signUpProfessional();
+  const link = `https://goodword.example/app/pro/${profile.slug}?recommend=1`;
+  await openSignedOut(link, await server.signUp());
+  fireEvent.changeText(await screen.findByLabelText('How did it go?'), 'Half a thought');
+  await press('Close');
+  await screen.findByText('Discard what you typed?');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
+  await press('Discard');
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0));
+});
+
+test("a field's error is spoken", async () => {
+  await launchApp();
+  fireEvent.changeText(await screen.findByLabelText('Phone number or e-mail'), 'nonsense');
+  await press('Send code');
+  const { props } = await screen.findByRole('alert');
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(props.children),
+  );
+});
+
+test('plurals need no Intl.PluralRules', () => {
+  expect(Intl.PluralRules).toBeUndefined();
+  const days = (count) => i18n.t('age.days', { count });
+  expect([days(1), days(2)]).toEqual(['1 day ago', '2 days ago']);
+});
