@@ -35,7 +35,12 @@ export function Segmented({ label, options, value, onChange, className = '' }) {
                   tone={tone}
                 />
               )}
-              <Text tone={tone} weight={active ? 'semibold' : 'medium'} className="shrink">
+              <Text
+                tone={tone}
+                weight={active ? 'semibold' : 'medium'}
+                maxFontSizeMultiplier={1.5}
+                className="shrink"
+              >
                 {option.title}
               </Text>
             </View>

@@ -21,13 +21,13 @@ function IncomingRow({ item: { id, person, createdAt } }) {
       text={t('incoming.text', { age: formatAge(createdAt) })}
       actions={<PersonMenu person={person} />}
     >
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {Object.entries(answers).map(([answer, variant]) => (
           <Button
             key={answer}
             small
             variant={variant}
-            className="flex-1"
+            className="min-w-[40%] grow"
             title={t(`incoming.${answer}`)}
             label={t(`incoming.${answer}Label`, { name: person.displayName })}
             disabled={reply.isPending}
