@@ -61,7 +61,7 @@ export function EmptyFeed({ choices, overview }) {
     },
     isFirstInTown && {
       icon: 'thumbs-up',
-      title: t('recommendations:find.title'),
+      title: t('empty.recommend'),
       onPress: () => router.push('/find'),
     },
     (isFirstInTown || (category && ways.length === 0)) && inviteProfessional,
