@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits.js';
-import { text } from './text.js';
+import { line, text } from './text.js';
 
 const note = text({ max: limits.savedNote });
 
@@ -12,4 +12,7 @@ export const saveInput = z.object({
     .datetime()
     .optional()
     .describe('When it was saved on the device, for a save made offline or restored by Undo.'),
+  knownAs: line({ max: limits.displayName })
+    .optional()
+    .describe('The name that the device had. Without it, an unpublished profile stays nameless.'),
 });

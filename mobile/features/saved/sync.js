@@ -33,10 +33,13 @@ function discardOvertaken(outbox, change) {
 }
 
 async function send(change, { api, outbox, queryClient, cacheStored }) {
-  const { type, professionalId, note, savedAt } = change;
+  const { type, professionalId, note, savedAt, professional } = change;
   const path = `/saved/${professionalId}`;
   if (type === 'remove') await api.delete(path);
-  const row = type === 'remove' ? null : await api.put(path, { note, savedAt });
+  const row =
+    type === 'remove'
+      ? null
+      : await api.put(path, { note, savedAt, knownAs: professional?.displayName });
   await discardOvertaken(outbox, change);
   await storeRow(queryClient, { professionalId, row });
   // The change leaves the outbox next, so the list must be on the device by then.

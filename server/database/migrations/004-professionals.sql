@@ -43,6 +43,8 @@ create table saved_pros (
   professional_id uuid not null references professionals on delete cascade,
   note text not null default '' check (char_length(note) <= 200),
   saved_at timestamptz not null,
+  -- False if the profile was closed when it was saved, and the user could not say whose it is.
+  knows_name boolean not null default true,
   primary key (user_id, professional_id)
 );
 create index saved_by_professional on saved_pros (professional_id);

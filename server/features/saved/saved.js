@@ -7,7 +7,7 @@ import { lockUser } from '../account/users.js';
 import { reachableBy } from '../blocks/conditions.js';
 import { viewerOf } from '../discovery/viewer.js';
 import { loadProfiles } from '../professionals/profiles.js';
-import { refuse as refuseProfile } from '../professionals/records.js';
+import { refuse as refuseProfile, withOwner } from '../professionals/records.js';
 
 const refuse = defineRefusals({
   savedFull: {
@@ -50,20 +50,19 @@ export async function withProfessionals(context, user, rows) {
     return {
       ...row,
       available: Boolean(profile),
-      professional: profile ?? names.find(isTarget) ?? null,
+      professional: profile ?? (row.knowsName ? names.find(isTarget) : null) ?? null,
     };
   });
 }
 
-async function requireSavable({ db }, user, professionalId, savedEarlier) {
-  const found = await db
-    .selectFrom('professionals as p')
-    .select('p.id')
+// A save made offline, or brought back by Undo, keeps its note though the profile has closed.
+// It must not be a way to learn the name behind an id.
+async function requireSavable({ db }, user, professionalId, { savedAt, knownAs }) {
+  const found = await withOwner(db)
+    .select(viewerOf(user).mayOpenProfile.as('isOpen'))
     .where('p.id', '=', professionalId)
-    // A save made offline, or brought back by Undo, keeps its note though the profile has closed.
-    .$if(!savedEarlier, (query) => query.where(viewerOf(user).mayOpenProfile))
     .executeTakeFirst();
-  if (!found) throw refuseProfile.profileUnavailable();
+  if (!found || !(found.isOpen || savedAt)) throw refuseProfile.profileUnavailable();
 
   const { count } = await db
     .selectFrom('savedPros')
@@ -71,13 +70,14 @@ async function requireSavable({ db }, user, professionalId, savedEarlier) {
     .where('userId', '=', user.id)
     .executeTakeFirst();
   if (count >= limits.saved) throw refuse.savedFull();
+  return { knowsName: found.isOpen || found.displayName === knownAs };
 }
 
 // A device's clock may be wrong, in either direction.
 const between = (earliest, time, latest) => new Date(Math.min(Math.max(earliest, time), latest));
 
 /** Saves a professional, or changes the note. The last write to arrive wins. */
-export const saveProfessional = (outer, user, professionalId, { note, savedAt }) =>
+export const saveProfessional = (outer, user, professionalId, { note, savedAt, knownAs }) =>
   inTransaction(outer, async (context) => {
     const { db, clock } = context;
     const key = { userId: user.id, professionalId };
@@ -92,12 +92,13 @@ export const saveProfessional = (outer, user, professionalId, { note, savedAt })
       .executeTakeFirst();
     if (existing) return existing;
 
-    await requireSavable(context, user, professionalId, Boolean(savedAt));
+    const { knowsName } = await requireSavable(context, user, professionalId, { savedAt, knownAs });
     const now = clock.now();
     return db
       .insertInto('savedPros')
       .values({
         ...key,
+        knowsName,
         note: note ?? '',
         savedAt: savedAt ? between(user.createdAt, new Date(savedAt), now) : now,
       })

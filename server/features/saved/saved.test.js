@@ -76,7 +76,13 @@ test('an unpublished professional stays, with name and note, through an edit and
 
   await ana.put(pathTo(pat), { note: 'Away' });
   await ana.delete(pathTo(pat));
-  assert.deepEqual(await ana.put(pathTo(pat), { note: row.note, savedAt }), row);
+  assert.deepEqual(
+    await ana.put(pathTo(pat), { note: row.note, savedAt, knownAs: 'Pat Plumber' }),
+    row,
+  );
+
+  const stranger = await server.signUp();
+  assert.equal((await stranger.put(pathTo(pat), { savedAt })).professional, null);
 });
 
 for (const [reason, withdraw] of [
