@@ -6,7 +6,7 @@ import { launchBrowser } from './browser.js';
 import { openPage } from './pages.js';
 
 export { eventually } from '../../server/testing/wait.js';
-export { screenshot, visit } from './pages.js';
+export { visit } from './pages.js';
 
 /**
  * One real server and one browser for a test file. `open(options)` gives a page, which is closed

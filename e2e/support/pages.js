@@ -56,8 +56,3 @@ export const settled = (page) =>
       [...document.images].every((image) => image.complete || image.loading === 'lazy') &&
       !document.querySelector('[role=progressbar] [class*=animate-pulse]'),
   );
-
-export async function screenshot(page, path) {
-  await settled(page);
-  await page.screenshot({ path, animations: 'disabled' });
-}

@@ -8,6 +8,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { endSession } from '../platform/session';
 import { launchApp, network, quitApp, server } from './support/app';
+import { press } from './support/gestures';
 
 jest.mock('expo-file-system', () => require('./support/file-system'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -40,8 +41,6 @@ function permit(status) {
 }
 
 beforeEach(() => permit('granted'));
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function type(text) {
   fireEvent.changeText(await screen.findByLabelText('Message'), text);

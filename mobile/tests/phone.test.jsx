@@ -5,10 +5,7 @@ import { AccessibilityInfo, Linking, Modal, Platform } from 'react-native';
 import { i18n } from '../platform/i18n';
 import { signIn } from '../platform/session';
 import { currentPath, launchApp, server } from './support/app';
-
-const press = async (name) => {
-  fireEvent.press(await screen.findByRole('button', { name }));
-};
+import { press } from './support/gestures';
 
 /** A cold start in which the system hands over the link, each platform in its own way. */
 async function openSignedOut(link, user) {
