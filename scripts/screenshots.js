@@ -11,6 +11,7 @@ import { root } from './support/programs.js';
 import { buildWebApp } from './support/setup.js';
 
 const folder = join(root, 'docs/pictures');
+const DRAWING_TIME = 2000;
 
 await buildWebApp();
 await mkdir(folder, { recursive: true });
@@ -36,7 +37,7 @@ try {
     const coastline = name === 'map' && page.waitForResponse(/\/map\?/);
     await open();
     await coastline;
-    await page.waitForLoadState('networkidle');
+    await page.waitForTimeout(DRAWING_TIME);
     await settled(page);
     const picture = await page.screenshot({ animations: 'disabled' });
     await sharp(picture)

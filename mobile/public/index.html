@@ -21,6 +21,15 @@
       #root {
         display: flex;
       }
+      /* Shown until the app's script has run. */
+      #root:empty::before {
+        content: 'Goodword';
+        margin: auto;
+        font:
+          700 30px system-ui,
+          sans-serif;
+        color: rgb(var(--brand));
+      }
     </style>
   </head>
   <body>
