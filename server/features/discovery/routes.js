@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { categoryIds } from '../../../rules/categories.js';
-import { latitude, longitude } from '../../../rules/input/point.js';
+import { longitude } from '../../../rules/input/point.js';
 import { line } from '../../../rules/input/text.js';
 import { limits } from '../../../rules/limits.js';
 import { feedModes } from '../../../rules/trust.js';
@@ -12,7 +12,15 @@ import { withMatches } from './matches.js';
 import { overview } from './overview.js';
 import { rank } from './ranking.js';
 import { readSearch } from './search.js';
-import { cardShape, lookingNear, matchShape, numeric, optional, pinShape } from './shapes.js';
+import {
+  boundsText,
+  cardShape,
+  lookingNear,
+  matchShape,
+  numeric,
+  optional,
+  pinShape,
+} from './shapes.js';
 import { viewerOf } from './viewer.js';
 
 const FARTHEST_KM = 20_016;
@@ -29,11 +37,7 @@ const filterFields = {
     .optional(),
 };
 
-const bounds = z
-  .string()
-  .transform((text) => text.split(','))
-  .pipe(z.tuple([longitude, latitude, longitude, latitude].map(numeric)))
-  .describe('west,south,east,north');
+const bounds = boundsText(longitude).describe('west,south,east,north');
 
 const count = z.int32().min(0);
 const counts = z.record(z.string(), z.int());

@@ -9,6 +9,13 @@ export const optional = (shape) =>
 
 export const numeric = (shape) => z.string().trim().min(1).transform(Number).pipe(shape);
 
+/** A map's view as "west,south,east,north", with longitudes of the shape `lng`. */
+export const boundsText = (lng) =>
+  z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.tuple([lng, latitude, lng, latitude].map(numeric)));
+
 /** A query string with `fields`, and the point to look near in place of home. */
 export const lookingNear = (fields = {}) =>
   z

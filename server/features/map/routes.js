@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { problem } from '../../../rules/input/describe.js';
-import { latitude } from '../../../rules/input/point.js';
-import { numeric } from '../discovery/shapes.js';
+import { boundsText } from '../discovery/shapes.js';
 import { loadPlaceIndex } from '../places/place-index.js';
 import { cropLand, loadLand } from './land.js';
 import { cropTowns } from './towns.js';
@@ -10,10 +9,7 @@ import { cropTowns } from './towns.js';
 const mapLongitude = z.number().min(-720).max(720);
 
 const cropQuery = z.object({
-  bounds: z
-    .string()
-    .transform((text) => text.split(','))
-    .pipe(z.tuple([mapLongitude, latitude, mapLongitude, latitude].map(numeric)))
+  bounds: boundsText(mapLongitude)
     .transform(([west, south, east, north]) => ({ west, south, east, north }))
     .refine(
       ({ west, south, east, north }) => west < east && south < north,
