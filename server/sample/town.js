@@ -76,6 +76,7 @@ async function spreadTheWord({ daysAgo, users, profiles }, { recommendations }) 
 
 /** Fills an empty database with a made-up town, through the same functions that the API calls. */
 export const seedSampleTown = (outer) =>
+  // All or nothing, so that an interrupted first start leaves no half-built town.
   inTransaction(outer, async (context) => {
     const town = drawUpTown();
     const builder = createBuilder(context);
