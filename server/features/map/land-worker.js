@@ -1,7 +1,11 @@
-// Turns Natural Earth's coastlines into flat rings of longitude, latitude pairs.
+// Turns Natural Earth's coastlines into flat rings of longitude, latitude pairs, at several scales.
 import { createRequire } from 'node:module';
 import { feature } from 'topojson-client';
 import { sendBuilt } from '../../background-build.js';
+import { stepBetween } from './step.js';
+
+// In degrees. A wide view reads a coarse copy, so that no crop visits many more points than it keeps.
+const TOLERANCES = [0.64, 0.16, 0.04, 0.01, 0];
 
 const topology = createRequire(import.meta.url)('world-atlas/land-10m.json');
 
@@ -33,16 +37,35 @@ function centreOnMap(points) {
   return points.map((value, at) => (at % 2 === 0 ? value - shift : value));
 }
 
+function thinned(points, tolerance) {
+  const kept = points.slice(0, 2);
+  for (let last = 0, at = 2; at < points.length; at += 2) {
+    if (stepBetween(points, last, at) < tolerance) continue;
+    kept.push(points[at], points[at + 1]);
+    last = at;
+  }
+  return kept;
+}
+
+function packed(rings) {
+  const starts = [0];
+  for (const ring of rings) starts.push(starts.at(-1) + ring.length);
+  const points = new Float32Array(starts.at(-1));
+  rings.forEach((ring, at) => points.set(ring, starts[at]));
+  return {
+    points,
+    starts: Uint32Array.from(starts),
+    boxes: Float32Array.from(rings.flatMap(boxOf)),
+  };
+}
+
 const rings = topology.objects.land.geometries
   .flatMap((geometry) => feature(topology, geometry).geometry.coordinates.flat())
   .map((ring) => centreOnMap(flatten(ring)));
-const starts = [0];
-for (const ring of rings) starts.push(starts.at(-1) + ring.length);
-const points = new Float32Array(starts.at(-1));
-rings.forEach((ring, at) => points.set(ring, starts[at]));
 
-sendBuilt({
-  points,
-  starts: Uint32Array.from(starts),
-  boxes: Float32Array.from(rings.flatMap(boxOf)),
-});
+sendBuilt(
+  TOLERANCES.map((tolerance) => ({
+    tolerance,
+    ...packed(rings.map((ring) => thinned(ring, tolerance)).filter(({ length }) => length > 4)),
+  })),
+);

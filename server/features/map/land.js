@@ -1,4 +1,5 @@
 import { builtInBackground } from '../../background-build.js';
+import { stepBetween } from './step.js';
 import { worldShifts } from './world-shifts.js';
 
 export const loadLand = builtInBackground(new URL('./land-worker.js', import.meta.url));
@@ -17,29 +18,30 @@ function cropRing({ points, starts }, ring, shift, bounds, tolerance) {
   const kept = [];
   const keptEdges = [];
   for (let at = starts[ring]; at < starts[ring + 1]; at += 2) {
-    const [lng, lat] = [points[at] + shift, points[at + 1]];
-    const edges = edgesBeyond(lng, lat, bounds);
-    const last = kept.length - 2;
-    if (Math.abs(lng - kept[last]) + Math.abs(lat - kept[last + 1]) < tolerance) continue;
-    while (edges & keptEdges[keptEdges.length - 1] & keptEdges[keptEdges.length - 2]) {
+    if (kept.length > 0 && stepBetween(points, kept.at(-1), at) < tolerance) continue;
+    const edges = edgesBeyond(points[at] + shift, points[at + 1], bounds);
+    while (kept.length > 1 && edges & keptEdges.at(-1) & keptEdges.at(-2)) {
+      kept.pop();
       keptEdges.pop();
-      kept.length -= 2;
     }
-    kept.push(lng, lat);
+    kept.push(at);
     keptEdges.push(edges);
   }
-  return keptEdges.map((_, at) => [rounded(kept[2 * at + 1]), rounded(kept[2 * at])]);
+  return kept.map((at) => [rounded(points[at + 1]), rounded(points[at] + shift)]);
 }
 
 /** The coastlines within the bounds as rings of [lat, lng], to be filled by the even-odd rule. */
-export function cropLand(land, bounds) {
+export function cropLand(scales, bounds) {
   const { west, south, east, north } = bounds;
   const tolerance = Math.max(east - west, north - south) * DETAIL;
+  const land = scales.find((scale) => scale.tolerance <= tolerance);
+  const { boxes } = land;
   const rings = [];
   for (const shift of worldShifts(bounds)) {
     for (let ring = 0; ring < land.starts.length - 1; ring += 1) {
-      const [left, bottom, right, top] = land.boxes.subarray(4 * ring, 4 * ring + 4);
-      if (left + shift > east || right + shift < west || bottom > north || top < south) continue;
+      const southWest = edgesBeyond(boxes[4 * ring] + shift, boxes[4 * ring + 1], bounds);
+      const northEast = edgesBeyond(boxes[4 * ring + 2] + shift, boxes[4 * ring + 3], bounds);
+      if (southWest & northEast) continue;
       const cropped = cropRing(land, ring, shift, bounds, tolerance);
       if (cropped.length > 2) rings.push(cropped);
     }

@@ -81,6 +81,16 @@ function listDistricts() {
   return { names: names.finish(), positionOf: (code) => positions.get(code) ?? 0 };
 }
 
+/** The largest place in each 1° square, which is all that a wide map can show. */
+function listLandmarks({ lats, lngs, weights }) {
+  const largest = new Map();
+  weights.forEach((weight, id) => {
+    const square = Math.floor(lats[id]) * 361 + Math.floor(lngs[id]);
+    if (!largest.has(square) || weight > weights[largest.get(square)]) largest.set(square, id);
+  });
+  return Uint32Array.from(largest.values());
+}
+
 const districts = listDistricts();
 const regionPositions = new Map();
 const [names, keys] = [new TextListBuilder(), new TextListBuilder()];
@@ -112,7 +122,7 @@ for await (const place of readPlaces()) {
   }
 }
 
-const points = { lats: lats.finish(), lngs: lngs.finish() };
+const points = { lats: lats.finish(), lngs: lngs.finish(), weights: weights.finish() };
 const tree = new KDBush(points.lats.length, 64, Float32Array);
 points.lats.forEach((lat, id) => tree.add(points.lngs[id], lat));
 
@@ -122,7 +132,7 @@ const inKeyOrder = (numbers) => numbers.map((_, at) => numbers[order[at]]);
 sendBuilt({
   ...points,
   names: names.finish(),
-  weights: weights.finish(),
+  landmarks: listLandmarks(points),
   regionCodes: [...regionPositions.keys()],
   regionOf: regionOf.finish(),
   districts: districts.names,

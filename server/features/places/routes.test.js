@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { startTestServer } from '../../testing/server.js';
+import { cropLand, loadLand } from '../map/land.js';
+import { cropTowns } from '../map/towns.js';
+import { loadPlaceIndex } from './place-index.js';
 
 let server;
 let user;
@@ -112,4 +115,45 @@ test('a crop runs on across longitude 180, from either side', async () => {
     const town = chukotka.towns.find(({ name }) => name === 'Egvekinot');
     assert.equal(Math.round(town.lng), 181 + shift);
   }
+});
+
+test('a crop of the whole world, or of four, has its continents and largest cities', async () => {
+  for (const [bounds, shifts] of [
+    ['-180,-90,180,90', [0]],
+    ['-720,-90,720,90', [-360, 0, 360]],
+  ]) {
+    const world = await crop(bounds);
+    for (const shift of shifts) {
+      const spots = [
+        [20, 10],
+        [-25, 135],
+        [-80, 0],
+        [30, -40],
+        [-30, 80],
+      ];
+      const land = spots.map(([lat, lng]) => isOnLand(world, lat, lng + shift));
+      assert.deepEqual(land, [true, true, true, false, false]);
+    }
+    assert.equal(
+      world.towns.filter(({ name }) => name === 'São Paulo').length,
+      shifts.length > 1 ? 4 : 1,
+    );
+  }
+});
+
+test('a wide crop looks at a small share of the coast and of the towns', async () => {
+  let reads = 0;
+  const counted = (numbers) =>
+    new Proxy(numbers, { get: (target, key) => ((reads += 1), target[key]) });
+  const [scales, index] = [await loadLand(), await loadPlaceIndex()];
+  const bounds = { west: -720, south: -90, east: 720, north: 90 };
+
+  cropLand(
+    scales.map((scale) => ({ ...scale, points: counted(scale.points) })),
+    bounds,
+  );
+  assert.ok(reads < scales.at(-1).points.length / 2, `${reads} reads of the coast`);
+  reads = 0;
+  cropTowns({ ...index, weights: counted(index.weights) }, bounds, 'en');
+  assert.ok(reads < index.weights.length, `${reads} reads of towns`);
 });
