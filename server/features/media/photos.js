@@ -11,12 +11,25 @@ sharp.cache(false);
 
 const encode = (image, type, side) => {
   const fitted = image.resize(side, side, { fit: 'inside', withoutEnlargement: true });
-  const encoded = type === fileTypes.png ? fitted.png() : fitted.jpeg({ quality: 85 });
+  const encoded =
+    type === fileTypes.png ? fitted.png({ adaptiveFiltering: true }) : fitted.jpeg({ quality: 85 });
   return encoded.toBuffer({ resolveWithObject: true });
 };
 
-// A progressive image is decoded whole, which at the limit takes over 500 MB. So those take turns.
-const inTurn = createTurns();
+/** Encoding anew can make a file larger than it came, so it loses pixels until it fits the limit. */
+async function encodeWithinLimit(image, type) {
+  let photo = await encode(image, type, LONGEST_SIDE.photo);
+  while (photo.data.length > limits.imageBytes) {
+    const scale = 0.9 * Math.sqrt(limits.imageBytes / photo.data.length);
+    const side = Math.floor(scale * Math.max(photo.info.width, photo.info.height));
+    photo = await encode(sharp(photo.data), type, side);
+  }
+  return photo;
+}
+
+// Each photo holds one of Node's four pool threads, which checking tokens and reading files need
+// too. Heavy ones have a queue of their own: a progressive image at the limit takes over 500 MB.
+const turns = { light: createTurns(), heavy: createTurns() };
 
 /**
  * Turns an uploaded image upright and re-encodes it, which drops EXIF and with it the location.
@@ -29,15 +42,13 @@ export async function preparePhoto(path, type) {
     const { width, height, isProgressive } = await upload.metadata();
     if (width * height > limits.imagePixels) return { problem: 'imageTooManyPixels' };
 
-    const shrink = () => encode(upload.rotate(), type, LONGEST_SIDE.photo);
-    const photo = await (isProgressive ? inTurn(shrink) : shrink());
-    const thumbnail = await encode(sharp(photo.data), type, LONGEST_SIDE.thumbnail);
-    return {
-      photo: photo.data,
-      thumbnail: thumbnail.data,
-      width: photo.info.width,
-      height: photo.info.height,
-    };
+    const isHeavy = isProgressive || width * height > LONGEST_SIDE.photo ** 2;
+    const inTurn = isHeavy ? turns.heavy : turns.light;
+    return await inTurn(async () => {
+      const { data, info } = await encodeWithinLimit(upload.rotate(), type);
+      const thumbnail = await encode(sharp(data), type, LONGEST_SIDE.thumbnail);
+      return { photo: data, thumbnail: thumbnail.data, width: info.width, height: info.height };
+    });
   } catch {
     return { problem: 'imageDamaged' };
   }

@@ -123,6 +123,20 @@ test('photos are stored upright and without EXIF, with a thumbnail', async () =>
   }
 });
 
+test('a photo that grows when it is encoded anew is stored within the limit', async () => {
+  const noise = { type: 'gaussian', mean: 128, sigma: 60 };
+  const grain = sharp({ create: { width: 3000, height: 2400, channels: 3, noise } });
+  const compact = await grain.png({ palette: true, effort: 1, dither: 0 }).toBuffer();
+  assert.ok((await sharp(compact).png().toBuffer()).length > limits.imageBytes);
+
+  const media = await upload(user, 'grain.png', compact);
+  const stored = await user.get(media.url);
+  assert.ok(stored.length <= limits.imageBytes, `${stored.length} bytes`);
+  const { width, height } = await sharp(stored).metadata();
+  assert.deepEqual([media.sizeBytes, media.width, media.height], [stored.length, width, height]);
+  assert.ok(width > 1500);
+});
+
 test('content decides the type, whatever the name says', async () => {
   const media = await upload(user, 'screenshot.jpg', await picture().png().toBuffer());
   assert.deepEqual([media.mime, media.name], ['image/png', 'screenshot.png']);
