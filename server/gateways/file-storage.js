@@ -16,6 +16,8 @@ async function makeFolder(path) {
 
 async function* filesIn(folder) {
   for (const name of (await orNullIfMissing(readdir(folder))) ?? []) {
+    // Such as the .nfs files that stand in for deleted ones on a shared folder.
+    if (!KEY.test(name)) continue;
     const facts = await orNullIfMissing(stat(join(folder, name)));
     if (facts?.isFile()) yield { key: name, sizeBytes: facts.size, modifiedAt: facts.mtime };
   }

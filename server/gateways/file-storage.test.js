@@ -33,6 +33,13 @@ test('stores, lists, reads and removes files, also for another process', async (
   assert.equal(await other.read('aa1'), null);
 });
 
+test('files that the system puts among ours are not listed', async (t) => {
+  const { folder, storage } = await scratchStorage(t);
+  await storage.put('aa1', Buffer.from('one'));
+  for (const name of ['.nfs000a1', '.DS_Store']) await writeFile(join(folder, 'aa', name), 'x');
+  assert.deepEqual(await keysOf(storage), ['aa1']);
+});
+
 test('a file is invisible until complete, and a failed one leaves nothing', async (t) => {
   const { storage, incoming } = await scratchStorage(t);
   const source = new PassThrough();
