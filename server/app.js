@@ -9,6 +9,7 @@ import { serializerCompiler } from 'fastify-type-provider-zod';
 import { limits } from '../rules/limits.js';
 import { MINUTE } from '../rules/time.js';
 import { authenticateRequest } from './features/auth/sessions.js';
+import { clientNetwork } from './http/client-network.js';
 import { invalidInput, refuse, sendError } from './http/errors.js';
 import { languageOf } from './http/language.js';
 import { describeApi } from './http/openapi.js';
@@ -85,7 +86,7 @@ export async function buildApp(context) {
   if (settings.rateLimits) {
     await app.register(rateLimit, {
       max: limits.requestsPerMinute,
-      keyGenerator: (request) => request.user?.id ?? request.ip,
+      keyGenerator: (request) => request.user?.id ?? clientNetwork(request.ip),
       errorResponseBuilder: refuse.tooManyRequests,
     });
   }

@@ -36,6 +36,7 @@ const environment = z.object({
     .string()
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))
     .refine((list) => list.every(isAddressOrRange), 'must be addresses or ranges, as in 10.0.0.0/8')
+    .refine((list) => !list.some((range) => range.endsWith('/0')), 'must not trust every address')
     .optional()
     .describe('Comma-separated addresses or ranges of proxies whose X-Forwarded-For is believed'),
   SMTP_URL: z

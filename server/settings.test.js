@@ -58,3 +58,9 @@ test('--help explains every command and setting', async () => {
     assert.match(stdout, new RegExp(`^  ${name} .*\\w{4}`, 'm'));
   }
 });
+
+test('a range of proxies that would let every client name its own address is refused', () => {
+  for (const TRUSTED_PROXIES of ['0.0.0.0/0', '10.0.0.1, ::/0']) {
+    assert.throws(() => readSettings('real', { TRUSTED_PROXIES }), /must not trust every address/);
+  }
+});

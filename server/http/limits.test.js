@@ -52,3 +52,20 @@ test('a socket that sends too much, or too often, is closed', async (t) => {
     assert.match((await once(socket, 'disconnect'))[0], /^transport/);
   }
 });
+
+test('a visitor behind the proxy has one request limit, whatever their port or IPv6 suffix', async (t) => {
+  const env = { TRUSTED_PROXIES: '127.0.0.1' };
+  const strict = await startTestServer({ env, settings: { rateLimits: true } });
+  t.after(() => strict.close());
+  async function statusFrom(address) {
+    const headers = { 'x-forwarded-for': address };
+    return (await strict.visitor.request('GET', '/config', undefined, headers)).status;
+  }
+  for (let sent = 1; sent <= limits.requestsPerMinute; sent += 1) {
+    assert.equal(await statusFrom(`[2001:db8::${sent}]:${sent}`), 200);
+  }
+  assert.deepEqual(
+    [await statusFrom('2001:db8::ffff'), await statusFrom('2001:db8:1::1')],
+    [429, 200],
+  );
+});
