@@ -1,18 +1,13 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
-import { SECOND } from '../rules/time.js';
+import { clientConfig } from './database/client-config.js';
 
 /**
  * Carries socket events between the processes on one PostgreSQL. `onListening` is called whenever
  * this process starts to hear the others: at first, and after each lost connection.
  */
 export function createRelay({ databaseUrl, log, onListening }) {
-  const config = {
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: 5 * SECOND,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 30 * SECOND,
-  };
+  const config = clientConfig(databaseUrl);
   const errorHandler = (error) => log.warn({ err: error }, 'socket relay failed');
 
   const publisher = new pg.Pool({ ...config, max: 2 }).on('error', errorHandler);

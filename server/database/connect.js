@@ -1,6 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { SECOND } from '../../rules/time.js';
+import { clientConfig } from './client-config.js';
 import { PreparingClient } from './prepared.js';
 
 // Counts and minor units stay far below 2^53.
@@ -9,7 +9,7 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 
 const standalone = (connectionString) => ({
   // Compiling a query costs more than any of ours takes to run.
-  poolConfig: { connectionString, connectionTimeoutMillis: 5 * SECOND, options: '-c jit=off' },
+  poolConfig: { ...clientConfig(connectionString), options: '-c jit=off' },
   close: async () => {},
 });
 
