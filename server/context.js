@@ -15,7 +15,8 @@ export async function openContext(settings, replacements = {}) {
   const log = replacements.log ?? createLog(settings.logLevel);
   refuseOtherMode(await modeOfFolder(settings.dataDir), settings.mode);
   const { db, pool, close } = await connect(settings, log);
-  const keys = await openInstallation(db, settings).catch(async (error) => {
+  const storage = createFolderStorage(join(settings.dataDir, 'media'));
+  const keys = await openInstallation(db, storage, settings).catch(async (error) => {
     await close();
     throw error;
   });
@@ -28,7 +29,7 @@ export async function openContext(settings, replacements = {}) {
     keys,
     realtime,
     clock: systemClock,
-    storage: createFolderStorage(join(settings.dataDir, 'media')),
+    storage,
     push: createLocalPush({ log, realtime }),
     receipts: settings.mode === 'real' ? noReceipts : testReceipts,
     codeDelivery: createCodeDelivery(settings.smtp),

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { cp, readdir, rm, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import { openContext } from '../context.js';
+import { markFolder } from '../database/installation.js';
 import { acceptTasks, runTask } from '../operator/control.js';
 import { readSettings } from '../settings.js';
 import { say } from '../testing/chat.js';
@@ -22,6 +24,9 @@ const folder = join(shelf, 'monday');
 const source = await startTestServer({ data: await scratchData(null) });
 const stopTasks = await acceptTasks(source.context);
 const world = await livedInWorld(source);
+// As if it had been uploaded while the backup was being made.
+const strayKey = randomUUID();
+await source.context.storage.put(strayKey, Buffer.from('No record names this file.'));
 const target = await scratchData();
 let restored;
 after(async () => {
@@ -72,6 +77,7 @@ test('a restore gives the same rows, keys and files, and the server carries on',
   assert.equal(code, 0, stderr);
   restored = await startTestServer({ data: target });
   assert.deepEqual(await contents(restored.context), await contents(source.context));
+  assert.equal(await restored.context.storage.read(strayKey), null);
 
   const { owner, pro, document, conversation } = world;
   const there = apiClient(restored.url, owner.token);
@@ -110,4 +116,13 @@ test('a restore never overwrites data, and a mistyped folder is not backed up', 
   await assert.rejects(restoreBackup(readSettings('real', target.env), folder), /never overwrites/);
   const nowhere = readSettings('real', { DATA_DIR: join(shelf, 'typo') });
   await assert.rejects(runTask(nowhere, 'backup', { folder }), /no Goodword data in/);
+});
+
+test("a database that is not the folder's own is not backed up", async (t) => {
+  const { env, remove } = await scratchData();
+  t.after(remove);
+  await markFolder(env.DATA_DIR, 'real');
+  const { code, stderr } = await runCommand(['backup', join(shelf, 'empty')], env);
+  assert.equal(code, 1);
+  assert.match(stderr, /belongs to a server whose data is not in/);
 });

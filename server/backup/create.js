@@ -1,6 +1,6 @@
 import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { sql } from 'kysely';
+import { lastMigration } from '../database/migrate.js';
 import { orNullIfMissing, syncFolder } from '../disk.js';
 import { createFolderStorage } from '../gateways/file-storage.js';
 import { OperatorError } from '../operator-error.js';
@@ -12,10 +12,10 @@ const dumpSnapshot = (db, folder) =>
   db
     .transaction()
     .setIsolationLevel('repeatable read')
-    .execute(async (snapshot) => {
-      const last = await sql`select max(name) as migration from kysely_migration`.execute(snapshot);
-      return { ...last.rows[0], rows: await dumpTables(snapshot, folder) };
-    });
+    .execute(async (snapshot) => ({
+      migration: await lastMigration(snapshot),
+      rows: await dumpTables(snapshot, folder),
+    }));
 
 async function fill({ db, storage, settings, clock }, folder) {
   const copies = createFolderStorage(join(folder, 'media'));
@@ -23,7 +23,7 @@ async function fill({ db, storage, settings, clock }, folder) {
   const copied = await copyFiles(storage, copies);
   const createdAt = clock.now().toISOString();
   const database = await dumpSnapshot(db.withoutPlugins(), folder);
-  await copyFiles(storage, copies, copied);
+  await copyFiles(storage, copies, (key) => !copied.has(key));
   const media = await measureFiles(copies);
   return writeManifest(folder, { createdAt, mode: settings.mode, ...database, media });
 }

@@ -1,9 +1,12 @@
-/** Copies the files of one storage to another, skipping and adding to `copied`: sizes by key. */
-export async function copyFiles(from, to, copied = new Map()) {
+/** Copies the files of one storage to another, and gives the keys of those that it copied. */
+export async function copyFiles(from, to, isWanted = () => true) {
+  const copied = new Set();
   for await (const { key } of from.list()) {
     // A file can be removed between the listing and the reading.
-    const file = !copied.has(key) && (await from.read(key));
-    if (file) copied.set(key, await to.put(key, file.stream));
+    const file = (await isWanted(key)) && (await from.read(key));
+    if (!file) continue;
+    await to.put(key, file.stream);
+    copied.add(key);
   }
   return copied;
 }

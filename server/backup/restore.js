@@ -8,7 +8,9 @@ import {
   modeOfFolder,
   refuseOtherMode,
 } from '../database/installation.js';
-import { migrate, migrationNames } from '../database/migrate.js';
+import { lastMigration, migrate, migrationNames } from '../database/migrate.js';
+import { findMedia } from '../features/media/access.js';
+import { mediaIdOf } from '../features/media/store.js';
 import { createFolderStorage } from '../gateways/file-storage.js';
 import { createLog } from '../log.js';
 import { OperatorError } from '../operator-error.js';
@@ -22,6 +24,20 @@ async function checkBackup(manifest, files) {
   }
   if (!isDeepStrictEqual(await measureFiles(files), manifest.media)) {
     throw new OperatorError('The backup is damaged: its media files are not those that it lists.');
+  }
+}
+
+async function checkTarget(db, manifest) {
+  const startAfresh = 'Point DATA_DIR at a new folder, or DATABASE_URL at an empty database.';
+  if (await findInstallation(db)) {
+    throw new OperatorError(
+      `There is Goodword data here already, and a restore never overwrites any. ${startAfresh}`,
+    );
+  }
+  if ((await lastMigration(db)) > manifest.migration) {
+    throw new OperatorError(
+      `An earlier attempt left tables here that are newer than this backup's. ${startAfresh}`,
+    );
   }
 }
 
@@ -42,12 +58,7 @@ export async function restoreBackup(settings, folder) {
 
   const { db, close } = await connect(settings, createLog('error'));
   try {
-    if (await findInstallation(db)) {
-      throw new OperatorError(
-        'There is Goodword data here already, and a restore never overwrites any. ' +
-          'Point DATA_DIR at a new folder, or DATABASE_URL at an empty database.',
-      );
-    }
+    await checkTarget(db, manifest);
     await migrate(db, manifest.migration);
     await db
       .withoutPlugins()
@@ -55,7 +66,9 @@ export async function restoreBackup(settings, folder) {
       .execute(async (transaction) => {
         await loadTables(transaction, folder, manifest.rows).catch(explainDamage);
         await markFolder(settings.dataDir, manifest.mode);
-        await copyFiles(files, createFolderStorage(join(settings.dataDir, 'media')));
+        // A file uploaded or removed during the backup has no record, so nothing would erase it.
+        const hasRecord = (key) => findMedia({ db: transaction }, mediaIdOf(key));
+        await copyFiles(files, createFolderStorage(join(settings.dataDir, 'media')), hasRecord);
       });
     await sql`vacuum analyze`.execute(db);
     return manifest;

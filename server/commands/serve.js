@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { openContext } from '../context.js';
+import { lacksUploads } from '../features/media/folder-check.js';
 import { readSettings } from '../settings.js';
 import { runServer } from './run-server.js';
 
@@ -13,6 +14,13 @@ export async function serve({ test }) {
     afterStop = () => rm(settings.dataDir, { recursive: true, force: true });
   }
   const lacksAddress = !test && !settings.publicUrl;
-  const { url } = await runServer(await openContext(settings), { afterStop });
+  const context = await openContext(settings);
+  if (await lacksUploads(context)) {
+    console.error(
+      `Uploaded files are missing from ${settings.dataDir}. ` +
+        'Every process on one database needs the same DATA_DIR.',
+    );
+  }
+  const { url } = await runServer(context, { afterStop });
   if (lacksAddress) console.error(`PUBLIC_URL is not set, so shared links will start with ${url}.`);
 }

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, subtle } from 'node:crypto';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
@@ -39,18 +39,47 @@ export async function findInstallation(db) {
   return rows[0].exists ? db.selectFrom('installation').selectAll().executeTakeFirst() : undefined;
 }
 
-/** Migrates the database and returns its keys, which the first start generates. */
-export async function openInstallation(db, { mode, dataDir }) {
-  refuseOtherMode((await findInstallation(db))?.mode, mode);
+const wrongDatabase = ({ dataDir, databaseUrl }) =>
+  new OperatorError(
+    `${dataDir} belongs to a server whose data is not in ` +
+      (databaseUrl
+        ? 'the database at DATABASE_URL. Check it, restore a backup into it, '
+        : 'the embedded database. Set DATABASE_URL as that server had it, restore a backup, ') +
+      'or point DATA_DIR elsewhere.',
+  );
+
+// Given the bytes, the token library would import them anew for every request.
+const importSigningKey = (bytes) =>
+  subtle.importKey('raw', bytes, { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
+
+async function install(db, { mode }) {
   await migrate(db);
   await db
     .insertInto('installation')
     .values({ mode, signingKey: randomBytes(32), hashingKey: randomBytes(32) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  return findInstallation(db);
+}
 
-  const installation = await findInstallation(db);
+/**
+ * Migrates the database and returns its keys, which the first start generates.
+ * With the setting `asItIs`, the database must be in use already, and is not migrated.
+ */
+export async function openInstallation(db, storage, settings) {
+  const { mode, dataDir, asItIs } = settings;
+  // Asked first, since another process may install and take an upload in between.
+  const hasUploads = !(await storage.list().next()).done;
+  const found = await findInstallation(db);
+  refuseOtherMode(found?.mode, mode);
+  // New keys would sign every user out, and a backup would hold nobody.
+  if (!found && (hasUploads || asItIs)) throw wrongDatabase(settings);
+
+  const installation = asItIs ? found : await install(db, settings);
   refuseOtherMode(installation.mode, mode);
   await markFolder(dataDir, mode);
-  return { signing: installation.signingKey, hashing: installation.hashingKey };
+  return {
+    signing: await importSigningKey(installation.signingKey),
+    hashing: installation.hashingKey,
+  };
 }

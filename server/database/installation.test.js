@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
+import { subtle } from 'node:crypto';
 import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { sql } from 'kysely';
 import { openContext } from '../context.js';
+import { createFolderStorage } from '../gateways/file-storage.js';
 import { readSettings } from '../settings.js';
 import { removeFolder, scratchData, scratchFolder } from '../testing/scratch.js';
 import { markFolder } from './installation.js';
@@ -20,7 +23,8 @@ test("a test server refuses a real server's database, which keeps its keys", asy
 
   const second = await open('real', env);
   await second.close();
-  assert.deepEqual(second.keys, first.keys);
+  const signature = ({ keys }) => subtle.sign('HMAC', keys.signing, keys.hashing);
+  assert.deepEqual(await signature(second), await signature(first));
 });
 
 test("no mode opens another's data folder, or leaves anything in it", async (t) => {
@@ -34,4 +38,21 @@ test("no mode opens another's data folder, or leaves anything in it", async (t) 
     }
     assert.deepEqual(await readdir(DATA_DIR), ['mode']);
   }
+});
+
+test('a folder with uploads is not given an empty database', async (t) => {
+  const { env, remove } = await scratchData();
+  t.after(remove);
+  await createFolderStorage(join(env.DATA_DIR, 'media')).put('aa1', Buffer.from('A photo'));
+  await assert.rejects(open('real', env), /belongs to a server whose data is not in/);
+});
+
+test('a database that a newer Goodword has migrated is refused', async (t) => {
+  const { env, remove } = await scratchData();
+  t.after(remove);
+  const { db, close } = await open('real', env);
+  await sql`insert into kysely_migration values ('999-future.sql', now())`
+    .execute(db)
+    .finally(close);
+  await assert.rejects(open('real', env), /A newer Goodword has upgraded this database/);
 });

@@ -1,5 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { Migrator, sql } from 'kysely';
+import { OperatorError } from '../operator-error.js';
 
 const folder = new URL('migrations/', import.meta.url);
 
@@ -13,8 +14,33 @@ async function getMigrations() {
   return Object.fromEntries((await migrationNames()).map((name) => [name, migration(name)]));
 }
 
+/** The name of the newest migration that a database has had, or null. */
+export async function lastMigration(db) {
+  const probe = await sql`select to_regclass('kysely_migration') is not null as exists`.execute(db);
+  if (!probe.rows[0].exists) return null;
+  return (await sql`select max(name) as name from kysely_migration`.execute(db)).rows[0].name;
+}
+
+// In another encoding, an emoji is refused or counts as four characters.
+async function checkNewDatabase(db) {
+  const { rows } = await sql`select current_setting('server_encoding') = 'UTF8'
+    and has_schema_privilege(current_schema(), 'create') as fit`.execute(db);
+  if (rows[0].fit) return;
+  throw new OperatorError(
+    'The database must be in UTF8, and its role must be allowed to create tables. ' +
+      'Make it with: createdb --owner <role> --encoding UTF8 --template template0 <name>',
+  );
+}
+
 /** Applies the numbered SQL files, or those up to `last`, in one transaction, one process at a time. */
 export async function migrate(db, last) {
+  const applied = await lastMigration(db);
+  if (!applied) await checkNewDatabase(db);
+  if (applied > (await migrationNames()).at(-1)) {
+    throw new OperatorError(
+      'A newer Goodword has upgraded this database. Run that version, or restore an earlier backup.',
+    );
+  }
   const migrator = new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } });
   const { error } = await (last ? migrator.migrateTo(last) : migrator.migrateToLatest());
   if (error) throw error;

@@ -60,7 +60,8 @@ export async function runTask(settings, name, options = {}) {
     throw new OperatorError(`There is no Goodword data in ${settings.dataDir}. Check DATA_DIR.`);
   let context;
   try {
-    context = await openContext({ ...settings, mode, logLevel: 'error' });
+    // A backup before an upgrade must still suit the old version, which may also be running.
+    context = await openContext({ ...settings, mode, logLevel: 'error', asItIs: true });
   } catch (error) {
     if (error instanceof FolderInUseError) return askServer(settings, name, options);
     throw error;

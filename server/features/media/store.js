@@ -31,6 +31,8 @@ const refuse = defineRefusals(
 
 export const thumbnailKey = (mediaId) => `${mediaId}.thumbnail`;
 
+export const mediaIdOf = (key) => key.split('.')[0];
+
 export const removeFiles = (storage, mediaId) =>
   Promise.all([storage.remove(mediaId), storage.remove(thumbnailKey(mediaId))]);
 
