@@ -10,7 +10,7 @@ import { startCluster } from './testing/cluster.js';
 import { pdf, upload } from './testing/files.js';
 import { newEmail } from './testing/people.js';
 import { startServerProcess } from './testing/process.js';
-import { removeFolder, scratchData } from './testing/scratch.js';
+import { removeFolder, scratchData, scratchFolder } from './testing/scratch.js';
 import { eventually } from './testing/wait.js';
 import { createSweeps } from './sweeps.js';
 import { connect } from './database/connect.js';
@@ -26,6 +26,12 @@ after(async () => {
 });
 
 const through = (server, person) => ({ ...person, ...apiClient(server.url, person.token) });
+
+async function queryOnce(statement) {
+  const client = new pg.Client(env.DATABASE_URL);
+  await client.connect();
+  return client.query(statement).finally(() => client.end());
+}
 
 const hears = (listener, event, matches) =>
   eventually(async () => assert.ok((await listener.heard(event)).some(matches)));
@@ -46,6 +52,18 @@ test('a chat and its files pass between two processes', async (t) => {
   assert.deepEqual(await seeker.get(file.url), pdf());
 });
 
+test('a process that does not share the media folder says so', async (t) => {
+  await upload(await one.signUp(), 'report.pdf', pdf());
+  const DATA_DIR = await scratchFolder();
+  t.after(() => removeFolder(DATA_DIR));
+  const warnings = [];
+  for (const settings of [env, { ...env, DATA_DIR }]) {
+    const { stderr } = await (await startServerProcess({ env: settings })).stop();
+    warnings.push(stderr.includes('Uploaded files are missing'));
+  }
+  assert.deepEqual(warnings, [false, true]);
+});
+
 test("a friend's recommendation on one process changes the feed on the other", async (t) => {
   const [ana, bea, pat] = [await two.signUp(), await one.signUp(), await one.signUpProfessional()];
   await one.connect(ana, bea);
@@ -63,6 +81,13 @@ test('signing out on one process closes the socket on the other', async (t) => {
   const { socket } = await listenAs(t, two, ana);
   await one.visitor.post('/auth/sign-out', { refreshToken: ana.session.refreshToken });
   await eventually(() => assert.ok(socket.disconnected));
+});
+
+test("a process keeps serving while a newer one's migration adds columns", async () => {
+  const ana = await one.signUp();
+  const before = await ana.get('/me');
+  await queryOnce('alter table users add later int; alter table professionals add later int');
+  assert.deepEqual(await ana.get('/me'), before);
 });
 
 test('one process at a time runs the sweeps', async (t) => {
@@ -116,6 +141,7 @@ test("code limits hold across processes, by the client's address behind the prox
     await granted(33, (index) => [proxied, newEmail(), `10.0.0.${index}, 203.0.113.7`]),
     30,
   );
+  assert.equal(await granted(1, () => [proxied, newEmail(), '203.0.113.7:50123']), 0);
   assert.equal(await granted(1, () => [proxied, newEmail(), '203.0.113.8']), 1);
   assert.equal(await granted(30, (index) => [direct, newEmail(), `198.51.100.${index}`]), 25);
 });
@@ -165,9 +191,7 @@ test('while PostgreSQL restarts under load there are clear 503s, then all recove
 
   const failures = answers.filter(({ status }) => status !== 200);
   assert.deepEqual([...new Set(failures.map(({ body }) => body.code))], ['unavailable']);
-  const client = new pg.Client(env.DATABASE_URL);
-  await client.connect();
-  const { rows } = await client.query('select id from messages').finally(() => client.end());
+  const { rows } = await queryOnce('select id from messages');
   const kept = new Set(rows.map(({ id }) => id));
   assert.deepEqual(
     answers.filter(({ body }) => body.seq && !kept.has(body.id)),

@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import { limits } from '../../../rules/limits.js';
 import { DAY, later } from '../../../rules/time.js';
+import { prepared } from '../../database/prepared.js';
 import { defineRefusals } from '../../http/refusals.js';
 import { hashColumn, identifierHash } from '../auth/hashes.js';
 import { thumbnailUrl } from '../media/shapes.js';
@@ -39,11 +41,8 @@ export const lockUser = ({ db }, id) => selectUser(db, id).forNoKeyUpdate().exec
 
 /** A user as only they may see it. */
 export async function ownUser({ db }, user) {
-  const profile = await db
-    .selectFrom('professionals')
-    .select('id')
-    .where('userId', '=', user.id)
-    .executeTakeFirst();
+  const ownProfile = sql`${prepared} select id from professionals where user_id = ${user.id}`;
+  const [profile] = (await ownProfile.execute(db)).rows;
   return {
     ...user,
     ...person(user),

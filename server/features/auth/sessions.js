@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { jwtVerify, SignJWT } from 'jose';
+import { sql } from 'kysely';
 import { DAY, later, MINUTE } from '../../../rules/time.js';
+import { prepared } from '../../database/prepared.js';
 import { inTransaction } from '../../database/transaction.js';
 import { defineRefusals } from '../../http/refusals.js';
 import { sha256 } from './hashes.js';
@@ -76,20 +78,20 @@ export async function endSession({ db, realtime }, refreshToken) {
   if (ended) realtime.disconnect(ended.id);
 }
 
+// Not `*`: a prepared statement breaks once a newer process's migration changes what it returns.
+const userOfSession = (sessionId) => sql`${prepared}
+  select users.id, auth_id, email_hash, phone_hash, display_name, photo_id, home_lat, home_lng,
+    home_label, notifications, status, created_at, deletion_requested_at, sessions.id as session_id
+  from sessions join users on users.id = user_id
+  where sessions.id = ${sessionId} and status = 'active'`;
+
 /** The active user behind an access token, with their `sessionId`. */
 export async function authenticate({ db, keys, clock }, token) {
   const options = { algorithms: ['HS256'], currentDate: clock.now() };
   const { payload } = await jwtVerify(token, keys.signing, options).catch(() => {
     throw refuse.signedOut();
   });
-  const user = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'userId')
-    .selectAll('users')
-    .select('sessions.id as sessionId')
-    .where('sessions.id', '=', payload.sid)
-    .where('status', '=', 'active')
-    .executeTakeFirst();
+  const [user] = (await userOfSession(payload.sid).execute(db)).rows;
   if (!user) throw refuse.signedOut();
   return user;
 }
