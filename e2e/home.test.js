@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { SECOND } from '../rules/time.js';
 import { eventually, startApp } from './support/app.js';
 import { button } from './support/controls.js';
+import { isKept } from './support/device.js';
 import { card, cards, listedNames, newTown, service } from './support/discovery.js';
 
 const { server, open } = await startApp();
@@ -178,6 +179,7 @@ test('one round of requests fills Home, and the last feed outlasts a failing ser
     '/feed/overview',
   ]);
 
+  await eventually(async () => assert.ok(await isKept(page, 'Paula Pipes')));
   await page.route(isFeed, (route) => route.fulfill({ status: 503 }));
   await page.reload();
   await button(page, 'Retry').waitFor();

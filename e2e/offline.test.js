@@ -4,18 +4,15 @@ import { DAY, HOUR } from '../rules/time.js';
 import { anaWithSaved, notesOnServer } from '../server/testing/saved.js';
 import { eventually, startApp, visit } from './support/app.js';
 import { button } from './support/controls.js';
+import { cachedTexts, cutOff, isApi, isKept, storedKeys, unsentKeys } from './support/device.js';
 import { storedSession } from './support/pages.js';
 import { openTab, savedRow, writeNote } from './support/saved-screen.js';
 
 const { server, open } = await startApp();
 
-const isApi = (url) => !url.pathname.startsWith('/app/');
 const card = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
 const banner = (page, age) =>
   page.getByRole('status').filter({ hasText: 'Offline' }).getByText(age);
-const storedKeys = (page) => page.evaluate(() => Object.keys(localStorage));
-const unsentKeys = async (page) =>
-  (await storedKeys(page)).filter((key) => key.includes(':outbox:'));
 
 /** Ana's browser after one visit to Home. She has opened neither Saved nor a profile. */
 async function returningUser(options) {
@@ -23,6 +20,9 @@ async function returningUser(options) {
   const page = await open({ user: people.ana, ...options });
   await card(page, 'Eli Sparks').waitFor();
   await button(page, 'Remove Pat Plumber from Saved').waitFor();
+  for (const text of ['Eli Sparks', 'Knows our boiler']) {
+    await eventually(async () => assert.ok(await isKept(page, text)));
+  }
   return { ...people, page };
 }
 
@@ -62,8 +62,7 @@ test('the cache outlives a failed refetch, 25 hours and 30 days', async () => {
   await button(page, 'Retry').waitFor();
   await savedRow(page, 'Pat Plumber').waitFor();
 
-  await page.route(isApi, (route) => route.abort());
-  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await cutOff(page);
   for (const [wait, age] of [
     [25 * HOUR, 'Updated 1 day ago'],
     [30 * DAY + HOUR, 'Updated 30 days ago'],
@@ -153,7 +152,9 @@ test('a second tab does not send an old note over a newer one', async () => {
 
 test('a corrupt cache is dropped, not fatal', async () => {
   const { page } = await returningUser();
-  await page.addInitScript(() => {
+  await page.goto('/health');
+  await cachedTexts(page, { cutTo: 40 });
+  await page.evaluate(() => {
     for (const key of Object.keys(localStorage).filter((name) => name.startsWith('account:'))) {
       localStorage[key] = localStorage[key].slice(0, 40);
     }
@@ -171,6 +172,7 @@ test('after a change of account, nothing of the first shows or is sent', async (
   await button(page, 'Discard and continue').click();
   await page.waitForURL(/\/welcome/);
   await eventually(async () => assert.deepEqual(await storedKeys(page), []));
+  await eventually(async () => assert.deepEqual(await cachedTexts(page), []));
 
   // Bea signs in from a second tab, which the first one follows without a reload.
   await page.context().setOffline(false);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually, startApp, visit } from './support/app.js';
 import { button } from './support/controls.js';
+import { isKept } from './support/device.js';
 import { card, cards, listedNames, newTown, service } from './support/discovery.js';
 
 const { server, open } = await startApp();
@@ -108,9 +109,7 @@ test('recent searches are kept on the device, and can be cleared', async () => {
   await button(page, 'Leaking tap').waitFor();
   await finds(page, 'sauna', ['Eli Sparks']);
   await searchBox(page).press('Enter');
-  await page.waitForFunction(() =>
-    Object.keys(localStorage).some((key) => key.includes('recent-searches')),
-  );
+  await eventually(async () => assert.ok(await isKept(page, 'recent-searches')));
 
   await visit(page);
   await searchBox(page).click();

@@ -1,16 +1,17 @@
 import { QueryClient } from '@tanstack/react-query';
-import { Platform } from 'react-native';
 import { SECOND } from '../../rules/time.js';
 import { isRefusal } from './api-error';
-import { readAllChunked, removeChunked, writeChunked } from './chunked-storage';
+import { CACHE_ROOM, clearCache, readCache, removeCached, writeCached } from './cache-store';
 import { accountPrefix } from './storage';
 
 // Raise this when the shape of stored data changes: older copies are then dropped.
 const VERSION = 1;
 const MAX_QUERIES = 80;
 const MAX_PAGES = 3;
-// Browsers allow about five million characters, and the outbox must always fit.
-const MAX_LENGTH = Platform.OS === 'web' ? 4_000_000 : 20_000_000;
+
+const cachePrefix = (accountId) => `${accountPrefix(accountId)}cache:`;
+
+export const eraseQueries = (accountId) => clearCache(cachePrefix(accountId)).catch(() => {});
 
 export const createQueryClient = () =>
   new QueryClient({
@@ -27,7 +28,7 @@ export const createQueryClient = () =>
     },
   });
 
-const firstPages = (data) =>
+export const firstPages = (data) =>
   data?.pageParams
     ? { pages: data.pages.slice(0, MAX_PAGES), pageParams: data.pageParams.slice(0, MAX_PAGES) }
     : data;
@@ -37,7 +38,7 @@ function serialize({ queryKey, state, meta }) {
   const text = (data) =>
     JSON.stringify({ version: VERSION, queryKey, persist: meta.persist, updatedAt, data });
   const whole = text(firstPages(state.data));
-  const room = MAX_LENGTH * 0.7;
+  const room = CACHE_ROOM * 0.7;
   return whole.length > room && meta.shrink ? text(meta.shrink(state.data, room)) : whole;
 }
 
@@ -56,7 +57,7 @@ function deserialize(text) {
  * go first, and those with `persist: 'always'` last.
  */
 export async function persistQueries(queryClient, accountId) {
-  const prefix = `${accountPrefix(accountId)}cache:`;
+  const prefix = cachePrefix(accountId);
   const stored = new Map();
   const changed = new Map();
   let writing = Promise.resolve();
@@ -66,7 +67,7 @@ export async function persistQueries(queryClient, accountId) {
 
   async function forget(name) {
     stored.delete(name);
-    await removeChunked(name).catch(() => {});
+    await removeCached(name).catch(() => {});
   }
 
   async function makeRoom() {
@@ -76,7 +77,7 @@ export async function persistQueries(queryClient, accountId) {
     let count = 0;
     let length = 0;
     for (const [name, entry] of byWorth) {
-      if (count < MAX_QUERIES && length + entry.length <= MAX_LENGTH) {
+      if (count < MAX_QUERIES && length + entry.length <= CACHE_ROOM) {
         count += 1;
         length += entry.length;
       } else await forget(name);
@@ -93,14 +94,14 @@ export async function persistQueries(queryClient, accountId) {
       const text = serialize(query);
       track(name, { persist: query.meta.persist, updatedAt: query.state.dataUpdatedAt }, text);
       await makeRoom();
-      if (stored.has(name)) await writeChunked(name, text).catch(() => forget(name));
+      if (stored.has(name)) await writeCached(name, text).catch(() => forget(name));
     }
   }
 
   // Changes that arrive during a write are gathered into the next one.
   const flush = () => (writing = writing.then(writeChanged).catch(() => {}));
 
-  for (const [name, text] of await readAllChunked(prefix)) {
+  for (const [name, text] of await readCache(prefix)) {
     const copy = deserialize(text);
     if (!copy) {
       await forget(name);

@@ -5,6 +5,7 @@ import { eraseFiles } from './files';
 import { send } from './http';
 import { i18n } from './i18n';
 import { outboxPrefix } from './outbox';
+import { eraseQueries } from './query-cache';
 import { onForeground, onReconnect } from './reachability';
 import { currentAccount, signedOutState, useSession } from './session-state';
 import { accountPrefix, keysUnder, readJson, removeKeys, writeJson } from './storage';
@@ -44,6 +45,7 @@ async function erase(accountId, { keepOutbox = false } = {}) {
   await clearTokens();
   const keys = await keysUnder(accountPrefix(accountId));
   await removeKeys(keys.filter((key) => !(keepOutbox && key.startsWith(outboxPrefix(accountId)))));
+  await eraseQueries(accountId);
   await eraseFiles(accountId, { keepOutbox }).catch(() => {});
 }
 
@@ -63,9 +65,12 @@ async function enter(tokens, user) {
 const followStoredTokens = () =>
   inTurn(async () => {
     const tokens = await readTokens();
-    if (tokens?.userId && tokens.userId === currentAccount()?.id) return;
-    if (!tokens?.userId) return leave();
-    if (currentAccount()) await leave({ phase: 'starting' });
+    const leavingId = currentAccount()?.id;
+    if (tokens?.userId && tokens.userId === leavingId) return;
+    await leave(tokens?.userId ? { phase: 'starting' } : {});
+    // This tab may have written to the cache after the one that signed out had cleared it.
+    if (leavingId) await eraseQueries(leavingId);
+    if (!tokens?.userId) return;
     await enter(tokens, await readJson(userKey(tokens.userId)));
     refreshMe();
   });
