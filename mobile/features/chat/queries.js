@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { catchUp, hasGap, PAGE_SIZE, withMessages } from '../../../rules/transcript.js';
 import { itemsOf, usePagedQuery } from '../../hooks/usePagedQuery';
 import { useAccount } from '../../platform/session';
+import { withOlderErasures } from './erasures';
 import { chatKeys } from './keys';
 
 const meta = { persist: true };
@@ -25,14 +26,15 @@ export function useConversation(id) {
   });
 }
 
-const transcriptQuery = ({ api, queryClient }, id) =>
+export const transcriptQuery = ({ api, queryClient }, id) =>
   queryOptions({
     queryKey: chatKeys.transcript(id),
-    queryFn: ({ queryKey, signal }) =>
-      catchUp(
-        (params) => api.get(messagesPath(id), params, { signal }),
-        queryClient.getQueryData(queryKey),
-      ),
+    async queryFn({ queryKey, signal }) {
+      const fetchPage = (params) => api.get(messagesPath(id), params, { signal });
+      const known = queryClient.getQueryData(queryKey);
+      const transcript = await catchUp(fetchPage, known);
+      return known ? withOlderErasures(fetchPage, transcript, known) : transcript;
+    },
     staleTime: 0,
     // Long lists are merged by number already; comparing them again would only cost time.
     structuralSharing: false,
