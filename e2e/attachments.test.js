@@ -6,6 +6,7 @@ import { heic, pdf, picture, zip } from '../server/testing/files.js';
 import { eventually, startApp, visit } from './support/app.js';
 import { mark, openChat, type } from './support/chat.js';
 import { button } from './support/controls.js';
+import { unsentKeys } from './support/device.js';
 
 const { server, open } = await startApp();
 
@@ -77,4 +78,79 @@ test('queued files outlive a reload, and a refused one holds up nothing', async 
   await eventually(async () =>
     assert.equal(await photo.evaluate((image) => image.naturalWidth), 60),
   );
+});
+
+/** A browser tells a tab of another's writes to local storage a moment later. This one, never. */
+function keepOutboxAsFirstRead() {
+  const { getItem } = Storage.prototype;
+  const firstRead = {};
+  Storage.prototype.getItem = function (key) {
+    const value = getItem.call(this, key);
+    return key.includes(':outbox:') ? (firstRead[key] ??= value) : value;
+  };
+  window.addEventListener('storage', (event) => event.stopImmediatePropagation());
+}
+
+async function secondTab(page, conversation, initScript) {
+  const tab = await page.context().newPage();
+  if (initScript) await tab.addInitScript(initScript);
+  await visit(tab, `/chat/${conversation.id}`);
+  return tab;
+}
+
+for (const [outcome, settle, names] of [
+  ['sent', (page, upload) => upload.continue(), ['plans.pdf', 'Thanks']],
+  ['cancelled', (page) => button(page, 'Cancel').click(), ['Thanks']],
+]) {
+  test(`a file that one tab has ${outcome} is not refused in another`, async () => {
+    const { seeker, pro, conversation } = await startChat(server);
+    const page = await openChat(open, seeker, conversation);
+    const held = [];
+    await page.route('**/media?*', (route) => held.push(route));
+    await attach(page, /^File/, 'plans.pdf', pdf(5000));
+    await eventually(() => assert.equal(held.length, 1));
+    const lateTab = await secondTab(page, conversation, keepOutboxAsFirstRead);
+    await mark(lateTab, 'Pending').waitFor();
+
+    await settle(page, held[0]);
+    await mark(page, 'Pending').waitFor({ state: 'detached' });
+    // Entries go in order, so once this one is delivered, the file has had its turn.
+    await type(lateTab, 'Thanks');
+    await mark(lateTab, 'Delivered')
+      .nth(names.length - 1)
+      .waitFor();
+
+    assert.equal(await mark(lateTab, 'Not sent').count(), 0);
+    await eventually(async () => assert.deepEqual(await unsentKeys(page), []));
+    const { items } = await pro.get(`/conversations/${conversation.id}/messages`);
+    assert.deepEqual(
+      items.map(({ text, media }) => media?.name ?? text),
+      names,
+    );
+  });
+}
+
+test('a refused file that one tab removes goes from the other', async () => {
+  const { seeker, conversation } = await startChat(server);
+  const page = await openChat(open, seeker, conversation);
+  await attach(page, /^File/, 'report.docx', zip({ 'readme.txt': 'hello' }));
+  await mark(page, 'Not sent').waitFor();
+  const otherTab = await secondTab(page, conversation);
+  await mark(otherTab, 'Not sent').waitFor();
+
+  await button(page, 'Remove').click();
+  await otherTab.getByText('report.docx').waitFor({ state: 'detached' });
+});
+
+test('a queued file that the browser has lost is reported, not dropped', async () => {
+  const { seeker, conversation } = await startChat(server);
+  const page = await openChat(open, seeker, conversation);
+  await page.route('**/media?*', (route) => route.abort());
+  await attach(page, /^File/, 'plans.pdf', pdf(5000));
+  await eventually(async () => assert.equal((await unsentKeys(page)).length, 1));
+
+  await page.goto('/health');
+  await page.evaluate(() => void indexedDB.deleteDatabase('goodword-files'));
+  await visit(page, `/chat/${conversation.id}`);
+  await mark(page, 'Not sent').waitFor();
 });

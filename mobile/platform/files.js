@@ -31,6 +31,8 @@ export const findUnsent = async (accountId, key) =>
 export const removeUnsent = async (accountId, key) =>
   remove(new File(unsentFolder(accountId), key));
 
+export const wasRemovedByOtherTab = async () => false;
+
 /** A local address for a private file. `fetchBytes` runs only if the device has no copy. */
 export async function localCopy(accountId, { key, name }, fetchBytes) {
   const file = new File(downloadFolder(accountId), key, addressable(name));

@@ -1,6 +1,8 @@
-import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, delMany, get, keys, set } from 'idb-keyval';
 
 const unsent = createStore('goodword-files', 'unsent');
+// Left in a removed file's place. Other tabs see this at once, and the outbox's change only later.
+const REMOVED = null;
 const addresses = new Map();
 
 const nameOf = (accountId, key) => `${accountId}/${key}`;
@@ -32,8 +34,11 @@ export function findUnsent(accountId, key) {
 
 export async function removeUnsent(accountId, key) {
   release(nameOf(accountId, key));
-  await del(nameOf(accountId, key), unsent);
+  await set(nameOf(accountId, key), REMOVED, unsent);
 }
+
+export const wasRemovedByOtherTab = async (accountId, key) =>
+  (await get(nameOf(accountId, key), unsent)) === REMOVED;
 
 /** A local address for a private file. A browser keeps it in memory only. */
 export const localCopy = (accountId, { key, mime }, fetchBytes) =>

@@ -2,6 +2,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { createOutbox } from '../../rules/outbox.js';
 import { localError } from './api-error';
 import { newId } from './ids';
+import { inTurnWithOtherTabs, watchOtherTabs } from './other-tabs';
 import { onForeground, onReconnect } from './reachability';
 import { useAccount } from './session-state';
 import { accountPrefix, isStored, keysUnder, readJson, removeKeys, writeJson } from './storage';
@@ -27,21 +28,28 @@ const deviceStorage = (prefix) => ({
   remove: (id) => removeKeys([prefix + id]),
 });
 
-// Browser tabs share what is stored, so they take turns, and skip what another has sent.
-const inTurnWithOtherTabs = (name, task) =>
-  globalThis.navigator?.locks ? navigator.locks.request(name, task) : task();
-
 export async function openOutbox(account) {
   const prefix = outboxPrefix(account.id);
   const outbox = await createOutbox({
     storage: deviceStorage(prefix),
+    // Browser tabs share what is stored, so they take turns, and skip what another has sent.
     send: ({ id, kind, payload }) =>
       inTurnWithOtherTabs(prefix, async () => {
         if (await isStored(prefix + id)) await handlers.get(kind).send(payload, account);
       }),
     onRefused: (entry) => handlers.get(entry.kind).onRefused?.(entry, account),
   });
-  const subscriptions = [onReconnect(outbox.flush), onForeground(outbox.flush)];
+
+  function followRemoval({ key, newValue }) {
+    const entry = outbox.entries().find(({ id }) => prefix + id === key);
+    if (entry && newValue === null) outbox.discard(entry.id);
+  }
+
+  const subscriptions = [
+    onReconnect(outbox.flush),
+    onForeground(outbox.flush),
+    watchOtherTabs(followRemoval),
+  ];
   return {
     ...outbox,
     add: ({ id = newId(), kind, payload }) => outbox.add({ id, kind, payload }),

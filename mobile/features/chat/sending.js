@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { deliverMessage } from '../../../rules/message-delivery.js';
 import { ApiError, localError } from '../../platform/api-error';
-import { findUnsent, keepUnsent, removeUnsent } from '../../platform/files';
+import { findUnsent, keepUnsent, removeUnsent, wasRemovedByOtherTab } from '../../platform/files';
 import { i18n } from '../../platform/i18n';
 import { newId } from '../../platform/ids';
 import { registerOutboxHandler } from '../../platform/outbox';
@@ -40,6 +40,7 @@ async function uploadOnce(account, { id, file }) {
   if (earlier) return earlier;
 
   const uri = await findUnsent(account.id, id);
+  if (await wasRemovedByOtherTab(account.id, id)) return removeQueued(account, { id, file });
   if (!uri) throw new ApiError({ status: 410, code: 'fileGone', message: i18n.t('chat:fileGone') });
 
   const controller = new AbortController();
