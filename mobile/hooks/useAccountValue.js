@@ -1,4 +1,7 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+const keyOf = (name) => ['account-value', name];
 
 /**
  * State shared by all screens of one account, and with `persist` kept on the device. It lives in
@@ -6,11 +9,14 @@ import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
  */
 export function useAccountValue(name, initial, { persist = false } = {}) {
   const queryClient = useQueryClient();
-  const queryKey = ['account-value', name];
   const { data } = useQuery({
-    queryKey,
+    queryKey: keyOf(name),
     queryFn: skipToken,
     meta: { persist: persist && 'always' },
   });
-  return [data ?? initial, (value) => queryClient.setQueryData(queryKey, value)];
+  const set = useCallback(
+    (value) => queryClient.setQueryData(keyOf(name), value),
+    [queryClient, name],
+  );
+  return [data ?? initial, set];
 }

@@ -54,6 +54,20 @@ test('pulling refreshes the feed, which then opens offline after a restart', asy
   await screen.findByText(/Offline/);
 });
 
+test('a restart offline returns to the last search', async () => {
+  await launchApp({ user: viewer });
+  await screen.findByText('Eli Sparks');
+  fireEvent.changeText(screen.getByLabelText('Search'), 'burst pipe');
+  await screen.findByText(/Matches Plumbing/);
+
+  network.cut();
+  await launchApp();
+  await screen.findByText(/Matches Plumbing/);
+  expect(screen.getByLabelText('Search')).toHaveDisplayValue('burst pipe');
+  expect(screen.getByText('Paula Pipes')).toBeOnTheScreen();
+  expect(screen.queryByText('Eli Sparks')).not.toBeOnTheScreen();
+});
+
 test('a recommendation fails visibly offline, keeps its text, and posts once back online', async () => {
   await launchApp({ user: viewer, url: `/pro/${plumber.profile.slug}?recommend=1` });
   fireEvent.changeText(await screen.findByLabelText('How did it go?'), 'Dry floors at last.');

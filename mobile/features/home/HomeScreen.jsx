@@ -11,6 +11,7 @@ import { FeedList } from './FeedList';
 import { useFeed, useFeedOverview, useFeedRefreshOnReturn } from './queries';
 import { SearchSuggestions } from './SearchSuggestions';
 import { useFeedFilters } from './useFeedFilters';
+import { useLastFeed } from './useLastFeed';
 import { useRecentSearches } from './useRecentSearches';
 
 // Room for the sidebar, a list as wide as a large phone, and a map no narrower.
@@ -24,6 +25,7 @@ export function HomeScreen() {
   const { filters, typed, setTyped } = choices;
   const feed = useFeed(filters);
   const overview = useFeedOverview(filters);
+  useLastFeed(choices, feed, overview);
   useFeedRefreshOnReturn();
   const recent = useRecentSearches();
   const bottomSpace = useBottomSpace();

@@ -9,15 +9,17 @@ import { feedKey } from '../profile/queries';
 // The socket announces what friends do. This catches what locals do, and any event that was lost.
 const REFRESH_EVERY = 50 * SECOND;
 
-// Searches and other places come and go; the plain feeds are what opens offline.
+// Searches and other places come and go, so only the last is kept, by useLastFeed.
 function persistence({ q, category, lat }) {
   if (q || lat !== undefined) return false;
   return category ? true : 'always';
 }
 
 // Each set of filters has its own key, so a slow reply can never replace a newer one.
+export const feedQueryKey = (name, filters) => [...feedKey, name, filters];
+
 const useOptions = (name, filters) => ({
-  queryKey: [...feedKey, name, filters],
+  queryKey: feedQueryKey(name, filters),
   placeholderData: keepPreviousData,
   refetchInterval: useIsFocused() && REFRESH_EVERY,
   meta: { persist: persistence(filters) },

@@ -32,5 +32,12 @@ export function useFeedFilters() {
   const show = (nextMode, nextRadiusKm = radii[nextMode]) =>
     setScope({ mode: nextMode, radii: { ...radii, [nextMode]: nextRadiusKm } });
 
-  return { filters, radii, near, typed, show, setNear, setCategory, setTyped };
+  function restore(earlier) {
+    setScope({ mode: earlier.filters.mode, radii: earlier.radii });
+    setNear(earlier.near);
+    setCategory(earlier.filters.category ?? null);
+    setTyped(earlier.filters.q ?? '');
+  }
+
+  return { filters, radii, near, typed, show, restore, setNear, setCategory, setTyped };
 }
