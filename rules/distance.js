@@ -1,6 +1,7 @@
 export const EARTH_RADIUS_KM = 6371;
 
-export const radians = (degrees) => (degrees * Math.PI) / 180;
+export const radians = (angle) => (angle * Math.PI) / 180;
+export const degrees = (angle) => (angle * 180) / Math.PI;
 
 // As a point on the unit sphere, a place needs no special case at the poles or longitude 180.
 export const unitVector = ({ lat, lng }) => ({

@@ -36,12 +36,17 @@ async function checkNewDatabase(db) {
 export async function migrate(db, last) {
   const applied = await lastMigration(db);
   if (!applied) await checkNewDatabase(db);
-  if (applied > (await migrationNames()).at(-1)) {
+  const newest = (await migrationNames()).at(-1);
+  if (applied > newest) {
     throw new OperatorError(
       'A newer Goodword has upgraded this database. Run that version, or restore an earlier backup.',
     );
   }
+  const isUpgrade = applied !== null && applied < (last ?? newest);
+  if (isUpgrade) console.error('Upgrading the database. A large one takes some minutes.');
   const migrator = new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } });
   const { error } = await (last ? migrator.migrateTo(last) : migrator.migrateToLatest());
   if (error) throw error;
+  // Until a rewritten table is vacuumed, the feed cannot read from its indexes alone.
+  if (isUpgrade) await sql`vacuum analyze`.execute(db);
 }

@@ -12,28 +12,40 @@ function lowestPrice(services) {
   return comparable.sort((a, b) => a.price - b.price)[0] ?? null;
 }
 
-/** Each standing with its professional's own details. */
-export async function withDetails(context, standings) {
-  const ids = standings.map(({ id }) => id);
-  const rows = await withOwner(context.db)
-    .where('p.id', '=', sql`any(${ids}::uuid[])`)
+/** Each standing with what `query` selects of its professional `p`. */
+async function withColumns(query, standings) {
+  const rows = await query
+    .where('p.id', '=', sql`any(${standings.map(({ id }) => id)}::uuid[])`)
     .execute();
   const rowById = new Map(rows.map((row) => [row.id, row]));
   return standings
     .filter(({ id }) => rowById.has(id))
-    .map((standing) => {
-      const record = profileRecord(context, rowById.get(standing.id));
-      const { distanceMm } = standing;
-      return {
-        ...record,
-        ...standing,
-        photoUrl: photoUrl(record.photoId),
-        lowestPrice: lowestPrice(record.services),
-        trustScore: trustScore(standing),
-        distanceKm: distanceMm === null ? null : distanceMm / MM_PER_KM,
-        covers: distanceMm !== null && distanceMm <= record.radiusKm * MM_PER_KM,
-      };
-    });
+    .map((standing) => ({
+      ...rowById.get(standing.id),
+      ...standing,
+      trustScore: trustScore(standing),
+      distanceKm: standing.distanceMm === null ? null : standing.distanceMm / MM_PER_KM,
+    }));
+}
+
+export const pinsFor = ({ db }, standings) =>
+  withColumns(
+    withOwner(db)
+      .clearSelect()
+      .select(['p.id', 'p.category', 'p.lat', 'p.lng', 'owner.displayName']),
+    standings,
+  );
+
+async function withDetails(context, standings) {
+  return (await withColumns(withOwner(context.db), standings)).map((row) => {
+    const record = profileRecord(context, row);
+    return {
+      ...record,
+      photoUrl: photoUrl(row.photoId),
+      lowestPrice: lowestPrice(record.services),
+      covers: row.distanceMm !== null && row.distanceMm <= row.radiusKm * MM_PER_KM,
+    };
+  });
 }
 
 export async function cardsFor(context, viewer, standings) {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { plumberProfile } from '../../testing/people.js';
 import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();
@@ -110,4 +111,54 @@ test('bad filters are refused by name', async () => {
     const { status, body } = await viewer.request('GET', `/feed?${query}`);
     assert.deepEqual([status, body.field], [400, field]);
   }
+});
+
+test('a professional far away ranks by authors near the viewer, also after moving away', async () => {
+  const [home, away] = [
+    { lat: -33.9, lng: 18.4 },
+    { lat: -26.2, lng: 28 },
+  ];
+  const people = [];
+  for (let made = 0; made < 4; made += 1) people.push(await server.signUp({ home }));
+  const [viewer, friend, ...neighbours] = people;
+  await server.connect(viewer, friend);
+  // Enough others to fill the first batch, so that only a true ceiling keeps the best in.
+  for (let made = 0; made < 4; made += 1) {
+    const other = await server.signUpProfessional(home);
+    for (const author of [friend, neighbours[0]]) await server.recommend(author, other);
+  }
+  const best = await server.signUpProfessional(home);
+  for (const author of [friend, ...neighbours]) await server.recommend(author, best);
+  await best.put('/me/professional', { ...plumberProfile, ...away });
+
+  const [first] = (await viewer.get('/feed?limit=1')).items;
+  assert.deepEqual([first.id, first.trustScore], [best.profile.id, 6]);
+});
+
+test('someone with no home yet can look near a place, and has no locals there', async () => {
+  const point = { lat: 35.7, lng: 139.7 };
+  const [viewer, friend] = [
+    await server.signUp({ name: null }),
+    await server.signUp({ home: point }),
+  ];
+  await server.recommend(friend, await server.signUpProfessional(point));
+  const near = `&${new URLSearchParams(point)}`;
+  assert.equal((await localIds(friend, near)).length, 1);
+  assert.deepEqual(await localIds(viewer, near), []);
+  assert.equal((await viewer.get(`/feed/overview?q=work${near}`)).local.any, 0);
+});
+
+test('the best is found behind two full batches of professionals with higher ceilings', async () => {
+  const home = { lat: 40.4, lng: -3.7 };
+  const [viewer, neighbour] = [await server.signUp({ home }), await server.signUp({ home })];
+  const outsiders = [];
+  for (let made = 0; made < 3; made += 1)
+    outsiders.push(await server.signUp({ home: { ...home, lat: 40.7 } }));
+  for (let made = 0; made < 7; made += 1) {
+    const decoy = await server.signUpProfessional(home);
+    for (const author of [neighbour, ...outsiders]) await server.recommend(author, decoy);
+  }
+  const best = await server.signUpProfessional(home);
+  for (const author of [viewer, neighbour]) await server.recommend(author, best);
+  assert.deepEqual(await localIds(viewer, '&limit=1'), [best.profile.id]);
 });

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { EARTH_RADIUS_KM, unitVector } from '../../../rules/distance.js';
+import { degrees, EARTH_RADIUS_KM, radians, unitVector } from '../../../rules/distance.js';
 
 // Distances are compared in whole millimetres, so that floating-point noise neither moves an
 // inclusive limit nor breaks a tie.
@@ -13,11 +13,10 @@ export function distanceMm(point) {
   return sql`round(${sql.lit(2 * EARTH_RADIUS_MM)}::float8 * asin(least(1, ${chord} / 2)))`;
 }
 
-/** SQL for "the author of the recommendation `r` lives within `km` of `point`". */
-export function authorWithin(km, point) {
+/** SQL for "the professional `p` is within `km` of `point`", quicker than measuring how far. */
+export function liesWithin(km, point) {
   const { x, y, z } = unitVector(point);
-  const leastDotProduct = Math.cos((km * MM_PER_KM + 0.5) / EARTH_RADIUS_MM);
-  return sql`(r.x * ${x} + r.y * ${y} + r.z * ${z} >= ${leastDotProduct})`;
+  return sql`(p.x * ${x} + p.y * ${y} + p.z * ${z} >= ${Math.cos(km / EARTH_RADIUS_KM)})`;
 }
 
 /** SQL for "the professional `p` is inside a map's view", which may span longitude 180. */
@@ -28,15 +27,11 @@ export function insideBounds([west, south, east, north]) {
     and cos(atan2(p.y, p.x) - radians(${middle})) >= cos(radians(${Math.min(width / 2, 180)})))`;
 }
 
-const degrees = (radians) => (radians * 180) / Math.PI;
-
 /** The 1° cells, numbered as in the professionals table, that reach within `km` of a point. */
 export function cellsWithin(km, { lat, lng }) {
   const reach = (km + 0.001) / EARTH_RADIUS_KM;
   const holdsPole = Math.abs(lat) + degrees(reach) >= 90;
-  const halfWidth = holdsPole
-    ? 180
-    : degrees(Math.asin(Math.sin(reach) / Math.cos((lat * Math.PI) / 180)));
+  const halfWidth = holdsPole ? 180 : degrees(Math.asin(Math.sin(reach) / Math.cos(radians(lat))));
   const cells = new Set();
   const northmost = Math.min(90, lat + degrees(reach));
   for (let row = Math.floor(Math.max(-90, lat - degrees(reach))); row <= northmost; row += 1) {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { opaque, prepared } from '../../database/prepared.js';
-import { sourcesOf, textHolds } from './words.js';
+import { mentionsOf, textHolds } from './words.js';
 
 function matchInProfile(card, needles) {
   const texts = [
@@ -15,13 +15,20 @@ function matchInProfile(card, needles) {
 
 async function matchesInRecommendations({ db }, viewer, ids, needles) {
   if (ids.length === 0) return new Map();
+  const authors = needles.map(
+    (found) => sql`
+      select author_id, ${viewer.inCircle} as in_circle from ${mentionsOf(found, sql`professional_id = p.id`)}
+      where author_id is not null and ${viewer.seesMention}`,
+  );
   const { rows } = await sql`
     ${prepared} select p.id, r.text, u.display_name
-    from unnest(${opaque(ids, 'uuid[]')}) as p (id), lateral (
-      select r.* from (${sql.join(needles.map(sourcesOf), sql` union all `)}) mention, lateral (
-        select r.text, r.author_id from recommendations r where r.id = source and ${viewer.sees} offset 0
-      ) r limit 1
-    ) r, lateral (select display_name from users where id = r.author_id offset 0) u`.execute(db);
+    from unnest(${opaque(ids, 'uuid[]')}) as p (id),
+      lateral (${sql.join(authors, sql` union all `)} order by in_circle desc, author_id limit 1) chosen,
+      lateral (
+        select text from recommendations
+        where author_id = chosen.author_id and professional_id = p.id and state = 'verified' offset 0
+      ) r,
+      lateral (select display_name from users where id = chosen.author_id offset 0) u`.execute(db);
   return new Map(
     rows.map(({ id, text, displayName }) => [
       id,

@@ -1,33 +1,41 @@
 import { sql } from 'kysely';
-import { prepared } from '../../database/prepared.js';
-import { radiusChoicesKm } from '../../../rules/trust.js';
+import { opaque, prepared } from '../../database/prepared.js';
+import { feedModes, radiusChoicesKm } from '../../../rules/trust.js';
 import { everyoneListed, sharedTables } from './candidates.js';
-import { MM_PER_KM } from './geometry.js';
+import { distanceMm, MM_PER_KM } from './geometry.js';
 
-const total = (rows, column) => rows.reduce((sum, row) => sum + row[column], 0);
+// Counting checks a search for everyone who covers the viewer: about so many in a large city.
+const LOOK_UPS = 12_000;
+
+/** Rows of `{ category, withinKm, count }`, each professional under the least of `radii` that holds them. */
+async function countListed({ db }, viewer, filters, radii) {
+  const firstBeyond = radii.map((km) => Math.floor(km * MM_PER_KM) + 1);
+  const { rows } = await sql`
+    ${prepared} with ${sharedTables(viewer, filters, LOOK_UPS)}
+    select p.category, width_bucket(${distanceMm(viewer.point)}, ${opaque(firstBeyond, 'float8[]')}) as band,
+      count(*)::int
+    ${everyoneListed(viewer, filters)} group by 1, 2 order by 1`.execute(db);
+  return rows.map((row) => ({ ...row, withinKm: radii[row.band] ?? Infinity }));
+}
+
+const total = (rows, km) =>
+  rows.reduce((sum, { withinKm, count }) => sum + (withinKm <= km ? count : 0), 0);
 
 /** How many each category, mode and radius would list, with the other filters as they are. */
-export async function overview({ db }, viewer, { mode, category, radiusKm, search }) {
-  const within = (km) => sql`count(*) filter (where distance_mm <= ${km * MM_PER_KM})`;
-  const { rows } = await sql`
-    ${prepared} with ${sharedTables(viewer, search)}
-    select mode, category, count(*) as "any", ${within(radiusKm ?? Infinity)} as chosen,
-      ${sql.join(radiusChoicesKm.map((km) => sql`${within(km)} as ${sql.id(String(km))}`))}
-    from (${everyoneListed(viewer, search)} offset 0) listed
-    group by mode, category order by category`.execute(db);
+export async function overview(context, viewer, { mode, category, radiusKm = Infinity, search }) {
+  const radii = [...radiusChoicesKm, radiusKm].filter(Number.isFinite).sort((a, b) => a - b);
+  const [circle, local] = await Promise.all(
+    feedModes.map((someMode) => countListed(context, viewer, { mode: someMode, search }, radii)),
+  );
 
-  const countsIn = (someMode) => {
-    const wanted = rows.filter(
-      (row) => row.mode === someMode && (!category || row.category === category),
-    );
-    return Object.fromEntries(
-      [...radiusChoicesKm, 'any'].map((radius) => [radius, total(wanted, radius)]),
-    );
+  const byRadius = (rows) => {
+    const wanted = rows.filter((row) => !category || row.category === category);
+    const counts = radiusChoicesKm.map((km) => [km, total(wanted, km)]);
+    return { ...Object.fromEntries(counts), any: total(wanted, Infinity) };
   };
-  const chips = rows.filter((row) => row.mode === mode && row.chosen > 0);
-  return {
-    categories: Object.fromEntries(chips.map((row) => [row.category, row.chosen])),
-    circle: countsIn('circle'),
-    local: countsIn('local'),
-  };
+  const categories = {};
+  for (const row of { circle, local }[mode].filter(({ withinKm }) => withinKm <= radiusKm)) {
+    categories[row.category] = (categories[row.category] ?? 0) + row.count;
+  }
+  return { categories, circle: byRadius(circle), local: byRadius(local) };
 }

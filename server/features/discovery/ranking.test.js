@@ -3,6 +3,9 @@ import { after, test } from 'node:test';
 import { bruteForceFeed, rankFacts } from '../../testing/brute-force.js';
 import { randomTown, townCategories, townWords } from '../../testing/random-town.js';
 import { startTestServer } from '../../testing/server.js';
+import { rank } from './ranking.js';
+import { readSearch } from './search.js';
+import { viewerOf } from './viewer.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -74,4 +77,30 @@ Object.entries(centres).forEach(([where, centre], at) => {
     }
     assert.ok(compared > 60, `only ${compared} cards were compared`);
   });
+});
+
+test('a word too common to list is looked up for each professional, with the same result', async () => {
+  const centre = { lat: 47, lng: 8 };
+  const { active, recommendations, changes } = await randomTown(server, {
+    seed: 105,
+    centre,
+    size: 20,
+  });
+  await changes.block();
+  let compared = 0;
+  for (const [at, person] of active().entries()) {
+    const filters = { mode: 'local', word: townWords[at % townWords.length] };
+    const viewer = viewerOf({
+      id: person.api.id,
+      homeLat: person.home.lat,
+      homeLng: person.home.lng,
+    });
+    const read = await readSearch(server.context, viewer, filters.word);
+    const search = { ...read, tables: () => read.tables(1) };
+    const rows = await rank(server.context, viewer, { ...filters, search }, { count: 2 });
+    const expected = bruteForceFeed(recommendations, person, filters).slice(0, 2);
+    assert.deepEqual(rows.map(rankFacts), expected.map(rankFacts));
+    compared += rows.length;
+  }
+  assert.ok(compared > 15, `only ${compared} rows were compared`);
 });

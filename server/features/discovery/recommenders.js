@@ -25,9 +25,8 @@ export async function recommendersOf({ db }, viewer, standings) {
         select r.professional_id, r.author_id, r.created_at, ${viewer.isLocal} as is_local,
           count(*) filter (where ${viewer.isLocal}) over (partition by r.professional_id) as local_friends,
           row_number() over (partition by r.professional_id order by r.created_at desc, r.author_id desc) as place
-        from recommendations r
-        -- IS TRUE keeps this a filter on the professionals' rows, whatever the circle's size.
-        where r.professional_id = any(${idsWith('circleCount')}) and ${viewer.sees} and (${viewer.inCircle}) is true
+        from (select professional_id, author_id, created_at, home from recommendations r where ${viewer.seesFromCircle} offset 0) r
+        where r.professional_id in (select unnest(${idsWith('circleCount')}))
       ) r where place <= ${FACES}
       union all
       select p.id, r.author_id, r.created_at, false, true, 0, null

@@ -7,7 +7,7 @@ import { feedModes } from '../../../rules/trust.js';
 import { listOf, page, paging } from '../../http/paging.js';
 import { id } from '../../http/shapes.js';
 import { requireOnboarded } from '../account/users.js';
-import { cardsFor, withDetails } from './cards.js';
+import { cardsFor, pinsFor } from './cards.js';
 import { withMatches } from './matches.js';
 import { overview } from './overview.js';
 import { rank } from './ranking.js';
@@ -98,7 +98,7 @@ export default async function discoveryRoutes(app) {
       const { viewer, filters } = await readRequest(request);
       const standings = await rank(context, viewer, filters, { count: limits.mapPins + 1 });
       return {
-        items: await withDetails(context, standings.slice(0, limits.mapPins)),
+        items: await pinsFor(context, standings.slice(0, limits.mapPins)),
         capped: standings.length > limits.mapPins,
       };
     },

@@ -2,53 +2,76 @@ import { sql } from 'kysely';
 import { opaque, prepared } from '../../database/prepared.js';
 import { parseQuery } from '../../../rules/search/query.js';
 import { allOf, everyoneListed, nearbyCells, sharedTables } from './candidates.js';
-import { leads, needle, needlesWithTypos, sourcesOf, wholeWordNeedle } from './words.js';
+import { isKnown, mentionsOf, needle, needlesWithTypos, wholeWordNeedle } from './words.js';
 
-// A word with this many leads is so common that checking candidates directly is quicker.
-const MOST_LEADS = sql.lit(20_000);
+// A list of mentions is given up at this many for each look-up that it would save.
+const MENTIONS_PER_LOOK_UP = 10;
+// Where anyone matches a common word, one of the first few does.
+const LOOK_UPS_TO_FIND_ONE = 50;
 
 const needlesAsTyped = ({ words, isWhole, isVague }) =>
   isVague ? [] : words.map((word) => (isWhole ? wholeWordNeedle(word) : needle(word)));
 
 /**
- * One reading of a search as SQL over a professional `p`. `matches` is exact, and reads only
- * recommendations that the viewer may see. `mayMatch` is a quick superset for those nearby.
+ * One reading of a search as SQL over a professional `p`, from mentions that the viewer may see.
+ *
+ * `matches` looks each word up for `p`. For the Local feed, `tables` first list everyone nearby
+ * with each word, so `mayMatchNearby` is quick, and `matchesNearby` then looks up only the words
+ * that were too common to list. Unless it `isPossible`, a word is in no text anywhere.
  */
 function reading(viewer, terms) {
   const needles = terms.flatMap((term) => term.needles);
-  const table = (found) => sql.id(`leads${needles.indexOf(found)}`);
+  const table = (found) => sql.id(`mentioned${needles.indexOf(found)}`);
+  const cells = nearbyCells(viewer);
+
+  const listFor = (found, most) => sql`${table(found)} as materialized (
+    select count(*) < ${opaque(most, 'bigint')} as is_complete,
+      array_agg(professional_id) filter (where ${viewer.seesMention}) as ids
+    from (
+      select r.* from unnest(${cells}) as nearby (cell), lateral (
+        select * from ${mentionsOf(found, sql`cell = nearby.cell`)} offset 0
+      ) r limit ${opaque(most, 'bigint')}
+    ) r)`;
 
   const everyTerm = (isFound) =>
     allOf(
       terms.map(({ categories, needles: sought }) => {
-        const inTexts = sought.length > 0 ? allOf(sought.map(isFound)) : sql`false`;
-        return sql`(p.category = any(${opaque(categories, 'text[]')}) or ${inTexts}) is true`;
+        const ways = [
+          categories.length > 0 && sql`p.category = any(${opaque(categories, 'text[]')})`,
+          sought.length > 0 && allOf(sought.map(isFound)),
+        ];
+        return sql`(${sql.join([sql`false`, ...ways.filter(Boolean)], sql` or `)}) is true`;
       }),
     );
+  const isComplete = (found) => sql`(select is_complete from ${table(found)})`;
+  const isListed = (found) => sql`p.id in (select unnest(ids) from ${table(found)})`;
+  const isMentioned = (found) => sql`exists (
+    select from ${mentionsOf(found, sql`professional_id = p.id`)} where ${viewer.seesMention} offset 0)`;
 
   return {
     terms,
-    tables: needles.map(
-      (found) =>
-        sql`${table(found)} as materialized (${leads(found, nearbyCells(viewer))} limit ${MOST_LEADS})`,
-    ),
-    mayMatch: everyTerm(
-      (found) =>
-        sql`((select count(*) = ${MOST_LEADS} from ${table(found)}) or p.id in (select * from ${table(found)}))`,
-    ),
-    matches: everyTerm(
-      (found) => sql`exists (
-        select from (${sourcesOf(found)}) mention
-        where source = p.id
-          or exists (select from recommendations r where r.id = source and ${viewer.sees} offset 0)
-        offset 0)`,
+    matches: everyTerm(isMentioned),
+    tables: (lookUps) => needles.map((found) => listFor(found, lookUps * MENTIONS_PER_LOOK_UP)),
+    mayMatchNearby: everyTerm((found) => sql`(not ${isComplete(found)} or ${isListed(found)})`),
+    matchesNearby: everyTerm((found) => sql`(${isComplete(found)} or ${isMentioned(found)})`),
+    isPossible: allOf(
+      terms
+        .filter(({ categories }) => categories.length === 0)
+        .flatMap((term) => term.needles)
+        .map(isKnown),
     ),
   };
 }
 
 async function findsAnyone({ db }, viewer, search) {
-  const query = sql`${prepared} with ${sharedTables(viewer, search)} ${everyoneListed(viewer, search)} limit 1`;
-  return (await query.execute(db)).rows.length > 0;
+  // Local comes first, since it can stop at its first match without reading the circle.
+  const [local, circle] = ['local', 'circle'].map((mode) => ({ mode, search }));
+  const { rows } = await sql`
+    ${prepared} with ${sharedTables(viewer, local, LOOK_UPS_TO_FIND_ONE)}
+    select from (
+      select ${everyoneListed(viewer, local)} union all select ${everyoneListed(viewer, circle)} limit 1
+    ) listed where ${search.isPossible}`.execute(db);
+  return rows.length > 0;
 }
 
 /**

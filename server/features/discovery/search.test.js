@@ -65,6 +65,13 @@ test('a card says what matched', async () => {
   });
 });
 
+test('a friend’s words are quoted before those of locals', async () => {
+  const professional = await trusted({ name: 'Nils Knot' }, 'Untangled our hammock.');
+  for (const text of ['Mended a hammock.', 'Hung my hammock.', 'Knows a hammock.'])
+    await server.recommend(await server.signUp(), professional, { text });
+  assert.equal((await search('hammock')).items[0].match.authorName, 'Bea');
+});
+
 test('a problem does not find other trades through everyday words', async () => {
   await trusted(
     { name: 'Carla Mop', category: 'cleaning', bio: 'A careful cleaner.' },

@@ -1,30 +1,46 @@
 import { sql } from 'kysely';
+import { opaque } from '../../database/prepared.js';
 import { LOCAL_KM } from '../../../rules/trust.js';
 import { homeOf } from '../account/users.js';
-import { authorWithin } from './geometry.js';
+import { homesWithin } from './homes.js';
 
 /**
- * Who may see what, as SQL over a recommendation `r` and a professional `p`. Every text, name,
- * count and search match that comes from a recommendation goes through these conditions.
+ * Who may see what, as SQL over a recommendation or mention `r` and a professional `p`. Every
+ * text, name, count and search match that comes from a recommendation goes through these conditions.
  *
  * `lookingNear` moves the point that distances are measured from, never who counts as local.
  */
 export function viewerOf(user, lookingNear = {}) {
   const home = homeOf(user);
-  const unblocked = (userId) =>
-    sql`${userId} not in (select other_id from barred where user_id = ${user.id})`;
+  const localHomes = home ? homesWithin(LOCAL_KM, home) : [];
+  // A home is in a run if an odd number of the runs' edges come before it.
+  const edges = opaque(
+    localHomes.flatMap(([first, last]) => [first, last + 1]),
+    'int[]',
+  );
+  const isNearby = (someHome) => sql`(width_bucket(${someHome}, ${edges}) % 2 = 1)`;
+  const friendIds = sql`select friend_id from friends where user_id = ${user.id}`;
+  const barredIds = sql`select other_id from barred where user_id = ${user.id}`;
+  const unblocked = (userId) => sql`${userId} not in (${barredIds})`;
+
+  const inCircle = sql`r.author_id in (${friendIds})`;
+  const isLocal = isNearby(sql`r.home`);
   const counts = sql`r.live and ${unblocked(sql`r.author_id`)}`;
-  const inCircle = sql`r.author_id in (select friend_id from friends where user_id = ${user.id})`;
-  const isLocal = home ? authorWithin(LOCAL_KM, home) : sql`(1 = 0)`;
+  const seesAuthor = sql`(${isLocal} or ${inCircle}) and ${unblocked(sql`r.author_id`)}`;
   const listedForViewer = sql`(p.listed and ${unblocked(sql`p.user_id`)})`;
   return {
     id: user.id,
+    home,
+    localHomes,
     point: lookingNear.lat === undefined ? home : { lat: lookingNear.lat, lng: lookingNear.lng },
     inCircle,
     isLocal,
-    seesFromCircle: sql`(${counts} and ${inCircle})`,
+    isBlockedLocal: sql`(r.live and r.author_id = any(array(${barredIds})) and ${isLocal})`,
+    seesFromCircle: sql`(${counts} and r.author_id = any(array(${friendIds})))`,
     seesFromLocal: sql`(${isLocal} and ${counts})`,
-    sees: sql`((${isLocal} or ${inCircle}) and ${counts})`,
+    seesNearestAsLocal: sql`(${isNearby(sql`p.nearest_home`)} and ${unblocked(sql`p.nearest_author_id`)})`,
+    sees: sql`(r.live and ${seesAuthor})`,
+    seesMention: sql`(r.author_id is null or ${seesAuthor})`,
     seesProfessional: listedForViewer,
     mayOpenProfile: sql`(${listedForViewer} or p.user_id = ${user.id})`,
   };

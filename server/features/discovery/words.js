@@ -27,7 +27,7 @@ export async function needlesWithTypos({ db }, words) {
   );
   const { rows } = await sql`
     select guess from unnest(${guesses.flat()}::text[]) as guess
-    where exists (select from professional_words where word = guess offset 0)`.execute(db);
+    where exists (select from mentions where word = guess offset 0)`.execute(db);
   const stored = new Set(rows.map(({ guess }) => guess));
   return words.map((word, at) =>
     needle(
@@ -42,17 +42,20 @@ export const textHolds = (text, { prefix, typos, isWhole }) =>
     (word) => (isWhole ? word === prefix : word.startsWith(prefix)) || typos.includes(word),
   );
 
-// Two range scans, where one condition with OR would read the whole index.
-const wordRows = ({ prefix, typos, isWhole }, columns, condition) => sql`
-  select ${columns} from professional_words
-  where word >= ${opaque(prefix, 'text')} and word <= ${opaque(isWhole ? prefix : `${prefix}\u{10ffff}`, 'text')} and ${condition}
-  ${typos.length > 0 ? sql`union all select ${columns} from professional_words where word = any(${opaque(typos, 'text[]')}) and ${condition}` : sql``}`;
+/** SQL for the mentions `r` that a needle finds, among those that meet a `condition`. */
+export function mentionsOf({ prefix, typos, isWhole }, condition) {
+  const last = isWhole ? prefix : `${prefix}\u{10ffff}`;
+  const spellings = [
+    sql`word between ${opaque(prefix, 'text')} and ${opaque(last, 'text')}`,
+    ...(typos.length > 0 ? [sql`word = any(${opaque(typos, 'text[]')})`] : []),
+  ];
+  // Two range scans, where one condition with OR would read the whole index.
+  const scans = spellings.map(
+    (spelled) => sql`select * from mentions where ${spelled} and ${condition}`,
+  );
+  return sql`(${sql.join(scans, sql` union all `)}) r`;
+}
 
-/** SQL for the ids of the professionals in some `cells` that a needle may lead to. */
-export const leads = (found, cells) => sql`
-  select lead.* from unnest(${cells}) as nearby (cell),
-  lateral (${wordRows(found, sql`professional_id`, sql`cell = nearby.cell`)} offset 0) lead`;
-
-/** SQL for the `source` ids (profile or recommendation) where a needle is found for `p`. */
-export const sourcesOf = (found) =>
-  wordRows(found, sql`unnest(sources) as source`, sql`professional_id = p.id`);
+/** SQL for "some text holds this needle". Without ORDER BY, the planner may read the whole table. */
+export const isKnown = (found) =>
+  sql`(select word from ${mentionsOf(found, sql`true`)} order by word limit 1) is not null`;
