@@ -93,7 +93,8 @@ create index professionals_by_popularity on professionals (cell, live_count desc
   include (id, user_id, radius_km, x, y, z, distant_count, nearest_home, nearest_author_id,
     category, author_squares)
   where listed and live_count > 0;
--- A large circle recommends thousands of professionals, and each is looked up.
+-- A large circle recommends thousands of professionals. The popular ones among them are looked up.
+create index most_recommended on professionals (live_count desc) include (id) where listed;
 create index listed_by_id on professionals (id)
   include (user_id, radius_km, x, y, z, live_count, distant_count, category, author_squares)
   where listed;

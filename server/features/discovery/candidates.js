@@ -9,17 +9,17 @@ import { hasLocal } from './local-count.js';
 export const allOf = (conditions) =>
   sql`(${sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `)})`;
 
-/** A `circle (id, circle_count)` table of the professionals whom the viewer's friends recommend. */
+/** A `circle` table of the professionals whom the viewer's friends recommend. */
 const circleTable = (viewer) => sql`circle as materialized (
-  select r.professional_id as id, count(*)::int as circle_count
+  select r.professional_id as id, count(*)::int as circle_count, array_agg(r.author_id) as friend_ids
   from recommendations r where ${viewer.seesFromCircle} group by 1)`;
 
 // OFFSET 0, here and below, keeps a subquery as one index probe for each row. Without it the
 // planner may turn it into a join over the whole city.
-export const circleProfessionals = sql`(
-  select * from circle, lateral (
+export const professionalsIn = (circleRows) => sql`(
+  select * from ${circleRows} known, lateral (
     select true as listed, user_id, category, radius_km, x, y, z, live_count, distant_count, author_squares
-    from professionals where id = circle.id and listed offset 0
+    from professionals where id = known.id and listed offset 0
   ) p) p`;
 
 /** No professional beyond the largest service radius can cover the viewer. */
@@ -54,7 +54,7 @@ export const sharedTables = (viewer, { mode, search }, lookUps) =>
 export function everyoneListed(viewer, filters) {
   const [wanted, matches] = [passesFilters(viewer, filters), matchesSearch(filters)];
   return filters.mode === 'circle'
-    ? sql`from ${circleProfessionals} where ${wanted} and ${matches}`
+    ? sql`from ${professionalsIn(sql`circle`)} where ${wanted} and ${matches}`
     : sql`from professionals p
         where p.cell = any(${nearbyCells(viewer)}) and p.live_count > 0 and ${wanted}
           and case when ${matches} then ${hasLocal(viewer)} end`;

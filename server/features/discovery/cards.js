@@ -3,8 +3,8 @@ import { trustScore } from '../../../rules/trust.js';
 import { photoUrl } from '../account/users.js';
 import { profileRecord, withOwner } from '../professionals/records.js';
 import { MM_PER_KM } from './geometry.js';
-import { standingsOf } from './ranking.js';
 import { recommendersOf } from './recommenders.js';
+import { standingsOf } from './standings.js';
 
 /** Prices in different currencies can't be compared, so the first service's currency leads. */
 function lowestPrice(services) {

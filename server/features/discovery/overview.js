@@ -14,7 +14,7 @@ async function countListed({ db }, viewer, filters, radii) {
     ${prepared} with ${sharedTables(viewer, filters, LOOK_UPS)}
     select p.category, width_bucket(${distanceMm(viewer.point)}, ${opaque(firstBeyond, 'float8[]')}) as band,
       count(*)::int
-    ${everyoneListed(viewer, filters)} group by 1, 2 order by 1`.execute(db);
+    ${everyoneListed(viewer, filters)} group by 1, 2`.execute(db);
   return rows.map((row) => ({ ...row, withinKm: radii[row.band] ?? Infinity }));
 }
 
@@ -37,5 +37,9 @@ export async function overview(context, viewer, { mode, category, radiusKm = Inf
   for (const row of { circle, local }[mode].filter(({ withinKm }) => withinKm <= radiusKm)) {
     categories[row.category] = (categories[row.category] ?? 0) + row.count;
   }
-  return { categories, circle: byRadius(circle), local: byRadius(local) };
+  return {
+    categories: Object.fromEntries(Object.entries(categories).sort()),
+    circle: byRadius(circle),
+    local: byRadius(local),
+  };
 }

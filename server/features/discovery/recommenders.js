@@ -6,11 +6,15 @@ const FACES = 3;
 
 /** For each standing's id: a few recommenders, friends first, and a friend's latest words. */
 export async function recommendersOf({ db }, viewer, standings) {
-  const idsWith = (count) =>
+  const idsOf = (some) =>
     opaque(
-      standings.filter((standing) => standing[count] > 0).map(({ id }) => id),
+      some.map(({ id }) => id),
       'uuid[]',
     );
+  const friendIds = opaque([...new Set(standings.flatMap(({ friendIds }) => friendIds))], 'uuid[]');
+  const withRoomForLocals = standings.filter(
+    ({ circleCount, localCount }) => circleCount < FACES && localCount > 0,
+  );
   const { rows } = await sql`
     ${prepared} select r.*, u.display_name, u.photo_id,
       r.professional_id in (
@@ -25,12 +29,15 @@ export async function recommendersOf({ db }, viewer, standings) {
         select r.professional_id, r.author_id, r.created_at, ${viewer.isLocal} as is_local,
           count(*) filter (where ${viewer.isLocal}) over (partition by r.professional_id) as local_friends,
           row_number() over (partition by r.professional_id order by r.created_at desc, r.author_id desc) as place
-        from (select professional_id, author_id, created_at, home from recommendations r where ${viewer.seesFromCircle} offset 0) r
-        where r.professional_id in (select unnest(${idsWith('circleCount')}))
+        from (
+          select professional_id, author_id, created_at, home from recommendations r
+          where ${viewer.seesFromFriends(friendIds)} offset 0
+        ) r
+        where r.professional_id in (select unnest(${idsOf(standings)}))
       ) r where place <= ${FACES}
       union all
       select p.id, r.author_id, r.created_at, false, true, 0, null
-      from unnest(${idsWith('localCount')}) as p (id), lateral (
+      from unnest(${idsOf(withRoomForLocals)}) as p (id), lateral (
         select r.author_id, r.created_at from recommendations r
         where r.professional_id = p.id and ${viewer.seesFromLocal} and not ${viewer.inCircle}
         order by r.created_at desc, r.author_id desc limit ${FACES}

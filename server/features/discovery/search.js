@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { opaque, prepared } from '../../database/prepared.js';
 import { parseQuery } from '../../../rules/search/query.js';
 import { allOf, everyoneListed, nearbyCells, sharedTables } from './candidates.js';
-import { isKnown, mentionsOf, needle, needlesWithTypos, wholeWordNeedle } from './words.js';
+import { mayBeKnown, mentionsOf, needle, needlesWithTypos, wholeWordNeedle } from './words.js';
 
 // A list of mentions is given up at this many for each look-up that it would save.
 const MENTIONS_PER_LOOK_UP = 10;
@@ -58,7 +58,7 @@ function reading(viewer, terms) {
       terms
         .filter(({ categories }) => categories.length === 0)
         .flatMap((term) => term.needles)
-        .map(isKnown),
+        .map(mayBeKnown),
     ),
   };
 }

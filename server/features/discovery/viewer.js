@@ -13,12 +13,12 @@ import { homesWithin } from './homes.js';
 export function viewerOf(user, lookingNear = {}) {
   const home = homeOf(user);
   const localHomes = home ? homesWithin(LOCAL_KM, home) : [];
-  // A home is in a run if an odd number of the runs' edges come before it.
+  // A home is in a run if an odd number of the runs' edges come before it. Floats search fastest.
   const edges = opaque(
     localHomes.flatMap(([first, last]) => [first, last + 1]),
-    'int[]',
+    'float8[]',
   );
-  const isNearby = (someHome) => sql`(width_bucket(${someHome}, ${edges}) % 2 = 1)`;
+  const isNearby = (someHome) => sql`(width_bucket(${someHome}::float8, ${edges}) % 2 = 1)`;
   const friendIds = sql`select friend_id from friends where user_id = ${user.id}`;
   const barredIds = sql`select other_id from barred where user_id = ${user.id}`;
   const unblocked = (userId) => sql`${userId} not in (${barredIds})`;
@@ -26,6 +26,7 @@ export function viewerOf(user, lookingNear = {}) {
   const inCircle = sql`r.author_id in (${friendIds})`;
   const isLocal = isNearby(sql`r.home`);
   const counts = sql`r.live and ${unblocked(sql`r.author_id`)}`;
+  const seesFromFriends = (ids) => sql`(${counts} and r.author_id = any(${ids}))`;
   const seesAuthor = sql`(${isLocal} or ${inCircle}) and ${unblocked(sql`r.author_id`)}`;
   const listedForViewer = sql`(p.listed and ${unblocked(sql`p.user_id`)})`;
   return {
@@ -36,7 +37,8 @@ export function viewerOf(user, lookingNear = {}) {
     inCircle,
     isLocal,
     isBlockedLocal: sql`(r.live and r.author_id = any(array(${barredIds})) and ${isLocal})`,
-    seesFromCircle: sql`(${counts} and r.author_id = any(array(${friendIds})))`,
+    seesFromCircle: seesFromFriends(sql`array(${friendIds})`),
+    seesFromFriends,
     seesFromLocal: sql`(${isLocal} and ${counts})`,
     seesNearestAsLocal: sql`(${isNearby(sql`p.nearest_home`)} and ${unblocked(sql`p.nearest_author_id`)})`,
     sees: sql`(r.live and ${seesAuthor})`,

@@ -45,17 +45,17 @@ export const textHolds = (text, { prefix, typos, isWhole }) =>
 /** SQL for the mentions `r` that a needle finds, among those that meet a `condition`. */
 export function mentionsOf({ prefix, typos, isWhole }, condition) {
   const last = isWhole ? prefix : `${prefix}\u{10ffff}`;
-  const spellings = [
-    sql`word between ${opaque(prefix, 'text')} and ${opaque(last, 'text')}`,
-    ...(typos.length > 0 ? [sql`word = any(${opaque(typos, 'text[]')})`] : []),
-  ];
-  // Two range scans, where one condition with OR would read the whole index.
-  const scans = spellings.map(
-    (spelled) => sql`select * from mentions where ${spelled} and ${condition}`,
-  );
-  return sql`(${sql.join(scans, sql` union all `)}) r`;
+  // One index range for each spelling. Given OR or ANY, the planner may read every other word too.
+  const withTypos = sql`union all select spelled.* from unnest(${opaque(typos, 'text[]')}) as typo,
+    lateral (select * from mentions where word = typo and ${condition} offset 0) spelled`;
+  return sql`(
+    select * from mentions
+    where word between ${opaque(prefix, 'text')} and ${opaque(last, 'text')} and ${condition}
+    ${typos.length > 0 ? withTypos : sql``}) r`;
 }
 
-/** SQL for "some text holds this needle". Without ORDER BY, the planner may read the whole table. */
-export const isKnown = (found) =>
-  sql`(select word from ${mentionsOf(found, sql`true`)} order by word limit 1) is not null`;
+/** SQL that is false only if no text holds a needle. ORDER BY keeps the planner on the index. */
+export const mayBeKnown = (found) =>
+  found.typos.length > 0
+    ? sql`true`
+    : sql`(select word from ${mentionsOf(found, sql`true`)} order by word limit 1) is not null`;

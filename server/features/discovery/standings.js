@@ -1,0 +1,18 @@
+import { sql } from 'kysely';
+import { opaque, prepared } from '../../database/prepared.js';
+import { distanceMm } from './geometry.js';
+
+/** Rows like those of `rank` for given professionals, leaving out those closed to the viewer. */
+export async function standingsOf({ db }, viewer, ids) {
+  const { rows } = await sql`
+    ${prepared} select p.id, counts.*, ${viewer.point ? distanceMm(viewer.point) : sql`null`} as distance_mm
+    from professionals p, lateral (
+      select count(*) filter (where ${viewer.inCircle})::int as circle_count,
+        coalesce(array_agg(r.author_id) filter (where ${viewer.inCircle}), '{}') as friend_ids,
+        count(*) filter (where ${viewer.isLocal})::int as local_count
+      from recommendations r where r.professional_id = p.id and ${viewer.sees}
+    ) counts
+    where p.id = any(${opaque(ids, 'uuid[]')}) and ${viewer.mayOpenProfile}
+    order by array_position(${ids}::uuid[], p.id)`.execute(db);
+  return rows;
+}
