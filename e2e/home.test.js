@@ -5,6 +5,7 @@ import { eventually, startApp } from './support/app.js';
 import { button } from './support/controls.js';
 import { isKept } from './support/device.js';
 import { card, cards, listedNames, newTown, service } from './support/discovery.js';
+import { visit } from './support/pages.js';
 
 const { server, open } = await startApp();
 
@@ -165,19 +166,27 @@ test('one round of requests fills Home, and the last feed outlasts a failing ser
   await town.recommended([await town.friendOf(viewer, 'Ana')], 'Paula Pipes');
   const isFeed = (url) => url.pathname.startsWith('/feed');
 
+  // Signing in leaves the account on the device. A first visit to another screen does the same.
+  const page = await open({ user: viewer, route: '/settings' });
+  await eventually(async () => assert.ok(await isKept(page, 'Vera')));
+
+  // Every call waits, so a feed that needed an earlier answer would never be asked for.
+  const isCall = (url) => url.origin === server.url && !url.pathname.startsWith('/app');
   const waiting = [];
-  const page = await open({
-    user: viewer,
-    before: (fresh) => fresh.route(isFeed, (route) => waiting.push(route)),
-  });
-  await eventually(() => assert.equal(waiting.length, 2));
+  await page.route(isCall, (route) => waiting.push(route));
+  await visit(page);
+  const urlOf = (route) => new URL(route.request().url());
+  const feedPaths = () =>
+    waiting
+      .map(urlOf)
+      .filter(isFeed)
+      .map(({ pathname }) => pathname);
+  await eventually(() => assert.equal(feedPaths().length, 2));
   await page.getByRole('progressbar').first().waitFor();
   await Promise.all(waiting.map((route) => route.continue()));
   await cards(page).waitFor();
-  assert.deepEqual(waiting.map((route) => new URL(route.request().url()).pathname).sort(), [
-    '/feed',
-    '/feed/overview',
-  ]);
+  assert.deepEqual(feedPaths().sort(), ['/feed', '/feed/overview']);
+  await page.unroute(isCall);
 
   await eventually(async () => assert.ok(await isKept(page, 'Paula Pipes')));
   await page.route(isFeed, (route) => route.fulfill({ status: 503 }));
