@@ -166,8 +166,8 @@ test('one round of requests fills Home, and the last feed outlasts a failing ser
   await town.recommended([await town.friendOf(viewer, 'Ana')], 'Paula Pipes');
   const isFeed = (url) => url.pathname.startsWith('/feed');
 
-  // Signing in leaves the account on the device. A first visit to another screen does the same.
-  const page = await open({ user: viewer, route: '/settings' });
+  // As after signing in, the device holds the account but no feed.
+  const page = await open({ user: viewer, before: (fresh) => fresh.route(isFeed, () => {}) });
   await eventually(async () => assert.ok(await isKept(page, 'Vera')));
 
   // Every call waits, so a feed that needed an earlier answer would never be asked for.
@@ -186,7 +186,7 @@ test('one round of requests fills Home, and the last feed outlasts a failing ser
   await Promise.all(waiting.map((route) => route.continue()));
   await cards(page).waitFor();
   assert.deepEqual(feedPaths().sort(), ['/feed', '/feed/overview']);
-  await page.unroute(isCall);
+  await page.unrouteAll();
 
   await eventually(async () => assert.ok(await isKept(page, 'Paula Pipes')));
   await page.route(isFeed, (route) => route.fulfill({ status: 503 }));
