@@ -31,7 +31,8 @@ export function homesWithin(km, { lat, lng }) {
     const [from, to] = [radians(lat), radians(row / PER_DEGREE)];
     const cosine =
       (Math.cos(reach) - Math.sin(from) * Math.sin(to)) / (Math.cos(from) * Math.cos(to));
-    const halfWidth = degrees(Math.acos(Math.max(-1, Math.min(1, cosine))));
+    // Half a turn each way could round to one column short of the whole row.
+    const halfWidth = cosine <= -1 ? 360 : degrees(Math.acos(Math.min(1, cosine)));
     const west = Math.ceil((lng - halfWidth) * PER_DEGREE);
     const east = Math.floor((lng + halfWidth) * PER_DEGREE);
     const start = (row + 90 * PER_DEGREE) * COLUMNS;

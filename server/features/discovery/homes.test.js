@@ -57,3 +57,10 @@ test('the runs hold exactly the homes within 25 km, and none of them is in an ou
   }
   assert.ok(ruledOut > 5000, `the squares ruled out only ${ruledOut} homes`);
 });
+
+test('by a pole, a row that lies wholly within 25 km has no gap, whatever the longitude', () => {
+  for (let step = -18000; step < 18000; step += 7) {
+    const [first, last] = homesWithin(25, { lat: 89.95, lng: step / 100 }).at(-2);
+    assert.equal(last - first + 1, 36000, `from longitude ${step / 100}`);
+  }
+});
