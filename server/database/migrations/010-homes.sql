@@ -77,6 +77,18 @@ begin
   return null;
 end $$;
 
+create or replace function refresh_copies() returns trigger language plpgsql as $$
+begin
+  -- Locked in one order, so that people who recommend the same professionals cannot deadlock.
+  perform from professionals where id in (
+    select professional_id from recommendations where author_id = new.id and state = 'verified'
+    union all select id from professionals where user_id = new.id
+  ) order by id for no key update;
+  update recommendations set state = state where author_id = new.id;
+  update professionals set published = published where user_id = new.id;
+  return null;
+end $$;
+
 create function follow_professional() returns trigger language plpgsql as $$
 begin
   perform summarise_authors(new.id);
