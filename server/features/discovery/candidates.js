@@ -6,6 +6,9 @@ import { hasLocal } from './local-count.js';
 
 // SQL for who could be in a feed. Ranking, counting and search all start from these pieces.
 
+// A search is checked at most for everyone who covers the viewer: about so many in a large city.
+const MOST_LOOK_UPS = 12_000;
+
 export const allOf = (conditions) =>
   sql`(${sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `)})`;
 
@@ -45,10 +48,12 @@ export const matchesSearch = ({ mode, search }) =>
 
 /**
  * The `with` list that a statement using `passesFilters` starts with. `lookUps` is about how many
- * professionals it would check a search for, one by one.
+ * professionals it would check a search for, one by one, if not everyone.
  */
-export const sharedTables = (viewer, { mode, search }, lookUps) =>
-  sql.join([circleTable(viewer), ...((mode === 'local' && search?.tables(lookUps)) || [])]);
+export function sharedTables(viewer, { mode, search }, lookUps = Infinity) {
+  const lists = mode === 'local' && search ? search.tables(Math.min(lookUps, MOST_LOOK_UPS)) : [];
+  return sql.join([circleTable(viewer), ...lists]);
+}
 
 /** The `from` and `where` clauses for every professional `p` in a feed, unranked. */
 export function everyoneListed(viewer, filters) {

@@ -4,14 +4,11 @@ import { feedModes, radiusChoicesKm } from '../../../rules/trust.js';
 import { everyoneListed, sharedTables } from './candidates.js';
 import { distanceMm, MM_PER_KM } from './geometry.js';
 
-// Counting checks a search for everyone who covers the viewer: about so many in a large city.
-const LOOK_UPS = 12_000;
-
 /** Rows of `{ category, withinKm, count }`, each professional under the least of `radii` that holds them. */
 async function countListed({ db }, viewer, filters, radii) {
   const firstBeyond = radii.map((km) => Math.floor(km * MM_PER_KM) + 1);
   const { rows } = await sql`
-    ${prepared} with ${sharedTables(viewer, filters, LOOK_UPS)}
+    ${prepared} with ${sharedTables(viewer, filters)}
     select p.category, width_bucket(${distanceMm(viewer.point)}, ${opaque(firstBeyond, 'float8[]')}) as band,
       count(*)::int
     ${everyoneListed(viewer, filters)} group by 1, 2`.execute(db);

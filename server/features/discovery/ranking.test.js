@@ -104,3 +104,13 @@ test('a word too common to list is looked up for each professional, with the sam
   }
   assert.ok(compared > 15, `only ${compared} rows were compared`);
 });
+
+test('a cursor that claims any number of earlier rows cannot make a search list every mention', async (t) => {
+  const viewer = viewerOf(await server.signUp());
+  const search = await readSearch(server.context, viewer, townWords[0]);
+  const tables = t.mock.method(search, 'tables');
+  const after = { trustScore: 1, distanceMm: 0, id: viewer.id, seen: 2 ** 31 - 1 };
+  await rank(server.context, viewer, { mode: 'local', search }, { count: 21, after });
+  const [lookUps] = tables.mock.calls[0].arguments;
+  assert.ok(lookUps < 100_000, `it planned for ${lookUps} look-ups`);
+});
