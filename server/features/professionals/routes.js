@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { professionalInput } from '../../../rules/input/professional.js';
 import { line } from '../../../rules/input/text.js';
 import { limits } from '../../../rules/limits.js';
+import { inTransaction } from '../../database/transaction.js';
 import { listOf, page, paging } from '../../http/paging.js';
 import { id } from '../../http/shapes.js';
 import { requireOnboarded } from '../account/users.js';
@@ -61,7 +62,7 @@ export default async function professionalRoutes(app) {
     },
     async ({ user, body }) => {
       requireOnboarded(user);
-      return withGallery(await saveProfile(context, user, body));
+      return withGallery(await inTransaction(context, (inner) => saveProfile(inner, user, body)));
     },
   );
 

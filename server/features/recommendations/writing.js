@@ -89,6 +89,8 @@ export const recommend = (outer, author, { professionalId, serviceName, text, hi
 
 export const withdraw = (outer, author, id) =>
   inTransaction(outer, async (context) => {
+    // The author first, as in a move, so that the two cannot deadlock.
+    await lockUser(context, author.id);
     await withdrawWhere(context, author, { id });
     const recommendation = await ownRecommendation(context, viewerOf(author), id);
     if (!recommendation) throw refuseGenerally.notFound();
