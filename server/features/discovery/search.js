@@ -4,7 +4,7 @@ import { parseQuery } from '../../../rules/search/query.js';
 import { allOf, everyoneListed, nearbyCells, sharedTables } from './candidates.js';
 import { mayBeKnown, mentionsOf, needle, needlesWithTypos, wholeWordNeedle } from './words.js';
 
-// A list of mentions is given up at this many for each look-up that it would save.
+// A list of mentions is cut short at this many for each look-up that it would save.
 const MENTIONS_PER_LOOK_UP = 10;
 // Where anyone matches a common word, one of the first few does.
 const LOOK_UPS_TO_FIND_ONE = 50;
@@ -16,8 +16,8 @@ const needlesAsTyped = ({ words, isWhole, isVague }) =>
  * One reading of a search as SQL over a professional `p`, from mentions that the viewer may see.
  *
  * `matches` looks each word up for `p`. For the Local feed, `tables` first list everyone nearby
- * with each word, so `mayMatchNearby` is quick, and `matchesNearby` then looks up only the words
- * that were too common to list. Unless it `isPossible`, a word is in no text anywhere.
+ * with each word, so `mayMatchNearby` is quick, and `matchesNearby` then looks up only those whom
+ * a list that was cut short left out. Unless it `isPossible`, a word is in no text anywhere.
  */
 function reading(viewer, terms) {
   const needles = terms.flatMap((term) => term.needles);
@@ -53,7 +53,9 @@ function reading(viewer, terms) {
     matches: everyTerm(isMentioned),
     tables: (lookUps) => needles.map((found) => listFor(found, lookUps * MENTIONS_PER_LOOK_UP)),
     mayMatchNearby: everyTerm((found) => sql`(not ${isComplete(found)} or ${isListed(found)})`),
-    matchesNearby: everyTerm((found) => sql`(${isComplete(found)} or ${isMentioned(found)})`),
+    matchesNearby: everyTerm(
+      (found) => sql`(${isComplete(found)} or ${isListed(found)} or ${isMentioned(found)})`,
+    ),
     isPossible: allOf(
       terms
         .filter(({ categories }) => categories.length === 0)
