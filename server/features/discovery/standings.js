@@ -5,10 +5,10 @@ import { distanceMm } from './geometry.js';
 /** Rows like those of `rank` for given professionals, leaving out those closed to the viewer. */
 export async function standingsOf({ db }, viewer, ids) {
   const { rows } = await sql`
-    ${prepared} select p.id, counts.*, ${viewer.point ? distanceMm(viewer.point) : sql`null`} as distance_mm
+    ${prepared} select p.id, cardinality(friend_ids) as circle_count, friend_ids, local_count,
+      ${viewer.point ? distanceMm(viewer.point) : sql`null`} as distance_mm
     from professionals p, lateral (
-      select count(*) filter (where ${viewer.inCircle})::int as circle_count,
-        coalesce(array_agg(r.author_id) filter (where ${viewer.inCircle}), '{}') as friend_ids,
+      select coalesce(array_agg(r.author_id) filter (where ${viewer.inCircle}), '{}') as friend_ids,
         count(*) filter (where ${viewer.isLocal})::int as local_count
       from recommendations r where r.professional_id = p.id and ${viewer.sees}
     ) counts
