@@ -1,6 +1,6 @@
 // A camera is { lat, lng, zoom } on the Web Mercator map, whose world is 256 × 2^zoom points wide.
 // Longitudes here may run past ±180, so that a view across that line stays in one piece.
-import { radians } from '../../../rules/distance.js';
+import { degrees, radians } from '../../../rules/distance.js';
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 17;
@@ -15,7 +15,7 @@ const worldSize = (zoom) => 256 * 2 ** zoom;
 // How far north of the equator a latitude is drawn, in widths of the world.
 const northing = (lat) =>
   Math.asinh(Math.tan(radians(clamp(lat, -EDGE_LATITUDE, EDGE_LATITUDE)))) / (2 * Math.PI);
-const latitudeAt = (north) => (Math.atan(Math.sinh(north * 2 * Math.PI)) * 180) / Math.PI;
+const latitudeAt = (north) => degrees(Math.atan(Math.sinh(north * 2 * Math.PI)));
 
 /** The copy of a longitude that lies nearest to another. */
 export const lngNear = (lng, other) => lng + 360 * Math.round((other - lng) / 360);
