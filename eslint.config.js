@@ -1,8 +1,10 @@
+import { fileURLToPath } from 'node:url';
 import js from '@eslint/js';
 import imports from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
 import hooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { zones } from './eslint.layers.js';
 
 const missingOnHermes = {
   'no-restricted-properties': [
@@ -57,6 +59,9 @@ const neverImport = (...group) => ({
   ],
 });
 
+const root = fileURLToPath(new URL('.', import.meta.url));
+const aliases = ['rules', 'server'].map((folder) => [`#${folder}`, root + folder]);
+
 const tests = ['**/*.test.{js,jsx}', 'mobile/tests/**'];
 
 export default [
@@ -72,7 +77,7 @@ export default [
     settings: {
       'import/ignore': ['node_modules', '\\.(json|css)$'],
       'import/extensions': ['.js', '.jsx'],
-      'import/resolver': { node: { extensions: ['.js', '.jsx'] } },
+      'import/resolver': { alias: { map: aliases, extensions: ['.js', '.jsx'] } },
     },
     rules: {
       eqeqeq: ['error', 'smart'],
@@ -81,7 +86,7 @@ export default [
       'import/named': 'error',
       'import/no-duplicates': 'error',
       // Packages are left to Node and Metro, which understand their export maps.
-      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'import/no-unresolved': ['error', { ignore: ['^[^.#]'] }],
     },
   },
   {
@@ -89,14 +94,18 @@ export default [
     languageOptions: { globals: globals.node },
   },
   { files: ['e2e/**', 'bench/**', 'scripts/**'], languageOptions: { globals: globals.browser } },
-  { files: ['server/**'], rules: neverImport('**/mobile/**') },
+  {
+    files: ['{rules,server,mobile}/**/*.{js,jsx}'],
+    ignores: [...tests, 'server/testing/**'],
+    rules: { 'import/no-restricted-paths': ['error', { basePath: root, zones }] },
+  },
   {
     files: ['rules/**'],
     ignores: tests,
     languageOptions: { globals: globals['shared-node-browser'] },
     rules: {
       ...missingOnHermes,
-      ...neverImport('**/mobile/**', '**/server/**', 'node:*'),
+      ...neverImport('node:*'),
       'no-restricted-syntax': ['error', iteratorHelpers],
     },
   },
@@ -125,7 +134,6 @@ export default [
     ignores: tests,
     rules: {
       ...missingOnHermes,
-      ...neverImport('**/server/**'),
       'no-restricted-syntax': ['error', iteratorHelpers, ...labelledControls],
     },
   },

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import axe from 'axe-core';
-import { layout } from '../rules/tokens.js';
-import { everyScreen } from '../server/testing/scene.js';
+import { layout } from '#rules/tokens.js';
+import { everyScreen } from '#server/testing/scene.js';
 import { eventually, startApp, visit } from './support/app.js';
 import { settled } from './support/pages.js';
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { startChat } from '../server/testing/chat.js';
-import { heic, pdf, picture, zip } from '../server/testing/files.js';
+import { startChat } from '#server/testing/chat.js';
+import { heic, pdf, picture, zip } from '#server/testing/files.js';
 import { eventually, startApp, visit } from './support/app.js';
 import { mark, openChat, type } from './support/chat.js';
 import { button } from './support/controls.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY } from '../rules/time.js';
-import { say, sendOffer, startChat } from '../server/testing/chat.js';
+import { DAY } from '#rules/time.js';
+import { say, sendOffer, startChat } from '#server/testing/chat.js';
 import { eventually, startApp } from './support/app.js';
 import { composer, mark, openChat, type } from './support/chat.js';
 import { button } from './support/controls.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatInviteCode } from '../rules/invite-code.js';
-import { circleOf, signUpAll } from '../server/testing/circle.js';
-import { newEmail } from '../server/testing/people.js';
+import { formatInviteCode } from '#rules/invite-code.js';
+import { circleOf, signUpAll } from '#server/testing/circle.js';
+import { newEmail } from '#server/testing/people.js';
 import { startApp } from './support/app.js';
 import { button, field } from './support/controls.js';
 

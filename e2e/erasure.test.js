@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY } from '../rules/time.js';
-import { say, startChat } from '../server/testing/chat.js';
+import { DAY } from '#rules/time.js';
+import { say, startChat } from '#server/testing/chat.js';
 import { eventually, startApp, visit } from './support/app.js';
 import { openChat } from './support/chat.js';
 import { isKept } from './support/device.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
-import { anaWithSaved } from '../server/testing/saved.js';
+import { anaWithSaved } from '#server/testing/saved.js';
 import { startApp } from './support/app.js';
 
 const { server, open } = await startApp();

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SECOND } from '../rules/time.js';
+import { SECOND } from '#rules/time.js';
 import { eventually, startApp } from './support/app.js';
 import { button } from './support/controls.js';
 import { isKept } from './support/device.js';

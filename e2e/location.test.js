@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { distanceKm } from '../rules/distance.js';
-import { LISBON } from '../server/testing/people.js';
+import { distanceKm } from '#rules/distance.js';
+import { LISBON } from '#server/testing/people.js';
 import { eventually, startApp } from './support/app.js';
 
 const { server, open } = await startApp();

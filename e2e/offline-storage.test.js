@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { limits } from '../rules/limits.js';
-import { anaWithSaved, notesOnServer } from '../server/testing/saved.js';
+import { limits } from '#rules/limits.js';
+import { anaWithSaved, notesOnServer } from '#server/testing/saved.js';
 import { eventually, startApp, visit } from './support/app.js';
 import { cachedTexts, cutOff, isApi, isKept, storedKeys } from './support/device.js';
 import { savedRow } from './support/saved-screen.js';

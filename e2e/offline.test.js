@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, HOUR } from '../rules/time.js';
-import { anaWithSaved, notesOnServer } from '../server/testing/saved.js';
+import { DAY, HOUR } from '#rules/time.js';
+import { anaWithSaved, notesOnServer } from '#server/testing/saved.js';
 import { eventually, startApp, visit } from './support/app.js';
 import { button } from './support/controls.js';
 import { cachedTexts, cutOff, isApi, isKept, storedKeys, unsentKeys } from './support/device.js';

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY } from '../rules/time.js';
-import { noReceipts } from '../server/gateways/receipts.js';
-import { picture } from '../server/testing/files.js';
-import { fillGallery } from '../server/testing/gallery.js';
+import { DAY } from '#rules/time.js';
+import { noReceipts } from '#server/gateways/receipts.js';
+import { picture } from '#server/testing/files.js';
+import { fillGallery } from '#server/testing/gallery.js';
 import { startApp, visit } from './support/app.js';
 import { button } from './support/controls.js';
 

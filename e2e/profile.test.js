@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { uploadPhoto } from '../server/testing/files.js';
+import { uploadPhoto } from '#server/testing/files.js';
 import { eventually, startApp, visit } from './support/app.js';
 import { button } from './support/controls.js';
 import { card, listedNames, newTown, service } from './support/discovery.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY } from '../rules/time.js';
-import { newEmail } from '../server/testing/people.js';
+import { DAY } from '#rules/time.js';
+import { newEmail } from '#server/testing/people.js';
 import { eventually, startApp, visit } from './support/app.js';
 import { button } from './support/controls.js';
 import { card, cards, newTown, service } from './support/discovery.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { plumberProfile } from '../server/testing/people.js';
-import { anaWithSaved, notesOnServer } from '../server/testing/saved.js';
+import { plumberProfile } from '#server/testing/people.js';
+import { anaWithSaved, notesOnServer } from '#server/testing/saved.js';
 import { eventually, startApp } from './support/app.js';
 import { button } from './support/controls.js';
 import { openTab, savedRow, writeNote } from './support/saved-screen.js';

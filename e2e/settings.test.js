@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { LOOPBACK_CODE } from '../server/settings.js';
-import { say } from '../server/testing/chat.js';
-import { newEmail, newPhone } from '../server/testing/people.js';
+import { LOOPBACK_CODE } from '#server/settings.js';
+import { say } from '#server/testing/chat.js';
+import { newEmail, newPhone } from '#server/testing/people.js';
 import { eventually, startApp, visit } from './support/app.js';
 import { button, field } from './support/controls.js';
 import { card } from './support/discovery.js';

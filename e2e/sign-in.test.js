@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sampleTown } from '../server/sample/accounts.js';
-import { picture } from '../server/testing/files.js';
+import { sampleTown } from '#server/features/status/sample-accounts.js';
+import { picture } from '#server/testing/files.js';
 import { startApp } from './support/app.js';
 import { button, field } from './support/controls.js';
 import { askForCode, choosePhoto, choosePlace, signInAs } from './support/sign-in.js';

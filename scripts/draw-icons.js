@@ -2,7 +2,7 @@
 import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
-import { colors } from '../rules/tokens.js';
+import { colors } from '#rules/tokens.js';
 
 const folder = fileURLToPath(new URL('../mobile/assets/images/', import.meta.url));
 const { brand, onBrand } = colors.light;

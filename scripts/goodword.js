@@ -4,4 +4,4 @@ import { buildWebApp } from './support/setup.js';
 
 stopWhenNpmDoes();
 await buildWebApp();
-await import('../server/cli.js');
+await import('#server/cli.js');

@@ -14,8 +14,8 @@ if (!host) {
 stopWhenNpmDoes();
 await buildWebApp();
 
-const { startDemo } = await import('../server/commands/demo.js');
-const { reportFailure } = await import('../server/operator-error.js');
+const { startDemo } = await import('#server/commands/demo.js');
+const { reportFailure } = await import('#server/operator-error.js');
 const { url, shutDown } = await startDemo({ ...process.env, HOST: host }).catch(reportFailure);
 
 const devServer = startNode([expo, 'start', ...process.argv.slice(2)], {

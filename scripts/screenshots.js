@@ -4,9 +4,9 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { launchBrowser } from '../e2e/support/browser.js';
 import { openPage, settled, visit } from '../e2e/support/pages.js';
-import { sampleTown } from '../server/sample/accounts.js';
-import { startServerProcess } from '../server/testing/process.js';
-import { removeFolder, scratchFolder } from '../server/testing/scratch.js';
+import { sampleTown } from '#server/features/status/sample-accounts.js';
+import { startServerProcess } from '#server/testing/process.js';
+import { removeFolder, scratchFolder } from '#server/testing/scratch.js';
 import { root } from './support/programs.js';
 import { buildWebApp } from './support/setup.js';
 

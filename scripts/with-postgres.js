@@ -1,7 +1,7 @@
 // Runs a command with TEST_DATABASE_URL set to a scratch PostgreSQL.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { startCluster } from '../server/testing/cluster.js';
+import { startCluster } from '#server/testing/cluster.js';
 
 const [command, ...args] = process.argv.slice(2);
 const cluster = await startCluster({ settings: { fsync: 'off', max_connections: 200 } });

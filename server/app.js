@@ -6,9 +6,9 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
-import { limits } from '../rules/limits.js';
-import { MINUTE } from '../rules/time.js';
-import { authenticateRequest } from './features/auth/sessions.js';
+import { limits } from '#rules/limits.js';
+import { MINUTE } from '#rules/time.js';
+import { authenticate, authenticateRequest } from './core/sessions.js';
 import { clientNetwork } from './http/client-network.js';
 import { invalidInput, refuse, sendError } from './http/errors.js';
 import { languageOf } from './http/language.js';
@@ -64,7 +64,7 @@ export async function buildApp(context) {
   app.decorate('context', context);
   app.decorate('sweeps', createSweeps(context));
   app.decorate('requireSpareRoom', spareRoomGuard(context));
-  app.decorate('onSocketEvent', serveSockets(app));
+  app.decorate('onSocketEvent', serveSockets(app, authenticate));
   app.decorateRequest('user', null);
   app.decorateRequest('language', {
     getter() {

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
 import { Linter } from 'eslint';
 import { z } from 'zod';
-import { describeIssue } from '../rules/input/describe.js';
+import { describeIssue } from '#rules/input/describe.js';
 import { wording } from './features/public-page/wording.js';
 import { defineRefusals } from './http/refusals.js';
 import { startTestServer } from './testing/server.js';

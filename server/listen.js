@@ -1,5 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { SECOND } from '../rules/time.js';
+import { SECOND } from '#rules/time.js';
 import { buildApp } from './app.js';
 import { OperatorError } from './operator-error.js';
 

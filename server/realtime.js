@@ -1,5 +1,5 @@
 import { Server } from 'socket.io';
-import { limits } from '../rules/limits.js';
+import { limits } from '#rules/limits.js';
 import { createRelay } from './socket-relay.js';
 
 /**

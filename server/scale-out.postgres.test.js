@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import pg from 'pg';
-import { limits } from '../rules/limits.js';
+import { limits } from '#rules/limits.js';
 import { listenAs, say, startChat } from './testing/chat.js';
 import { apiClient } from './testing/client.js';
 import { startCluster } from './testing/cluster.js';

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { MINUTE } from '../rules/time.js';
+import { MINUTE } from '#rules/time.js';
 
 const SWEEP_LOCK = 7_001;
 

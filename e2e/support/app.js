@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { after, afterEach } from 'node:test';
-import { startTestServer } from '../../server/testing/server.js';
+import { startTestServer } from '#server/testing/server.js';
 import { launchBrowser } from './browser.js';
 import { openPage } from './pages.js';
 
-export { eventually } from '../../server/testing/wait.js';
+export { eventually } from '#server/testing/wait.js';
 export { visit } from './pages.js';
 
 /**

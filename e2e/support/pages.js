@@ -1,4 +1,4 @@
-import { SECOND } from '../../rules/time.js';
+import { SECOND } from '#rules/time.js';
 
 const viewports = { phone: { width: 390, height: 844 }, wide: { width: 1280, height: 800 } };
 const locales = { en: 'en-IE', de: 'de-DE' };

@@ -1,4 +1,4 @@
-import { LOOPBACK_CODE } from '../../server/settings.js';
+import { LOOPBACK_CODE } from '#server/settings.js';
 import { button, field } from './controls.js';
 
 export async function askForCode(page, identifier) {

@@ -43,12 +43,11 @@ export const verifyPhoneInput = withIdentifier('phone', { code: oneTimeCode });
 const displayName = line({ min: 1, max: limits.displayName });
 export const nameInput = z.object({ displayName });
 
-export const notificationSwitches = z.object({
-  messages: z.boolean(),
-  quotes: z.boolean(),
-  connections: z.boolean(),
-  recommendations: z.boolean(),
-});
+export const notificationKinds = ['messages', 'quotes', 'connections', 'recommendations'];
+
+export const notificationSwitches = z.object(
+  Object.fromEntries(notificationKinds.map((kind) => [kind, z.boolean()])),
+);
 
 export const accountChanges = z
   .object({

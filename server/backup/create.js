@@ -1,9 +1,9 @@
 import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { lastMigration } from '../database/migrate.js';
-import { orNullIfMissing, syncFolder } from '../disk.js';
-import { createFolderStorage } from '../gateways/file-storage.js';
-import { OperatorError } from '../operator-error.js';
+import { lastMigration } from '#server/database/migrate.js';
+import { orNullIfMissing, syncFolder } from '#server/disk.js';
+import { createFolderStorage } from '#server/gateways/file-storage.js';
+import { OperatorError } from '#server/operator-error.js';
 import { copyFiles, measureFiles } from './files.js';
 import { writeManifest } from './manifest.js';
 import { dumpTables } from './tables.js';

@@ -1,7 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
-import { OperatorError } from '../operator-error.js';
+import { OperatorError } from '#server/operator-error.js';
 
 const NAME = 'goodword-backup.json';
 

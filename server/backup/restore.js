@@ -1,19 +1,19 @@
 import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
-import { connect } from '../database/connect.js';
+import { connect } from '#server/database/connect.js';
 import {
   findInstallation,
   markFolder,
   modeOfFolder,
   refuseOtherMode,
-} from '../database/installation.js';
-import { lastMigration, migrate, migrationNames } from '../database/migrate.js';
-import { findMedia } from '../features/media/access.js';
-import { mediaIdOf } from '../features/media/store.js';
-import { createFolderStorage } from '../gateways/file-storage.js';
-import { createLog } from '../log.js';
-import { OperatorError } from '../operator-error.js';
+} from '#server/database/installation.js';
+import { lastMigration, migrate, migrationNames } from '#server/database/migrate.js';
+import { findMedia } from '#server/core/uploads.js';
+import { mediaIdOf } from '#server/features/media/store.js';
+import { createFolderStorage } from '#server/gateways/file-storage.js';
+import { createLog } from '#server/log.js';
+import { OperatorError } from '#server/operator-error.js';
 import { copyFiles, measureFiles } from './files.js';
 import { readManifest } from './manifest.js';
 import { loadTables } from './tables.js';

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { sql } from 'kysely';
-import { OperatorError } from '../operator-error.js';
+import { OperatorError } from '#server/operator-error.js';
 
 const BATCH_ROWS = 1000;
 

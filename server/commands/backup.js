@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
-import { restoreBackup } from '../backup/restore.js';
-import { runTask } from '../operator/control.js';
-import { readSettings } from '../settings.js';
+import { restoreBackup } from '#server/backup/restore.js';
+import { runTask } from '#server/operator/control.js';
+import { readSettings } from '#server/settings.js';
 
 const contents = ({ rows, media }) =>
   `${rows.users} accounts, ${Object.values(rows).reduce((sum, count) => sum + count)} rows in all ` +

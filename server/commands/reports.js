@@ -1,6 +1,6 @@
-import { OperatorError } from '../operator-error.js';
-import { runTask } from '../operator/control.js';
-import { readSettings } from '../settings.js';
+import { OperatorError } from '#server/operator-error.js';
+import { runTask } from '#server/operator/control.js';
+import { readSettings } from '#server/settings.js';
 
 const run = (task, options) => runTask(readSettings('real'), task, options);
 

@@ -1,6 +1,6 @@
 import { setFlagsFromString } from 'node:v8';
-import { listen } from '../listen.js';
-import { acceptTasks } from '../operator/control.js';
+import { listen } from '#server/listen.js';
+import { acceptTasks } from '#server/operator/control.js';
 
 /** Serves until a signal or `shutDown`, then finishes what is under way and ends the process. */
 export async function runServer(context, { afterStop } = {}) {

@@ -1,9 +1,9 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { openContext } from '../context.js';
-import { lacksUploads } from '../features/media/folder-check.js';
-import { readSettings } from '../settings.js';
+import { openContext } from '#server/context.js';
+import { lacksUploads } from '#server/features/media/folder-check.js';
+import { readSettings } from '#server/settings.js';
 import { runServer } from './run-server.js';
 
 export async function serve({ test }) {

@@ -4,11 +4,11 @@ import { request } from 'node:http';
 import { json, text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { SMTPServer } from 'smtp-server';
-import { openSocket } from '../testing/chat.js';
-import { apiClient } from '../testing/client.js';
-import { startServerProcess } from '../testing/process.js';
-import { scratchData } from '../testing/scratch.js';
-import { eventually } from '../testing/wait.js';
+import { openSocket } from '#server/testing/chat.js';
+import { apiClient } from '#server/testing/client.js';
+import { startServerProcess } from '#server/testing/process.js';
+import { scratchData } from '#server/testing/scratch.js';
+import { eventually } from '#server/testing/wait.js';
 
 const mails = [];
 const mailServer = new SMTPServer({

@@ -1,4 +1,4 @@
-import { SECOND } from '../../rules/time.js';
+import { SECOND } from '#rules/time.js';
 
 /** How to reach PostgreSQL. Keep-alive ends the wait for a host that went without a word. */
 export const clientConfig = (connectionString) => ({

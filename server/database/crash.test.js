@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { crashDrill } from '../testing/crash-drill.js';
-import { scratchData } from '../testing/scratch.js';
+import { crashDrill } from '#server/testing/crash-drill.js';
+import { scratchData } from '#server/testing/scratch.js';
 
 test('after kill -9 during writes, every acknowledged write is there', async (t) => {
   const { env, remove } = await scratchData();

@@ -3,9 +3,9 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
-import { runCommand, startServerProcess } from '../testing/process.js';
-import { scratchData } from '../testing/scratch.js';
-import { startTestServer } from '../testing/server.js';
+import { runCommand, startServerProcess } from '#server/testing/process.js';
+import { scratchData } from '#server/testing/scratch.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const server = await startTestServer();
 after(() => server.close());

@@ -2,8 +2,8 @@ import { mkdir, readFile, readlink, rm, writeFile } from 'node:fs/promises';
 import { hostname } from 'node:os';
 import { join } from 'node:path';
 import lockfile from 'proper-lockfile';
-import { MINUTE } from '../../rules/time.js';
-import { OperatorError } from '../operator-error.js';
+import { MINUTE } from '#rules/time.js';
+import { OperatorError } from '#server/operator-error.js';
 
 export class FolderInUseError extends OperatorError {
   constructor(folder) {

@@ -2,8 +2,8 @@ import { randomBytes, subtle } from 'node:crypto';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { orNullIfMissing } from '../disk.js';
-import { OperatorError } from '../operator-error.js';
+import { orNullIfMissing } from '#server/disk.js';
+import { OperatorError } from '#server/operator-error.js';
 import { migrate } from './migrate.js';
 
 const owners = { real: 'a real server', demo: 'the demo', test: 'a test server' };

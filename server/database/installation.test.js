@@ -4,10 +4,10 @@ import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { openContext } from '../context.js';
-import { createFolderStorage } from '../gateways/file-storage.js';
-import { readSettings } from '../settings.js';
-import { removeFolder, scratchData, scratchFolder } from '../testing/scratch.js';
+import { openContext } from '#server/context.js';
+import { createFolderStorage } from '#server/gateways/file-storage.js';
+import { readSettings } from '#server/settings.js';
+import { removeFolder, scratchData, scratchFolder } from '#server/testing/scratch.js';
 import { markFolder } from './installation.js';
 
 const open = (mode, env) => openContext(readSettings(mode, env));

@@ -1,6 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { Migrator, sql } from 'kysely';
-import { OperatorError } from '../operator-error.js';
+import { OperatorError } from '#server/operator-error.js';
 
 const folder = new URL('migrations/', import.meta.url);
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
-import { startCluster } from '../testing/cluster.js';
+import { startCluster } from '#server/testing/cluster.js';
 import { connect } from './connect.js';
 import { migrate } from './migrate.js';
 

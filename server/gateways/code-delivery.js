@@ -1,5 +1,5 @@
 import nodemailer from 'nodemailer';
-import { SECOND } from '../../rules/time.js';
+import { SECOND } from '#rules/time.js';
 
 /*
  * A code channel has one method:

@@ -3,7 +3,7 @@ import { createWriteStream } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { orNullIfMissing, syncFolder } from '../disk.js';
+import { orNullIfMissing, syncFolder } from '#server/disk.js';
 
 const KEY = /^[a-z0-9]{2}[a-z0-9.-]*$/;
 const SHARD_LENGTH = 2;

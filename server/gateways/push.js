@@ -1,3 +1,5 @@
+import { events } from '#rules/events.js';
+
 /**
  * The local PushGateway: it logs, and raises a banner in each of the user's open apps.
  * A vendor's gateway has the same two methods. The log gets no token and no message text.
@@ -10,7 +12,7 @@ export function createLocalPush({ log, realtime }) {
 
     async notify(userId, payload) {
       log.info({ userId, kind: payload.kind }, 'push: notification');
-      realtime.emit([userId], 'notification', payload);
+      realtime.emit([userId], events.notification, payload);
     },
   };
 }

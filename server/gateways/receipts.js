@@ -1,4 +1,4 @@
-import { PLUS_PRODUCT_ID } from '../../rules/plans.js';
+import { PLUS_PRODUCT_ID } from '#rules/plans.js';
 
 /*
  * A receipt checker asks a store what a receipt proves:

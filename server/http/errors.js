@@ -1,4 +1,4 @@
-import { describeIssue } from '../../rules/input/describe.js';
+import { describeIssue } from '#rules/input/describe.js';
 import { defineRefusals, Refusal } from './refusals.js';
 
 export const refuse = defineRefusals({

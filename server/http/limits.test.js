@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { after, test } from 'node:test';
-import { limits } from '../../rules/limits.js';
-import { openSocket } from '../testing/chat.js';
-import { pdf } from '../testing/files.js';
-import { serverWithLimitCases } from '../testing/past-limits.js';
-import { startTestServer } from '../testing/server.js';
+import { limits } from '#rules/limits.js';
+import { openSocket } from '#server/testing/chat.js';
+import { pdf } from '#server/testing/files.js';
+import { serverWithLimitCases } from '#server/testing/past-limits.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const { server, seeker, cases, close } = await serverWithLimitCases();
 after(close);

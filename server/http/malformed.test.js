@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
-import { operationsOf } from '../testing/api-examples.js';
-import { listenAs } from '../testing/chat.js';
-import { livedInWorld } from '../testing/lived-in-world.js';
-import { startTestServer } from '../testing/server.js';
+import { operationsOf } from '#server/testing/api-examples.js';
+import { listenAs } from '#server/testing/chat.js';
+import { livedInWorld } from '#server/testing/lived-in-world.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const server = await startTestServer();
 after(() => server.close());

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { limits } from '../../rules/limits.js';
-import { problem } from '../../rules/input/describe.js';
+import { limits } from '#rules/limits.js';
+import { problem } from '#rules/input/describe.js';
 
 export const listOf = (item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });

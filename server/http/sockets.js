@@ -1,6 +1,6 @@
-import { limits } from '../../rules/limits.js';
-import { MINUTE } from '../../rules/time.js';
-import { authenticate } from '../features/auth/sessions.js';
+import pLimit from 'p-limit';
+import { limits } from '#rules/limits.js';
+import { MINUTE } from '#rules/time.js';
 import { asRefusal, invalidInput } from './errors.js';
 import { languageOf } from './language.js';
 
@@ -21,7 +21,7 @@ function floodMeter() {
  * An event is acknowledged with what `handle` returns, or with `{ error }`. Given the option
  * `answerEvent`, the same answer is also emitted under that name, with the payload's `id`.
  */
-export function serveSockets(app) {
+export function serveSockets(app, authenticate) {
   const { context } = app;
   const { io } = context.realtime;
   const events = new Map();
@@ -61,7 +61,7 @@ export function serveSockets(app) {
     socket.join([socket.data.userId, socket.data.sessionId]);
     const isFlooding = floodMeter();
     // One socket's events are handled in the order in which they were sent.
-    let queue = Promise.resolve();
+    const inOrder = pLimit(1);
 
     socket.onAny((name, payload, acknowledge) => {
       if (context.settings.rateLimits && isFlooding()) return socket.conn.close();
@@ -70,7 +70,7 @@ export function serveSockets(app) {
       // Checked before it waits, so that only what the schema keeps is held in memory.
       const parsed = event.schema.safeParse(payload);
       const id = shortText(payload?.id);
-      queue = queue.then(async () => {
+      inOrder(async () => {
         const reply = await answer(socket, event, parsed);
         if (event.answerEvent) socket.emit(event.answerEvent, { id, ...reply });
         if (typeof acknowledge === 'function') acknowledge(reply);

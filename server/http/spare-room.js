@@ -1,6 +1,6 @@
-import { limits } from '../../rules/limits.js';
-import { SECOND } from '../../rules/time.js';
-import { freeBytes } from '../disk.js';
+import { limits } from '#rules/limits.js';
+import { SECOND } from '#rules/time.js';
+import { freeBytes } from '#server/disk.js';
 import { refuse } from './errors.js';
 
 /**

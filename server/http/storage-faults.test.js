@@ -5,10 +5,10 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
-import { listenAs, say, startChat } from '../testing/chat.js';
-import { fileForm, pdf, picture } from '../testing/files.js';
-import { startTestServer } from '../testing/server.js';
-import { eventually } from '../testing/wait.js';
+import { listenAs, say, startChat } from '#server/testing/chat.js';
+import { fileForm, pdf, picture } from '#server/testing/files.js';
+import { startTestServer } from '#server/testing/server.js';
+import { eventually } from '#server/testing/wait.js';
 
 const server = await startTestServer({ env: { LOG_LEVEL: 'silent' } });
 after(() => server.close());

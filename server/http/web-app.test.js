@@ -3,8 +3,8 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
-import { removeFolder, scratchFolder } from '../testing/scratch.js';
-import { startTestServer } from '../testing/server.js';
+import { removeFolder, scratchFolder } from '#server/testing/scratch.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const webRoot = await scratchFolder();
 const files = { 'index.html': '<title>Goodword</title>', '_expo/entry-1a2b.js': 'start();' };

@@ -4,10 +4,10 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import Fastify from 'fastify';
-import { openContext } from '../context.js';
-import { FolderInUseError } from '../database/folder-lock.js';
-import { modeOfFolder } from '../database/installation.js';
-import { OperatorError } from '../operator-error.js';
+import { openContext } from '#server/context.js';
+import { FolderInUseError } from '#server/database/folder-lock.js';
+import { modeOfFolder } from '#server/database/installation.js';
+import { OperatorError } from '#server/operator-error.js';
 import { tasks } from './tasks.js';
 
 const addressFile = (settings) => join(settings.dataDir, 'control-address');

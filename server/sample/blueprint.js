@@ -1,5 +1,5 @@
-import { distanceKm, roundToArea } from '../../rules/distance.js';
-import { foldedWords } from '../../rules/fold.js';
+import { distanceKm, roundToArea } from '#rules/distance.js';
+import { foldedWords } from '#rules/fold.js';
 import { createChance } from './chance.js';
 import { scenesByCategory } from './pictures/scenes.js';
 import { inventResidents, pointIn } from './residents.js';

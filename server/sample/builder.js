@@ -1,9 +1,9 @@
 import sharp from 'sharp';
-import { parseIdentifier } from '../../rules/identifier.js';
-import { DAY, later } from '../../rules/time.js';
-import { changeAccount } from '../features/account/changes.js';
-import { findOrCreateUser } from '../features/account/users.js';
-import { storeMedia } from '../features/media/store.js';
+import { parseIdentifier } from '#rules/identifier.js';
+import { DAY, later } from '#rules/time.js';
+import { changeAccount } from '#server/features/account/changes.js';
+import { findOrCreateUser } from '#server/core/users.js';
+import { storeMedia } from '#server/features/media/store.js';
 
 /** Acts for the blueprint's people at moments in the past, and remembers their records. */
 export function createBuilder(context) {

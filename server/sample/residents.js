@@ -1,5 +1,5 @@
-import { foldedWords } from '../../rules/fold.js';
-import { sampleTown } from './accounts.js';
+import { foldedWords } from '#rules/fold.js';
+import { sampleTown } from '#server/features/status/sample-accounts.js';
 import { areaNamed, areas } from './areas.js';
 import { communities } from './names.js';
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, HOUR, MINUTE } from '../../rules/time.js';
-import { openConversation } from '../features/chat/conversations.js';
-import { markRead, sendMessage } from '../features/chat/messages.js';
-import { requestConnection } from '../features/circle/connections.js';
-import { decideQuote, sendQuote } from '../features/quotes/quotes.js';
-import { recommend } from '../features/recommendations/writing.js';
-import { saveProfessional } from '../features/saved/saved.js';
+import { DAY, HOUR, MINUTE } from '#rules/time.js';
+import { openConversation } from '#server/features/chat/conversations.js';
+import { markRead, sendMessage } from '#server/features/chat/messages.js';
+import { requestConnection } from '#server/features/circle/connections.js';
+import { decideQuote, sendQuote } from '#server/features/quotes/quotes.js';
+import { recommend } from '#server/features/recommendations/writing.js';
+import { saveProfessional } from '#server/features/saved/saved.js';
 import { drawScene } from './pictures/scenes.js';
 
 // What the demo's own accounts have been up to, so that no tab opens empty.

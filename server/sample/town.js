@@ -1,9 +1,9 @@
-import { professionalInput } from '../../rules/input/professional.js';
-import { inTransaction } from '../database/transaction.js';
-import { acceptRequest, requestConnection } from '../features/circle/connections.js';
-import { addImage } from '../features/gallery/changes.js';
-import { saveProfile } from '../features/professionals/own-profile.js';
-import { recommend } from '../features/recommendations/writing.js';
+import { professionalInput } from '#rules/input/professional.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { acceptRequest, requestConnection } from '#server/features/circle/connections.js';
+import { addImage } from '#server/features/gallery/changes.js';
+import { saveProfile } from '#server/features/professionals/own-profile.js';
+import { recommend } from '#server/features/recommendations/writing.js';
 import { drawUpTown } from './blueprint.js';
 import { createBuilder } from './builder.js';
 import { drawPortrait } from './pictures/portrait.js';

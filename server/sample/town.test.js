@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { categoryIds } from '../../rules/categories.js';
-import { startTestServer } from '../testing/server.js';
-import { sampleTown } from './accounts.js';
+import { categoryIds } from '#rules/categories.js';
+import { startTestServer } from '#server/testing/server.js';
+import { sampleTown } from '#server/features/status/sample-accounts.js';
 import { drawUpTown } from './blueprint.js';
 import { seedSampleTown } from './town.js';
 

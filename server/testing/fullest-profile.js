@@ -1,5 +1,5 @@
-import { limits } from '../../rules/limits.js';
-import { linkKinds } from '../../rules/links.js';
+import { limits } from '#rules/limits.js';
+import { linkKinds } from '#rules/links.js';
 
 const filler = (length) => ''.padEnd(length, 'Reparaturen aller Art, zügig und sauber. ');
 

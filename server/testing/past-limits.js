@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { limits } from '../../rules/limits.js';
+import { limits } from '#rules/limits.js';
 import { startChat } from './chat.js';
 import { apiClient } from './client.js';
 import { fileForm, pdf, picture } from './files.js';

@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { LOOPBACK_CODE } from '../settings.js';
+import { LOOPBACK_CODE } from '#server/settings.js';
 import { apiClient } from './client.js';
 
 export const LISBON = { lat: 38.72, lng: -9.14 };

@@ -1,7 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { settingDescriptions } from '../settings.js';
+import { settingDescriptions } from '#server/settings.js';
 import { peopleOn } from './people.js';
 
 const cli = fileURLToPath(new URL('../cli.js', import.meta.url));

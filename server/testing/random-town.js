@@ -1,5 +1,5 @@
-import { roundToArea } from '../../rules/distance.js';
-import { createChance } from '../sample/chance.js';
+import { roundToArea } from '#rules/distance.js';
+import { createChance } from '#server/sample/chance.js';
 import { plumberProfile } from './people.js';
 
 export const townCategories = ['plumbing', 'electrical', 'massage'];

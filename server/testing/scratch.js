@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
-import { openEmbedded } from '../database/embedded.js';
+import { openEmbedded } from '#server/database/embedded.js';
 
 // Making an embedded database takes seconds, so tests copy an empty one.
 const template = fileURLToPath(

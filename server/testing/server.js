@@ -1,8 +1,8 @@
 import { decodeJwt } from 'jose';
-import { openContext } from '../context.js';
-import { signAccessToken } from '../features/auth/sessions.js';
-import { listen } from '../listen.js';
-import { readSettings } from '../settings.js';
+import { openContext } from '#server/context.js';
+import { signAccessToken } from '#server/core/sessions.js';
+import { listen } from '#server/listen.js';
+import { readSettings } from '#server/settings.js';
 import { movableClock } from './clock.js';
 import { peopleOn } from './people.js';
 import { scratchData } from './scratch.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { DAY } from '../../../rules/time.js';
-import { newEmail, plumberProfile } from '../../testing/people.js';
-import { startTestServer } from '../../testing/server.js';
+import { DAY } from '#rules/time.js';
+import { newEmail, plumberProfile } from '#server/testing/people.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const server = await startTestServer();
 after(() => server.close());

@@ -1,14 +1,14 @@
-import { roundToArea } from '../../../rules/distance.js';
-import { limits } from '../../../rules/limits.js';
-import { DAY } from '../../../rules/time.js';
-import { inTransaction } from '../../database/transaction.js';
-import { defineRefusals } from '../../http/refusals.js';
-import { identifierHash } from '../auth/hashes.js';
-import { spendQuota } from '../auth/quotas.js';
-import { holdOwnUpload } from '../media/access.js';
-import { reindexProfile } from '../professionals/own-profile.js';
-import { recheckPending } from '../recommendations/verification.js';
-import { lockUser } from './users.js';
+import { roundToArea } from '#rules/distance.js';
+import { limits } from '#rules/limits.js';
+import { DAY } from '#rules/time.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { defineRefusals } from '#server/http/refusals.js';
+import { identifierHash } from '#server/core/hashes.js';
+import { spendQuota } from '#server/core/quotas.js';
+import { holdOwnUpload } from '#server/core/uploads.js';
+import { reindexProfile } from '#server/features/professionals/own-profile.js';
+import { recheckPending } from '#server/features/recommendations/verification.js';
+import { lockUser } from '#server/core/users.js';
 
 const UNIQUE_VIOLATION = '23505';
 

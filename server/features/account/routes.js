@@ -1,13 +1,9 @@
-import {
-  accountChanges,
-  requestPhoneCodeInput,
-  verifyPhoneInput,
-} from '../../../rules/input/account.js';
-import { done } from '../../http/shapes.js';
-import { redeemCode, sendCode } from '../auth/codes.js';
+import { accountChanges, requestPhoneCodeInput, verifyPhoneInput } from '#rules/input/account.js';
+import { done } from '#server/http/shapes.js';
+import { redeemCode, sendCode } from '#server/features/auth/codes.js';
 import { addPhone, changeAccount } from './changes.js';
-import { userShape } from './shapes.js';
-import { ownUser } from './users.js';
+import { userShape } from '#server/core/user-shapes.js';
+import { ownUser } from '#server/core/users.js';
 
 const response = { 200: userShape };
 

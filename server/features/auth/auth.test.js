@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { DAY, HOUR, MINUTE } from '../../../rules/time.js';
-import { apiClient } from '../../testing/client.js';
-import { newEmail } from '../../testing/people.js';
-import { startTestServer } from '../../testing/server.js';
+import { DAY, HOUR, MINUTE } from '#rules/time.js';
+import { apiClient } from '#server/testing/client.js';
+import { newEmail } from '#server/testing/people.js';
+import { startTestServer } from '#server/testing/server.js';
 
 let lastCode;
 const codeDelivery = { send: async ({ code }) => (lastCode = code) };

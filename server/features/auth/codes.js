@@ -1,10 +1,10 @@
-import { DAY, HOUR, later, MINUTE } from '../../../rules/time.js';
-import { inTransaction } from '../../database/transaction.js';
-import { clientNetwork } from '../../http/client-network.js';
-import { defineRefusals } from '../../http/refusals.js';
-import { randomCode } from '../../settings.js';
-import { identifierHash, keyedHash } from './hashes.js';
-import { quotaLeft, spendQuota, withinRateLimit } from './quotas.js';
+import { DAY, HOUR, later, MINUTE } from '#rules/time.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { clientNetwork } from '#server/http/client-network.js';
+import { defineRefusals } from '#server/http/refusals.js';
+import { randomCode } from '#server/settings.js';
+import { identifierHash, keyedHash } from '#server/core/hashes.js';
+import { quotaLeft, spendQuota, withinRateLimit } from '#server/core/quotas.js';
 
 const CODE_LIFE = 10 * MINUTE;
 const TRIES_PER_CODE = 5;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { requestCodeInput, verifyCodeInput } from '../../../rules/input/account.js';
-import { done } from '../../http/shapes.js';
-import { userShape } from '../account/shapes.js';
-import { findOrCreateUser, ownUser } from '../account/users.js';
+import { requestCodeInput, verifyCodeInput } from '#rules/input/account.js';
+import { done } from '#server/http/shapes.js';
+import { userShape } from '#server/core/user-shapes.js';
+import { findOrCreateUser, ownUser } from '#server/core/users.js';
 import { redeemCode, sendCode } from './codes.js';
-import { endSession, refreshSession, startSession } from './sessions.js';
+import { endSession, refreshSession, startSession } from '#server/core/sessions.js';
 
 const config = { public: true };
 const purpose = 'sign-in';

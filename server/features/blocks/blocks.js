@@ -1,11 +1,11 @@
-import { newestFirst } from '../../database/newest-first.js';
-import { inTransaction } from '../../database/transaction.js';
-import { page, rowsFor } from '../../http/paging.js';
-import { person } from '../account/users.js';
-import { announceCircleChange } from '../circle/announce.js';
-import { endConnection } from '../circle/connections.js';
-import { lockPair, pairOf } from '../circle/pairs.js';
-import { refuse } from '../circle/refusals.js';
+import { newestFirst } from '#server/database/newest-first.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { page, rowsFor } from '#server/http/paging.js';
+import { person } from '#server/core/users.js';
+import { announceCircleChange } from '#server/core/announce.js';
+import { endConnection } from '#server/features/circle/connections.js';
+import { lockPair, pairOf } from '#server/features/circle/pairs.js';
+import { refuse } from '#server/features/circle/refusals.js';
 
 /** Ends the connection. Everything else that a block stops reads the `barred` view. */
 export const block = (outer, user, blockedId) =>

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { listenAs, offer, say, sendOffer, startChat } from '../../testing/chat.js';
-import { circleOf, signUpAll } from '../../testing/circle.js';
-import { startTestServer } from '../../testing/server.js';
+import { listenAs, offer, say, sendOffer, startChat } from '#server/testing/chat.js';
+import { circleOf, signUpAll } from '#server/testing/circle.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const server = await startTestServer();
 after(() => server.close());

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { personInput } from '../../../rules/input/circle.js';
-import { cursorTime, listOf, paging } from '../../http/paging.js';
-import { done, id } from '../../http/shapes.js';
-import { personShape } from '../account/shapes.js';
+import { personInput } from '#rules/input/circle.js';
+import { cursorTime, listOf, paging } from '#server/http/paging.js';
+import { done, id } from '#server/http/shapes.js';
+import { personShape } from '#server/core/user-shapes.js';
 import { block, listBlocked, unblock } from './blocks.js';
 
 const response = { 200: done };

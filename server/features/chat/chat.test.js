@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { limits } from '../../../rules/limits.js';
-import { inTransaction } from '../../database/transaction.js';
-import { listenAs, offer, say, sendOffer, startChat } from '../../testing/chat.js';
-import { pdf, upload, uploadPhoto } from '../../testing/files.js';
-import { plumberProfile } from '../../testing/people.js';
-import { startTestServer } from '../../testing/server.js';
-import { eraseChatsAndUploads } from './erasure.js';
+import { limits } from '#rules/limits.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { removeUploadsOf } from '#server/features/media/removal.js';
+import { listenAs, offer, say, sendOffer, startChat } from '#server/testing/chat.js';
+import { pdf, upload, uploadPhoto } from '#server/testing/files.js';
+import { plumberProfile } from '#server/testing/people.js';
+import { startTestServer } from '#server/testing/server.js';
+import { eraseChats } from './erasure.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -213,7 +214,10 @@ test('a deleting user shows as "Deleted user", and erasure empties what they sen
   assert.deepEqual([other.displayName, closed], ['Deleted user', 'deleted']);
   await assert.rejects(say(seeker, conversation, 'Hello?'), /deleted their account/);
 
-  await inTransaction(server.context, (context) => eraseChatsAndUploads(context, pro.id));
+  await inTransaction(server.context, async (context) => {
+    await eraseChats(context, pro.id);
+    await removeUploadsOf(context, pro.id);
+  });
   const left = (await messagesOf(seeker, conversation)).items.map((item) => [
     item.kind,
     item.text,

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { newestFirst } from '../../database/newest-first.js';
-import { page, rowsFor } from '../../http/paging.js';
-import { defineRefusals } from '../../http/refusals.js';
-import { person, requireOnboarded } from '../account/users.js';
-import { barredFrom } from '../blocks/conditions.js';
+import { newestFirst } from '#server/database/newest-first.js';
+import { page, rowsFor } from '#server/http/paging.js';
+import { defineRefusals } from '#server/http/refusals.js';
+import { person, requireOnboarded } from '#server/core/users.js';
+import { barredFrom } from '#server/core/blocks.js';
 import { presentMessages } from './history.js';
 import { conversationsOf, readSeqOf, refuse as refuseChat } from './membership.js';
 

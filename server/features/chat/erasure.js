@@ -1,13 +1,12 @@
-import { afterCommit } from '../../database/transaction.js';
-import { removeUploadsOf } from '../media/removal.js';
+import { events } from '#rules/events.js';
+import { afterCommit } from '#server/database/transaction.js';
 import { presentMessages } from './history.js';
 import { membersOf } from './membership.js';
 
 const emptied = { kind: 'erased', text: '', mediaId: null, quoteId: null };
 
-/** Erases what a user wrote, quoted and uploaded. Empty messages stay, to keep the numbering whole. */
-export async function eraseChatsAndUploads(context, userId) {
-  const { db } = context;
+/** Erases what a user wrote and quoted. Empty messages stay, to keep the numbering whole. */
+export async function eraseChats({ db }, userId) {
   const asProvider = db.selectFrom('conversations').select('id').where('providerId', '=', userId);
   const theirQuotes = db
     .selectFrom('quotes')
@@ -21,7 +20,6 @@ export async function eraseChatsAndUploads(context, userId) {
     )
     .execute();
   await db.deleteFrom('quotes').where('conversationId', 'in', asProvider).execute();
-  await removeUploadsOf(context, userId);
 }
 
 /** Empties one message, and with a quote also the answer to it. A file is left to the sweep. */
@@ -43,7 +41,7 @@ export async function takeDownMessage(context, id) {
   if (isQuote) await db.deleteFrom('quotes').where('id', '=', message.quoteId).execute();
   for (const erased of await presentMessages(context, rows)) {
     await afterCommit(context, ({ realtime }) =>
-      realtime.emit(membersOf(message), 'message:new', erased),
+      realtime.emit(membersOf(message), events.messageNew, erased),
     );
   }
 }

@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import fc from 'fast-check';
-import { deliverMessage } from '../../../rules/message-delivery.js';
-import { createOutbox } from '../../../rules/outbox.js';
-import { MINUTE } from '../../../rules/time.js';
-import { catchUp, hasGap, syncedSeq, withMessages } from '../../../rules/transcript.js';
-import { openSocket, startChat } from '../../testing/chat.js';
-import { startTestServer } from '../../testing/server.js';
+import { deliverMessage } from '#rules/message-delivery.js';
+import { createOutbox } from '#rules/outbox.js';
+import { MINUTE } from '#rules/time.js';
+import { catchUp, hasGap, syncedSeq, withMessages } from '#rules/transcript.js';
+import { openSocket, startChat } from '#server/testing/chat.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const MESSAGES = 1000;
 const BURST = 50;

@@ -1,5 +1,5 @@
-import { presentMedia } from '../media/shapes.js';
-import { presentQuote } from '../quotes/shapes.js';
+import { presentMedia } from '#server/core/media-shapes.js';
+import { presentQuote } from './quote-shapes.js';
 import { requireConversation } from './membership.js';
 
 async function byId(db, table, wanted, present) {

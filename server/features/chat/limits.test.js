@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { limits } from '../../../rules/limits.js';
-import { isRefusal } from '../../../rules/retry.js';
-import { DAY, MINUTE } from '../../../rules/time.js';
-import { listenAs, startChat } from '../../testing/chat.js';
-import { fileForm, pdf } from '../../testing/files.js';
-import { startTestServer } from '../../testing/server.js';
-import { spendQuota } from '../auth/quotas.js';
-import { uploads } from '../media/routes.js';
+import { limits } from '#rules/limits.js';
+import { isRefusal } from '#rules/retry.js';
+import { DAY, MINUTE } from '#rules/time.js';
+import { listenAs, startChat } from '#server/testing/chat.js';
+import { fileForm, pdf } from '#server/testing/files.js';
+import { startTestServer } from '#server/testing/server.js';
+import { spendQuota } from '#server/core/quotas.js';
+import { uploads } from '#server/features/media/routes.js';
 
 const server = await startTestServer({ settings: { rateLimits: true } });
 after(() => server.close());

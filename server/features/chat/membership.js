@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { defineRefusals } from '../../http/refusals.js';
-import { barredFrom } from '../blocks/conditions.js';
+import { defineRefusals } from '#server/http/refusals.js';
+import { barredFrom } from '#server/core/blocks.js';
 
 export const refuse = defineRefusals({
   conversationUnknown: {

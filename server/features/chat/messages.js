@@ -1,9 +1,10 @@
-import { afterCommit, inTransaction } from '../../database/transaction.js';
-import { defineRefusals } from '../../http/refusals.js';
-import { findUser, person } from '../account/users.js';
-import { holdOwnUpload } from '../media/access.js';
-import { notifyUser } from '../notifications/notify.js';
-import { recheckPending } from '../recommendations/verification.js';
+import { events } from '#rules/events.js';
+import { afterCommit, inTransaction } from '#server/database/transaction.js';
+import { defineRefusals } from '#server/http/refusals.js';
+import { findUser, person } from '#server/core/users.js';
+import { holdOwnUpload } from '#server/core/uploads.js';
+import { notifyUser } from '#server/core/notify.js';
+import { recheckPending } from '#server/features/recommendations/verification.js';
 import { presentMessages } from './history.js';
 import { membersOf, readColumn, requireConversation, requireOpen } from './membership.js';
 
@@ -38,8 +39,9 @@ export async function alreadySent(context, conversation, senderId, id) {
 
 /** The events go first, so that a query that fails costs only the notification. */
 async function announce(context, conversation, message) {
-  context.realtime.emit(membersOf(conversation), 'message:new', message);
-  if (message.quote) context.realtime.emit(membersOf(conversation), 'quote:update', message.quote);
+  context.realtime.emit(membersOf(conversation), events.messageNew, message);
+  if (message.quote)
+    context.realtime.emit(membersOf(conversation), events.quoteUpdate, message.quote);
   const sender = await findUser(context, message.senderId);
   await notifyUser(context, conversation.otherId, {
     kind: message.quote ? 'quotes' : 'messages',
@@ -112,6 +114,10 @@ export async function markRead(context, userId, { conversationId, seq: wanted })
     .execute();
 
   const mark = { conversationId, userId, seq };
-  context.realtime.emit(conversation.closed ? [userId] : membersOf(conversation), 'read', mark);
+  context.realtime.emit(
+    conversation.closed ? [userId] : membersOf(conversation),
+    events.read,
+    mark,
+  );
   return mark;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { conversationInput, MAX_SEQ, messageInput } from '../../../rules/input/chat.js';
-import { cursorTime, listOf, paging } from '../../http/paging.js';
-import { id, idParams } from '../../http/shapes.js';
+import { conversationInput, MAX_SEQ, messageInput } from '#rules/input/chat.js';
+import { cursorTime, listOf, paging } from '#server/http/paging.js';
+import { id, idParams } from '#server/http/shapes.js';
 import { listConversations, openConversation, showConversation } from './conversations.js';
 import { messagePage } from './history.js';
 import { sendMessage } from './messages.js';

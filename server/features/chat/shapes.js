@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { personShape } from '../account/shapes.js';
-import { mediaShape } from '../media/shapes.js';
-import { quoteShape } from '../quotes/shapes.js';
+import { personShape } from '#server/core/user-shapes.js';
+import { mediaShape } from '#server/core/media-shapes.js';
+import { quoteShape } from './quote-shapes.js';
 
 export const messageShape = z.object({
   id: z.string(),

@@ -1,7 +1,8 @@
-import { addressedMessageInput, readInput } from '../../../rules/input/chat.js';
-import { limits } from '../../../rules/limits.js';
-import { MINUTE } from '../../../rules/time.js';
-import { refuse } from '../../http/errors.js';
+import { events } from '#rules/events.js';
+import { addressedMessageInput, readInput } from '#rules/input/chat.js';
+import { limits } from '#rules/limits.js';
+import { MINUTE } from '#rules/time.js';
+import { refuse } from '#server/http/errors.js';
 import { markRead, sendMessage } from './messages.js';
 
 /** Counts in this process, as the limit on HTTP requests does. The app's outbox waits and retries. */
@@ -28,6 +29,10 @@ export default async function chatSocket(app) {
     return { message: await sendMessage(context, userId, input) };
   }
 
-  app.onSocketEvent('message:send', addressedMessageInput, send, { answerEvent: 'message:ack' });
-  app.onSocketEvent('read', readInput, (input, { data }) => markRead(context, data.userId, input));
+  app.onSocketEvent(events.messageSend, addressedMessageInput, send, {
+    answerEvent: events.messageAck,
+  });
+  app.onSocketEvent(events.read, readInput, (input, { data }) =>
+    markRead(context, data.userId, input),
+  );
 }

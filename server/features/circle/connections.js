@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
-import { limits } from '../../../rules/limits.js';
-import { DAY } from '../../../rules/time.js';
-import { inTransaction } from '../../database/transaction.js';
-import { withinRateLimit } from '../auth/quotas.js';
-import { announceCircleChange, announceRequestChange, notifyOf } from './announce.js';
+import { limits } from '#rules/limits.js';
+import { DAY } from '#rules/time.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { withinRateLimit } from '#server/core/quotas.js';
+import { announceCircleChange, announceRequestChange } from '#server/core/announce.js';
+import { notifyOf } from './notify.js';
 import {
   connectionOf,
   lockPair,

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { limits } from '../../../rules/limits.js';
-import { listenAs } from '../../testing/chat.js';
-import { circleOf, signUpAll } from '../../testing/circle.js';
-import { addFriends } from '../../testing/fill-to-limit.js';
-import { startTestServer } from '../../testing/server.js';
+import { limits } from '#rules/limits.js';
+import { listenAs } from '#server/testing/chat.js';
+import { circleOf, signUpAll } from '#server/testing/circle.js';
+import { addFriends } from '#server/testing/fill-to-limit.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const server = await startTestServer();
 after(() => server.close());

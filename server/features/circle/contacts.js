@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
-import { limits } from '../../../rules/limits.js';
-import { DAY } from '../../../rules/time.js';
-import { person } from '../account/users.js';
-import { keyedHash } from '../auth/hashes.js';
-import { spendQuota } from '../auth/quotas.js';
-import { reachableBy } from '../blocks/conditions.js';
+import { limits } from '#rules/limits.js';
+import { DAY } from '#rules/time.js';
+import { person } from '#server/core/users.js';
+import { keyedHash } from '#server/core/hashes.js';
+import { spendQuota } from '#server/core/quotas.js';
+import { reachableBy } from '#server/core/blocks.js';
 import { refuse } from './refusals.js';
 
 const contactQuota = { name: 'contacts', limit: limits.contactsPerDay, window: DAY };

@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { toE164 } from '../../../rules/identifier.js';
-import { formatInviteCode } from '../../../rules/invite-code.js';
-import { limits } from '../../../rules/limits.js';
-import { DAY } from '../../../rules/time.js';
-import { listenAs } from '../../testing/chat.js';
-import { circleOf, signUpAll } from '../../testing/circle.js';
-import { newEmail, newPhone } from '../../testing/people.js';
-import { startTestServer } from '../../testing/server.js';
-import { sha256 } from '../auth/hashes.js';
+import { toE164 } from '#rules/identifier.js';
+import { formatInviteCode } from '#rules/invite-code.js';
+import { limits } from '#rules/limits.js';
+import { DAY } from '#rules/time.js';
+import { listenAs } from '#server/testing/chat.js';
+import { circleOf, signUpAll } from '#server/testing/circle.js';
+import { newEmail, newPhone } from '#server/testing/people.js';
+import { startTestServer } from '#server/testing/server.js';
+import { sha256 } from '#server/core/hashes.js';
 
 const server = await startTestServer();
 after(() => server.close());

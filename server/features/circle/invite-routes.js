@@ -1,4 +1,4 @@
-import { inviteInput } from '../../../rules/input/circle.js';
+import { inviteInput } from '#rules/input/circle.js';
 import { acceptInvite, ownInvite, readInvite } from './invites.js';
 import { connectionShape, invitationShape, ownInviteShape } from './shapes.js';
 

@@ -1,8 +1,8 @@
-import { INVITE_ALPHABET, INVITE_LENGTH } from '../../../rules/invite-code.js';
-import { inTransaction } from '../../database/transaction.js';
-import { randomText } from '../../random-text.js';
-import { person } from '../account/users.js';
-import { reachableBy } from '../blocks/conditions.js';
+import { INVITE_ALPHABET, INVITE_LENGTH } from '#rules/invite-code.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { randomText } from '#server/random-text.js';
+import { person } from '#server/core/users.js';
+import { reachableBy } from '#server/core/blocks.js';
 import { makeFriends, requestConnection } from './connections.js';
 import { connectionOf, lockPair, pairOf, requireReachable } from './pairs.js';
 import { refuse } from './refusals.js';

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { fold } from '../../../rules/fold.js';
-import { page } from '../../http/paging.js';
-import { person } from '../account/users.js';
-import { reachableBy } from '../blocks/conditions.js';
+import { fold } from '#rules/fold.js';
+import { page } from '#server/http/paging.js';
+import { person } from '#server/core/users.js';
+import { reachableBy } from '#server/core/blocks.js';
 
 const personIn = (row) => person({ ...row, id: row.personId });
 

@@ -1,10 +1,11 @@
-import { limits } from '../../../rules/limits.js';
-import { DAY, later } from '../../../rules/time.js';
-import { afterCommit, inTransaction } from '../../database/transaction.js';
-import { hashColumn, identifierHash } from '../auth/hashes.js';
-import { withinRateLimit } from '../auth/quotas.js';
-import { reachableBy } from '../blocks/conditions.js';
-import { announceRequestChange, notifyOf } from './announce.js';
+import { limits } from '#rules/limits.js';
+import { DAY, later } from '#rules/time.js';
+import { afterCommit, inTransaction } from '#server/database/transaction.js';
+import { hashColumn, identifierHash } from '#server/core/hashes.js';
+import { withinRateLimit } from '#server/core/quotas.js';
+import { reachableBy } from '#server/core/blocks.js';
+import { announceRequestChange } from '#server/core/announce.js';
+import { notifyOf } from './notify.js';
 import { hasAsked, makeFriends } from './connections.js';
 import { connectionOf, lockPair, pairOf } from './pairs.js';
 import { refuse } from './refusals.js';

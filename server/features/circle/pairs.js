@@ -1,4 +1,4 @@
-import { reachableBy } from '../blocks/conditions.js';
+import { reachableBy } from '#server/core/blocks.js';
 import { refuse } from './refusals.js';
 
 /** Two people have one connection row, with the lower id first. */

@@ -1,5 +1,5 @@
-import { limits } from '../../../rules/limits.js';
-import { defineRefusals } from '../../http/refusals.js';
+import { limits } from '#rules/limits.js';
+import { defineRefusals } from '#server/http/refusals.js';
 
 const en = (count) => count.toLocaleString('en');
 const de = (count) => count.toLocaleString('de');

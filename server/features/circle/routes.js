@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { contactsInput, lookupInput, personInput } from '../../../rules/input/circle.js';
-import { line } from '../../../rules/input/text.js';
-import { limits } from '../../../rules/limits.js';
-import { cursorTime, listOf, paging } from '../../http/paging.js';
-import { done, id, idParams } from '../../http/shapes.js';
-import { personShape } from '../account/shapes.js';
+import { contactsInput, lookupInput, personInput } from '#rules/input/circle.js';
+import { line } from '#rules/input/text.js';
+import { limits } from '#rules/limits.js';
+import { cursorTime, listOf, paging } from '#server/http/paging.js';
+import { done, id, idParams } from '#server/http/shapes.js';
+import { personShape } from '#server/core/user-shapes.js';
 import {
   acceptRequest,
   declineRequest,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { personShape } from '../account/shapes.js';
+import { personShape } from '#server/core/user-shapes.js';
 
 export const connectionShape = z.object({
   id: z.string(),

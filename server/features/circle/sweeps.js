@@ -1,4 +1,4 @@
-import { HOUR } from '../../../rules/time.js';
+import { HOUR } from '#rules/time.js';
 import { forgetOldLookups } from './lookups.js';
 
 export default async function circleSweeps(app) {

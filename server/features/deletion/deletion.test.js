@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
-import { DAY, later } from '../../../rules/time.js';
-import { LOOPBACK_CODE } from '../../settings.js';
-import { listenAs, say, sendOffer } from '../../testing/chat.js';
-import { circleOf, signUpAll } from '../../testing/circle.js';
-import { pdf, upload, uploadPhoto } from '../../testing/files.js';
-import { buyPlus, fillGallery } from '../../testing/gallery.js';
-import { newEmail, newPhone } from '../../testing/people.js';
-import { startTestServer } from '../../testing/server.js';
-import { identifierHash, sha256 } from '../auth/hashes.js';
+import { DAY, later } from '#rules/time.js';
+import { LOOPBACK_CODE } from '#server/settings.js';
+import { listenAs, say, sendOffer } from '#server/testing/chat.js';
+import { circleOf, signUpAll } from '#server/testing/circle.js';
+import { pdf, upload, uploadPhoto } from '#server/testing/files.js';
+import { buyPlus, fillGallery } from '#server/testing/gallery.js';
+import { newEmail, newPhone } from '#server/testing/people.js';
+import { startTestServer } from '#server/testing/server.js';
+import { identifierHash, sha256 } from '#server/core/hashes.js';
 
 const server = await startTestServer();
 after(() => server.close());

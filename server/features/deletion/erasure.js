@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
-import { limits } from '../../../rules/limits.js';
-import { DAY, later } from '../../../rules/time.js';
-import { inTransaction } from '../../database/transaction.js';
-import { eraseChatsAndUploads } from '../chat/erasure.js';
+import { limits } from '#rules/limits.js';
+import { DAY, later } from '#rules/time.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { eraseChats } from '#server/features/chat/erasure.js';
+import { removeUploadsOf } from '#server/features/media/removal.js';
 
 // Until then, signing in shows the deletion status. The days to spare keep the promise through
 // an outage.
@@ -40,7 +41,8 @@ const erase = (outer, user) =>
         .execute();
     }
     await eraseMentions(context, user);
-    await eraseChatsAndUploads(context, user.id);
+    await eraseChats(context, user.id);
+    await removeUploadsOf(context, user.id);
     await sql`
       update users set status = 'deleted', auth_id = default, email_hash = null, phone_hash = null,
         display_name = '', photo_id = null, home_lat = null, home_lng = null, home_label = null,

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { afterCommit, inTransaction } from '../../database/transaction.js';
-import { findUser } from '../account/users.js';
-import { announceCircleChange } from '../circle/announce.js';
+import { afterCommit, inTransaction } from '#server/database/transaction.js';
+import { findUser } from '#server/core/users.js';
+import { announceCircleChange } from '#server/core/announce.js';
 
 /** Tells the open apps that may show the user in a circle, a chat or a Circle feed to reload. */
 async function announceDeparture(context, id) {

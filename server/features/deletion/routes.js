@@ -1,5 +1,5 @@
-import { userShape } from '../account/shapes.js';
-import { ownUser } from '../account/users.js';
+import { userShape } from '#server/core/user-shapes.js';
+import { ownUser } from '#server/core/users.js';
 import { requestDeletion } from './request.js';
 
 export default async function deletionRoutes(app) {

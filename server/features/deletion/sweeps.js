@@ -1,4 +1,4 @@
-import { HOUR } from '../../../rules/time.js';
+import { HOUR } from '#rules/time.js';
 import { eraseDueAccounts } from './erasure.js';
 
 export default async function deletionSweeps(app) {

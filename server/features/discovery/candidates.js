@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { opaque } from '../../database/prepared.js';
-import { limits } from '../../../rules/limits.js';
-import { cellsWithin, distanceMm, insideBounds, MM_PER_KM } from './geometry.js';
+import { opaque } from '#server/database/prepared.js';
+import { limits } from '#rules/limits.js';
+import { cellsWithin, distanceMm, insideBounds, MM_PER_KM } from '#server/core/geometry.js';
 import { hasLocal } from './local-count.js';
 
 // SQL for who could be in a feed. Ranking, counting and search all start from these pieces.

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { trustScore } from '../../../rules/trust.js';
-import { photoUrl } from '../account/users.js';
-import { profileRecord, withOwner } from '../professionals/records.js';
-import { MM_PER_KM } from './geometry.js';
+import { trustScore } from '#rules/trust.js';
+import { photoUrl } from '#server/core/users.js';
+import { profileRecord, withOwner } from '#server/core/professionals.js';
+import { MM_PER_KM } from '#server/core/geometry.js';
 import { recommendersOf } from './recommenders.js';
 import { standingsOf } from './standings.js';
 

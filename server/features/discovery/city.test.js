@@ -3,10 +3,10 @@ import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import { generateWorld, idOf } from '../../../bench/world/generate.js';
 import { loadWorld } from '../../../bench/world/load.js';
-import { bruteForceFeed, rankFacts } from '../../testing/brute-force.js';
-import { apiClient } from '../../testing/client.js';
-import { startTestServer } from '../../testing/server.js';
-import { startSession } from '../auth/sessions.js';
+import { bruteForceFeed, rankFacts } from '#server/testing/brute-force.js';
+import { apiClient } from '#server/testing/client.js';
+import { startTestServer } from '#server/testing/server.js';
+import { startSession } from '#server/core/sessions.js';
 
 // Large enough that the query's short cuts leave most professionals unread.
 const world = generateWorld({ users: 6000, seed: 3, cityCount: 2 });

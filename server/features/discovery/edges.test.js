@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { plumberProfile } from '../../testing/people.js';
-import { startTestServer } from '../../testing/server.js';
+import { plumberProfile } from '#server/testing/people.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const server = await startTestServer();
 after(() => server.close());

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { opaque } from '../../database/prepared.js';
-import { LOCAL_KM } from '../../../rules/trust.js';
-import { liesWithin } from './geometry.js';
-import { squaresOutside } from './homes.js';
+import { opaque } from '#server/database/prepared.js';
+import { LOCAL_KM } from '#rules/trust.js';
+import { liesWithin } from '#server/core/geometry.js';
+import { squaresOutside } from '#server/core/homes.js';
 
 // SQL for how many local recommendations a professional `p` has, without reading each of them.
 

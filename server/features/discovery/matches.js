@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { opaque, prepared } from '../../database/prepared.js';
-import { mentionsOf, textHolds } from './words.js';
+import { opaque, prepared } from '#server/database/prepared.js';
+import { mentionsOf, textHolds } from '#server/core/words.js';
 
 function matchInProfile(card, needles) {
   const texts = [

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { createChance } from '../../sample/chance.js';
-import { startTestServer } from '../../testing/server.js';
+import { createChance } from '#server/sample/chance.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const server = await startTestServer();
 after(() => server.close());

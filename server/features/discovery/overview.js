@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { opaque, prepared } from '../../database/prepared.js';
-import { feedModes, radiusChoicesKm } from '../../../rules/trust.js';
+import { opaque, prepared } from '#server/database/prepared.js';
+import { feedModes, radiusChoicesKm } from '#rules/trust.js';
 import { everyoneListed, sharedTables } from './candidates.js';
-import { distanceMm, MM_PER_KM } from './geometry.js';
+import { distanceMm, MM_PER_KM } from '#server/core/geometry.js';
 
 /** Rows of `{ category, withinKm, count }`, each professional under the least of `radii` that holds them. */
 async function countListed({ db }, viewer, filters, radii) {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { DAY } from '../../../rules/time.js';
-import { randomTown, townWords } from '../../testing/random-town.js';
-import { startTestServer } from '../../testing/server.js';
+import { DAY } from '#rules/time.js';
+import { randomTown, townWords } from '#server/testing/random-town.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const server = await startTestServer();
 after(() => server.close());

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { opaque, prepared } from '../../database/prepared.js';
-import { CIRCLE_POINTS, LOCAL_POINTS } from '../../../rules/trust.js';
+import { opaque, prepared } from '#server/database/prepared.js';
+import { CIRCLE_POINTS, LOCAL_POINTS } from '#rules/trust.js';
 import {
   allOf,
   matchesSearch,
@@ -9,7 +9,7 @@ import {
   professionalsIn,
   sharedTables,
 } from './candidates.js';
-import { distanceMm } from './geometry.js';
+import { distanceMm } from '#server/core/geometry.js';
 import { localCount, localTables, mostLocal } from './local-count.js';
 
 const BATCH_FACTOR = 1.5;

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { bruteForceFeed, rankFacts } from '../../testing/brute-force.js';
-import { randomTown, townCategories, townWords } from '../../testing/random-town.js';
-import { startTestServer } from '../../testing/server.js';
+import { bruteForceFeed, rankFacts } from '#server/testing/brute-force.js';
+import { randomTown, townCategories, townWords } from '#server/testing/random-town.js';
+import { startTestServer } from '#server/testing/server.js';
 import { rank } from './ranking.js';
 import { readSearch } from './search.js';
-import { viewerOf } from './viewer.js';
+import { viewerOf } from '#server/core/viewer.js';
 
 const server = await startTestServer();
 after(() => server.close());

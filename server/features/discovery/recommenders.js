@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { opaque, prepared } from '../../database/prepared.js';
-import { person } from '../account/users.js';
+import { opaque, prepared } from '#server/database/prepared.js';
+import { person } from '#server/core/users.js';
 
 const FACES = 3;
 

@@ -1,27 +1,20 @@
 import { z } from 'zod';
-import { categoryIds } from '../../../rules/categories.js';
-import { longitude } from '../../../rules/input/point.js';
-import { line } from '../../../rules/input/text.js';
-import { limits } from '../../../rules/limits.js';
-import { feedModes } from '../../../rules/trust.js';
-import { listOf, page, paging } from '../../http/paging.js';
-import { id } from '../../http/shapes.js';
-import { requireOnboarded } from '../account/users.js';
+import { categoryIds } from '#rules/categories.js';
+import { longitude } from '#rules/input/point.js';
+import { line } from '#rules/input/text.js';
+import { limits } from '#rules/limits.js';
+import { feedModes } from '#rules/trust.js';
+import { listOf, page, paging } from '#server/http/paging.js';
+import { id } from '#server/http/shapes.js';
+import { requireOnboarded } from '#server/core/users.js';
 import { cardsFor, pinsFor } from './cards.js';
 import { withMatches } from './matches.js';
 import { overview } from './overview.js';
 import { rank } from './ranking.js';
 import { readSearch } from './search.js';
-import {
-  boundsText,
-  cardShape,
-  lookingNear,
-  matchShape,
-  numeric,
-  optional,
-  pinShape,
-} from './shapes.js';
-import { viewerOf } from './viewer.js';
+import { boundsText, lookingNear, numeric, optional } from '#server/http/query.js';
+import { cardShape, matchShape, pinShape } from './shapes.js';
+import { viewerOf } from '#server/core/viewer.js';
 
 const FARTHEST_KM = 20_016;
 

@@ -1,8 +1,14 @@
 import { sql } from 'kysely';
-import { opaque, prepared } from '../../database/prepared.js';
-import { parseQuery } from '../../../rules/search/query.js';
+import { opaque, prepared } from '#server/database/prepared.js';
+import { parseQuery } from '#rules/search/query.js';
 import { allOf, everyoneListed, nearbyCells, sharedTables } from './candidates.js';
-import { mayBeKnown, mentionsOf, needle, needlesWithTypos, wholeWordNeedle } from './words.js';
+import {
+  mayBeKnown,
+  mentionsOf,
+  needle,
+  needlesWithTypos,
+  wholeWordNeedle,
+} from '#server/core/words.js';
 
 // A list of mentions is cut short at this many for each look-up that it would save.
 const MENTIONS_PER_LOOK_UP = 10;

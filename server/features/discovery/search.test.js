@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
-import { categoryIds } from '../../../rules/categories.js';
-import { startTestServer } from '../../testing/server.js';
+import { categoryIds } from '#rules/categories.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const server = await startTestServer();
 after(() => server.close());

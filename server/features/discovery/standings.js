@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { opaque, prepared } from '../../database/prepared.js';
-import { distanceMm } from './geometry.js';
+import { opaque, prepared } from '#server/database/prepared.js';
+import { distanceMm } from '#server/core/geometry.js';
 
 /** Rows like those of `rank` for given professionals, leaving out those closed to the viewer. */
 export async function standingsOf({ db }, viewer, ids) {

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { limits } from '../../../rules/limits.js';
-import { inTransaction } from '../../database/transaction.js';
-import { defineRefusals } from '../../http/refusals.js';
-import { refuse as refuseProfile } from '../professionals/records.js';
+import { limits } from '#rules/limits.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { defineRefusals } from '#server/http/refusals.js';
+import { refuse as refuseProfile } from '#server/core/professionals.js';
 import { ownGallery } from './gallery.js';
 
 const { free, plus } = limits.galleryImages;

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { limits } from '../../../rules/limits.js';
-import { tiers } from '../../../rules/plans.js';
-import { mediaShape, presentMedia, withoutName } from '../media/shapes.js';
-import { hasPlus, planOf } from '../plans/entitlements.js';
+import { limits } from '#rules/limits.js';
+import { tiers } from '#rules/plans.js';
+import { mediaShape, presentMedia, withoutName } from '#server/core/media-shapes.js';
+import { hasPlus, planOf } from '#server/features/plans/entitlements.js';
 
 export const ownGalleryFields = {
   tier: z.enum(tiers),

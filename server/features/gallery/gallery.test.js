@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { DAY } from '../../../rules/time.js';
-import { picture, upload, uploadPhoto } from '../../testing/files.js';
-import { buyPlus, fillGallery } from '../../testing/gallery.js';
-import { startTestServer } from '../../testing/server.js';
+import { DAY } from '#rules/time.js';
+import { picture, upload, uploadPhoto } from '#server/testing/files.js';
+import { buyPlus, fillGallery } from '#server/testing/gallery.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const server = await startTestServer();
 after(() => server.close());

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, idParams } from '../../http/shapes.js';
+import { id, idParams } from '#server/http/shapes.js';
 import { addImage, moveImage, removeImage } from './changes.js';
 import { ownGalleryFields } from './gallery.js';
 

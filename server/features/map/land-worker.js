@@ -1,7 +1,7 @@
 // Turns Natural Earth's coastlines into flat rings of longitude, latitude pairs, at several scales.
 import { createRequire } from 'node:module';
 import { feature } from 'topojson-client';
-import { sendBuilt } from '../../background-build.js';
+import { sendBuilt } from '#server/background-build.js';
 import { stepBetween } from './step.js';
 
 // In degrees. A wide view reads a coarse copy, so that no crop visits many more points than it keeps.

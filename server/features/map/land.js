@@ -1,4 +1,4 @@
-import { builtInBackground } from '../../background-build.js';
+import { builtInBackground } from '#server/background-build.js';
 import { stepBetween } from './step.js';
 import { worldShifts } from './world-shifts.js';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { problem } from '../../../rules/input/describe.js';
-import { boundsText } from '../discovery/shapes.js';
-import { loadPlaceIndex } from '../places/place-index.js';
+import { problem } from '#rules/input/describe.js';
+import { boundsText } from '#server/http/query.js';
+import { loadPlaceIndex } from '#server/features/places/place-index.js';
 import { cropLand, loadLand } from './land.js';
 import { cropTowns } from './towns.js';
 

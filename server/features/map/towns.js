@@ -1,4 +1,4 @@
-import { townName } from '../places/labels.js';
+import { townName } from '#server/features/places/labels.js';
 import { worldShifts } from './world-shifts.js';
 
 const GRID = 20;

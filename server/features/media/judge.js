@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { fileTypeFromFile } from 'file-type';
-import { claimedType, fileTypes, typeOfMime } from '../../../rules/attachments.js';
+import { claimedType, fileTypes, typeOfMime } from '#rules/attachments.js';
 
 // PDF readers accept the header anywhere in the first kilobyte, and some scanners rely on that.
 const HEAD_BYTES = 1024;

@@ -1,7 +1,7 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
-import { fileTypes } from '../../../rules/attachments.js';
-import { limits } from '../../../rules/limits.js';
-import { createTurns } from '../../../rules/turns.js';
+import { fileTypes } from '#rules/attachments.js';
+import { limits } from '#rules/limits.js';
 
 // A 120-megapixel photo would exhaust a phone's memory, and no screen shows more than this.
 const LONGEST_SIDE = { photo: 4096, thumbnail: 640 };
@@ -29,7 +29,7 @@ async function encodeWithinLimit(image, type) {
 
 // Each photo holds one of Node's four pool threads, which checking tokens and reading files need
 // too. Heavy ones have a queue of their own: a progressive image at the limit takes over 500 MB.
-const turns = { light: createTurns(), heavy: createTurns() };
+const turns = { light: pLimit(1), heavy: pLimit(1) };
 
 /**
  * Turns an uploaded image upright and re-encodes it, which drops EXIF and with it the location.

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { fileTypes } from '../../../rules/attachments.js';
-import { picture } from '../../testing/files.js';
+import { fileTypes } from '#rules/attachments.js';
+import { picture } from '#server/testing/files.js';
 import { preparePhoto } from './photos.js';
 
 test('a burst of photos leaves pool threads free for other requests', async (t) => {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { DAY, later } from '../../../rules/time.js';
-import { inTransaction } from '../../database/transaction.js';
+import { DAY, later } from '#rules/time.js';
+import { inTransaction } from '#server/database/transaction.js';
 import { removeFiles } from './store.js';
 
 const UNATTACHED_LIFE = DAY;

@@ -1,14 +1,15 @@
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
-import { limits } from '../../../rules/limits.js';
-import { DAY } from '../../../rules/time.js';
-import { refuse as refuseRequest } from '../../http/errors.js';
-import { defineRefusals } from '../../http/refusals.js';
-import { idParams } from '../../http/shapes.js';
-import { withinRateLimit } from '../auth/quotas.js';
-import { authenticateRequest } from '../auth/sessions.js';
-import { findMedia, isPublic, mayOpen } from './access.js';
-import { mediaShape, withoutName } from './shapes.js';
+import { limits } from '#rules/limits.js';
+import { DAY } from '#rules/time.js';
+import { refuse as refuseRequest } from '#server/http/errors.js';
+import { defineRefusals } from '#server/http/refusals.js';
+import { idParams } from '#server/http/shapes.js';
+import { withinRateLimit } from '#server/core/quotas.js';
+import { authenticateRequest } from '#server/core/sessions.js';
+import { findMedia } from '#server/core/uploads.js';
+import { isPublic, mayOpen } from './access.js';
+import { mediaShape, withoutName } from '#server/core/media-shapes.js';
 import { storeMedia, thumbnailKey } from './store.js';
 
 export const uploads = { name: 'uploads', limit: limits.uploadsPerDay, window: DAY };

@@ -6,10 +6,10 @@ import { after, test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
-import { fileTypes } from '../../../rules/attachments.js';
-import { limits } from '../../../rules/limits.js';
-import { DAY, HOUR } from '../../../rules/time.js';
-import { say, startChat } from '../../testing/chat.js';
+import { fileTypes } from '#rules/attachments.js';
+import { limits } from '#rules/limits.js';
+import { DAY, HOUR } from '#rules/time.js';
+import { say, startChat } from '#server/testing/chat.js';
 import {
   fileForm,
   heic,
@@ -19,8 +19,8 @@ import {
   upload,
   uploadPhoto,
   zip,
-} from '../../testing/files.js';
-import { startTestServer } from '../../testing/server.js';
+} from '#server/testing/files.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const server = await startTestServer();
 after(() => server.close());

@@ -5,11 +5,11 @@ import {
   claimedType,
   maxBytes,
   safeFileName,
-} from '../../../rules/attachments.js';
-import { defineRefusals } from '../../http/refusals.js';
+} from '#rules/attachments.js';
+import { defineRefusals } from '#server/http/refusals.js';
 import { judgeFile } from './judge.js';
 import { preparePhoto } from './photos.js';
-import { presentMedia } from './shapes.js';
+import { presentMedia } from '#server/core/media-shapes.js';
 
 const statuses = {
   fileTypeUnsupported: 415,

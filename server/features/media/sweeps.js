@@ -1,4 +1,4 @@
-import { HOUR } from '../../../rules/time.js';
+import { HOUR } from '#rules/time.js';
 import { removeUnattached } from './removal.js';
 
 export default async function mediaSweeps(app) {

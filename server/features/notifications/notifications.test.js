@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { createLocalPush } from '../../gateways/push.js';
-import { listenAs, say, sendOffer, startChat } from '../../testing/chat.js';
-import { startTestServer } from '../../testing/server.js';
+import { createLocalPush } from '#server/gateways/push.js';
+import { listenAs, say, sendOffer, startChat } from '#server/testing/chat.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -45,6 +45,16 @@ for (const off of kinds) {
     );
   });
 }
+
+test('a kind that is newer than the account is on', async (t) => {
+  const { seeker, pro, conversation } = await startChat(server);
+  const older = "update users set notifications = notifications - 'messages' where id = $1";
+  await server.context.pool.query(older, [pro.id]);
+  const { heard } = await listenAs(t, server, pro);
+  await say(seeker, conversation, 'Are you free?');
+  assert.equal((await heard('notification')).length, 1);
+  assert.equal((await pro.get('/me')).notifications.messages, true);
+});
 
 test('a device registers with the gateway, whose failure loses no message', async (t) => {
   const { seeker, pro, conversation } = await startChat(server);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { done } from '../../http/shapes.js';
+import { done } from '#server/http/shapes.js';
 
 export default async function notificationRoutes(app) {
   app.post(

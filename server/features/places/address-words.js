@@ -1,4 +1,4 @@
-import { foldedWords } from '../../../rules/fold.js';
+import { foldedWords } from '#rules/fold.js';
 
 const MOST_WORDS = 24;
 // Chinese and Japanese addresses have no commas, but mark the end of the city's name.

@@ -1,6 +1,6 @@
 // Finds the town in "Springfield, IL" or "12 London Road, Brighton". Any few words in a row may be
 // its name; the best reading is the one that explains the most words, and none of the street's.
-import { SHORTEST_WITH_TYPO } from '../../../rules/fold.js';
+import { SHORTEST_WITH_TYPO } from '#rules/fold.js';
 import { addressWords } from './address-words.js';
 import { nameKeys, nameKinds } from './name-keys.js';
 import { startingOneSlipFrom, startingWith, wholeTexts } from './prefix-ranges.js';

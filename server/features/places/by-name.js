@@ -1,4 +1,4 @@
-import { SHORTEST_WITH_TYPO } from '../../../rules/fold.js';
+import { SHORTEST_WITH_TYPO } from '#rules/fold.js';
 import { nameKeys } from './name-keys.js';
 import { startingOneSlipFrom, startingWith, wholeTexts } from './prefix-ranges.js';
 import { nameKindPoints } from './ranking.js';

@@ -1,6 +1,6 @@
 import { around } from 'geokdbush';
-import { distanceKm } from '../../../rules/distance.js';
-import { formatPoint } from '../../../rules/map-links.js';
+import { distanceKm } from '#rules/distance.js';
+import { formatPoint } from '#rules/map-links.js';
 import { germanTowns } from './german-names.js';
 import { pointOf } from './place-index.js';
 import { textAt } from './text-list.js';

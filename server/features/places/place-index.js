@@ -1,5 +1,5 @@
 import KDBush from 'kdbush';
-import { builtInBackground } from '../../background-build.js';
+import { builtInBackground } from '#server/background-build.js';
 import { describeRegions } from './regions.js';
 
 /** The index of all places, built once in a process. A place is its position in the arrays. */

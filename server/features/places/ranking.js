@@ -1,5 +1,5 @@
 // A place scores log10 of its population, so one point is worth ten times the people.
-import { distanceKm } from '../../../rules/distance.js';
+import { distanceKm } from '#rules/distance.js';
 import { pointOf } from './place-index.js';
 
 const NEARNESS_POINTS = 3;

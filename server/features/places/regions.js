@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import { foldedWords } from '../../../rules/fold.js';
+import { foldedWords } from '#rules/fold.js';
 import { germanRegions } from './german-names.js';
 
 const require = createRequire(import.meta.url);

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { startTestServer } from '../../testing/server.js';
-import { cropLand, loadLand } from '../map/land.js';
-import { cropTowns } from '../map/towns.js';
+import { startTestServer } from '#server/testing/server.js';
+import { cropLand, loadLand } from '#server/features/map/land.js';
+import { cropTowns } from '#server/features/map/towns.js';
 import { loadPlaceIndex } from './place-index.js';
 
 let server;

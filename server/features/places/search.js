@@ -1,4 +1,4 @@
-import { foldedWords } from '../../../rules/fold.js';
+import { foldedWords } from '#rules/fold.js';
 import { readAddress } from './by-address.js';
 import { offerCityOfCountry, offerMistypedNames, offerNamesStartingWith } from './by-name.js';
 import { describePlaces } from './labels.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 import fc from 'fast-check';
-import { distanceKm } from '../../../rules/distance.js';
+import { distanceKm } from '#rules/distance.js';
 import { namePoint } from './labels.js';
 import { loadPlaceIndex, pointOf } from './place-index.js';
 import { searchPlaces } from './search.js';

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { PLUS_PERIOD_DAYS, PLUS_PRODUCT_ID } from '../../../rules/plans.js';
-import { DAY, later } from '../../../rules/time.js';
-import { inTransaction } from '../../database/transaction.js';
-import { defineRefusals } from '../../http/refusals.js';
-import { sha256 } from '../auth/hashes.js';
+import { PLUS_PERIOD_DAYS, PLUS_PRODUCT_ID } from '#rules/plans.js';
+import { DAY, later } from '#rules/time.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { defineRefusals } from '#server/http/refusals.js';
+import { sha256 } from '#server/core/hashes.js';
 
 const refuse = defineRefusals({
   purchasesUnavailable: {

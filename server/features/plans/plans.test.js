@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { PLUS_PRODUCT_ID } from '../../../rules/plans.js';
-import { DAY, later } from '../../../rules/time.js';
-import { apiClient } from '../../testing/client.js';
-import { startTestServer } from '../../testing/server.js';
-import { newEmail } from '../../testing/people.js';
+import { PLUS_PRODUCT_ID } from '#rules/plans.js';
+import { DAY, later } from '#rules/time.js';
+import { apiClient } from '#server/testing/client.js';
+import { startTestServer } from '#server/testing/server.js';
+import { newEmail } from '#server/testing/people.js';
 import { redeemReceipt } from './entitlements.js';
 
 const server = await startTestServer();

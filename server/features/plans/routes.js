@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { line } from '../../../rules/input/text.js';
-import { limits } from '../../../rules/limits.js';
-import { storePlatforms, tiers } from '../../../rules/plans.js';
+import { line } from '#rules/input/text.js';
+import { limits } from '#rules/limits.js';
+import { storePlatforms, tiers } from '#rules/plans.js';
 import { planOf, redeemReceipt } from './entitlements.js';
 
 const planShape = z.object({

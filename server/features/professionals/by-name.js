@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { distanceMm } from '../discovery/geometry.js';
-import { nameWords, needle, needlesWithTypos } from '../discovery/words.js';
+import { distanceMm } from '#server/core/geometry.js';
+import { nameWords, needle, needlesWithTypos } from '#server/core/words.js';
 
 const MOST_WORDS = 6;
 

@@ -1,6 +1,6 @@
-import { toMinorUnits } from '../../../rules/money.js';
-import { nameWords, storedWords } from '../discovery/words.js';
-import { profileRecord, refuse, withOwner } from './records.js';
+import { toMinorUnits } from '#rules/money.js';
+import { nameWords, storedWords } from '#server/core/words.js';
+import { profileRecord, refuse, withOwner } from '#server/core/professionals.js';
 import { newSlug } from './slug.js';
 
 const searchColumns = ({ displayName }, { bio, services }) => ({

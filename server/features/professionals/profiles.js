@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { loadCards } from '../discovery/cards.js';
-import { cardShape } from '../discovery/shapes.js';
-import { visibleGalleries } from '../gallery/gallery.js';
-import { mediaShape } from '../media/shapes.js';
-import { ownActiveRecommendations } from '../recommendations/lists.js';
-import { recommendationShape } from '../recommendations/shapes.js';
-import { profileFields } from './shapes.js';
+import { loadCards } from '#server/features/discovery/cards.js';
+import { cardShape } from '#server/features/discovery/shapes.js';
+import { visibleGalleries } from '#server/features/gallery/gallery.js';
+import { mediaShape } from '#server/core/media-shapes.js';
+import { ownActiveRecommendations } from '#server/features/recommendations/lists.js';
+import { recommendationShape } from '#server/features/recommendations/shapes.js';
+import { profileFields } from '#server/core/professional-shapes.js';
 
 export const profileShape = cardShape.extend({
   ...profileFields,

@@ -1,20 +1,21 @@
 import { z } from 'zod';
-import { professionalInput } from '../../../rules/input/professional.js';
-import { line } from '../../../rules/input/text.js';
-import { limits } from '../../../rules/limits.js';
-import { inTransaction } from '../../database/transaction.js';
-import { listOf, page, paging } from '../../http/paging.js';
-import { id } from '../../http/shapes.js';
-import { requireOnboarded } from '../account/users.js';
-import { loadCards } from '../discovery/cards.js';
-import { cardShape, lookingNear } from '../discovery/shapes.js';
-import { viewerOf } from '../discovery/viewer.js';
-import { ownGallery, ownGalleryFields } from '../gallery/gallery.js';
+import { professionalInput } from '#rules/input/professional.js';
+import { line } from '#rules/input/text.js';
+import { limits } from '#rules/limits.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { listOf, page, paging } from '#server/http/paging.js';
+import { id } from '#server/http/shapes.js';
+import { requireOnboarded } from '#server/core/users.js';
+import { loadCards } from '#server/features/discovery/cards.js';
+import { lookingNear } from '#server/http/query.js';
+import { cardShape } from '#server/features/discovery/shapes.js';
+import { viewerOf } from '#server/core/viewer.js';
+import { ownGallery, ownGalleryFields } from '#server/features/gallery/gallery.js';
 import { findByName } from './by-name.js';
 import { ownProfile, saveProfile } from './own-profile.js';
 import { loadProfiles, profileShape } from './profiles.js';
-import { refuse } from './records.js';
-import { profileFields } from './shapes.js';
+import { refuse } from '#server/core/professionals.js';
+import { profileFields } from '#server/core/professional-shapes.js';
 
 const ownProfileShape = cardShape
   .pick({

@@ -1,5 +1,5 @@
 import slugify from '@sindresorhus/slugify';
-import { randomText } from '../../random-text.js';
+import { randomText } from '#server/random-text.js';
 
 const LONGEST_NAME = 40;
 const UNAMBIGUOUS = 'bcdfghjkmnpqrstvwxz23456789';

@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
-import { categories } from '../../../rules/categories.js';
-import { linkIcon, linkKinds } from '../../../rules/links.js';
+import { categories } from '#rules/categories.js';
+import { linkIcon, linkKinds } from '#rules/links.js';
 import { html, trusted } from './html.js';
 
 const ionicons = createRequire(import.meta.url)('@iconify-json/ion/icons.json');

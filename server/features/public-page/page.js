@@ -1,7 +1,7 @@
-import { categoryById } from '../../../rules/categories.js';
-import { linkIcon, linkText } from '../../../rules/links.js';
-import { mapLink } from '../../../rules/map-links.js';
-import { formatPrice } from '../../../rules/money.js';
+import { categoryById } from '#rules/categories.js';
+import { linkIcon, linkText } from '#rules/links.js';
+import { mapLink } from '#rules/map-links.js';
+import { formatPrice } from '#rules/money.js';
 import { html, trusted } from './html.js';
 import { icons } from './icons.js';
 import { style } from './style.js';

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { limits } from '../../../rules/limits.js';
-import { buyPlus, fillGallery } from '../../testing/gallery.js';
-import { startTestServer } from '../../testing/server.js';
-import { fullestProfile } from '../../testing/fullest-profile.js';
+import { limits } from '#rules/limits.js';
+import { buyPlus, fillGallery } from '#server/testing/gallery.js';
+import { startTestServer } from '#server/testing/server.js';
+import { fullestProfile } from '#server/testing/fullest-profile.js';
 
 const server = await startTestServer();
 after(() => server.close());

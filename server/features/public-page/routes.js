@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { photoUrl } from '../account/users.js';
-import { visibleGalleries } from '../gallery/gallery.js';
-import { profileRecord, withOwner } from '../professionals/records.js';
+import { photoUrl } from '#server/core/users.js';
+import { visibleGalleries } from '#server/features/gallery/gallery.js';
+import { profileRecord, withOwner } from '#server/core/professionals.js';
 import { profilePage, unavailablePage } from './page.js';
 import { contentSecurityPolicy } from './style.js';
 

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { colors, fontFamily, fontSizes, layout, radii, shadows } from '../../../rules/tokens.js';
+import { colors, fontFamily, fontSizes, layout, radii, shadows } from '#rules/tokens.js';
 
 const variables = (palette) =>
   Object.entries(palette)

@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { toMinorUnits } from '../../../rules/money.js';
-import { inTransaction } from '../../database/transaction.js';
-import { defineRefusals } from '../../http/refusals.js';
-import { conversationsOf, requireConversation, requireOpen } from '../chat/membership.js';
-import { alreadySent, appendMessage } from '../chat/messages.js';
-import { presentQuote } from './shapes.js';
+import { toMinorUnits } from '#rules/money.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { defineRefusals } from '#server/http/refusals.js';
+import {
+  conversationsOf,
+  requireConversation,
+  requireOpen,
+} from '#server/features/chat/membership.js';
+import { alreadySent, appendMessage } from '#server/features/chat/messages.js';
+import { presentQuote } from '#server/features/chat/quote-shapes.js';
 
 const refuse = defineRefusals({
   quoteUnknown: {

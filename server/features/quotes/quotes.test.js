@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { DAY, MINUTE } from '../../../rules/time.js';
-import { listenAs, offer, sendOffer, startChat } from '../../testing/chat.js';
-import { startTestServer } from '../../testing/server.js';
+import { DAY, MINUTE } from '#rules/time.js';
+import { listenAs, offer, sendOffer, startChat } from '#server/testing/chat.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const server = await startTestServer();
 after(() => server.close());

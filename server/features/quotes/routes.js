@@ -1,7 +1,7 @@
-import { quoteInput } from '../../../rules/input/quote.js';
-import { idParams } from '../../http/shapes.js';
+import { quoteInput } from '#rules/input/quote.js';
+import { idParams } from '#server/http/shapes.js';
 import { decideQuote, sendQuote, showQuote } from './quotes.js';
-import { quoteShape } from './shapes.js';
+import { quoteShape } from '#server/features/chat/quote-shapes.js';
 
 const options = (summary, more) => ({
   schema: { summary, params: idParams, response: { 200: quoteShape }, ...more },

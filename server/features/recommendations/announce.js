@@ -1,20 +1,11 @@
-import { afterCommit } from '../../database/transaction.js';
-import { person } from '../account/users.js';
-import { viewerOf } from '../discovery/viewer.js';
-import { notifyUser } from '../notifications/notify.js';
+import { events } from '#rules/events.js';
+import { announceFeedChange } from '#server/core/announce.js';
+import { afterCommit } from '#server/database/transaction.js';
+import { person } from '#server/core/users.js';
+import { viewerOf } from '#server/core/viewer.js';
+import { notifyUser } from '#server/core/notify.js';
 
 const kind = 'recommendations';
-
-/** Tells the open apps of an author and their friends to load the feed again. */
-export const announceFeedChange = (outer, authorId) =>
-  afterCommit(outer, async ({ db, realtime }) => {
-    const friends = await db
-      .selectFrom('friends')
-      .select('friendId')
-      .where('userId', '=', authorId)
-      .execute();
-    realtime.emit([authorId, ...friends.map(({ friendId }) => friendId)], 'feed:changed', {});
-  });
 
 // Even the professional hears only of a recommendation that they may see.
 async function tellProfessional(context, { id, professionalId }) {
@@ -33,7 +24,7 @@ async function tellProfessional(context, { id, professionalId }) {
     .where(viewerOf(owner).sees)
     .executeTakeFirst();
   if (!author) return;
-  realtime.emit([owner.id], 'feed:changed', {});
+  realtime.emit([owner.id], events.feedChanged, {});
   await notifyUser(context, owner.id, {
     kind,
     event: 'received',

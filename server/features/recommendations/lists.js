@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { later } from '../../../rules/time.js';
-import { newestFirst } from '../../database/newest-first.js';
-import { person } from '../account/users.js';
+import { later } from '#rules/time.js';
+import { newestFirst } from '#server/database/newest-first.js';
+import { person } from '#server/core/users.js';
 import { acceptedQuote, chatted } from './evidence.js';
 import { PENDING_LIFE, TRUSTED_ACCOUNT_AGE, waitingFor } from './verification.js';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { personShape } from '../account/shapes.js';
-import { relationShape } from '../discovery/shapes.js';
+import { personShape } from '#server/core/user-shapes.js';
+import { relationShape } from '#server/features/discovery/shapes.js';
 
 export const recommendationShape = z.object({
   id: z.string(),

@@ -1,4 +1,4 @@
-import { inTransaction } from '../../database/transaction.js';
+import { inTransaction } from '#server/database/transaction.js';
 import { recheckPending, rejectExpired } from './verification.js';
 
 export default async function recommendationSweeps(app) {

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { DAY, later } from '../../../rules/time.js';
+import { DAY, later } from '#rules/time.js';
 import { announceVerified } from './announce.js';
 import { chatted } from './evidence.js';
 

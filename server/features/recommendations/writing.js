@@ -1,14 +1,14 @@
-import { fold } from '../../../rules/fold.js';
-import { spamReason, textFingerprint } from '../../../rules/spam.js';
-import { inTransaction } from '../../database/transaction.js';
-import { refuse as refuseGenerally } from '../../http/errors.js';
-import { defineRefusals } from '../../http/refusals.js';
-import { lockUser, requireOnboarded } from '../account/users.js';
-import { sha256 } from '../auth/hashes.js';
-import { viewerOf } from '../discovery/viewer.js';
-import { storedWords } from '../discovery/words.js';
-import { requireProfessional } from '../professionals/records.js';
-import { announceFeedChange } from './announce.js';
+import { fold } from '#rules/fold.js';
+import { spamReason, textFingerprint } from '#rules/spam.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { refuse as refuseGenerally } from '#server/http/errors.js';
+import { defineRefusals } from '#server/http/refusals.js';
+import { lockUser, requireOnboarded } from '#server/core/users.js';
+import { sha256 } from '#server/core/hashes.js';
+import { viewerOf } from '#server/core/viewer.js';
+import { storedWords } from '#server/core/words.js';
+import { requireProfessional } from '#server/core/professionals.js';
+import { announceFeedChange } from '#server/core/announce.js';
 import { isActive, ownRecommendation } from './lists.js';
 import { recheckPending } from './verification.js';
 

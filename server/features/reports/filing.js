@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
-import { limits } from '../../../rules/limits.js';
-import { DAY } from '../../../rules/time.js';
-import { inTransaction } from '../../database/transaction.js';
-import { refuse as refuseGenerally } from '../../http/errors.js';
-import { defineRefusals } from '../../http/refusals.js';
-import { withinRateLimit } from '../auth/quotas.js';
-import { viewerOf } from '../discovery/viewer.js';
+import { limits } from '#rules/limits.js';
+import { DAY } from '#rules/time.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { refuse as refuseGenerally } from '#server/http/errors.js';
+import { defineRefusals } from '#server/http/refusals.js';
+import { withinRateLimit } from '#server/core/quotas.js';
+import { viewerOf } from '#server/core/viewer.js';
 
 const reportQuota = { name: 'reports', limit: limits.reportsPerDay, window: DAY };
 

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { acceptTasks } from '../../operator/control.js';
-import { listenAs, say, sendOffer, startChat } from '../../testing/chat.js';
-import { signUpAll } from '../../testing/circle.js';
-import { uploadPhoto } from '../../testing/files.js';
-import { runCommand } from '../../testing/process.js';
-import { startTestServer } from '../../testing/server.js';
+import { acceptTasks } from '#server/operator/control.js';
+import { listenAs, say, sendOffer, startChat } from '#server/testing/chat.js';
+import { signUpAll } from '#server/testing/circle.js';
+import { uploadPhoto } from '#server/testing/files.js';
+import { runCommand } from '#server/testing/process.js';
+import { startTestServer } from '#server/testing/server.js';
 import { listReports, takeDownReported } from './review.js';
 
 // The command opens only a real server's data, so this is one, with the tests' way to sign in.

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { inTransaction } from '../../database/transaction.js';
-import { OperatorError } from '../../operator-error.js';
-import { takeDownMessage } from '../chat/erasure.js';
-import { announceFeedChange } from '../recommendations/announce.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { OperatorError } from '#server/operator-error.js';
+import { takeDownMessage } from '#server/features/chat/erasure.js';
+import { announceFeedChange } from '#server/core/announce.js';
 
 /** Oldest first, each with the content that it is about. */
 export async function listReports({ db }, { all = false }) {

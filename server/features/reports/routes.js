@@ -1,5 +1,5 @@
-import { reportInput } from '../../../rules/input/report.js';
-import { done } from '../../http/shapes.js';
+import { reportInput } from '#rules/input/report.js';
+import { done } from '#server/http/shapes.js';
 import { fileReport } from './filing.js';
 
 export default async function reportRoutes(app) {

@@ -1,14 +1,16 @@
 import { z } from 'zod';
-import { saveInput } from '../../../rules/input/saved.js';
-import { cursorTime, listOf, page, paging, rowsFor } from '../../http/paging.js';
-import { done, id } from '../../http/shapes.js';
+import { events } from '#rules/events.js';
+import { saveInput } from '#rules/input/saved.js';
+import { cursorTime, listOf, page, paging, rowsFor } from '#server/http/paging.js';
+import { done, id } from '#server/http/shapes.js';
 import { removeSaved, savedRows, saveProfessional, withProfessionals } from './saved.js';
 import { savedParams, savedShape } from './shapes.js';
 
 export default async function savedRoutes(app) {
   const { context } = app;
 
-  const tellDevices = (user, change) => context.realtime.emit([user.id], 'saved:changed', change);
+  const tellDevices = (user, change) =>
+    context.realtime.emit([user.id], events.savedChanged, change);
 
   app.get(
     '/saved',

@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
-import { limits } from '../../../rules/limits.js';
-import { newestFirst } from '../../database/newest-first.js';
-import { inTransaction } from '../../database/transaction.js';
-import { defineRefusals } from '../../http/refusals.js';
-import { lockUser } from '../account/users.js';
-import { reachableBy } from '../blocks/conditions.js';
-import { viewerOf } from '../discovery/viewer.js';
-import { loadProfiles } from '../professionals/profiles.js';
-import { refuse as refuseProfile, withOwner } from '../professionals/records.js';
+import { limits } from '#rules/limits.js';
+import { newestFirst } from '#server/database/newest-first.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { defineRefusals } from '#server/http/refusals.js';
+import { lockUser } from '#server/core/users.js';
+import { reachableBy } from '#server/core/blocks.js';
+import { viewerOf } from '#server/core/viewer.js';
+import { loadProfiles } from '#server/features/professionals/profiles.js';
+import { refuse as refuseProfile, withOwner } from '#server/core/professionals.js';
 
 const refuse = defineRefusals({
   savedFull: {

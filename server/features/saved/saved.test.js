@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { limits } from '../../../rules/limits.js';
-import { DAY } from '../../../rules/time.js';
-import { addSaved } from '../../testing/fill-to-limit.js';
-import { plumberProfile } from '../../testing/people.js';
-import { startTestServer } from '../../testing/server.js';
+import { limits } from '#rules/limits.js';
+import { DAY } from '#rules/time.js';
+import { addSaved } from '#server/testing/fill-to-limit.js';
+import { plumberProfile } from '#server/testing/people.js';
+import { startTestServer } from '#server/testing/server.js';
 
 const server = await startTestServer();
 after(() => server.close());

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { id } from '../../http/shapes.js';
-import { profileShape } from '../professionals/profiles.js';
+import { id } from '#server/http/shapes.js';
+import { profileShape } from '#server/features/professionals/profiles.js';
 
 export const savedParams = z.object({ professionalId: id });
 

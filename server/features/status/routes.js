@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { done } from '../../http/shapes.js';
-import { sampleTown } from '../../sample/accounts.js';
-import { LOOPBACK_CODE } from '../../settings.js';
+import { done } from '#server/http/shapes.js';
+import { sampleTown } from './sample-accounts.js';
+import { LOOPBACK_CODE } from '#server/settings.js';
 
 const sampleShape = z.object({
   town: z.string(),

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { MINUTE } from '../../../rules/time.js';
+import { MINUTE } from '#rules/time.js';
 
 async function vacuumChangedTables({ db }) {
   const { rows } = await sql`

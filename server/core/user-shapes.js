@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { notificationSwitches } from '../../../rules/input/account.js';
+import { notificationSwitches } from '#rules/input/account.js';
 
 export const personShape = z.object({
   id: z.string(),

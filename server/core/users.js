@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
-import { limits } from '../../../rules/limits.js';
-import { DAY, later } from '../../../rules/time.js';
-import { prepared } from '../../database/prepared.js';
-import { defineRefusals } from '../../http/refusals.js';
-import { hashColumn, identifierHash } from '../auth/hashes.js';
-import { thumbnailUrl } from '../media/shapes.js';
+import { notificationKinds } from '#rules/input/account.js';
+import { limits } from '#rules/limits.js';
+import { DAY, later } from '#rules/time.js';
+import { prepared } from '#server/database/prepared.js';
+import { defineRefusals } from '#server/http/refusals.js';
+import { hashColumn, identifierHash } from './hashes.js';
+import { thumbnailUrl } from './media-shapes.js';
 
 const refuse = defineRefusals({
   onboardingNeeded: {
@@ -26,6 +27,10 @@ export const person = ({ id, displayName, photoId }) => ({
 export const homeOf = (user) =>
   user.homeLat === null ? null : { lat: user.homeLat, lng: user.homeLng };
 
+/** A kind is on until it is switched off, also one that is newer than the account. */
+export const switchesOf = ({ notifications }) =>
+  Object.fromEntries(notificationKinds.map((kind) => [kind, notifications[kind] ?? true]));
+
 const isOnboarded = (user) => user.displayName !== '' && user.homeLat !== null;
 
 export function requireOnboarded(user) {
@@ -46,6 +51,7 @@ export async function ownUser({ db }, user) {
   return {
     ...user,
     ...person(user),
+    notifications: switchesOf(user),
     erasedBy: user.deletionRequestedAt && later(user.deletionRequestedAt, limits.erasureDays * DAY),
     phoneVerified: user.phoneHash !== null,
     onboarded: isOnboarded(user),

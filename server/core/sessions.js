@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { jwtVerify, SignJWT } from 'jose';
 import { sql } from 'kysely';
-import { DAY, later, MINUTE } from '../../../rules/time.js';
-import { prepared } from '../../database/prepared.js';
-import { inTransaction } from '../../database/transaction.js';
-import { defineRefusals } from '../../http/refusals.js';
+import { DAY, later, MINUTE } from '#rules/time.js';
+import { prepared } from '#server/database/prepared.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { defineRefusals } from '#server/http/refusals.js';
 import { sha256 } from './hashes.js';
 
 const ACCESS_LIFE = 15 * MINUTE;

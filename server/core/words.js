@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { opaque } from '../../database/prepared.js';
-import { foldedWords, oneEditAway, SHORTEST_WITH_TYPO } from '../../../rules/fold.js';
-import { indexWords } from '../../../rules/search/query.js';
+import { opaque } from '#server/database/prepared.js';
+import { foldedWords, oneEditAway, SHORTEST_WITH_TYPO } from '#rules/fold.js';
+import { indexWords } from '#rules/search/query.js';
 
 const LONGEST_WORD = 40;
 

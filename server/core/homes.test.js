@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
-import { distanceKm, roundToArea } from '../../../rules/distance.js';
-import { createChance } from '../../sample/chance.js';
-import { startTestServer } from '../../testing/server.js';
+import { distanceKm, roundToArea } from '#rules/distance.js';
+import { createChance } from '#server/sample/chance.js';
+import { startTestServer } from '#server/testing/server.js';
 import { homesWithin, squaresOutside } from './homes.js';
 
 const server = await startTestServer();

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { typeOfMime } from '../../../rules/attachments.js';
+import { typeOfMime } from '#rules/attachments.js';
 
 export const mediaShape = z.object({
   id: z.string(),

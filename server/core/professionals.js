@@ -1,5 +1,5 @@
-import { fromMinorUnits } from '../../../rules/money.js';
-import { defineRefusals } from '../../http/refusals.js';
+import { fromMinorUnits } from '#rules/money.js';
+import { defineRefusals } from '#server/http/refusals.js';
 
 export const refuse = defineRefusals({
   profileUnavailable: { status: 404, en: 'Profile not available', de: 'Profil nicht verfügbar' },

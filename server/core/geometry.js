@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { degrees, EARTH_RADIUS_KM, radians, unitVector } from '../../../rules/distance.js';
+import { degrees, EARTH_RADIUS_KM, radians, unitVector } from '#rules/distance.js';
 
 // Distances are compared in whole millimetres, so that floating-point noise neither moves an
 // inclusive limit nor breaks a tie.

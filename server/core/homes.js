@@ -1,4 +1,4 @@
-import { degrees, EARTH_RADIUS_KM, radians } from '../../../rules/distance.js';
+import { degrees, EARTH_RADIUS_KM, radians } from '#rules/distance.js';
 import { MM_PER_KM } from './geometry.js';
 
 // The grid of homes, numbered as by the database's `home_number` and `square_bit`.

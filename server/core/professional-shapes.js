@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { priceUnits } from '../../../rules/money.js';
+import { priceUnits } from '#rules/money.js';
 
 export const serviceShape = z.object({
   name: z.string(),

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
-import { opaque } from '../../database/prepared.js';
-import { LOCAL_KM } from '../../../rules/trust.js';
-import { homeOf } from '../account/users.js';
+import { opaque } from '#server/database/prepared.js';
+import { LOCAL_KM } from '#rules/trust.js';
+import { barredIdsOf, unblocked } from './blocks.js';
+import { homeOf } from './users.js';
 import { homesWithin } from './homes.js';
 
 /**
@@ -20,15 +21,13 @@ export function viewerOf(user, lookingNear = {}) {
   );
   const isNearby = (someHome) => sql`(width_bucket(${someHome}::float8, ${edges}) % 2 = 1)`;
   const friendIds = sql`select friend_id from friends where user_id = ${user.id}`;
-  const barredIds = sql`select other_id from barred where user_id = ${user.id}`;
-  const unblocked = (userId) => sql`${userId} not in (${barredIds})`;
 
   const inCircle = sql`r.author_id in (${friendIds})`;
   const isLocal = isNearby(sql`r.home`);
-  const counts = sql`r.live and ${unblocked(sql`r.author_id`)}`;
+  const counts = sql`r.live and ${unblocked(user.id, sql`r.author_id`)}`;
   const seesFromFriends = (ids) => sql`(${counts} and r.author_id = any(${ids}))`;
-  const seesAuthor = sql`(${isLocal} or ${inCircle}) and ${unblocked(sql`r.author_id`)}`;
-  const listedForViewer = sql`(p.listed and ${unblocked(sql`p.user_id`)})`;
+  const seesAuthor = sql`(${isLocal} or ${inCircle}) and ${unblocked(user.id, sql`r.author_id`)}`;
+  const listedForViewer = sql`(p.listed and ${unblocked(user.id, sql`p.user_id`)})`;
   return {
     id: user.id,
     home,
@@ -36,11 +35,11 @@ export function viewerOf(user, lookingNear = {}) {
     point: lookingNear.lat === undefined ? home : { lat: lookingNear.lat, lng: lookingNear.lng },
     inCircle,
     isLocal,
-    isBlockedLocal: sql`(r.live and r.author_id = any(array(${barredIds})) and ${isLocal})`,
+    isBlockedLocal: sql`(r.live and r.author_id = any(array(${barredIdsOf(user.id)})) and ${isLocal})`,
     seesFromCircle: seesFromFriends(sql`array(${friendIds})`),
     seesFromFriends,
     seesFromLocal: sql`(${isLocal} and ${counts})`,
-    seesNearestAsLocal: sql`(${isNearby(sql`p.nearest_home`)} and ${unblocked(sql`p.nearest_author_id`)})`,
+    seesNearestAsLocal: sql`(${isNearby(sql`p.nearest_home`)} and ${unblocked(user.id, sql`p.nearest_author_id`)})`,
     sees: sql`(r.live and ${seesAuthor})`,
     seesMention: sql`(r.author_id is null or ${seesAuthor})`,
     seesProfessional: listedForViewer,

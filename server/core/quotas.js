@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { later } from '../../../rules/time.js';
-import { inTransaction } from '../../database/transaction.js';
+import { later } from '#rules/time.js';
+import { inTransaction } from '#server/database/transaction.js';
 import { keyedHash } from './hashes.js';
 
 const storedKey = (context, quota, subject) => keyedHash(context, `${quota.name} ${subject}`);

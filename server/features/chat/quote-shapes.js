@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { fromMinorUnits } from '../../../rules/money.js';
-import { quoteExpiry, quoteState } from '../../../rules/quotes.js';
+import { fromMinorUnits } from '#rules/money.js';
+import { quoteExpiry, quoteState } from '#rules/quotes.js';
 
 export const quoteShape = z.object({
   id: z.string(),

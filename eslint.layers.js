@@ -1,0 +1,54 @@
+// Which folder may import which. See docs/architecture.md.
+import { readdirSync } from 'node:fs';
+
+/**
+ * Features from the bottom up. One may import only from the rows before its own, so there is no
+ * cycle. A feature that no other imports needs no entry.
+ */
+const featureRows = {
+  server: [
+    ['auth', 'circle', 'discovery', 'places', 'plans'],
+    ['gallery', 'recommendations'],
+    ['chat', 'professionals'],
+    ['media'],
+  ],
+};
+
+/** The layers from the bottom up. One may import from its own row and from those before it. */
+const layerRows = {
+  server: [
+    ['database', 'gateways', 'http'],
+    ['core'],
+    ['features'],
+    ['backup', 'sample'],
+    ['commands', 'operator'],
+  ],
+};
+
+const message = 'Imports run one way: see eslint.layers.js.';
+const inside = (folder, names) => names.map((name) => `${folder}/${name}`);
+
+function featureZones(side) {
+  const folder = `${side}/features`;
+  const rows = featureRows[side];
+  const entries = readdirSync(new URL(folder, import.meta.url));
+  return entries.map((feature) => {
+    const at = rows.findIndex((row) => row.includes(feature));
+    const except = [feature, ...(at < 0 ? rows : rows.slice(0, at)).flat()];
+    return { target: `${folder}/${feature}`, from: folder, except, message };
+  });
+}
+
+const layerZones = (side) =>
+  layerRows[side].slice(0, -1).map((row, at) => ({
+    target: inside(side, row),
+    from: inside(side, layerRows[side].slice(at + 1).flat()),
+    message,
+  }));
+
+export const zones = [
+  { target: 'rules', from: ['server', 'mobile'], message },
+  { target: 'server', from: 'mobile', message },
+  { target: 'mobile', from: 'server', message },
+  ...Object.keys(layerRows).flatMap((side) => [...layerZones(side), ...featureZones(side)]),
+];

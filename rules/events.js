@@ -1,0 +1,12 @@
+/** The names of Socket.IO events. Their payloads are in docs/api.md. */
+export const events = {
+  messageSend: 'message:send',
+  messageNew: 'message:new',
+  messageAck: 'message:ack',
+  quoteUpdate: 'quote:update',
+  read: 'read',
+  notification: 'notification',
+  circleChanged: 'circle:changed',
+  feedChanged: 'feed:changed',
+  savedChanged: 'saved:changed',
+};
