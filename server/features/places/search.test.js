@@ -5,6 +5,7 @@ import { distanceKm } from '#rules/distance.js';
 import { namePoint } from './labels.js';
 import { loadPlaceIndex, pointOf } from './place-index.js';
 import { searchPlaces } from './search.js';
+import { townNamed } from './town-named.js';
 
 let index;
 before(async () => {
@@ -174,5 +175,24 @@ describe('naming a point', () => {
 
   test('gives coordinates far from any town', () => {
     assert.equal(namePoint(index, { lat: 0, lng: 0 }, 'en').label, '0.00, 0.00');
+  });
+});
+
+describe('a town named in a search', () => {
+  const leeds = { lat: 53.8, lng: -1.55 };
+  const named = async (text, near = leeds) => (await townNamed(text, { near }))?.label;
+
+  test('is found by its whole name, and the namesake near home wins', async () => {
+    assert.equal(await named('cork'), 'Cork, Munster, Ireland');
+    assert.equal(await named('Derby'), 'Derby, England, United Kingdom');
+    assert.match(await named('Derby', { lat: 37.7, lng: -97.3 }), /Kansas/);
+    assert.match(await named('Koeln'), /^Köln/);
+    assert.match(await named('milton keynes'), /^Milton Keynes/);
+  });
+
+  test('is never the start of a name, nor a typo', async () => {
+    for (const text of ['Milton Key', 'Mancester', 'my kitchen', '']) {
+      assert.equal(await named(text), undefined, text);
+    }
   });
 });
