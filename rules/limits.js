@@ -21,6 +21,7 @@ export const limits = {
   saved: 5000,
   savedNote: 200,
 
+  otherCategories: 2,
   bio: 1000,
   services: 50,
   serviceName: 60,

@@ -78,6 +78,7 @@ export const socialLinkInput = z
 export const professionalInput = z
   .object({
     category: z.enum(categoryIds),
+    otherCategories: z.array(z.enum(categoryIds)).max(limits.otherCategories).default([]),
     bio: text({ max: limits.bio }).default(''),
     services: z.array(serviceInput).max(limits.services),
     socialLinks: z.array(socialLinkInput).max(limits.socialLinks).default([]),
@@ -87,6 +88,10 @@ export const professionalInput = z
     radiusKm: z.number().min(limits.serviceRadiusKm.min).max(limits.serviceRadiusKm.max),
     published: z.boolean().default(false),
   })
+  .overwrite((profile) => ({
+    ...profile,
+    otherCategories: [...new Set(profile.otherCategories)].filter((id) => id !== profile.category),
+  }))
   .refine(
     ({ published, services }) => !published || services.length > 0,
     problem(

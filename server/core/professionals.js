@@ -16,7 +16,7 @@ export const withOwner = (db) =>
     .selectFrom('professionals as p')
     .innerJoin('users as owner', 'owner.id', 'p.userId')
     .select(['p.id', 'p.userId', 'p.category', 'p.bio', 'p.services', 'p.socialLinks', 'p.slug'])
-    .select(['p.lat', 'p.lng', 'p.areaLabel', 'p.radiusKm', 'p.published'])
+    .select(['p.otherCategories', 'p.lat', 'p.lng', 'p.areaLabel', 'p.radiusKm', 'p.published'])
     .select(['owner.displayName', 'owner.photoId']);
 
 export const profileRecord = ({ settings }, row) => ({

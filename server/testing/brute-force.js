@@ -13,8 +13,8 @@ function haversineKm(a, b) {
 /**
  * The whole feed, in order.
  *
- * A person is `{ home, gone }`, a professional `{ id, owner, category, lat, lng, radiusKm,
- * published, text }`, and a recommendation `{ author, professional, state, text }`.
+ * A person is `{ home, gone }`, a professional `{ id, owner, category, otherCategories, lat,
+ * lng, radiusKm, published, text }`, and a recommendation `{ author, professional, state, text }`.
  * `friends` and `blocked` are sets of people.
  */
 export function bruteForceFeed(recommendations, { home, friends, blocked }, filters) {
@@ -43,7 +43,8 @@ export function bruteForceFeed(recommendations, { home, friends, blocked }, filt
     const { id, owner, published } = professional;
     const distanceKm = haversineKm(professional, near);
     if (!published || owner.gone || blocked.has(owner) || !found || distanceKm > radiusKm) continue;
-    if (category && professional.category !== category) continue;
+    const trades = [professional.category, ...professional.otherCategories];
+    if (category && !trades.includes(category)) continue;
     if (
       mode === 'circle' ? circleCount === 0 : localCount === 0 || distanceKm > professional.radiusKm
     )

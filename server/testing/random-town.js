@@ -24,6 +24,11 @@ export async function randomTown(server, { seed, centre, size }) {
     return { lat: Math.min(90, centre.lat + degrees()), lng: (((lng % 360) + 540) % 360) - 180 };
   }
 
+  function someTrades() {
+    const [category, ...otherCategories] = chance.some(townCategories, chance.pick([1, 1, 2, 3]));
+    return { category, otherCategories };
+  }
+
   function twoPeople() {
     const [a, b] = chance.some(active(), 2);
     return a.blocked.has(b) ? twoPeople() : [a, b];
@@ -39,8 +44,16 @@ export async function randomTown(server, { seed, centre, size }) {
 
   async function saveProfile(professional, fields) {
     Object.assign(professional, fields);
-    const { owner, category, lat, lng, radiusKm, published, text } = professional;
-    const profile = { ...plumberProfile, category, lat, lng, radiusKm, published, bio: text };
+    const { owner, category, otherCategories, lat, lng, radiusKm, published, text } = professional;
+    const place = { lat, lng, radiusKm };
+    const profile = {
+      ...plumberProfile,
+      ...place,
+      category,
+      otherCategories,
+      published,
+      bio: text,
+    };
     professional.profile = await owner.api.put('/me/professional', profile);
     professional.id = professional.profile.id;
   }
@@ -113,6 +126,7 @@ export async function randomTown(server, { seed, centre, size }) {
       person.gone = true;
     },
     relocate: () => saveProfile(someProfessional(), { ...somePoint(), text: someText() }),
+    changeTrades: () => saveProfile(someProfessional(), someTrades()),
     togglePublished() {
       const professional = someProfessional();
       return saveProfile(professional, { published: !professional.published });
@@ -140,7 +154,7 @@ export async function randomTown(server, { seed, centre, size }) {
   for (const owner of people.slice(0, size / 2)) {
     const professional = {
       owner,
-      category: chance.pick(townCategories),
+      ...someTrades(),
       radiusKm: chance.pick([5, 25, 60, 100]),
       published: true,
     };

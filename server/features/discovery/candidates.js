@@ -21,13 +21,19 @@ const circleTable = (viewer) => sql`circle as materialized (
 // planner may turn it into a join over the whole city.
 export const professionalsIn = (circleRows) => sql`(
   select * from ${circleRows} known, lateral (
-    select true as listed, user_id, category, radius_km, x, y, z, live_count, distant_count, author_squares
+    select true as listed, user_id, category, other_categories, radius_km, x, y, z, live_count, distant_count, author_squares
     from professionals where id = known.id and listed offset 0
   ) p) p`;
 
 /** No professional beyond the largest service radius can cover the viewer. */
 export const nearbyCells = (viewer, radiusKm = Infinity) =>
   opaque(cellsWithin(Math.min(radiusKm, limits.serviceRadiusKm.max), viewer.point), 'int[]');
+
+/** A professional is listed under their category and under each of their others. */
+export function inAnyCategory(ids) {
+  const wanted = opaque(ids, 'text[]');
+  return sql`(p.category = any(${wanted}) or p.other_categories && ${wanted})`;
+}
 
 const coversViewer = (viewer) =>
   sql`${distanceMm(viewer.point)} <= p.radius_km * ${sql.lit(MM_PER_KM)}`;
@@ -36,7 +42,7 @@ const coversViewer = (viewer) =>
 export const passesFilters = (viewer, { mode, category, radiusKm, bounds, search }) =>
   allOf([
     viewer.seesProfessional,
-    category && sql`p.category = ${opaque(category, 'text')}`,
+    category && inAnyCategory([category]),
     mode === 'local' && search?.mayMatchNearby,
     mode === 'local' && coversViewer(viewer),
     radiusKm && sql`${distanceMm(viewer.point)} <= ${radiusKm * MM_PER_KM}`,

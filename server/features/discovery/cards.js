@@ -32,7 +32,7 @@ export const pinsFor = ({ db }, standings) =>
   withColumns(
     withOwner(db)
       .clearSelect()
-      .select(['p.id', 'p.category', 'p.lat', 'p.lng', 'owner.displayName']),
+      .select(['p.id', 'p.category', 'p.otherCategories', 'p.lat', 'p.lng', 'owner.displayName']),
     standings,
   );
 

@@ -4,19 +4,30 @@ import { feedModes, radiusChoicesKm } from '#rules/trust.js';
 import { everyoneListed, sharedTables } from './candidates.js';
 import { distanceMm, MM_PER_KM } from '#server/core/geometry.js';
 
-/** Rows of `{ category, withinKm, count }`, each professional under the least of `radii` that holds them. */
+/**
+ * Rows of `{ category, withinKm, count, asMain }`. A professional is counted under each of their
+ * categories, and the least of `radii` that holds them. `asMain` counts each of them only once.
+ */
 async function countListed({ db }, viewer, filters, radii) {
   const firstBeyond = radii.map((km) => Math.floor(km * MM_PER_KM) + 1);
   const { rows } = await sql`
-    ${prepared} with ${sharedTables(viewer, filters)}
-    select p.category, width_bucket(${distanceMm(viewer.point)}, ${opaque(firstBeyond, 'float8[]')}) as band,
-      count(*)::int
-    ${everyoneListed(viewer, filters)} group by 1, 2`.execute(db);
+    ${prepared} with ${sharedTables(viewer, filters)},
+    listed as materialized (
+      select p.category, p.other_categories,
+        width_bucket(${distanceMm(viewer.point)}, ${opaque(firstBeyond, 'float8[]')}) as band
+      ${everyoneListed(viewer, filters)}
+    )
+    select category, band, count(*)::int, sum(main)::int as as_main from (
+      select category, band, 1 as main from listed
+      union all select unnest(other_categories), band, 0 from listed
+    ) trades group by 1, 2`.execute(db);
   return rows.map((row) => ({ ...row, withinKm: radii[row.band] ?? Infinity }));
 }
 
-const total = (rows, km) =>
-  rows.reduce((sum, { withinKm, count }) => sum + (withinKm <= km ? count : 0), 0);
+function total(rows, category, km) {
+  const share = (row) => (category ? row.count * (row.category === category) : row.asMain);
+  return rows.reduce((sum, row) => sum + (row.withinKm <= km ? share(row) : 0), 0);
+}
 
 /** How many each category, mode and radius would list, with the other filters as they are. */
 export async function overview(context, viewer, { mode, category, radiusKm = Infinity, search }) {
@@ -25,11 +36,10 @@ export async function overview(context, viewer, { mode, category, radiusKm = Inf
     feedModes.map((someMode) => countListed(context, viewer, { mode: someMode, search }, radii)),
   );
 
-  const byRadius = (rows) => {
-    const wanted = rows.filter((row) => !category || row.category === category);
-    const counts = radiusChoicesKm.map((km) => [km, total(wanted, km)]);
-    return { ...Object.fromEntries(counts), any: total(wanted, Infinity) };
-  };
+  const byRadius = (rows) => ({
+    ...Object.fromEntries(radiusChoicesKm.map((km) => [km, total(rows, category, km)])),
+    any: total(rows, category, Infinity),
+  });
   const categories = {};
   for (const row of { circle, local }[mode].filter(({ withinKm }) => withinKm <= radiusKm)) {
     categories[row.category] = (categories[row.category] ?? 0) + row.count;

@@ -57,7 +57,10 @@ function rankingQuery(viewer, filters, { count, after }) {
   const wanted = passesFilters(viewer, filters);
   const matches = matchesSearch(filters);
   const localCeiling = mostLocal(viewer);
-  const candidate = (circleCount, friendIds) => sql`p.id, p.category, p.x, p.y, p.z,
+  const candidate = (
+    circleCount,
+    friendIds,
+  ) => sql`p.id, p.category, p.other_categories, p.x, p.y, p.z,
     ${circleCount} as circle_count, ${friendIds} as friend_ids,
     ${points(circleCount, localCeiling)} as ceiling`;
   const known = (circleRows) => sql`

@@ -6,6 +6,7 @@ export const pinShape = z.object({
   id: z.string(),
   displayName: z.string(),
   category: z.string(),
+  otherCategories: z.array(z.string()),
   lat: z.number(),
   lng: z.number(),
   distanceKm: z.number().nullable(),

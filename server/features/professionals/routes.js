@@ -23,6 +23,7 @@ const ownProfileShape = cardShape
     userId: true,
     slug: true,
     category: true,
+    otherCategories: true,
     lat: true,
     lng: true,
     areaLabel: true,

@@ -54,13 +54,13 @@ function previewTags({ profile, title, publicUrl }) {
 }
 
 function summary({ profile, language, words, inApp, device }) {
-  const category = categoryById[profile.category];
+  const trades = [profile.category, ...profile.otherCategories].map((id) => categoryById[id]);
   const map = mapLink(device, { lat: profile.lat, lng: profile.lng, label: profile.areaLabel });
   return html`<section>
     <h1 dir="auto">${profile.displayName}</h1>
     <div class="summary">
       <ul class="facts">
-        <li>${disc(category.icon)}${category.name[language]}</li>
+        ${trades.map(({ icon, name }) => html`<li>${disc(icon)}${name[language]}</li>`)}
         <li>${disc('location')}<bdi>${profile.areaLabel}</bdi></li>
         <li>${disc('navigate')}${words.radius(Math.round(profile.radiusKm))}</li>
       </ul>
