@@ -5,7 +5,7 @@ import { listen } from '#server/listen.js';
 import { readSettings } from '#server/settings.js';
 import { movableClock } from './clock.js';
 import { peopleOn } from './people.js';
-import { scratchData } from './scratch.js';
+import { migratedData } from './scratch.js';
 
 /**
  * The real server on a free port, with empty data and a clock that can be moved.
@@ -13,7 +13,7 @@ import { scratchData } from './scratch.js';
  * `data`, from `scratchData`, is served in place of new data, and removed on `close`.
  */
 export async function startTestServer({ mode = 'test', env, settings, replacements, data } = {}) {
-  data ??= await scratchData();
+  data ??= await migratedData();
   const clock = movableClock();
   let running;
 
