@@ -57,7 +57,7 @@ const suites = {
     }),
   async browser(report) {
     await buildWebApp();
-    (await import('../e2e/support/browser.js')).ensureBrowser();
+    (await import('../e2e/support/browser.js')).requireBrowser();
     return nodeTests(testsIn('e2e'), report);
   },
   async phone(report) {
