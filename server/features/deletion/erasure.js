@@ -9,7 +9,8 @@ import { removeUploadsOf } from '#server/features/media/removal.js';
 // an outage.
 const ERASE_AFTER = (limits.erasureDays - 2) * DAY;
 
-const ownedRows = {
+/** Rows that go with a user, by the columns that name them. A test finds any that are missing. */
+export const ownedRows = {
   reports: ['reporterId'],
   recommendations: ['authorId'],
   savedPros: ['userId'],
