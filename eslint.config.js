@@ -60,12 +60,12 @@ const neverImport = (...group) => ({
 });
 
 const root = fileURLToPath(new URL('.', import.meta.url));
-const aliases = ['rules', 'server'].map((folder) => [`#${folder}`, root + folder]);
+const aliases = ['mobile', 'rules', 'server'].map((folder) => [`#${folder}`, root + folder]);
 
 const tests = ['**/*.test.{js,jsx}', 'mobile/tests/**'];
 
 export default [
-  { ignores: ['web', 'data', 'mobile/{dist,ios,android,.expo}'] },
+  { ignores: ['web', 'data', 'mobile/{dist,ios,android,.expo,rules}'] },
   js.configs.recommended,
   {
     files: ['**/*.{js,jsx,cjs}'],
@@ -136,10 +136,6 @@ export default [
       ...missingOnHermes,
       'no-restricted-syntax': ['error', iteratorHelpers, ...labelledControls],
     },
-  },
-  {
-    files: ['mobile/{components,hooks,constants,platform}/**'],
-    rules: neverImport('**/server/**', '**/features/**'),
   },
   { files: ['mobile/tests/**'], languageOptions: { globals: globals.jest } },
 ];

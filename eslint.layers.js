@@ -12,7 +12,20 @@ const featureRows = {
     ['chat', 'professionals'],
     ['media'],
   ],
+  mobile: [
+    ['language', 'map', 'media', 'money', 'notifications', 'plans', 'safety'],
+    ['chat', 'places', 'sign-in'],
+    ['settings'],
+    ['recommendations'],
+    ['referrals'],
+    ['asks', 'lists'],
+    ['circle', 'editor', 'person', 'profile', 'saved'],
+    ['home', 'onboarding'],
+  ],
 };
+
+/** The app's entities, under the same rule. */
+const entityRows = [['category', 'feed', 'person', 'place', 'trust'], ['saved'], ['professional']];
 
 /** The layers from the bottom up. One may import from its own row and from those before it. */
 const layerRows = {
@@ -23,14 +36,20 @@ const layerRows = {
     ['backup', 'sample'],
     ['commands', 'operator'],
   ],
+  mobile: [
+    ['constants', 'platform'],
+    ['hooks'],
+    ['components'],
+    ['entities'],
+    ['features'],
+    ['app'],
+  ],
 };
 
 const message = 'Imports run one way: see eslint.layers.js.';
 const inside = (folder, names) => names.map((name) => `${folder}/${name}`);
 
-function featureZones(side) {
-  const folder = `${side}/features`;
-  const rows = featureRows[side];
+function siblingZones(folder, rows) {
   const entries = readdirSync(new URL(folder, import.meta.url));
   return entries.map((feature) => {
     const at = rows.findIndex((row) => row.includes(feature));
@@ -50,5 +69,9 @@ export const zones = [
   { target: 'rules', from: ['server', 'mobile'], message },
   { target: 'server', from: 'mobile', message },
   { target: 'mobile', from: 'server', message },
-  ...Object.keys(layerRows).flatMap((side) => [...layerZones(side), ...featureZones(side)]),
+  ...Object.keys(layerRows).flatMap((side) => [
+    ...layerZones(side),
+    ...siblingZones(`${side}/features`, featureRows[side]),
+  ]),
+  ...siblingZones('mobile/entities', entityRows),
 ];

@@ -3,7 +3,7 @@ const path = require('node:path');
 // Packages that are published as ES modules or as JSX.
 const untranspiled = [
   '(@?react-native|@?expo|standard-navigation|nativewind|@shopify/flash-list)',
-  '(uuid|supercluster|kdbush)',
+  '(uuid|supercluster|kdbush|p-limit|yocto-queue)',
 ].join('|');
 
 function project(platform) {
@@ -24,6 +24,7 @@ function project(platform) {
     modulePathIgnorePatterns: ['<rootDir>/dist'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/tests/support/no-styles.js',
+      '^#(mobile|rules)/(.*)$': '<rootDir>/../$1/$2',
       '/MaterialCommunityIcons$': '<rootDir>/components/PaperIcon.jsx',
       ...preset.moduleNameMapper,
     },

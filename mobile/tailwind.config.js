@@ -8,7 +8,7 @@ const variables = (palette) => remap(palette, (name, hex) => [`--${name}`, chann
 
 // Colours are variables, so one class such as `bg-card` serves light and dark.
 module.exports = {
-  content: { relative: true, files: ['./{app,components,features}/**/*.{js,jsx}'] },
+  content: { relative: true, files: ['./{app,components,entities,features}/**/*.{js,jsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

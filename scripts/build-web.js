@@ -15,7 +15,7 @@ const root = fileURLToPath(new URL('..', import.meta.url));
 const mobile = path.join(root, 'mobile');
 const target = path.join(root, 'web');
 const STAMP = '.sources';
-const NOT_SOURCES = /^(node_modules|tests|dist|ios|android|\..*|.*\.test\.jsx?)$/;
+const NOT_SOURCES = /^(node_modules|rules|tests|dist|ios|android|\..*|.*\.test\.jsx?)$/;
 
 async function filesUnder(folder) {
   const entries = await readdir(folder, { withFileTypes: true });

@@ -47,9 +47,16 @@ async function phoneTests(report) {
   return { ok, passed: numPassedTests, failed: numFailedTests };
 }
 
+// Tests that need neither a server nor a screen.
+const plainFolders = ['rules', 'scripts', 'mobile/platform', 'mobile/entities', 'mobile/features'];
+
 // A server test runs on both databases, unless its name ends in the one that it is about.
 const suites = {
-  rules: (report) => nodeTests([...testsIn('rules'), ...testsIn('scripts')], report),
+  rules: (report) =>
+    nodeTests(
+      plainFolders.flatMap((folder) => testsIn(folder)),
+      report,
+    ),
   server: (report) => nodeTests(testsIn('server', '.postgres.test.js'), report),
   postgres: (report) =>
     nodeTests(testsIn('server', '.embedded.test.js'), report, {

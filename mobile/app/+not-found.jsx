@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '../features/shell/Fallbacks';
+export { MissingScreen as default } from '#mobile/features/shell/Fallbacks';

@@ -1,3 +1,3 @@
-import { deferred } from '../features/shell/deferred';
+import { deferred } from '#mobile/features/shell/deferred';
 
 export default deferred('MyRecommendationsScreen');

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { Platform, StyleSheet, View } from 'react-native';
-import { absoluteUrl } from '../platform/server-address';
+import { absoluteUrl } from '#mobile/platform/server-address';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

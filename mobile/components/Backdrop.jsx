@@ -1,8 +1,8 @@
 import { createContext, useContext, useLayoutEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { scrim } from '../../rules/tokens.js';
-import { useFocusReturn } from '../hooks/useFocusReturn';
+import { scrim } from '#rules/tokens.js';
+import { useFocusReturn } from '#mobile/hooks/useFocusReturn';
 
 const InsideBackdrop = createContext(false);
 

@@ -1,5 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
-import { useColors } from '../hooks/useColors';
+import { useColors } from '#mobile/hooks/useColors';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { shadows } from '../../rules/tokens.js';
+import { shadows } from '#rules/tokens.js';
 import { Tappable } from './Tappable';
 
 export const cardShadow = { boxShadow: shadows.card };

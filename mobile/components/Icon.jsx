@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
-import { useColors } from '../hooks/useColors';
+import { useColors } from '#mobile/hooks/useColors';
 
 export function Icon({ name, size = 20, tone = 'secondary' }) {
   const colors = useColors();

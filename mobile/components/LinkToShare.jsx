@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { colors } from '../../rules/tokens.js';
-import { copyText } from '../platform/clipboard';
-import { shareText } from '../platform/share';
+import { colors } from '#rules/tokens.js';
+import { copyText } from '#mobile/platform/clipboard';
+import { shareText } from '#mobile/platform/share';
 import { Button } from './Button';
 import { Text } from './Text';
 

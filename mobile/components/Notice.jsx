@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useAnnouncement } from '#mobile/hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useNow } from '../hooks/useNow';
-import { formatAge } from '../platform/dates';
-import { useOffline } from '../platform/reachability';
+import { useNow } from '#mobile/hooks/useNow';
+import { formatAge } from '#mobile/platform/dates';
+import { useOffline } from '#mobile/platform/reachability';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

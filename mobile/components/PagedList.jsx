@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { layout } from '../../rules/tokens.js';
-import { useBottomSpace } from '../hooks/useBottomSpace';
-import { itemsOf } from '../hooks/usePagedQuery';
+import { layout } from '#rules/tokens.js';
+import { useBottomSpace } from '#mobile/hooks/useBottomSpace';
+import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { ErrorState, hasUsableData, RefetchNotice } from './QueryState';
 import { Skeleton } from './Skeleton';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { errorMessage, isRefusal } from '../platform/api-error';
+import { errorMessage, isRefusal } from '#mobile/platform/api-error';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';

@@ -1,8 +1,8 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout } from '../../rules/tokens.js';
-import { scrollsByKeyboard } from '../constants/scrolling';
-import { useBottomSpace } from '../hooks/useBottomSpace';
+import { layout } from '#rules/tokens.js';
+import { scrollsByKeyboard } from '#mobile/constants/scrolling';
+import { useBottomSpace } from '#mobile/hooks/useBottomSpace';
 import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 

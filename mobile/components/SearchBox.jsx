@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { limits } from '../../rules/limits.js';
-import { fontSizes } from '../../rules/tokens.js';
-import { useColors } from '../hooks/useColors';
+import { limits } from '#rules/limits.js';
+import { fontSizes } from '#rules/tokens.js';
+import { useColors } from '#mobile/hooks/useColors';
 import { IconButton } from './Button';
 import { cardShadow } from './Card';
 import { Icon } from './Icon';

@@ -2,9 +2,9 @@ import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { radii } from '../../rules/tokens.js';
-import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useColors } from '../hooks/useColors';
+import { radii } from '#rules/tokens.js';
+import { useAnnouncement } from '#mobile/hooks/useAnnouncement';
+import { useColors } from '#mobile/hooks/useColors';
 import { Notice } from './Notice';
 import { Text } from './Text';
 

@@ -1,8 +1,8 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { useMemo } from 'react';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
-import { colors as palettes } from '../../rules/tokens.js';
-import { useColors } from '../hooks/useColors';
+import { colors as palettes } from '#rules/tokens.js';
+import { useColors } from '#mobile/hooks/useColors';
 
 // Every role is set, since any that is left shows Material's lavender.
 const paperColors = (colors) => ({

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout } from '../../rules/tokens.js';
+import { layout } from '#rules/tokens.js';
 import { useBottomInset } from './useBottomInset';
 
 export const FloatingTabsContext = createContext(false);

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { api } from '../platform/api';
-import { serverUrl } from '../platform/server-address';
+import { api } from '#mobile/platform/api';
+import { serverUrl } from '#mobile/platform/server-address';
 
 export const useConfig = () =>
   useQuery({

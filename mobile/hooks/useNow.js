@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { MINUTE } from '../../rules/time.js';
+import { MINUTE } from '#rules/time.js';
 
 /** The time, renewed every minute, for texts that age. */
 export function useNow() {

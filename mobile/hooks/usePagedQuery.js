@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { api } from '../platform/api';
+import { api } from '#mobile/platform/api';
 
 /** A list route of the API, page by page. Other options go to `useInfiniteQuery`. */
 export const usePagedQuery = ({ path, params, ...options }) =>

@@ -1,8 +1,8 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
-import { describeIssue } from '../../rules/input/describe.js';
-import { errorMessage } from '../platform/api-error';
-import { i18n } from '../platform/i18n';
+import { describeIssue } from '#rules/input/describe.js';
+import { errorMessage } from '#mobile/platform/api-error';
+import { i18n } from '#mobile/platform/i18n';
 
 // Zod's own error map is skipped for issues that carry a message, so they are worded afterwards.
 function worded(schema) {

@@ -5,13 +5,13 @@ import { createQueryClient, persistQueries } from './query-cache';
 import { openSocket } from './socket';
 
 /** All that belongs to one signed-in account. Nothing in it is shared with the next. */
-export async function openAccount(tokens, onRefused) {
+export async function openAccount(tokens, outboxHandlers, onRefused) {
   const credentials = createCredentials(tokens, onRefused);
   const queryClient = createQueryClient();
   const account = { id: tokens.userId, credentials, queryClient, api: createApi(credentials) };
   const [cache, outbox] = await Promise.all([
     persistQueries(queryClient, account.id),
-    openOutbox(account),
+    openOutbox(account, outboxHandlers),
   ]);
   const { socket, close: closeSocket } = openSocket(credentials);
   socket.on('connect', outbox.flush);

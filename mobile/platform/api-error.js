@@ -1,6 +1,6 @@
 import { i18n } from './i18n';
 
-export { isRefusal } from '../../rules/retry.js';
+export { isRefusal } from './retry.js';
 
 /** A failed call. `status` is 0 when no answer came, and `message` is always fit to show. */
 export class ApiError extends Error {

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import { formatMoney } from '../../rules/money.js';
-import { PLUS_PRODUCT_ID } from '../../rules/plans.js';
+import { formatMoney } from '#rules/money.js';
+import { PLUS_PRODUCT_ID } from '#rules/plans.js';
 import { currentLocale } from './i18n';
 import { newId } from './ids';
 import { readJson, writeJson } from './storage';

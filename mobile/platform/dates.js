@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '../../rules/time.js';
+import { DAY, HOUR, MINUTE } from '#rules/time.js';
 import { currentLocale, i18n } from './i18n';
 
 // Building a formatter is slow on Hermes, and lists format many dates.

@@ -1,4 +1,4 @@
-import { SECOND } from '../../rules/time.js';
+import { SECOND } from '#rules/time.js';
 import { ApiError, localError } from './api-error';
 import { i18n } from './i18n';
 import { probeServer, reportReachable, reportUnreachable } from './reachability';

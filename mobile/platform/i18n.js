@@ -3,8 +3,8 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
-import de from '../assets/locales/de';
-import en from '../assets/locales/en';
+import de from '#mobile/assets/locales/de';
+import en from '#mobile/assets/locales/en';
 import { readJson, writeJson } from './storage';
 
 const CHOICE_KEY = 'language';

@@ -1,6 +1,6 @@
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
-import { mapLink } from '../../rules/map-links.js';
+import { mapLink } from '#rules/map-links.js';
 
 /** Shows `{ lat, lng, label }` in the device's map app, or in the browser where it has none. */
 export const openMap = (place) =>

@@ -1,4 +1,4 @@
-import { mapLink } from '../../rules/map-links.js';
+import { mapLink } from '#rules/map-links.js';
 
 // On the web, expo-linking would put the map in place of the app.
 export async function openMap(place) {

@@ -1,5 +1,5 @@
 import { useMemo, useSyncExternalStore } from 'react';
-import { createOutbox } from '../../rules/outbox.js';
+import { createOutbox } from './outbox-queue.js';
 import { localError } from './api-error';
 import { newId } from './ids';
 import { inTurnWithOtherTabs, watchOtherTabs } from './other-tabs';
@@ -7,37 +7,33 @@ import { onForeground, onReconnect } from './reachability';
 import { useAccount } from './session-state';
 import { accountPrefix, isStored, keysUnder, readJson, removeKeys, writeJson } from './storage';
 
-const handlers = new Map();
-
-/**
- * `send(payload, account)` resolves once the server has the entry, and may be called twice for it.
- * `onRefused(entry, account)` is optional; a refused entry stays until retried or discarded.
- */
-export const registerOutboxHandler = (kind, handler) => handlers.set(kind, handler);
-
 export const outboxPrefix = (accountId) => `${accountPrefix(accountId)}outbox:`;
 
 // Each entry has a key of its own, so one bad write or a second browser tab can't lose the others.
-const deviceStorage = (prefix) => ({
-  async load() {
-    const stored = await Promise.all((await keysUnder(prefix)).map(readJson));
-    return stored.filter((entry) => handlers.has(entry?.kind));
-  },
+const deviceStorage = (prefix, entries) => ({
+  load: () => entries,
   write: (entry) =>
     writeJson(prefix + entry.id, entry).catch(() => Promise.reject(localError('storage'))),
   remove: (id) => removeKeys([prefix + id]),
 });
 
-export async function openOutbox(account) {
+/**
+ * `handlers` has one for each kind of entry. Its `send(payload, account)` resolves once the server
+ * has the entry, and may be called twice for it. `onRefused(entry, account)` is optional; a refused
+ * entry stays until retried or discarded.
+ */
+export async function openOutbox(account, handlers) {
   const prefix = outboxPrefix(account.id);
+  const stored = (await Promise.all((await keysUnder(prefix)).map(readJson))).filter(Boolean);
+  const isKnown = ({ kind }) => Object.hasOwn(handlers, kind);
   const outbox = await createOutbox({
-    storage: deviceStorage(prefix),
+    storage: deviceStorage(prefix, stored.filter(isKnown)),
     // Browser tabs share what is stored, so they take turns, and skip what another has sent.
     send: ({ id, kind, payload }) =>
       inTurnWithOtherTabs(prefix, async () => {
-        if (await isStored(prefix + id)) await handlers.get(kind).send(payload, account);
+        if (await isStored(prefix + id)) await handlers[kind].send(payload, account);
       }),
-    onRefused: (entry) => handlers.get(entry.kind).onRefused?.(entry, account),
+    onRefused: (entry) => handlers[entry.kind].onRefused?.(entry, account),
   });
 
   function followRemoval({ key, newValue }) {
@@ -52,7 +48,12 @@ export async function openOutbox(account) {
   ];
   return {
     ...outbox,
-    add: ({ id = newId(), kind, payload }) => outbox.add({ id, kind, payload }),
+    /** Left by another version of the app. They stay stored, for the version that can send them. */
+    unknown: stored.filter((entry) => !isKnown(entry)),
+    async add({ id = newId(), kind, payload }) {
+      if (!isKnown({ kind })) throw new Error(`The outbox has no handler for "${kind}".`);
+      await outbox.add({ id, kind, payload });
+    },
     close() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       return outbox.close();

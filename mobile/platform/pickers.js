@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { extensionOf, fileTypes } from '../../rules/attachments.js';
+import { extensionOf, fileTypes } from '#rules/attachments.js';
 import { sizeOf } from './files';
 
 // Each picker resolves to { uri, name, mime, sizeBytes }, or to null when the user backs out.

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
-import { SECOND } from '../../rules/time.js';
+import pLimit from 'p-limit';
+import { SECOND } from '#rules/time.js';
 import { isRefusal } from './api-error';
 import { CACHE_ROOM, clearCache, readCache, removeCached, writeCached } from './cache-store';
 import { accountPrefix } from './storage';
@@ -60,7 +61,7 @@ export async function persistQueries(queryClient, accountId) {
   const prefix = cachePrefix(accountId);
   const stored = new Map();
   const changed = new Map();
-  let writing = Promise.resolve();
+  const inTurn = pLimit(1);
 
   const track = (name, { persist, updatedAt }, text) =>
     stored.set(name, { pinned: persist === 'always', updatedAt, length: text.length });
@@ -99,7 +100,7 @@ export async function persistQueries(queryClient, accountId) {
   }
 
   // Changes that arrive during a write are gathered into the next one.
-  const flush = () => (writing = writing.then(writeChanged).catch(() => {}));
+  const flush = () => inTurn(writeChanged).catch(() => {});
 
   for (const [name, text] of await readCache(prefix)) {
     const copy = deserialize(text);
@@ -126,7 +127,7 @@ export async function persistQueries(queryClient, accountId) {
 
   async function close() {
     stopWatching();
-    await writing;
+    await flush();
   }
 
   return { flush, close };

@@ -1,8 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { retryDelay } from '../../rules/retry.js';
-import { SECOND } from '../../rules/time.js';
+import { SECOND } from '#rules/time.js';
+import { retryDelay } from './retry.js';
 import { watchDeviceNetwork } from './device-network';
 import { serverUrl } from './server-address';
 

@@ -1,4 +1,4 @@
-import { createTurns } from '../../rules/turns.js';
+import pLimit from 'p-limit';
 import { openAccount } from './account';
 import { confirm } from './dialog';
 import { eraseFiles } from './files';
@@ -16,7 +16,8 @@ export { useAccount, useMe, useSession } from './session-state';
 const userKey = (accountId) => `${accountPrefix(accountId)}user`;
 
 // Signing in and out take turns, so that one account's clean-up never hits the next one's data.
-const inTurn = createTurns();
+const inTurn = pLimit(1);
+let outboxHandlers;
 
 /** Call this with every User that the server returns. */
 export function setMe(user) {
@@ -57,7 +58,7 @@ const forceSignOut = (accountId) =>
   });
 
 async function enter(tokens, user) {
-  const account = await openAccount(tokens, () => forceSignOut(tokens.userId));
+  const account = await openAccount(tokens, outboxHandlers, () => forceSignOut(tokens.userId));
   useSession.setState({ ...signedOutState, account, user, phase: user ? 'ready' : 'starting' });
   account.outbox.flush();
 }
@@ -76,7 +77,8 @@ const followStoredTokens = () =>
   });
 
 /** Resumes the stored session without waiting for the network. Returns the way to stop. */
-export function startSession() {
+export function startSession(handlers) {
+  outboxHandlers = handlers;
   followStoredTokens();
   const subscriptions = [
     watchTokens(followStoredTokens),

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { io } from 'socket.io-client';
-import { retryDelay } from '../../rules/retry.js';
+import { retryDelay } from './retry.js';
 import { i18n } from './i18n';
 import { onForeground, onReconnect, probeServer } from './reachability';
 import { serverUrl } from './server-address';

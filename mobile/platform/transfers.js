@@ -1,4 +1,4 @@
-import { attachmentMessages, attachmentProblem, claimedType } from '../../rules/attachments.js';
+import { attachmentMessages, attachmentProblem, claimedType } from '#rules/attachments.js';
 import { ApiError, localError } from './api-error';
 import { localCopy } from './files';
 import { parseAnswer } from './http';

@@ -6,7 +6,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, useMediaLibraryPermissions } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { endSession } from '../platform/session';
+import { endSession } from '#mobile/platform/session';
 import { launchApp, network, quitApp, server } from './support/app';
 import { press } from './support/gestures';
 

@@ -6,8 +6,8 @@ import {
   lngNear,
   wrapLng,
   wrappedBounds,
-} from '../features/map/camera';
-import { clusterPins, groupsInView, openCluster } from '../features/map/clusters';
+} from '#mobile/features/map/camera';
+import { clusterPins, groupsInView, openCluster } from '#mobile/features/map/clusters';
 
 const size = { width: 358, height: 420 };
 

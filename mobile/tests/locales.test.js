@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import de from '../assets/locales/de';
-import en from '../assets/locales/en';
+import de from '#mobile/assets/locales/de';
+import en from '#mobile/assets/locales/en';
 
 const flatten = (texts, prefix = '') =>
   Object.entries(texts).flatMap(([key, text]) =>

@@ -10,8 +10,8 @@ import { Platform, StyleSheet } from 'react-native';
 import { cssToReactNativeRuntime } from 'react-native-css-interop/dist/css-to-rn';
 import 'react-native-css-interop/dist/runtime/components';
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
-import { colors, layout, radii } from '../../rules/tokens.js';
-import { currentAccount } from '../platform/session-state';
+import { colors, layout, radii } from '#rules/tokens.js';
+import { currentAccount } from '#mobile/platform/session-state';
 import { currentPath, launchApp, server } from './support/app';
 
 const { anaWithSaved, everyScreen } = globalThis.fixtures;

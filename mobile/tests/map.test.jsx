@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
-import { locateDevice } from '../platform/location';
+import { locateDevice } from '#mobile/platform/location';
 import { currentPath, launchApp, server } from './support/app';
 import { press } from './support/gestures';
 

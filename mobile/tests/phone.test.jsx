@@ -2,8 +2,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { AccessibilityInfo, Linking, Modal, Platform } from 'react-native';
-import { i18n } from '../platform/i18n';
-import { signIn } from '../platform/session';
+import { i18n } from '#mobile/platform/i18n';
+import { signIn } from '#mobile/platform/session';
 import { currentPath, launchApp, server } from './support/app';
 import { press } from './support/gestures';
 

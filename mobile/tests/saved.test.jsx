@@ -4,9 +4,9 @@ import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import { Share } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
-import { DAY, HOUR } from '../../rules/time.js';
-import { readAllChunked, writeChunked } from '../platform/chunked-storage';
-import { currentAccount } from '../platform/session-state';
+import { DAY, HOUR } from '#rules/time.js';
+import { readAllChunked, writeChunked } from '#mobile/platform/chunked-storage';
+import { currentAccount } from '#mobile/platform/session-state';
 import { launchApp, network, quitApp, server } from './support/app';
 import { press } from './support/gestures';
 

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { signIn, signOut, setMe } from '../platform/session';
-import { currentAccount, useSession } from '../platform/session-state';
-import { readTokens } from '../platform/token-store';
+import { signIn, signOut, setMe } from '#mobile/platform/session';
+import { currentAccount, useSession } from '#mobile/platform/session-state';
+import { readTokens } from '#mobile/platform/token-store';
 import { currentPath, launchApp, network, server } from './support/app';
 
 const withTokens = (user, tokens) => ({ ...user, session: { ...user.session, ...tokens } });

@@ -1,1 +1,1 @@
-export { MainTabs as default } from '../../features/shell/MainTabs';
+export { MainTabs as default } from '#mobile/features/shell/MainTabs';

@@ -1,1 +1,8 @@
-export { HomeScreen as default } from '../../features/home/HomeScreen';
+import { HomeScreen } from '#mobile/features/home/HomeScreen';
+import { deferred } from '#mobile/features/shell/deferred';
+
+const SavedMatches = deferred('SavedMatches');
+
+export default function Home() {
+  return <HomeScreen SavedMatches={SavedMatches} />;
+}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Tappable, Text } from '../../components';
-import { formatTime } from '../../platform/dates';
+import { Icon, Tappable, Text } from '#mobile/components';
+import { formatTime } from '#mobile/platform/dates';
 import { DocumentAttachment, PhotoAttachment } from './Attachments';
 import { summaryOf } from './wording';
 

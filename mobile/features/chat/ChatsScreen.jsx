@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, PagedList, Screen } from '../../components';
-import { itemsOf } from '../../hooks/usePagedQuery';
-import { useOutboxEntries } from '../../platform/outbox';
-import { useAccount } from '../../platform/session';
+import { EmptyState, PagedList, Screen } from '#mobile/components';
+import { itemsOf } from '#mobile/hooks/usePagedQuery';
+import { useOutboxEntries } from '#mobile/platform/outbox';
+import { useAccount } from '#mobile/platform/session';
 import { ConversationCard } from './ConversationCard';
 import { chatKeys } from './keys';
 import { useConversations } from './queries';

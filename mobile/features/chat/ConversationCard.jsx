@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Badge, Card, Icon, Text } from '../../components';
-import { formatDay, formatTime, isSameDay } from '../../platform/dates';
+import { Avatar, Badge, Card, Icon, Text } from '#mobile/components';
+import { formatDay, formatTime, isSameDay } from '#mobile/platform/dates';
 import { unsentMessage } from './rows';
 import { nameOf, summaryOf } from './wording';
 

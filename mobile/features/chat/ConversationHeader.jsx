@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Header, IconButton, SettingsRow, Sheet, Tappable, Text } from '../../components';
-import { categoryName } from '../profile/category';
-import { useBlock } from '../safety/useBlock';
+import { Avatar, Header, IconButton, SettingsRow, Sheet, Tappable, Text } from '#mobile/components';
+import { categoryName } from '#mobile/entities/category/category';
+import { useBlock } from '#mobile/features/safety/useBlock';
 import { nameOf } from './wording';
 
 function Identity({ conversation }) {

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Bone, ErrorState, Screen, Skeleton } from '../../components';
-import { hasUsableData } from '../../components/QueryState';
+import { Bone, ErrorState, Screen, Skeleton } from '#mobile/components';
+import { hasUsableData } from '#mobile/components/QueryState';
 import { Composer } from './Composer';
 import { ConversationHeader } from './ConversationHeader';
 import { MessageList } from './MessageList';

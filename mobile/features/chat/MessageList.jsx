@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { layout } from '../../../rules/tokens.js';
-import { hasOlder } from '../../../rules/transcript.js';
-import { Button, EmptyState, ErrorState, RefetchNotice } from '../../components';
-import { keyboardDismissMode } from '../../constants/scrolling';
-import { useOutboxEntries } from '../../platform/outbox';
+import { layout } from '#rules/tokens.js';
+import { Button, EmptyState, ErrorState, RefetchNotice } from '#mobile/components';
+import { keyboardDismissMode } from '#mobile/constants/scrolling';
+import { useOutboxEntries } from '#mobile/platform/outbox';
+import { hasOlder } from './transcript.js';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
 import { conversationRows } from './rows';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SettingsRow, Sheet } from '../../components';
-import { copyText } from '../../platform/clipboard';
-import { ReportSheet } from '../safety/ReportSheet';
+import { SettingsRow, Sheet } from '#mobile/components';
+import { ReportSheet } from '#mobile/features/safety/ReportSheet';
+import { copyText } from '#mobile/platform/clipboard';
 
 /** What can be done with a received message. */
 export function MessageMenu({ message, onClose }) {

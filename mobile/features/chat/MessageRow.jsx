@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, IconButton, Text } from '../../components';
-import { formatDay } from '../../platform/dates';
+import { Badge, IconButton, Text } from '#mobile/components';
+import { formatDay } from '#mobile/platform/dates';
 import { Bubble } from './Bubble';
 import { QuoteCard, quoteBadges } from './QuoteCard';
 import { UnsentNote } from './UnsentNote';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Text } from '../../components';
-import { FieldError } from '../../components/TextField';
-import { useAccount } from '../../platform/session';
-import { toastError } from '../../platform/toast';
+import { Button, Text } from '#mobile/components';
+import { FieldError } from '#mobile/components/TextField';
+import { useAccount } from '#mobile/platform/session';
+import { toastError } from '#mobile/platform/toast';
 import { removeQueued, useUploads } from './sending';
 
 function UploadProgress({ progress }) {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useAccount } from '../../platform/session';
-import { accountPrefix, readJson, removeKeys, writeJson } from '../../platform/storage';
+import { useAccount } from '#mobile/platform/session';
+import { accountPrefix, readJson, removeKeys, writeJson } from '#mobile/platform/storage';
 
 const draftKey = (accountId, conversationId) =>
   `${accountPrefix(accountId)}draft:${conversationId}`;

@@ -1,5 +1,5 @@
-import { limits } from '../../../rules/limits.js';
-import { PAGE_SIZE, syncedSeq, withMessages } from '../../../rules/transcript.js';
+import { limits } from '#rules/limits.js';
+import { PAGE_SIZE, syncedSeq, withMessages } from './transcript.js';
 
 /** Rereads what `catchUp` left unchecked of the `known` messages: all before their last page. */
 export async function withOlderErasures(fetchPage, transcript, known) {

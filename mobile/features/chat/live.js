@@ -1,4 +1,5 @@
-import { withMessages, withQuote } from '../../../rules/transcript.js';
+import { events } from '#rules/events.js';
+import { withMessages, withQuote } from './transcript.js';
 import { chatKeys } from './keys';
 import { changeCached } from './queries';
 
@@ -33,14 +34,14 @@ function receiveRead({ id: myId, queryClient }, { conversationId, userId, seq })
 export function followChat(account) {
   const { socket, queryClient } = account;
   const listeners = Object.entries({
-    'message:new'(message) {
+    [events.messageNew](message) {
       receiveMessage(account, message);
       refresh(queryClient, chatKeys.list);
     },
-    'quote:update': (quote) => receiveQuote(account, quote),
-    read: (mark) => receiveRead(account, mark),
+    [events.quoteUpdate]: (quote) => receiveQuote(account, quote),
+    [events.read]: (mark) => receiveRead(account, mark),
     // A block or a deletion closes a conversation.
-    'circle:changed': () => refresh(queryClient, chatKeys.all),
+    [events.circleChanged]: () => refresh(queryClient, chatKeys.all),
     // Events are not replayed, so whatever happened while disconnected is fetched.
     connect: () => refresh(queryClient, chatKeys.all),
   });

@@ -1,8 +1,8 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { catchUp, hasGap, PAGE_SIZE, withMessages } from '../../../rules/transcript.js';
-import { itemsOf, usePagedQuery } from '../../hooks/usePagedQuery';
-import { useAccount } from '../../platform/session';
+import { itemsOf, usePagedQuery } from '#mobile/hooks/usePagedQuery';
+import { useAccount } from '#mobile/platform/session';
+import { catchUp, hasGap, PAGE_SIZE, withMessages } from './transcript.js';
 import { withOlderErasures } from './erasures';
 import { chatKeys } from './keys';
 

@@ -1,4 +1,4 @@
-import { isSameDay } from '../../platform/dates';
+import { isSameDay } from '#mobile/platform/dates';
 
 /** An outbox entry in the shape of a message. */
 export const unsentMessage = ({ id, payload, createdAt, refusal }) => ({

@@ -1,11 +1,10 @@
 import { create } from 'zustand';
-import { deliverMessage } from '../../../rules/message-delivery.js';
-import { ApiError, localError } from '../../platform/api-error';
-import { findUnsent, keepUnsent, removeUnsent, wasRemovedByOtherTab } from '../../platform/files';
-import { i18n } from '../../platform/i18n';
-import { newId } from '../../platform/ids';
-import { registerOutboxHandler } from '../../platform/outbox';
-import { uploadFile } from '../../platform/transfers';
+import { ApiError, localError } from '#mobile/platform/api-error';
+import { findUnsent, keepUnsent, removeUnsent, wasRemovedByOtherTab } from '#mobile/platform/files';
+import { i18n } from '#mobile/platform/i18n';
+import { newId } from '#mobile/platform/ids';
+import { uploadFile } from '#mobile/platform/transfers';
+import { deliverMessage } from './message-delivery.js';
 import { receiveMessage } from './live';
 
 export const MESSAGE = 'message';
@@ -56,7 +55,7 @@ async function uploadOnce(account, { id, file }) {
   }
 }
 
-registerOutboxHandler(MESSAGE, {
+export const messageHandler = {
   async send(payload, account) {
     const { file, ...message } = payload;
     if (file) message.mediaId = await uploadOnce(account, payload);
@@ -69,4 +68,4 @@ registerOutboxHandler(MESSAGE, {
 
   // The upload may be what was refused, so a retry starts with a new one.
   onRefused: ({ id }) => useUploads.setState({ [id]: undefined }),
-});
+};

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { HOUR } from '../../../rules/time.js';
-import { itemsOf } from '../../hooks/usePagedQuery';
-import { useAccount } from '../../platform/session';
+import { HOUR } from '#rules/time.js';
+import { itemsOf } from '#mobile/hooks/usePagedQuery';
+import { useAccount } from '#mobile/platform/session';
 import { chatKeys } from './keys';
 import { transcriptQuery, useConversations } from './queries';
 

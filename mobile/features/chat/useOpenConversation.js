@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { itemsOf } from '../../hooks/usePagedQuery';
-import { useAccount } from '../../platform/session';
-import { toastError } from '../../platform/toast';
+import { itemsOf } from '#mobile/hooks/usePagedQuery';
+import { useAccount } from '#mobile/platform/session';
+import { toastError } from '#mobile/platform/toast';
 import { chatKeys } from './keys';
 
 /** `open({ professionalId, draft })` shows the user's conversation with a professional. */

@@ -1,9 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { syncedSeq } from '../../../rules/transcript.js';
-import { onForeground } from '../../platform/reachability';
-import { useAccount } from '../../platform/session';
+import { events } from '#rules/events.js';
+import { onForeground } from '#mobile/platform/reachability';
+import { useAccount } from '#mobile/platform/session';
+import { syncedSeq } from './transcript.js';
 
 /** Marks the transcript as read whenever the user has it in front of them. */
 export function useReadMark({ id: conversationId, readSeq }, transcript) {
@@ -16,7 +17,8 @@ export function useReadMark({ id: conversationId, readSeq }, transcript) {
 
   useEffect(() => {
     if (!unread || !focused) return;
-    const report = () => focusManager.isFocused() && socket.emit('read', { conversationId, seq });
+    const report = () =>
+      focusManager.isFocused() && socket.emit(events.read, { conversationId, seq });
     report();
     socket.on('connect', report);
     const stopWatching = onForeground(report);

@@ -1,5 +1,5 @@
-import { formatMoney } from '../../../rules/money.js';
-import { currentLocale, i18n } from '../../platform/i18n';
+import { formatMoney } from '#rules/money.js';
+import { currentLocale, i18n } from '#mobile/platform/i18n';
 
 export const nameOf = ({ other, closed }) =>
   closed === 'deleted' ? i18n.t('deletedUser') : other.displayName;

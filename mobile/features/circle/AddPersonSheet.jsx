@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { inviteInput } from '../../../rules/input/circle.js';
-import { Button, Sheet } from '../../components';
-import { FormError, FormField } from '../../components/TextField';
-import { useZodForm } from '../../hooks/useZodForm';
+import { inviteInput } from '#rules/input/circle.js';
+import { Button, Sheet } from '#mobile/components';
+import { FormError, FormField } from '#mobile/components/TextField';
+import { useZodForm } from '#mobile/hooks/useZodForm';
 import { LookupForm } from './LookupForm';
 import { invitationQuery } from './queries';
 

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { limits } from '../../../rules/limits.js';
+import { useDebounce } from 'use-debounce';
+import { limits } from '#rules/limits.js';
 import {
   EmptyState,
   IconButton,
@@ -9,8 +10,7 @@ import {
   Screen,
   SearchBox,
   SectionLabel,
-} from '../../components';
-import { useDebounced } from '../../hooks/useDebounced';
+} from '#mobile/components';
 import { AddPersonSheet } from './AddPersonSheet';
 import { ContactSuggestions } from './ContactSuggestions';
 import { FriendRow } from './FriendRow';
@@ -27,7 +27,7 @@ export function CircleScreen() {
   const queryClient = useQueryClient();
   const [adding, setAdding] = useState(false);
   const [typed, setTyped] = useState('');
-  const search = useDebounced(typed.trim(), 200);
+  const [search] = useDebounce(typed.trim(), 200);
   const friends = useFriends(search);
   const total = friends.data?.pages[0].total ?? 0;
   const add = () => setAdding(true);

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { Button, Notice, SettingsRow, Skeleton } from '../../components';
-import { api } from '../../platform/api';
-import { toast } from '../../platform/toast';
-import { PersonRow } from './PersonRow';
+import { Button, Notice, SettingsRow, Skeleton } from '#mobile/components';
+import { PersonRow } from '#mobile/entities/person/PersonRow';
+import { api } from '#mobile/platform/api';
+import { toast } from '#mobile/platform/toast';
 import { useCircleChange } from './queries';
 import { ShortList } from './ShortList';
 import { useContactSuggestions } from './useContactSuggestions';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../platform/api';
-import { confirm } from '../../platform/dialog';
+import { PersonRow } from '#mobile/entities/person/PersonRow';
+import { api } from '#mobile/platform/api';
+import { confirm } from '#mobile/platform/dialog';
 import { PersonMenu } from './PersonMenu';
-import { PersonRow } from './PersonRow';
 import { useCircleChange } from './queries';
 
 export function FriendRow({ friend: { id, person, recommendationCount: count } }) {

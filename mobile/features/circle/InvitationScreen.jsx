@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { readInviteCode } from '../../../rules/invite-code.js';
+import { readInviteCode } from '#rules/invite-code.js';
 import {
   Avatar,
   Button,
@@ -12,8 +12,8 @@ import {
   QueryState,
   Screen,
   Text,
-} from '../../components';
-import { api } from '../../platform/api';
+} from '#mobile/components';
+import { api } from '#mobile/platform/api';
 import { invitationQuery, useCircleChange } from './queries';
 
 function Answer({ code, person, relation }) {

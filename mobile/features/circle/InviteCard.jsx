@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SettingsRow } from '../../components';
+import { SettingsRow } from '#mobile/components';
 import { InviteSheet } from './InviteSheet';
 
 export function InviteCard() {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatInviteCode } from '../../../rules/invite-code.js';
-import { Button, QueryState, Sheet, Text } from '../../components';
-import { LinkToShare } from '../../components/LinkToShare';
-import { confirm } from '../../platform/dialog';
+import { formatInviteCode } from '#rules/invite-code.js';
+import { Button, QueryState, Sheet, Text } from '#mobile/components';
+import { LinkToShare } from '#mobile/components/LinkToShare';
+import { confirm } from '#mobile/platform/dialog';
 import { useOwnInvite, useRenewInvite } from './queries';
 
 function Invitation({ invite }) {

@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatIdentifier } from '../../../rules/identifier.js';
-import { lookupInput } from '../../../rules/input/circle.js';
-import { api } from '../../platform/api';
-import { toast } from '../../platform/toast';
-import { IdentifierForm } from '../sign-in/IdentifierForm';
+import { formatIdentifier } from '#rules/identifier.js';
+import { lookupInput } from '#rules/input/circle.js';
+import { IdentifierForm } from '#mobile/features/sign-in/IdentifierForm';
+import { api } from '#mobile/platform/api';
+import { toast } from '#mobile/platform/toast';
 import { refreshCircle } from './queries';
 
 /** Sends a request to a phone number or e-mail address, and is then empty for the next. */

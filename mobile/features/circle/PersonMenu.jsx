@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, SettingsRow, Sheet } from '../../components';
-import { useBlock } from '../safety/useBlock';
+import { IconButton, SettingsRow, Sheet } from '#mobile/components';
+import { useBlock } from '#mobile/features/safety/useBlock';
 
 /** Block, and for a friend `onRemove`, which resolves to whether it went ahead. */
 export function PersonMenu({ person, onRemove }) {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatIdentifier } from '../../../rules/identifier.js';
-import { Button, IconButton } from '../../components';
-import { api } from '../../platform/api';
-import { formatAge } from '../../platform/dates';
-import { haptics } from '../../platform/haptics';
+import { formatIdentifier } from '#rules/identifier.js';
+import { Button, IconButton } from '#mobile/components';
+import { PersonRow } from '#mobile/entities/person/PersonRow';
+import { api } from '#mobile/platform/api';
+import { formatAge } from '#mobile/platform/dates';
+import { haptics } from '#mobile/platform/haptics';
 import { PersonMenu } from './PersonMenu';
-import { PersonRow } from './PersonRow';
 import { useCircleChange, useRequests } from './queries';
 import { ShortList } from './ShortList';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Notice, SectionLabel } from '../../components';
-import { itemsOf } from '../../hooks/usePagedQuery';
-import { errorMessage } from '../../platform/api-error';
+import { Button, Notice, SectionLabel } from '#mobile/components';
+import { itemsOf } from '#mobile/hooks/usePagedQuery';
+import { errorMessage } from '#mobile/platform/api-error';
 
 const FIRST_ROWS = 3;
 const MORE_ROWS = 20;

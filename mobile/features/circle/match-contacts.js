@@ -1,10 +1,10 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
-import { toE164 } from '../../../rules/identifier.js';
-import { limits } from '../../../rules/limits.js';
-import { DAY } from '../../../rules/time.js';
-import { readContactNumbers } from '../../platform/contacts';
-import { deviceRegion } from '../../platform/i18n';
-import { accountPrefix, readJson, writeJson } from '../../platform/storage';
+import { toE164 } from '#rules/identifier.js';
+import { limits } from '#rules/limits.js';
+import { DAY } from '#rules/time.js';
+import { readContactNumbers } from '#mobile/platform/contacts';
+import { deviceRegion } from '#mobile/platform/i18n';
+import { accountPrefix, readJson, writeJson } from '#mobile/platform/storage';
 
 async function hashAddressBook() {
   const region = deviceRegion();

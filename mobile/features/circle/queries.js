@@ -1,10 +1,11 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { limits } from '../../../rules/limits.js';
-import { itemsOf, usePagedQuery } from '../../hooks/usePagedQuery';
-import { api } from '../../platform/api';
-import { useSocketEvent } from '../../platform/socket';
-import { toastError } from '../../platform/toast';
-import { refreshTrust } from '../profile/queries';
+import { events } from '#rules/events.js';
+import { limits } from '#rules/limits.js';
+import { refreshTrust } from '#mobile/entities/trust/refresh';
+import { itemsOf, usePagedQuery } from '#mobile/hooks/usePagedQuery';
+import { api } from '#mobile/platform/api';
+import { useSocketEvent } from '#mobile/platform/socket';
+import { toastError } from '#mobile/platform/toast';
 
 export const circleKey = ['circle'];
 const friendsKey = [...circleKey, 'friends'];
@@ -70,7 +71,7 @@ export function useCircleChange(call) {
 /** Keeps the circle current as others ask and answer, and catches up after a lost socket. */
 export function useLiveCircle() {
   const queryClient = useQueryClient();
-  useSocketEvent('circle:changed', () => refreshCircle(queryClient));
-  useSocketEvent('feed:changed', () => queryClient.invalidateQueries({ queryKey: friendsKey }));
+  useSocketEvent(events.circleChanged, () => refreshCircle(queryClient));
+  useSocketEvent(events.feedChanged, () => queryClient.invalidateQueries({ queryKey: friendsKey }));
   useSocketEvent('connect', () => refreshCircle(queryClient));
 }

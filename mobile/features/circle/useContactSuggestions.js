@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { askForContacts, contactsAccess } from '../../platform/contacts';
-import { useAccount } from '../../platform/session';
-import { toastError } from '../../platform/toast';
+import { askForContacts, contactsAccess } from '#mobile/platform/contacts';
+import { useAccount } from '#mobile/platform/session';
+import { toastError } from '#mobile/platform/toast';
 import { matchContacts } from './match-contacts';
 import { circleKey } from './queries';
 

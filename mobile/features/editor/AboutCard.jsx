@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { categoriesIn, categoryGroups } from '../../../rules/categories.js';
-import { limits } from '../../../rules/limits.js';
-import { Sheet } from '../../components';
-import { SelectField } from '../../components/SelectField';
-import { TextField } from '../../components/TextField';
-import { categoryIcon, categoryName } from '../profile/category';
+import { categoriesIn, categoryGroups } from '#rules/categories.js';
+import { limits } from '#rules/limits.js';
+import { Sheet } from '#mobile/components';
+import { SelectField } from '#mobile/components/SelectField';
+import { TextField } from '#mobile/components/TextField';
+import { categoryIcon, categoryName } from '#mobile/entities/category/category';
 import { Choices } from './Choices';
 import { EditorCard } from './EditorCard';
 

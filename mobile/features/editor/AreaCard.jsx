@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { toKm } from '../../../rules/units.js';
-import { Notice, SwitchRow } from '../../components';
-import { PlaceField } from '../places/PlaceField';
-import { localUnit, useDistanceText } from '../places/useDistanceText';
+import { Notice, SwitchRow } from '#mobile/components';
+import { toKm } from '#mobile/entities/place/units.js';
+import { localUnit, useDistanceText } from '#mobile/entities/place/useDistanceText';
+import { PlaceField } from '#mobile/features/places/PlaceField';
 import { Choices } from './Choices';
 import { EditorCard } from './EditorCard';
 import { isExact } from './form-values';

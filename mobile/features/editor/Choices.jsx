@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Chip, Text } from '../../components';
+import { Chip, Text } from '#mobile/components';
 
 /** One of a few `options`, each `{ value, title, icon }`, as chips that wrap. */
 export function Choices({ label, options, value, onChange }) {

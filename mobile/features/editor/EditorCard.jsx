@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Badge, Card, Text } from '../../components';
+import { Badge, Card, Text } from '#mobile/components';
 
 /** One topic of the editor. `count` and `max` show how much of its allowance is used. */
 export function EditorCard({ title, count, max, children }) {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { limits } from '../../../rules/limits.js';
+import { limits } from '#rules/limits.js';
 import {
   Button,
   confirmDiscard,
@@ -11,9 +11,9 @@ import {
   Screen,
   SettingsRow,
   Text,
-} from '../../components';
-import { hasUsableData } from '../../components/QueryState';
-import { formatDate } from '../../platform/dates';
+} from '#mobile/components';
+import { hasUsableData } from '#mobile/components/QueryState';
+import { formatDate } from '#mobile/platform/dates';
 import { AboutCard } from './AboutCard';
 import { AreaCard } from './AreaCard';
 import { GalleryCard } from './GalleryCard';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Notice, Sheet, Text } from '../../components';
-import { errorMessage } from '../../platform/api-error';
-import { confirm } from '../../platform/dialog';
-import { PrivateImage } from '../media/PrivateImage';
+import { Button, Notice, Sheet, Text } from '#mobile/components';
+import { PrivateImage } from '#mobile/features/media/PrivateImage';
+import { errorMessage } from '#mobile/platform/api-error';
+import { confirm } from '#mobile/platform/dialog';
 import { useMoveImage, useRemoveImage } from './queries';
 
 export function ImageSheet({ profile, position, onClose }) {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { socialLinkInput } from '../../../rules/input/professional.js';
-import { limits } from '../../../rules/limits.js';
-import { linkIcon, linkKinds, linkText, networkName, normalizeLink } from '../../../rules/links.js';
-import { Button, Sheet } from '../../components';
-import { FormField } from '../../components/TextField';
-import { useZodForm } from '../../hooks/useZodForm';
-import { deviceRegion, i18n } from '../../platform/i18n';
+import { socialLinkInput } from '#rules/input/professional.js';
+import { limits } from '#rules/limits.js';
+import { linkIcon, linkKinds, linkText, networkName, normalizeLink } from '#rules/links.js';
+import { Button, Sheet } from '#mobile/components';
+import { FormField } from '#mobile/components/TextField';
+import { useZodForm } from '#mobile/hooks/useZodForm';
+import { deviceRegion, i18n } from '#mobile/platform/i18n';
 import { Choices } from './Choices';
 import { ListCard } from './ListCard';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton, IconDisc, Tappable, Text } from '../../components';
-import { FieldError } from '../../components/TextField';
+import { Button, IconButton, IconDisc, Tappable, Text } from '#mobile/components';
+import { FieldError } from '#mobile/components/TextField';
 import { EditorCard } from './EditorCard';
 
 function Row({ icon, title, text, onEdit, onRemove }) {

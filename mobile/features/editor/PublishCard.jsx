@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, IconButton, SettingsRow, SwitchRow, Text } from '../../components';
-import { copyText } from '../../platform/clipboard';
-import { shareText } from '../../platform/share';
-import { AskForRecommendation } from '../recommendations/AskForRecommendation';
+import { Button, Card, IconButton, SettingsRow, SwitchRow, Text } from '#mobile/components';
+import { AskForRecommendation } from '#mobile/features/recommendations/AskForRecommendation';
+import { copyText } from '#mobile/platform/clipboard';
+import { shareText } from '#mobile/platform/share';
 
 function PublicLink({ profile }) {
   const { t } = useTranslation('editor');

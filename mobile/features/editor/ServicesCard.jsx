@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { serviceInput } from '../../../rules/input/professional.js';
-import { limits } from '../../../rules/limits.js';
-import { formatForTyping, formatPrice, priceUnits } from '../../../rules/money.js';
-import { Button, Sheet } from '../../components';
-import { FormField, TextField } from '../../components/TextField';
-import { useZodForm } from '../../hooks/useZodForm';
-import { currentLocale } from '../../platform/i18n';
-import { CurrencyField, deviceCurrency } from '../money/CurrencyField';
-import { readAmount } from '../money/read-amount';
+import { serviceInput } from '#rules/input/professional.js';
+import { limits } from '#rules/limits.js';
+import { formatForTyping, formatPrice, priceUnits } from '#rules/money.js';
+import { Button, Sheet } from '#mobile/components';
+import { FormField, TextField } from '#mobile/components/TextField';
+import { CurrencyField, deviceCurrency } from '#mobile/features/money/CurrencyField';
+import { readAmount } from '#mobile/features/money/read-amount';
+import { useZodForm } from '#mobile/hooks/useZodForm';
+import { currentLocale } from '#mobile/platform/i18n';
 import { Choices } from './Choices';
 import { ListCard } from './ListCard';
 

@@ -1,5 +1,5 @@
 import { hashKey } from '@tanstack/react-query';
-import { roundToArea } from '../../../rules/distance.js';
+import { roundToArea } from '#rules/distance.js';
 
 const USUAL_RADIUS_KM = 25;
 

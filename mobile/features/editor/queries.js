@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { api } from '../../platform/api';
-import { refreshMe } from '../../platform/session';
-import { refreshTrust } from '../profile/queries';
+import { refreshTrust } from '#mobile/entities/trust/refresh';
+import { api } from '#mobile/platform/api';
+import { refreshMe } from '#mobile/platform/session';
 
 const PATH = '/me/professional';
 const ownProfileKey = ['own-profile'];

@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeIssue } from '../../../rules/input/describe.js';
-import { professionalInput } from '../../../rules/input/professional.js';
-import { useAccountValue } from '../../hooks/useAccountValue';
-import { errorMessage } from '../../platform/api-error';
-import { useMe } from '../../platform/session';
-import { toast } from '../../platform/toast';
+import { describeIssue } from '#rules/input/describe.js';
+import { professionalInput } from '#rules/input/professional.js';
+import { useAccountValue } from '#mobile/hooks/useAccountValue';
+import { errorMessage } from '#mobile/platform/api-error';
+import { useMe } from '#mobile/platform/session';
+import { toast } from '#mobile/platform/toast';
 import { differences, valuesOf, withPublicPoint } from './form-values';
 import { useSaveProfile } from './queries';
 

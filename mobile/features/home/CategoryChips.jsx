@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { categoryIds } from '../../../rules/categories.js';
-import { Chip, ChipRow } from '../../components';
-import { categoryIcon, categoryName } from '../profile/category';
+import { categoryIds } from '#rules/categories.js';
+import { Chip, ChipRow } from '#mobile/components';
+import { categoryIcon, categoryName } from '#mobile/entities/category/category';
 import { CategoryGrid } from './CategoryGrid';
 
 /** The categories in which the viewer has somebody to trust. The grid holds them all. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { categoriesIn, categoryGroups } from '../../../rules/categories.js';
-import { Button, IconDisc, SectionLabel, Sheet, Tappable, Text } from '../../components';
-import { categoryName } from '../profile/category';
+import { categoriesIn, categoryGroups } from '#rules/categories.js';
+import { Button, IconDisc, SectionLabel, Sheet, Tappable, Text } from '#mobile/components';
+import { categoryName } from '#mobile/entities/category/category';
 
 function Tile({ category: { id, icon }, count, selected, onPress }) {
   const { t } = useTranslation('home');

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState } from '../../components';
-import { useMe } from '../../platform/session';
-import { FarFromHome, useIsFarFromHome } from '../places/FarFromHome';
-import { useDistanceText } from '../places/useDistanceText';
-import { useInviteProfessional } from '../recommendations/useInviteProfessional';
+import { Button, EmptyState } from '#mobile/components';
+import { FarFromHome, useIsFarFromHome } from '#mobile/entities/place/FarFromHome';
+import { useDistanceText } from '#mobile/entities/place/useDistanceText';
+import { useInviteProfessional } from '#mobile/features/recommendations/useInviteProfessional';
+import { useMe } from '#mobile/platform/session';
 import { waysOut } from './diagnose';
 import { modeIcons } from './mode-icons';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Segmented } from '../../components';
-import { LocationBar } from '../places/LocationBar';
+import { Segmented } from '#mobile/components';
+import { LocationBar } from '#mobile/features/places/LocationBar';
 import { CategoryChips } from './CategoryChips';
 import { modeIcons } from './mode-icons';
 

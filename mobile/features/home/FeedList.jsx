@@ -2,21 +2,18 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { shadows } from '../../../rules/tokens.js';
-import { Button, PagedList, Skeleton, Text } from '../../components';
-import { keyboardDismissMode } from '../../constants/scrolling';
-import { itemsOf } from '../../hooks/usePagedQuery';
-import { categoryName } from '../profile/category';
-import { ProfessionalCard } from '../profile/ProfessionalCard';
-import { RankSheet } from '../profile/RankSheet';
-import { deferred } from '../shell/deferred';
+import { shadows } from '#rules/tokens.js';
+import { Button, PagedList, Skeleton, Text } from '#mobile/components';
+import { keyboardDismissMode } from '#mobile/constants/scrolling';
+import { categoryName } from '#mobile/entities/category/category';
+import { ProfessionalCard } from '#mobile/entities/professional/ProfessionalCard';
+import { RankSheet } from '#mobile/features/profile/RankSheet';
+import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { EmptyFeed } from './EmptyFeed';
 import { FeedControls } from './FeedControls';
 import { needsShowing, SearchMatch } from './SearchMatch';
 import { useListInUse } from './useListInUse';
 import { useSteadyRows } from './useSteadyRows';
-
-const SavedMatches = deferred('SavedMatches');
 
 // A professional who rises while pages load can be in two of them.
 const distinct = (cards) => [...new Map(cards.map((card) => [card.id, card])).values()];
@@ -34,7 +31,7 @@ function SearchReading({ search, cards }) {
   );
 }
 
-export function FeedList({ choices, feed, overview, onOpen }) {
+export function FeedList({ choices, feed, overview, onOpen, SavedMatches }) {
   const { t } = useTranslation('home');
   const { filters } = choices;
   const list = useRef(null);

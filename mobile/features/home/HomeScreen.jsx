@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
-import { Header, IconButton, Screen, SearchBox, Wordmark } from '../../components';
-import { useBottomSpace } from '../../hooks/useBottomSpace';
-import { useWide } from '../../hooks/useWide';
-import { FeedMap } from '../map/FeedMap';
+import { Header, IconButton, Screen, SearchBox, Wordmark } from '#mobile/components';
+import { useFeed, useFeedOverview, useFeedRefreshOnReturn } from '#mobile/entities/feed/queries';
+import { FeedMap } from '#mobile/features/map/FeedMap';
+import { useBottomSpace } from '#mobile/hooks/useBottomSpace';
+import { useWide } from '#mobile/hooks/useWide';
 import { FeedControls } from './FeedControls';
 import { FeedList } from './FeedList';
-import { useFeed, useFeedOverview, useFeedRefreshOnReturn } from './queries';
 import { SearchSuggestions } from './SearchSuggestions';
 import { useFeedFilters } from './useFeedFilters';
 import { useLastFeed } from './useLastFeed';
@@ -19,7 +19,7 @@ const SIDE_BY_SIDE_FROM = 1080;
 // Below this the full-size wordmark does not fit beside three buttons.
 const NARROW_BELOW = 360;
 
-export function HomeScreen() {
+export function HomeScreen({ SavedMatches }) {
   const { t } = useTranslation('home');
   const choices = useFeedFilters();
   const { filters, typed, setTyped } = choices;
@@ -93,6 +93,7 @@ export function HomeScreen() {
           </View>
           {showsList ? (
             <FeedList
+              SavedMatches={SavedMatches}
               choices={choices}
               feed={feed}
               overview={overview}

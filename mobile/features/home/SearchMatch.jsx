@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Text } from '../../components';
-import { Excerpt } from '../profile/Excerpt';
+import { Icon, Text } from '#mobile/components';
+import { Excerpt } from '#mobile/entities/professional/Excerpt';
 import { markMatches } from './mark-matches';
 
 function Marked({ text, query }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, ChipRow } from '../../components';
+import { Button, Chip, ChipRow } from '#mobile/components';
 
 const examples = ['tap', 'back', 'lock', 'fuse'];
 

@@ -1,4 +1,4 @@
-import { feedModes, radiusChoicesKm } from '../../../rules/trust.js';
+import { feedModes, radiusChoicesKm } from '#rules/trust.js';
 
 const radii = [...radiusChoicesKm, null];
 

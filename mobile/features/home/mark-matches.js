@@ -1,5 +1,5 @@
-import { fold, foldedWords, oneEditAway } from '../../../rules/fold.js';
-import { fillerWords, stopWords } from '../../../rules/search/common-words.js';
+import { fold, foldedWords, oneEditAway } from '#rules/fold.js';
+import { fillerWords, stopWords } from '#rules/search/common-words.js';
 
 const SHORTEST_TYPO = 5;
 // A card shows two lines, so a late match needs the text before it cut short.

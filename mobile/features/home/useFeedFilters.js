@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
-import { LOCAL_KM } from '../../../rules/trust.js';
-import { useAccountValue } from '../../hooks/useAccountValue';
-import { useDebounced } from '../../hooks/useDebounced';
-import { useLookingNear } from '../profile/queries';
+import { useDebounce } from 'use-debounce';
+import { LOCAL_KM } from '#rules/trust.js';
+import { useLookingNear } from '#mobile/entities/place/looking-near';
+import { useAccountValue } from '#mobile/hooks/useAccountValue';
 
 // Each mode keeps its own radius. Null is any distance.
 const firstScope = { mode: 'circle', radii: { circle: null, local: LOCAL_KM } };
@@ -13,7 +13,7 @@ export function useFeedFilters() {
   const [near, setNear] = useLookingNear();
   const [category, setCategory] = useState(null);
   const [typed, setTyped] = useState('');
-  const settled = useDebounced(typed.trim(), 200);
+  const [settled] = useDebounce(typed.trim(), 200);
   const q = typed.trim() && settled;
   const radiusKm = radii[mode];
 

@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { useAccountValue } from '../../hooks/useAccountValue';
-import { firstPages } from '../../platform/query-cache';
-import { useOffline } from '../../platform/reachability';
-import { feedQueryKey } from './queries';
+import { feedQueryKey } from '#mobile/entities/feed/queries';
+import { useAccountValue } from '#mobile/hooks/useAccountValue';
+import { firstPages } from '#mobile/platform/query-cache';
+import { useOffline } from '#mobile/platform/reachability';
 
 const loadedData = (query) => (query.isPlaceholderData ? undefined : query.data);
 

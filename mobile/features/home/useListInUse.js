@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { SECOND } from '../../../rules/time.js';
+import { SECOND } from '#rules/time.js';
 
 const TOP_ZONE = 24;
 

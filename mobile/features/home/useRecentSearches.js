@@ -1,5 +1,5 @@
-import { fold } from '../../../rules/fold.js';
-import { useAccountValue } from '../../hooks/useAccountValue';
+import { fold } from '#rules/fold.js';
+import { useAccountValue } from '#mobile/hooks/useAccountValue';
 
 const KEPT = 8;
 

@@ -1,10 +1,10 @@
 import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { toKm } from '../../../rules/units.js';
-import { Text } from '../../components';
-import { useColors } from '../../hooks/useColors';
-import { localUnit, useDistanceText } from '../places/useDistanceText';
+import { Text } from '#mobile/components';
+import { toKm } from '#mobile/entities/place/units.js';
+import { localUnit, useDistanceText } from '#mobile/entities/place/useDistanceText';
+import { useColors } from '#mobile/hooks/useColors';
 import { boundsOf, lngNear, pointsPerKm } from './camera';
 import { LeafletView } from './leaflet/LeafletView';
 import { useScenery } from './queries';

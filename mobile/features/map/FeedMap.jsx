@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Bone, QueryState, Skeleton } from '../../components';
-import { useIsFarFromHome } from '../places/FarFromHome';
-import { useHome } from '../places/useHome';
+import { Bone, QueryState, Skeleton } from '#mobile/components';
+import { useIsFarFromHome } from '#mobile/entities/place/FarFromHome';
+import { useHome } from '#mobile/entities/place/useHome';
 import { usePins } from './queries';
 import { ResultsMap } from './ResultsMap';
 

@@ -1,5 +1,5 @@
-import { shadows } from '../../../rules/tokens.js';
-import { IconButton } from '../../components';
+import { shadows } from '#rules/tokens.js';
+import { IconButton } from '#mobile/components';
 
 export const floating = { boxShadow: shadows.floating };
 

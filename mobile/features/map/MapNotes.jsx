@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Text } from '../../components';
+import { Card, Text } from '#mobile/components';
 
 function Key({ swatch, children }) {
   return (

@@ -1,7 +1,7 @@
 // Also drawn inside the bundled map's web view, which has neither the app's classes nor its theme.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Text, View } from 'react-native';
-import { layout, shadows } from '../../../rules/tokens.js';
+import { layout, shadows } from '#rules/tokens.js';
 
 export const MARKER_SIZE = layout.touchTarget + 4;
 

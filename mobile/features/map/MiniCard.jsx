@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../components';
-import { ProfessionalCard } from '../profile/ProfessionalCard';
-import { useProfile } from '../profile/queries';
+import { Card } from '#mobile/components';
+import { ProfessionalCard } from '#mobile/entities/professional/ProfessionalCard';
+import { useProfile } from '#mobile/entities/professional/queries';
 import { floating, MapButton } from './MapButton';
 import { PinRow } from './PinRow';
 

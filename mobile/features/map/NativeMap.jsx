@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '#mobile/hooks/useColors';
 import { boundsOf, wrapLng, zoomShowing } from './camera';
 import { anchorOf, MARKER_SIZE, MarkerFace } from './MarkerFace';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { Sheet } from '../../components';
+import { Sheet } from '#mobile/components';
 import { PinRow } from './PinRow';
 
 /** The professionals whom no zoom would part, best first. */

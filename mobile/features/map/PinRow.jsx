@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, IconDisc, Tappable, Text } from '../../components';
-import { useDistanceText } from '../places/useDistanceText';
-import { categoryIcon, categoryName } from '../profile/category';
+import { Icon, IconDisc, Tappable, Text } from '#mobile/components';
+import { categoryIcon, categoryName } from '#mobile/entities/category/category';
+import { useDistanceText } from '#mobile/entities/place/useDistanceText';
 
 /** What a pin itself knows of a professional, leading to their profile. */
 export function PinRow({ pin, onOpen }) {

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { categoryIcon, categoryName } from '../profile/category';
+import { categoryIcon, categoryName } from '#mobile/entities/category/category';
 import { boundsOf, cameraFitting, cameraUncovering } from './camera';
 import { clusterPins, groupsInView, openCluster } from './clusters';
 import { MapFrame } from './MapFrame';

@@ -1,6 +1,6 @@
 // A camera is { lat, lng, zoom } on the Web Mercator map, whose world is 256 × 2^zoom points wide.
 // Longitudes here may run past ±180, so that a view across that line stays in one piece.
-import { degrees, radians } from '../../../rules/distance.js';
+import { degrees, radians } from '#rules/distance.js';
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 17;

@@ -1,5 +1,5 @@
 import Supercluster from 'supercluster';
-import { distanceKm } from '../../../rules/distance.js';
+import { distanceKm } from '#rules/distance.js';
 import {
   boundsOf,
   cameraFitting,

@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../platform/api';
-import { LOOKUP_TIMEOUT } from '../places/queries';
-import { feedKey } from '../profile/queries';
+import { feedKey } from '#mobile/entities/feed/queries';
+import { LOOKUP_TIMEOUT } from '#mobile/entities/place/lookup-timeout';
+import { api } from '#mobile/platform/api';
 import { paddedBounds, wrappedBounds } from './camera';
 
 const boundsText = ({ west, south, east, north }) => [west, south, east, north].join(',');
@@ -30,5 +30,6 @@ export function usePins(filters, { bounds, enabled = true } = {}) {
     }),
     enabled,
     placeholderData: keepPreviousData,
+    meta: { followsTrust: true },
   });
 }

@@ -3,11 +3,11 @@ import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { megabytes } from '../../../rules/attachments.js';
-import { Button, Notice, SettingsRow, Sheet } from '../../components';
-import { errorMessage } from '../../platform/api-error';
-import { pickFile, pickPhoto } from '../../platform/pickers';
-import { checkFile } from '../../platform/transfers';
+import { megabytes } from '#rules/attachments.js';
+import { Button, Notice, SettingsRow, Sheet } from '#mobile/components';
+import { errorMessage } from '#mobile/platform/api-error';
+import { pickFile, pickPhoto } from '#mobile/platform/pickers';
+import { checkFile } from '#mobile/platform/transfers';
 import { CameraSheet } from './CameraSheet';
 import { usePermission, usePhotosPermission } from './usePermission';
 

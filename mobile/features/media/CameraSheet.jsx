@@ -1,8 +1,8 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, Notice, Sheet } from '../../components';
-import { jpegAt } from '../../platform/pickers';
+import { Button, IconButton, Notice, Sheet } from '#mobile/components';
+import { jpegAt } from '#mobile/platform/pickers';
 
 /** The viewfinder. `onPhoto` gets the picture as a picked file. */
 export function CameraSheet({ onPhoto, onClose }) {

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components';
-import { useAccount } from '../../platform/session';
-import { downloadMedia } from '../../platform/transfers';
+import { Icon } from '#mobile/components';
+import { useAccount } from '#mobile/platform/session';
+import { downloadMedia } from '#mobile/platform/transfers';
 
 /** Fills its parent with the picture at a query's address, over an icon that shows until then. */
 export function QueriedImage({ query, label, contentFit = 'cover' }) {

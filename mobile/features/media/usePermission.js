@@ -1,7 +1,7 @@
 import { useMediaLibraryPermissions } from 'expo-image-picker';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { onForeground } from '../../platform/reachability';
+import { onForeground } from '#mobile/platform/reachability';
 
 const unknown = () => null;
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorMessage } from '../../platform/api-error';
-import { pickPhoto } from '../../platform/pickers';
-import { useAccount } from '../../platform/session';
-import { checkFile, uploadFile } from '../../platform/transfers';
+import { errorMessage } from '#mobile/platform/api-error';
+import { pickPhoto } from '#mobile/platform/pickers';
+import { useAccount } from '#mobile/platform/session';
+import { checkFile, uploadFile } from '#mobile/platform/transfers';
 import { usePhotosPermission } from './usePermission';
 
 /**

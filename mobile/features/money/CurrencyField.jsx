@@ -2,10 +2,10 @@ import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { currencyCodes } from '../../../rules/currencies.js';
-import { isCurrency } from '../../../rules/money.js';
-import { Chip, SearchBox, Sheet, Text } from '../../components';
-import { SelectField } from '../../components/SelectField';
+import { currencyCodes } from '#rules/currencies.js';
+import { isCurrency } from '#rules/money.js';
+import { Chip, SearchBox, Sheet, Text } from '#mobile/components';
+import { SelectField } from '#mobile/components/SelectField';
 
 const COMMON = ['EUR', 'GBP', 'USD', 'CHF'];
 

@@ -1,6 +1,6 @@
-import { decimalsOf } from '../../../rules/currencies.js';
-import { formatForTyping, parseAmount } from '../../../rules/money.js';
-import { currentLocale, i18n } from '../../platform/i18n';
+import { decimalsOf } from '#rules/currencies.js';
+import { formatForTyping, parseAmount } from '#rules/money.js';
+import { currentLocale, i18n } from '#mobile/platform/i18n';
 
 /** What was typed into an amount field, as `{ amount }` or as an `{ error }` fit to show. */
 export function readAmount(typed, currency) {

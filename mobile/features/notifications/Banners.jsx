@@ -3,10 +3,11 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SECOND } from '../../../rules/time.js';
-import { shadows } from '../../../rules/tokens.js';
-import { Card, IconButton, IconDisc, Tappable, Text } from '../../components';
-import { useSocketEvent } from '../../platform/socket';
+import { events } from '#rules/events.js';
+import { SECOND } from '#rules/time.js';
+import { shadows } from '#rules/tokens.js';
+import { Card, IconButton, IconDisc, Tappable, Text } from '#mobile/components';
+import { useSocketEvent } from '#mobile/platform/socket';
 import { kindIcons } from './kind-icons';
 import { useDeviceRegistration } from './useDeviceRegistration';
 
@@ -27,7 +28,7 @@ export function Banners() {
   const dismiss = () => setBanner(null);
   useDeviceRegistration();
 
-  useSocketEvent('notification', (notification) => {
+  useSocketEvent(events.notification, (notification) => {
     const { kind, event, from, conversationId } = notification;
     const destination = destinationOf(notification);
     // An open conversation shows its own messages.

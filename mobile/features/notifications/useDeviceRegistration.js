@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { newId } from '../../platform/ids';
-import { useAccount } from '../../platform/session';
-import { accountPrefix, readJson, writeJson } from '../../platform/storage';
+import { newId } from '#mobile/platform/ids';
+import { useAccount } from '#mobile/platform/session';
+import { accountPrefix, readJson, writeJson } from '#mobile/platform/storage';
 
 /** Without a push vendor to issue a token, the device makes one up and keeps it. */
 async function deviceToken(accountId) {

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
-import { Button, Screen, Text, Wordmark } from '../../components';
-import { signOut } from '../../platform/session';
+import { Button, Screen, Text, Wordmark } from '#mobile/components';
+import { signOut } from '#mobile/platform/session';
 
 function useAndroidBack(onBack) {
   useEffect(() => {

@@ -1,19 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { nameInput } from '../../../rules/input/account.js';
-import { Card, Notice } from '../../components';
-import { FormError, FormField } from '../../components/TextField';
-import { useZodForm } from '../../hooks/useZodForm';
-import { errorMessage } from '../../platform/api-error';
-import { useMe } from '../../platform/session';
-import { ContactSuggestions } from '../circle/ContactSuggestions';
-import { InviteCard } from '../circle/InviteCard';
-import { LookupForm } from '../circle/LookupForm';
-import { Requests } from '../circle/Requests';
-import { PlaceField } from '../places/PlaceField';
-import { changeMe, homeFields } from '../settings/account';
-import { PhotoField } from '../settings/PhotoField';
+import { nameInput } from '#rules/input/account.js';
+import { Card, Notice } from '#mobile/components';
+import { FormError, FormField } from '#mobile/components/TextField';
+import { ContactSuggestions } from '#mobile/features/circle/ContactSuggestions';
+import { InviteCard } from '#mobile/features/circle/InviteCard';
+import { LookupForm } from '#mobile/features/circle/LookupForm';
+import { Requests } from '#mobile/features/circle/Requests';
+import { PlaceField } from '#mobile/features/places/PlaceField';
+import { changeMe, homeFields } from '#mobile/features/settings/account';
+import { PhotoField } from '#mobile/features/settings/PhotoField';
+import { useZodForm } from '#mobile/hooks/useZodForm';
+import { errorMessage } from '#mobile/platform/api-error';
+import { useMe } from '#mobile/platform/session';
 import { Step } from './Step';
 
 export function NameStep({ position, onNext }) {

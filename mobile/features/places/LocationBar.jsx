@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, IconButton, SettingsRow, Tappable, Text } from '../../components';
+import { Icon, IconButton, SettingsRow, Tappable, Text } from '#mobile/components';
+import { shortName } from '#mobile/entities/place/short-name';
+import { useHome } from '#mobile/entities/place/useHome';
 import { PlacePicker } from './PlacePicker';
 import { RadiusSheet, useRadiusText } from './RadiusSheet';
-import { shortName } from './short-name';
-import { useHome } from './useHome';
 
 function Opener({ icon, title, tone = 'body', className, ...props }) {
   return (

@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Notice } from '../../components';
-import { PinMap } from '../map/PinMap';
+import { Button, Notice } from '#mobile/components';
+import { PinMap } from '#mobile/features/map/PinMap';
 import { namedPlace } from './queries';
 
 /** Lets the user move a found place's pin before taking it. */

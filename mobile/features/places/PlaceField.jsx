@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Tappable, Text } from '../../components';
-import { FieldError } from '../../components/TextField';
+import { Icon, Tappable, Text } from '#mobile/components';
+import { FieldError } from '#mobile/components/TextField';
 import { PlacePicker } from './PlacePicker';
 
 /** A form field whose value is `{ lat, lng, label }`, or null. */

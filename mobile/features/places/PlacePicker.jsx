@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { SearchBox, Sheet, Text } from '../../components';
-import { useDebounced } from '../../hooks/useDebounced';
+import { useDebounce } from 'use-debounce';
+import { SearchBox, Sheet, Text } from '#mobile/components';
+import { useHome } from '#mobile/entities/place/useHome';
 import { PinStep } from './PinStep';
 import { PlaceResults } from './PlaceResults';
 import { PositionRow } from './PositionRow';
 import { usePlaceSearch } from './queries';
-import { useHome } from './useHome';
 
 const LONGEST_LINK = 2000;
 
 function SearchStep({ text, onChangeText, note, shortcuts, onPick, onAdjust }) {
   const { t } = useTranslation('places');
   const home = useHome();
-  const settledText = useDebounced(text, 150);
+  const [settledText] = useDebounce(text, 150);
   const query = usePlaceSearch(settledText, home);
   const choose = (place) => (place.match === 'address' ? onAdjust(place) : onPick(place));
 

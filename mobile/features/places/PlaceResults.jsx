@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { distanceKm } from '../../../rules/distance.js';
-import { formatPoint } from '../../../rules/map-links.js';
+import { distanceKm } from '#rules/distance.js';
+import { formatPoint } from '#rules/map-links.js';
 import {
   Bone,
   EmptyState,
@@ -12,9 +12,9 @@ import {
   Skeleton,
   Tappable,
   Text,
-} from '../../components';
-import { errorMessage, isRefusal } from '../../platform/api-error';
-import { useDistanceText } from './useDistanceText';
+} from '#mobile/components';
+import { useDistanceText } from '#mobile/entities/place/useDistanceText';
+import { errorMessage, isRefusal } from '#mobile/platform/api-error';
 
 const DISTANCE_TOLD_WITHIN_KM = 300;
 

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { Notice, SettingsRow } from '../../components';
-import { useColors } from '../../hooks/useColors';
-import { locateDevice } from '../../platform/location';
+import { Notice, SettingsRow } from '#mobile/components';
+import { useColors } from '#mobile/hooks/useColors';
+import { locateDevice } from '#mobile/platform/location';
 import { namedPlace } from './queries';
 
 async function findPosition() {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { radiusChoicesKm } from '../../../rules/trust.js';
-import { Badge, Icon, Sheet, Tappable, Text } from '../../components';
-import { useDistanceText } from './useDistanceText';
+import { radiusChoicesKm } from '#rules/trust.js';
+import { Badge, Icon, Sheet, Tappable, Text } from '#mobile/components';
+import { useDistanceText } from '#mobile/entities/place/useDistanceText';
 
 // Null is any distance.
 const choices = [...radiusChoicesKm, null];

@@ -1,13 +1,10 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { roundToArea } from '../../../rules/distance.js';
-import { limits } from '../../../rules/limits.js';
-import { formatPoint, isLink, parsePoint } from '../../../rules/map-links.js';
-import { SECOND } from '../../../rules/time.js';
-import { api } from '../../platform/api';
-
-// A server's first look-up waits for its index of places to be built.
-export const LOOKUP_TIMEOUT = 45 * SECOND;
+import { roundToArea } from '#rules/distance.js';
+import { limits } from '#rules/limits.js';
+import { formatPoint, isLink, parsePoint } from '#rules/map-links.js';
+import { LOOKUP_TIMEOUT } from '#mobile/entities/place/lookup-timeout';
+import { api } from '#mobile/platform/api';
 
 // Map links outgrow the limit on search text, so only their point is sent.
 function searchText(typed) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, IconDisc, Text } from '../../components';
+import { Badge, Card, IconDisc, Text } from '#mobile/components';
 
 /** `benefits` are `[icon, text]` pairs. */
 export function PlanCard({ name, price, period, benefits, current, highlighted, children }) {

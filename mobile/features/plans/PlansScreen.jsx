@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { limits } from '../../../rules/limits.js';
-import { Button, Notice, QueryState, Screen, Text } from '../../components';
-import { errorMessage } from '../../platform/api-error';
-import { Billing } from '../../platform/billing';
-import { formatDate } from '../../platform/dates';
-import { useOffline } from '../../platform/reachability';
-import { toast } from '../../platform/toast';
+import { limits } from '#rules/limits.js';
+import { Button, Notice, QueryState, Screen, Text } from '#mobile/components';
+import { errorMessage } from '#mobile/platform/api-error';
+import { Billing } from '#mobile/platform/billing';
+import { formatDate } from '#mobile/platform/dates';
+import { useOffline } from '#mobile/platform/reachability';
+import { toast } from '#mobile/platform/toast';
 import { PlanCard } from './PlanCard';
 import { usePlan, useRedeem } from './queries';
 

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { api } from '../../platform/api';
-import { Billing } from '../../platform/billing';
+import { api } from '#mobile/platform/api';
+import { Billing } from '#mobile/platform/billing';
 
 /** The account's plan, with the store's product. */
 export const usePlan = () =>

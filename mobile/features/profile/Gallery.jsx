@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipRow, Tappable } from '../../components';
+import { ChipRow, Tappable } from '#mobile/components';
 import { GalleryImage } from './GalleryImage';
 import { GalleryViewer } from './GalleryViewer';
 

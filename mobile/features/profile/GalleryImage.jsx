@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
-import { absoluteUrl } from '../../platform/server-address';
-import { PrivateImage } from '../media/PrivateImage';
+import { PrivateImage } from '#mobile/features/media/PrivateImage';
+import { absoluteUrl } from '#mobile/platform/server-address';
 
 /** Fills its parent. The photos of an unpublished profile open only with their owner's token. */
 export function GalleryImage({ photo, isPublic, thumbnail = false, label = '' }) {

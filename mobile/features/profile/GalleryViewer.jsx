@@ -3,8 +3,8 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors } from '../../../rules/tokens.js';
-import { Badge, IconButton } from '../../components';
+import { colors } from '#rules/tokens.js';
+import { Badge, IconButton } from '#mobile/components';
 import { GalleryImage } from './GalleryImage';
 
 /** Photos on the whole screen, turned by swiping or with the arrows. */

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPrice } from '../../../rules/money.js';
-import { Button, SettingsRow, Sheet } from '../../components';
-import { currentLocale } from '../../platform/i18n';
-import { useOpenConversation } from '../chat/useOpenConversation';
-import { AskForRecommendation } from '../recommendations/AskForRecommendation';
+import { formatPrice } from '#rules/money.js';
+import { Button, SettingsRow, Sheet } from '#mobile/components';
+import { useOpenConversation } from '#mobile/features/chat/useOpenConversation';
+import { AskForRecommendation } from '#mobile/features/recommendations/AskForRecommendation';
+import { currentLocale } from '#mobile/platform/i18n';
 
 /** Message and Request quote. `services` is missing until the whole profile has loaded. */
 export function ContactActions({ professional: { id, services } }) {

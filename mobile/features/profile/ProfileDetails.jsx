@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
-import { linkIcon, linkText, networkName } from '../../../rules/links.js';
-import { formatPrice } from '../../../rules/money.js';
-import { Button, Card, Chip, Text } from '../../components';
-import { currentLocale } from '../../platform/i18n';
-import { toastError } from '../../platform/toast';
+import { linkIcon, linkText, networkName } from '#rules/links.js';
+import { formatPrice } from '#rules/money.js';
+import { Button, Card, Chip, Text } from '#mobile/components';
+import { currentLocale } from '#mobile/platform/i18n';
+import { toastError } from '#mobile/platform/toast';
 import { Gallery } from './Gallery';
 
 const FIRST_SERVICES = 5;

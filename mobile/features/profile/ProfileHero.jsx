@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { distanceKm } from '../../../rules/distance.js';
-import { formatPrice } from '../../../rules/money.js';
-import { Avatar, Card, IconDisc, Tappable, Text } from '../../components';
-import { currentLocale } from '../../platform/i18n';
-import { openMap } from '../../platform/open-map';
-import { toastError } from '../../platform/toast';
-import { CoverageNote } from '../places/CoverageNote';
-import { shortName } from '../places/short-name';
-import { useDistanceText } from '../places/useDistanceText';
-import { categoryIcon, categoryName } from './category';
-import { useLookingNear } from './queries';
+import { distanceKm } from '#rules/distance.js';
+import { formatPrice } from '#rules/money.js';
+import { Avatar, Card, IconDisc, Tappable, Text } from '#mobile/components';
+import { categoryIcon, categoryName } from '#mobile/entities/category/category';
+import { CoverageNote } from '#mobile/entities/place/CoverageNote';
+import { useLookingNear } from '#mobile/entities/place/looking-near';
+import { shortName } from '#mobile/entities/place/short-name';
+import { useDistanceText } from '#mobile/entities/place/useDistanceText';
+import { currentLocale } from '#mobile/platform/i18n';
+import { openMap } from '#mobile/platform/open-map';
+import { toastError } from '#mobile/platform/toast';
 
 function Fact({ icon, text }) {
   return (

@@ -11,21 +11,21 @@ import {
   Screen,
   SectionLabel,
   Skeleton,
-} from '../../components';
-import { itemsOf } from '../../hooks/usePagedQuery';
-import { errorMessage, isRefusal } from '../../platform/api-error';
-import { useMe } from '../../platform/session';
-import { shareText } from '../../platform/share';
-import { toastError } from '../../platform/toast';
-import { OwnRecommendation } from '../recommendations/OwnRecommendation';
-import { useRecommendations } from '../recommendations/queries';
-import { RecommendationCard } from '../recommendations/RecommendationCard';
-import { RecommendSheet } from '../recommendations/RecommendSheet';
-import { SaveButton } from '../saved/SaveButton';
+} from '#mobile/components';
+import { useProfile, useProfilePreview } from '#mobile/entities/professional/queries';
+import { SaveButton } from '#mobile/entities/saved/SaveButton';
+import { OwnRecommendation } from '#mobile/features/recommendations/OwnRecommendation';
+import { useRecommendations } from '#mobile/features/recommendations/queries';
+import { RecommendationCard } from '#mobile/features/recommendations/RecommendationCard';
+import { RecommendSheet } from '#mobile/features/recommendations/RecommendSheet';
+import { itemsOf } from '#mobile/hooks/usePagedQuery';
+import { errorMessage, isRefusal } from '#mobile/platform/api-error';
+import { useMe } from '#mobile/platform/session';
+import { shareText } from '#mobile/platform/share';
+import { toastError } from '#mobile/platform/toast';
 import { ContactActions, OwnerActions } from './ProfileActions';
 import { ProfileDetails } from './ProfileDetails';
 import { ProfileHero } from './ProfileHero';
-import { useProfile, useProfilePreview } from './queries';
 import { SafetyMenu } from './SafetyMenu';
 import { TrustCard } from './TrustCard';
 

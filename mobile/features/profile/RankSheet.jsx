@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CIRCLE_POINTS, LOCAL_KM, LOCAL_POINTS, trustScore } from '../../../rules/trust.js';
+import { CIRCLE_POINTS, LOCAL_KM, LOCAL_POINTS, trustScore } from '#rules/trust.js';
 import {
   Badge,
   Button,
@@ -11,11 +11,11 @@ import {
   Sheet,
   Skeleton,
   Text,
-} from '../../components';
-import { itemsOf } from '../../hooks/usePagedQuery';
-import { useDistanceText } from '../places/useDistanceText';
-import { useRecommendations } from '../recommendations/queries';
-import { Recommender } from '../recommendations/Recommender';
+} from '#mobile/components';
+import { Recommender } from '#mobile/entities/person/Recommender';
+import { useDistanceText } from '#mobile/entities/place/useDistanceText';
+import { useRecommendations } from '#mobile/features/recommendations/queries';
+import { itemsOf } from '#mobile/hooks/usePagedQuery';
 
 function Addend({ icon, title, count, points }) {
   const { t } = useTranslation('profile');

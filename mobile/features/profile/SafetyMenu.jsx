@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SettingsRow, Sheet } from '../../components';
-import { ReportSheet } from '../safety/ReportSheet';
-import { useBlock } from '../safety/useBlock';
+import { SettingsRow, Sheet } from '#mobile/components';
+import { ReportSheet } from '#mobile/features/safety/ReportSheet';
+import { useBlock } from '#mobile/features/safety/useBlock';
 
 /** Reports a recommendation, or blocks its author. */
 export function SafetyMenu({ recommendation: { id, author }, onClose }) {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card } from '../../components';
-import { Excerpt } from './Excerpt';
+import { Button, Card } from '#mobile/components';
+import { Excerpt } from '#mobile/entities/professional/Excerpt';
+import { TrustLine } from '#mobile/entities/professional/TrustLine';
 import { RankSheet } from './RankSheet';
-import { TrustLine } from './TrustLine';
 
 /** Why to trust this professional, at a glance. Without `onRecommend` there is no such button. */
 export function TrustCard({ professional, onRecommend }) {

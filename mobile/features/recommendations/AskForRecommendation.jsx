@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Sheet, Text } from '../../components';
-import { LinkToShare } from '../../components/LinkToShare';
-import { usePublicUrl } from '../../hooks/useConfig';
+import { Sheet, Text } from '#mobile/components';
+import { LinkToShare } from '#mobile/components/LinkToShare';
+import { usePublicUrl } from '#mobile/hooks/useConfig';
 
 /** A link and QR code that take a client, through sign-up if need be, to the Recommend sheet. */
 export function AskForRecommendation({ slug, onClose }) {

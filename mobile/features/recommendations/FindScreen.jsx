@@ -2,12 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { limits } from '../../../rules/limits.js';
-import { Card, EmptyState, PagedList, Screen, SearchBox } from '../../components';
-import { useDebounced } from '../../hooks/useDebounced';
-import { useMe } from '../../platform/session';
-import { ProfessionalSummary } from '../profile/ProfessionalSummary';
-import { useOpenProfile, useProfessionalsNamed } from '../profile/queries';
+import { useDebounce } from 'use-debounce';
+import { limits } from '#rules/limits.js';
+import { Card, EmptyState, PagedList, Screen, SearchBox } from '#mobile/components';
+import { ProfessionalSummary } from '#mobile/entities/professional/ProfessionalSummary';
+import { useOpenProfile, useProfessionalsNamed } from '#mobile/entities/professional/queries';
+import { useMe } from '#mobile/platform/session';
 import { useInviteProfessional } from './useInviteProfessional';
 
 /** Finds a published professional by name, to recommend them. Unlike the feed it ranks nobody. */
@@ -17,7 +17,7 @@ export function FindScreen() {
   // Whoever brings a name from Home's search is looking for that person, not yet recommending.
   const { name: sought } = useLocalSearchParams();
   const [typed, setTyped] = useState(sought ?? '');
-  const settled = useDebounced(typed.trim());
+  const [settled] = useDebounce(typed.trim(), 250);
   const name = settled.length >= limits.shortestNameSearch ? settled : '';
   const query = useProfessionalsNamed(name);
   const openProfile = useOpenProfile();

@@ -9,10 +9,10 @@ import {
   SettingsRow,
   Tappable,
   Text,
-} from '../../components';
-import { itemsOf } from '../../hooks/usePagedQuery';
-import { categoryName } from '../profile/category';
-import { useOpenProfile } from '../profile/queries';
+} from '#mobile/components';
+import { categoryName } from '#mobile/entities/category/category';
+import { useOpenProfile } from '#mobile/entities/professional/queries';
+import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { OwnRecommendation } from './OwnRecommendation';
 import { useMyRecommendations } from './queries';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Button, Card, Text } from '../../components';
-import { confirm } from '../../platform/dialog';
-import { toast, toastError } from '../../platform/toast';
-import { PhoneSheet } from '../settings/PhoneSheet';
+import { Badge, Button, Card, Text } from '#mobile/components';
+import { PhoneSheet } from '#mobile/features/settings/PhoneSheet';
+import { confirm } from '#mobile/platform/dialog';
+import { toast, toastError } from '#mobile/platform/toast';
 import { PendingReasons } from './PendingReasons';
 import { useWithdraw } from './queries';
 import { RecommendationText } from './RecommendationText';

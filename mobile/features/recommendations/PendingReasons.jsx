@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Notice, Text } from '../../components';
-import { formatDate } from '../../platform/dates';
+import { Notice, Text } from '#mobile/components';
+import { formatDate } from '#mobile/platform/dates';
 
 /** What a pending recommendation still waits for, and until when. */
 export function PendingReasons({ recommendation }) {

@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { recommendationInput } from '../../../rules/input/recommendation.js';
-import { limits } from '../../../rules/limits.js';
-import { spamReason } from '../../../rules/spam.js';
-import { Button, Chip, Notice, Sheet, SwitchRow, Text } from '../../components';
-import { FieldError, FormError, FormField } from '../../components/TextField';
-import { useDebounced } from '../../hooks/useDebounced';
-import { useZodForm } from '../../hooks/useZodForm';
-import { haptics } from '../../platform/haptics';
-import { toast } from '../../platform/toast';
+import { useDebounce } from 'use-debounce';
+import { recommendationInput } from '#rules/input/recommendation.js';
+import { limits } from '#rules/limits.js';
+import { spamReason } from '#rules/spam.js';
+import { Button, Chip, Notice, Sheet, SwitchRow, Text } from '#mobile/components';
+import { FieldError, FormError, FormField } from '#mobile/components/TextField';
+import { useZodForm } from '#mobile/hooks/useZodForm';
+import { haptics } from '#mobile/platform/haptics';
+import { toast } from '#mobile/platform/toast';
 import { PendingReasons } from './PendingReasons';
 import { useRecommend } from './queries';
 
@@ -61,7 +61,7 @@ function HiredField({ control }) {
 /** Says before posting that a text would stay pending. */
 function SpamWarning({ control }) {
   const { t } = useTranslation('recommendations');
-  const text = useDebounced(useWatch({ control, name: 'text' }), 600);
+  const [text] = useDebounce(useWatch({ control, name: 'text' }), 600);
   const reason = text.trim().length >= limits.recommendationText.min && spamReason(text);
   return reason ? (
     <Notice tone="warning" icon="alert-circle" text={t(`waiting.text.${reason}`)} />

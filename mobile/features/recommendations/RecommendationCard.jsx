@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, IconButton } from '../../components';
+import { Card, IconButton } from '#mobile/components';
+import { Recommender } from '#mobile/entities/person/Recommender';
 import { RecommendationText } from './RecommendationText';
-import { Recommender } from './Recommender';
 
 export function RecommendationCard({ recommendation, onMenu }) {
   const { t } = useTranslation('recommendations');

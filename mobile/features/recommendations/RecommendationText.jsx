@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Text } from '../../components';
-import { formatDate } from '../../platform/dates';
+import { Badge, Text } from '#mobile/components';
+import { formatDate } from '#mobile/platform/dates';
 
 const evidenceIcons = { hired: 'checkmark', chatted: 'chatbubble', acceptedQuote: 'receipt' };
 

@@ -1,14 +1,16 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { api } from '../../platform/api';
-import { recommendationsKey, refreshTrust } from '../profile/queries';
+import { refreshTrust } from '#mobile/entities/trust/refresh';
+import { usePagedQuery } from '#mobile/hooks/usePagedQuery';
+import { api } from '#mobile/platform/api';
+
+const recommendationsKey = ['recommendations'];
 
 export const useRecommendations = (professionalId) =>
   usePagedQuery({
     queryKey: [...recommendationsKey, 'of', professionalId],
     path: `/professionals/${professionalId}/recommendations`,
     refetchOnMount: 'always',
-    meta: { persist: true },
+    meta: { persist: true, followsTrust: true },
   });
 
 export const useMyRecommendations = () =>
@@ -16,7 +18,7 @@ export const useMyRecommendations = () =>
     queryKey: [...recommendationsKey, 'mine'],
     path: '/me/recommendations',
     refetchOnMount: 'always',
-    meta: { persist: true },
+    meta: { persist: true, followsTrust: true },
   });
 
 export const useTrustedBy = (personId) =>
@@ -24,6 +26,7 @@ export const useTrustedBy = (personId) =>
     queryKey: [...recommendationsKey, 'by', personId],
     path: `/people/${encodeURIComponent(personId)}/trusted`,
     refetchOnMount: 'always',
+    meta: { followsTrust: true },
   });
 
 function useTrustMutation(mutationFn) {

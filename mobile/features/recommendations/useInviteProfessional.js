@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { usePublicUrl } from '../../hooks/useConfig';
-import { shareText } from '../../platform/share';
+import { usePublicUrl } from '#mobile/hooks/useConfig';
+import { shareText } from '#mobile/platform/share';
 
 /** The props of a button that shares a link to the profile editor, which survives signing up. */
 export function useInviteProfessional() {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, PagedList, Screen } from '../../components';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { PersonRow } from '../circle/PersonRow';
+import { Button, EmptyState, PagedList, Screen } from '#mobile/components';
+import { PersonRow } from '#mobile/entities/person/PersonRow';
+import { usePagedQuery } from '#mobile/hooks/usePagedQuery';
 import { useBlock } from './useBlock';
 
 export function BlockedScreen() {

@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { reportInput, reportReasons } from '../../../rules/input/report.js';
-import { limits } from '../../../rules/limits.js';
-import { Button, RadioList, Sheet, Text } from '../../components';
-import { FieldError, FormError, FormField } from '../../components/TextField';
-import { useZodForm } from '../../hooks/useZodForm';
-import { api } from '../../platform/api';
-import { toast } from '../../platform/toast';
+import { reportInput, reportReasons } from '#rules/input/report.js';
+import { limits } from '#rules/limits.js';
+import { Button, RadioList, Sheet, Text } from '#mobile/components';
+import { FieldError, FormError, FormField } from '#mobile/components/TextField';
+import { useZodForm } from '#mobile/hooks/useZodForm';
+import { api } from '#mobile/platform/api';
+import { toast } from '#mobile/platform/toast';
 
 function ReportForm({ target, onClose }) {
   const { t } = useTranslation('safety');

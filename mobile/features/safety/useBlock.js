@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../platform/api';
-import { confirm } from '../../platform/dialog';
-import { toast, toastError } from '../../platform/toast';
+import { api } from '#mobile/platform/api';
+import { confirm } from '#mobile/platform/dialog';
+import { toast, toastError } from '#mobile/platform/toast';
 
 /** `block(person)` asks first. It and `unblock(person)` resolve to whether it was done. */
 export function useBlock() {

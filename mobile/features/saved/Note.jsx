@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { savedNoteInput } from '../../../rules/input/saved.js';
-import { limits } from '../../../rules/limits.js';
-import { Button, Icon, Tappable, Text } from '../../components';
-import { FormError, FormField } from '../../components/TextField';
-import { useZodForm } from '../../hooks/useZodForm';
-import { useSavedActions } from './useSavedActions';
+import { savedNoteInput } from '#rules/input/saved.js';
+import { limits } from '#rules/limits.js';
+import { Button, Icon, Tappable, Text } from '#mobile/components';
+import { FormError, FormField } from '#mobile/components/TextField';
+import { useSavedActions } from '#mobile/entities/saved/useSavedActions';
+import { useZodForm } from '#mobile/hooks/useZodForm';
 
 function NoteForm({ row, draft, onDraft, onClose }) {
   const { t } = useTranslation('saved');

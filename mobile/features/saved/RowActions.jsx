@@ -1,10 +1,10 @@
 import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton } from '../../components';
-import { openMap } from '../../platform/open-map';
-import { toast } from '../../platform/toast';
-import { useOpenConversation } from '../chat/useOpenConversation';
+import { Button, IconButton } from '#mobile/components';
+import { useOpenConversation } from '#mobile/features/chat/useOpenConversation';
+import { openMap } from '#mobile/platform/open-map';
+import { toast } from '#mobile/platform/toast';
 import { shareProfessionals } from './share';
 
 export function RowActions({ professional }) {

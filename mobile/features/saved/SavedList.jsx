@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { groupSaved } from '../../../rules/saved-search.js';
-import { PagedList, SectionLabel } from '../../components';
-import { categoryName } from '../profile/category';
+import { PagedList, SectionLabel } from '#mobile/components';
+import { categoryName } from '#mobile/entities/category/category';
+import { groupSaved } from './saved-search.js';
 import { PickableRow, SavedRow } from './SavedRow';
 
 const isHeading = (item) => item.professionalId === undefined;

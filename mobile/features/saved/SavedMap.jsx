@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useBottomSpace } from '../../hooks/useBottomSpace';
-import { ResultsMap } from '../map/ResultsMap';
-import { useHome } from '../places/useHome';
+import { useHome } from '#mobile/entities/place/useHome';
+import { ResultsMap } from '#mobile/features/map/ResultsMap';
+import { useBottomSpace } from '#mobile/hooks/useBottomSpace';
 
 // Every pin is on the device already, so moving the map needs nothing loaded.
 const ignoreBounds = () => {};

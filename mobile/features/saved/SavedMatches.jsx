@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { searchSaved, sortSaved } from '../../../rules/saved-search.js';
-import { Avatar, Card, Icon, Tappable, Text } from '../../components';
-import { categoryName } from '../profile/category';
-import { useOpenProfile } from '../profile/queries';
-import { useSaved } from './queries';
+import { Avatar, Card, Icon, Tappable, Text } from '#mobile/components';
+import { categoryName } from '#mobile/entities/category/category';
+import { useOpenProfile } from '#mobile/entities/professional/queries';
+import { useSaved } from '#mobile/entities/saved/queries';
+import { searchSaved, sortSaved } from './saved-search.js';
 
 const SHOWN = 3;
 

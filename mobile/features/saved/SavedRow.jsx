@@ -2,15 +2,15 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Avatar, Badge, Card, Icon, IconButton, Tappable, Text } from '../../components';
-import { useDistanceText } from '../places/useDistanceText';
-import { categoryName } from '../profile/category';
-import { useOpenProfile } from '../profile/queries';
-import { TrustLine } from '../profile/TrustLine';
+import { Avatar, Badge, Card, Icon, IconButton, Tappable, Text } from '#mobile/components';
+import { categoryName } from '#mobile/entities/category/category';
+import { useDistanceText } from '#mobile/entities/place/useDistanceText';
+import { useOpenProfile } from '#mobile/entities/professional/queries';
+import { TrustLine } from '#mobile/entities/professional/TrustLine';
+import { useSavedActions } from '#mobile/entities/saved/useSavedActions';
 import { Note } from './Note';
 import { RowActions } from './RowActions';
 import { SwipeToRemove } from './SwipeToRemove';
-import { useSavedActions } from './useSavedActions';
 
 function Summary({ row: { professional, available }, name }) {
   const { t } = useTranslation('saved');

@@ -4,7 +4,6 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStore } from 'zustand';
-import { prepareSearch, savedOrders, searchSaved, sortSaved } from '../../../rules/saved-search.js';
 import {
   Button,
   Chip,
@@ -14,9 +13,10 @@ import {
   Notice,
   Screen,
   SearchBox,
-} from '../../components';
-import { toast } from '../../platform/toast';
-import { savedQuery, useSaved } from './queries';
+} from '#mobile/components';
+import { savedQuery, useSaved } from '#mobile/entities/saved/queries';
+import { toast } from '#mobile/platform/toast';
+import { prepareSearch, savedOrders, searchSaved, sortSaved } from './saved-search.js';
 import { SavedList } from './SavedList';
 import { SavedMap } from './SavedMap';
 import { MOST_SHARED_AT_ONCE, shareProfessionals } from './share';

@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
-import { Icon, Text } from '../../components';
+import { Icon, Text } from '#mobile/components';
 
 const SWIPE_TO_REMOVE = 110;
 

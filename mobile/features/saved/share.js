@@ -1,6 +1,6 @@
-import { i18n } from '../../platform/i18n';
-import { shareText } from '../../platform/share';
-import { categoryName } from '../profile/category';
+import { categoryName } from '#mobile/entities/category/category';
+import { i18n } from '#mobile/platform/i18n';
+import { shareText } from '#mobile/platform/share';
 
 export const MOST_SHARED_AT_ONCE = 10;
 

@@ -1,10 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { registerOutboxHandler } from '../../platform/outbox';
-import { useAccount } from '../../platform/session-state';
-import { useSocketEvent } from '../../platform/socket';
-import { toast } from '../../platform/toast';
-import { SAVED_CHANGE, savedQuery } from './queries';
+import { events } from '#rules/events.js';
+import { SAVED_CHANGE, savedQuery } from '#mobile/entities/saved/queries';
+import { useAccount } from '#mobile/platform/session-state';
+import { useSocketEvent } from '#mobile/platform/socket';
+import { toast } from '#mobile/platform/toast';
 
 const { queryKey } = savedQuery;
 
@@ -53,7 +53,7 @@ function onRefused({ id, refusal }, { outbox }) {
   toast(refusal.message);
 }
 
-registerOutboxHandler(SAVED_CHANGE, { send, onRefused });
+export const savedHandler = { send, onRefused };
 
 /** Keeps Saved loaded, and in step with the user's other devices, whichever screen is open. */
 export function useSavedSync() {
@@ -64,5 +64,5 @@ export function useSavedSync() {
   useEffect(() => {
     for (const { id } of outbox.entries().filter(isSetAside)) outbox.retry(id);
   }, [outbox, dataUpdatedAt]);
-  useSocketEvent('saved:changed', (change) => storeRow(queryClient, change));
+  useSocketEvent(events.savedChanged, (change) => storeRow(queryClient, change));
 }

@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { Icon, Screen, SettingsRow } from '../../components';
-import { toastError } from '../../platform/toast';
+import { Icon, Screen, SettingsRow } from '#mobile/components';
+import { toastError } from '#mobile/platform/toast';
 
 const credits = [
   { name: 'GeoNames', icon: 'location', url: 'https://www.geonames.org' },

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { limits } from '../../../rules/limits.js';
-import { Button, Card, Facts, Notice, Screen } from '../../components';
-import { api } from '../../platform/api';
-import { errorMessage } from '../../platform/api-error';
-import { confirm } from '../../platform/dialog';
-import { confirmLosingUnsent, endSession, useMe } from '../../platform/session';
+import { limits } from '#rules/limits.js';
+import { Button, Card, Facts, Notice, Screen } from '#mobile/components';
+import { api } from '#mobile/platform/api';
+import { errorMessage } from '#mobile/platform/api-error';
+import { confirm } from '#mobile/platform/dialog';
+import { confirmLosingUnsent, endSession, useMe } from '#mobile/platform/session';
 
 const icons = { hidden: 'eye-off', erased: 'trash', chats: 'chatbubbles' };
 

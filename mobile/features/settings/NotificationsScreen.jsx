@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Card, Screen, SwitchRow, Text } from '../../components';
-import { useMe } from '../../platform/session';
-import { toastError } from '../../platform/toast';
-import { kindIcons } from '../notifications/kind-icons';
+import { Card, Screen, SwitchRow, Text } from '#mobile/components';
+import { kindIcons } from '#mobile/features/notifications/kind-icons';
+import { useMe } from '#mobile/platform/session';
+import { toastError } from '#mobile/platform/toast';
 import { changeMe } from './account';
 
 function NotificationSwitch({ kind }) {

@@ -1,14 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requestPhoneCodeInput } from '../../../rules/input/account.js';
-import { Sheet, Text } from '../../components';
-import { api } from '../../platform/api';
-import { setMe, useMe } from '../../platform/session';
-import { toast } from '../../platform/toast';
-import { refreshTrust } from '../profile/queries';
-import { CodeForm } from '../sign-in/CodeForm';
-import { IdentifierForm } from '../sign-in/IdentifierForm';
+import { requestPhoneCodeInput } from '#rules/input/account.js';
+import { Sheet, Text } from '#mobile/components';
+import { refreshTrust } from '#mobile/entities/trust/refresh';
+import { CodeForm } from '#mobile/features/sign-in/CodeForm';
+import { IdentifierForm } from '#mobile/features/sign-in/IdentifierForm';
+import { api } from '#mobile/platform/api';
+import { setMe, useMe } from '#mobile/platform/session';
+import { toast } from '#mobile/platform/toast';
 
 export function PhoneSheet({ onClose }) {
   const { t } = useTranslation('settings');

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Button, Icon, Tappable } from '../../components';
-import { FieldError } from '../../components/TextField';
-import { errorMessage } from '../../platform/api-error';
-import { useMe } from '../../platform/session';
-import { usePhotoUpload } from '../media/usePhotoUpload';
+import { Avatar, Button, Icon, Tappable } from '#mobile/components';
+import { FieldError } from '#mobile/components/TextField';
+import { usePhotoUpload } from '#mobile/features/media/usePhotoUpload';
+import { errorMessage } from '#mobile/platform/api-error';
+import { useMe } from '#mobile/platform/session';
 import { changeMe } from './account';
 
 /** The user's photo. A change is saved at once. */

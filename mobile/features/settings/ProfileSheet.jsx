@@ -1,15 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { nameInput } from '../../../rules/input/account.js';
-import { limits } from '../../../rules/limits.js';
-import { Button, Sheet } from '../../components';
-import { FormError, FormField } from '../../components/TextField';
-import { useZodForm } from '../../hooks/useZodForm';
-import { useMe } from '../../platform/session';
-import { PlaceField } from '../places/PlaceField';
-import { useHome } from '../places/useHome';
-import { refreshTrust } from '../profile/queries';
+import { nameInput } from '#rules/input/account.js';
+import { limits } from '#rules/limits.js';
+import { Button, Sheet } from '#mobile/components';
+import { FormError, FormField } from '#mobile/components/TextField';
+import { useHome } from '#mobile/entities/place/useHome';
+import { refreshTrust } from '#mobile/entities/trust/refresh';
+import { PlaceField } from '#mobile/features/places/PlaceField';
+import { useZodForm } from '#mobile/hooks/useZodForm';
+import { useMe } from '#mobile/platform/session';
 import { changeMe, homeFields } from './account';
 import { PhotoField } from './PhotoField';
 

@@ -2,9 +2,17 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Card, IconDisc, Screen, SectionLabel, SettingsRow, Text } from '../../components';
-import { signOut, useMe } from '../../platform/session';
-import { LanguageSheet } from './LanguageSheet';
+import {
+  Avatar,
+  Card,
+  IconDisc,
+  Screen,
+  SectionLabel,
+  SettingsRow,
+  Text,
+} from '#mobile/components';
+import { LanguageSheet } from '#mobile/features/language/LanguageSheet';
+import { signOut, useMe } from '#mobile/platform/session';
 import { PhoneSheet } from './PhoneSheet';
 import { ProfileSheet } from './ProfileSheet';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { limits } from '../../../rules/limits.js';
-import { LOCAL_KM } from '../../../rules/trust.js';
-import { Card, Facts, Screen } from '../../components';
+import { limits } from '#rules/limits.js';
+import { LOCAL_KM } from '#rules/trust.js';
+import { Card, Facts, Screen } from '#mobile/components';
 
 const icons = {
   identifier: 'key',

@@ -1,5 +1,5 @@
-import { api } from '../../platform/api';
-import { setMe } from '../../platform/session';
+import { api } from '#mobile/platform/api';
+import { setMe } from '#mobile/platform/session';
 
 export const changeMe = async (changes) => setMe(await api.patch('/me', changes));
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, Screen } from '../../components';
+import { EmptyState, Screen } from '#mobile/components';
 
 export function CrashScreen({ retry }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { FloatingTabBar } from '../../components/TabBar';
-import { tabs } from '../../constants/tabs';
-import { FloatingTabsContext } from '../../hooks/useBottomSpace';
-import { useWide } from '../../hooks/useWide';
+import { FloatingTabBar } from '#mobile/components/TabBar';
+import { tabs } from '#mobile/constants/tabs';
+import { FloatingTabsContext } from '#mobile/hooks/useBottomSpace';
+import { useWide } from '#mobile/hooks/useWide';
 import { WhileFocused } from './WhileFocused';
 import { useTabCounts } from './useTabCounts';
 

@@ -1,7 +1,7 @@
 import { router, useIsFocused, useUnstableGlobalHref } from 'expo-router';
 import { Fragment, useEffect, useState } from 'react';
-import { useSession } from '../../platform/session';
-import { readJson, removeKeys, writeJson } from '../../platform/storage';
+import { useSession } from '#mobile/platform/session';
+import { readJson, removeKeys, writeJson } from '#mobile/platform/storage';
 
 // Stored, because fetching the sign-in code from another app may cost this one its process.
 const WANTED_LINK_KEY = 'wanted-link';

@@ -1,12 +1,23 @@
-// Features register their outbox handlers on import, so unsent changes go out from any screen.
-import { useLiveChat } from '../chat/useLiveChat';
-import { useLiveCircle } from '../circle/queries';
-import { useLiveTrust } from '../home/useLiveTrust';
-import { Banners } from '../notifications/Banners';
-import { useSavedSync } from '../saved/sync';
+import { useEffect } from 'react';
+import { useLiveChat } from '#mobile/features/chat/useLiveChat';
+import { useLiveCircle } from '#mobile/features/circle/queries';
+import { useLiveTrust } from '#mobile/features/home/useLiveTrust';
+import { Banners } from '#mobile/features/notifications/Banners';
+import { useSavedSync } from '#mobile/features/saved/sync';
+import { i18n } from '#mobile/platform/i18n';
+import { useAccount } from '#mobile/platform/session';
+import { toast } from '#mobile/platform/toast';
+
+function useUnknownChangesNotice() {
+  const { length: count } = useAccount().outbox.unknown;
+  useEffect(() => {
+    if (count > 0) toast(i18n.t('unsent.unknown', { count }));
+  }, [count]);
+}
 
 /** What runs on every screen while somebody is signed in. */
 export function SignedInServices() {
+  useUnknownChangesNotice();
   useSavedSync();
   useLiveTrust();
   useLiveCircle();

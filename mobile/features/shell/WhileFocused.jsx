@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { Platform, View } from 'react-native';
-import { useFocusReturn } from '../../hooks/useFocusReturn';
+import { useFocusReturn } from '#mobile/hooks/useFocusReturn';
 
 /** In a browser a screen that was left stays in the page, where the keyboard would still reach it. */
 export function WhileFocused({ children }) {

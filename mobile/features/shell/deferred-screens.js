@@ -1,25 +1,25 @@
 // Every screen but Home. In a browser they arrive together, as one script: with a script for each
 // route, all that two of them share would have to load before Home.
-export { ChatsScreen } from '../chat/ChatsScreen';
-export { ConversationScreen } from '../chat/ConversationScreen';
-export { CircleScreen } from '../circle/CircleScreen';
-export { InvitationScreen } from '../circle/InvitationScreen';
-export { EditorScreen } from '../editor/EditorScreen';
-export { OnboardingScreen } from '../onboarding/OnboardingScreen';
-export { PlansScreen } from '../plans/PlansScreen';
-export { ProfileScreen } from '../profile/ProfileScreen';
-export { FindScreen } from '../recommendations/FindScreen';
-export { MyRecommendationsScreen } from '../recommendations/MyRecommendationsScreen';
-export { PersonScreen } from '../recommendations/PersonScreen';
-export { BlockedScreen } from '../safety/BlockedScreen';
-export { SavedScreen } from '../saved/SavedScreen';
-export { CreditsScreen } from '../settings/CreditsScreen';
-export { DeleteAccountScreen } from '../settings/DeleteAccountScreen';
-export { NotificationsScreen } from '../settings/NotificationsScreen';
-export { SettingsScreen } from '../settings/SettingsScreen';
-export { YourDataScreen } from '../settings/YourDataScreen';
-export { DeletionStatusScreen } from '../sign-in/DeletionStatusScreen';
-export { WelcomeScreen } from '../sign-in/WelcomeScreen';
+export { ChatsScreen } from '#mobile/features/chat/ChatsScreen';
+export { ConversationScreen } from '#mobile/features/chat/ConversationScreen';
+export { CircleScreen } from '#mobile/features/circle/CircleScreen';
+export { InvitationScreen } from '#mobile/features/circle/InvitationScreen';
+export { EditorScreen } from '#mobile/features/editor/EditorScreen';
+export { OnboardingScreen } from '#mobile/features/onboarding/OnboardingScreen';
+export { PlansScreen } from '#mobile/features/plans/PlansScreen';
+export { ProfileScreen } from '#mobile/features/profile/ProfileScreen';
+export { FindScreen } from '#mobile/features/recommendations/FindScreen';
+export { MyRecommendationsScreen } from '#mobile/features/recommendations/MyRecommendationsScreen';
+export { PersonScreen } from '#mobile/features/person/PersonScreen';
+export { BlockedScreen } from '#mobile/features/safety/BlockedScreen';
+export { SavedScreen } from '#mobile/features/saved/SavedScreen';
+export { CreditsScreen } from '#mobile/features/settings/CreditsScreen';
+export { DeleteAccountScreen } from '#mobile/features/settings/DeleteAccountScreen';
+export { NotificationsScreen } from '#mobile/features/settings/NotificationsScreen';
+export { SettingsScreen } from '#mobile/features/settings/SettingsScreen';
+export { YourDataScreen } from '#mobile/features/settings/YourDataScreen';
+export { DeletionStatusScreen } from '#mobile/features/sign-in/DeletionStatusScreen';
+export { WelcomeScreen } from '#mobile/features/sign-in/WelcomeScreen';
 
 // Part of Home, but it brings the search vocabulary, which only a search needs.
-export { SavedMatches } from '../saved/SavedMatches';
+export { SavedMatches } from '#mobile/features/saved/SavedMatches';

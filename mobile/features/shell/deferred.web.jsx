@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { ErrorState } from '../../components';
-import { localError } from '../../platform/api-error';
-import { useOffline } from '../../platform/reachability';
+import { ErrorState } from '#mobile/components';
+import { localError } from '#mobile/platform/api-error';
+import { useOffline } from '#mobile/platform/reachability';
 
 const useDeferred = create(() => ({ screens: null, failed: false }));
 

@@ -1,4 +1,4 @@
-import { useUnreadCount } from '../chat/useUnreadCount';
-import { useIncomingCount } from '../circle/queries';
+import { useUnreadCount } from '#mobile/features/chat/useUnreadCount';
+import { useIncomingCount } from '#mobile/features/circle/queries';
 
 export const useTabCounts = () => ({ chats: useUnreadCount(), circle: useIncomingCount() });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { shadows } from '../../../rules/tokens.js';
-import { Icon, IconDisc, Text } from '../../components';
+import { shadows } from '#rules/tokens.js';
+import { Icon, IconDisc, Text } from '#mobile/components';
 
 // You in the middle, friends on the inner ring, and the trades they trust on the outer ones.
 const rings = [56, 104, 148, 196, 244];

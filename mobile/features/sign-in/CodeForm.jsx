@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatIdentifier } from '../../../rules/identifier.js';
-import { codeInput } from '../../../rules/input/account.js';
-import { Button, Notice, Text } from '../../components';
-import { FormError, FormField } from '../../components/TextField';
-import { useConfig } from '../../hooks/useConfig';
-import { useZodForm } from '../../hooks/useZodForm';
-import { errorMessage } from '../../platform/api-error';
+import { formatIdentifier } from '#rules/identifier.js';
+import { codeInput } from '#rules/input/account.js';
+import { Button, Notice, Text } from '#mobile/components';
+import { FormError, FormField } from '#mobile/components/TextField';
+import { useConfig } from '#mobile/hooks/useConfig';
+import { useZodForm } from '#mobile/hooks/useZodForm';
+import { errorMessage } from '#mobile/platform/api-error';
 
 const digits = { textAlign: 'center', fontSize: 22, fontWeight: '600', letterSpacing: 8 };
 

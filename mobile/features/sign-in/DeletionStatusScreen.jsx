@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, EmptyState, Fact, Screen, Wordmark } from '../../components';
-import { formatDate } from '../../platform/dates';
-import { endSession, useSession } from '../../platform/session';
+import { Button, Card, EmptyState, Fact, Screen, Wordmark } from '#mobile/components';
+import { formatDate } from '#mobile/platform/dates';
+import { endSession, useSession } from '#mobile/platform/session';
 
 export function DeletionStatusScreen() {
   const { t } = useTranslation('sign-in', { keyPrefix: 'deletion' });

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Button } from '../../components';
-import { FormError, FormField } from '../../components/TextField';
-import { useZodForm } from '../../hooks/useZodForm';
-import { deviceRegion } from '../../platform/i18n';
+import { Button } from '#mobile/components';
+import { FormError, FormField } from '#mobile/components/TextField';
+import { useZodForm } from '#mobile/hooks/useZodForm';
+import { deviceRegion } from '#mobile/platform/i18n';
 
 const keyboards = {
   identifier: { inputMode: 'email' },

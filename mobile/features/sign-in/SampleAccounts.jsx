@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Badge, Card, IconDisc, Notice, Tappable, Text } from '../../components';
-import { useColors } from '../../hooks/useColors';
-import { errorMessage } from '../../platform/api-error';
+import { Badge, Card, IconDisc, Notice, Tappable, Text } from '#mobile/components';
+import { useColors } from '#mobile/hooks/useColors';
+import { errorMessage } from '#mobile/platform/api-error';
 
 const icons = { seeker: 'search', professional: 'hammer', newcomer: 'sparkles' };
 

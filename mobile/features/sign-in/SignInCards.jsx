@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatIdentifier } from '../../../rules/identifier.js';
-import { requestCodeInput } from '../../../rules/input/account.js';
-import { Card, Notice, Text } from '../../components';
-import { useConfig } from '../../hooks/useConfig';
-import { useSession } from '../../platform/session';
+import { formatIdentifier } from '#rules/identifier.js';
+import { requestCodeInput } from '#rules/input/account.js';
+import { Card, Notice, Text } from '#mobile/components';
+import { useConfig } from '#mobile/hooks/useConfig';
+import { useSession } from '#mobile/platform/session';
 import { requestCode, signInWithCode } from './calls';
 import { CodeForm } from './CodeForm';
 import { IdentifierForm } from './IdentifierForm';

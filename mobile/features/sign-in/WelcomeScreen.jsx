@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Facts, Screen, Text, Wordmark } from '../../components';
-import { useWide } from '../../hooks/useWide';
-import { LanguageButton } from '../settings/LanguageSheet';
+import { Facts, Screen, Text, Wordmark } from '#mobile/components';
+import { LanguageButton } from '#mobile/features/language/LanguageSheet';
+import { useWide } from '#mobile/hooks/useWide';
 import { CirclePicture } from './CirclePicture';
 import { SignInCards } from './SignInCards';
 

@@ -1,5 +1,5 @@
-import { api } from '../../platform/api';
-import { signIn } from '../../platform/session';
+import { api } from '#mobile/platform/api';
+import { signIn } from '#mobile/platform/session';
 
 export const requestCode = (identifier) => api.post('/auth/request-code', { identifier });
 

@@ -6,8 +6,8 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
-import { currentAccount, useSession } from '../../platform/session-state';
-import { clearTokens, writeTokens } from '../../platform/token-store';
+import { currentAccount, useSession } from '#mobile/platform/session-state';
+import { clearTokens, writeTokens } from '#mobile/platform/token-store';
 
 const routes = getMockContext(path.join(__dirname, '../../app'));
 let running = null;

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import fc from 'fast-check';
-import { deliverMessage } from '#rules/message-delivery.js';
-import { createOutbox } from '#rules/outbox.js';
+import { deliverMessage } from '#mobile/features/chat/message-delivery.js';
+import { createOutbox } from '#mobile/platform/outbox-queue.js';
 import { MINUTE } from '#rules/time.js';
-import { catchUp, hasGap, syncedSeq, withMessages } from '#rules/transcript.js';
+import { catchUp, hasGap, syncedSeq, withMessages } from '#mobile/features/chat/transcript.js';
 import { openSocket, startChat } from '#server/testing/chat.js';
 import { startTestServer } from '#server/testing/server.js';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { limits } from '#rules/limits.js';
-import { isRefusal } from '#rules/retry.js';
+import { isRefusal } from '#mobile/platform/retry.js';
 import { DAY, MINUTE } from '#rules/time.js';
 import { listenAs, startChat } from '#server/testing/chat.js';
 import { fileForm, pdf } from '#server/testing/files.js';

@@ -1,5 +1,5 @@
 import * as L from 'leaflet';
-import { fontFamily } from '../../../../rules/tokens.js';
+import { fontFamily } from '#rules/tokens.js';
 
 const KM_PER_DEGREE = 111.195;
 const LETTER_WIDTH = 6.5;

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Sheet, Tappable } from '#mobile/components';
+import { openFriend, Recommender } from './Recommender';
+
+export function Faces({ people }) {
+  return (
+    <View className="flex-row pl-2">
+      {people.map((person) => (
+        <View key={person.id} className="-ml-2.5 rounded-full border-2 border-card">
+          <Avatar name={person.displayName} photoUrl={person.photoUrl} size={24} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Leads to everyone a friend trusts. Faces are too small to tap apart, so several ask whose. */
+export function FriendFaces({ friends }) {
+  const { t } = useTranslation('profile');
+  // A copy, since a recycling list may give this row to another card while the sheet is open.
+  const [choices, setChoices] = useState(null);
+  const close = () => setChoices(null);
+  const isOne = friends.length === 1;
+  return (
+    <>
+      <Tappable
+        label={isOne ? t('faces.one', { name: friends[0].displayName }) : t('faces.several')}
+        onPress={() => (isOne ? openFriend(friends[0]) : setChoices(friends))}
+        className="-ml-2.5 min-h-touch justify-center pl-2.5 pr-2"
+      >
+        <Faces people={friends} />
+      </Tappable>
+      {choices && (
+        <Sheet title={t('faces.several')} onClose={close}>
+          {choices.map((friend) => (
+            <View key={friend.id} className="flex-row">
+              <Recommender recommendation={{ ...friend, author: friend }} onLeave={close} />
+            </View>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatPrice } from '#rules/money.js';
+import { Avatar, Text } from '#mobile/components';
+import { categoryName } from '#mobile/entities/category/category';
+import { CoverageNote } from '#mobile/entities/place/CoverageNote';
+import { shortName } from '#mobile/entities/place/short-name';
+import { useDistanceText } from '#mobile/entities/place/useDistanceText';
+import { currentLocale } from '#mobile/platform/i18n';
+
+/** The top of a card: photo, name, category, distance, lowest price and coverage. */
+export function ProfessionalSummary({ professional, showArea = false }) {
+  useTranslation();
+  const distanceText = useDistanceText();
+  const { displayName, photoUrl, category, areaLabel, distanceKm, lowestPrice, covers } =
+    professional;
+  const area = showArea && shortName({ label: areaLabel });
+  const facts = [categoryName(category), area, distanceText(distanceKm)];
+  return (
+    <View className="flex-row gap-3">
+      <Avatar square size={60} name={displayName} photoUrl={photoUrl} />
+      <View className="flex-1">
+        <Text variant="name" numberOfLines={2} className="pr-9" testID="professional-name">
+          {displayName}
+        </Text>
+        <Text variant="secondary" className="pr-6">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-3 pt-0.5">
+          {lowestPrice && <Text variant="label">{formatPrice(lowestPrice, currentLocale())}</Text>}
+          <CoverageNote covers={covers} />
+        </View>
+      </View>
+    </View>
+  );
+}

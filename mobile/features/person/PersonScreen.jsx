@@ -1,0 +1,83 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Avatar,
+  EmptyState,
+  Icon,
+  PagedList,
+  Screen,
+  SectionLabel,
+  Text,
+} from '#mobile/components';
+import { categoryIcon, categoryName } from '#mobile/entities/category/category';
+import { Excerpt } from '#mobile/entities/professional/Excerpt';
+import { ProfessionalCard } from '#mobile/entities/professional/ProfessionalCard';
+import { useTrustedBy } from '#mobile/features/recommendations/queries';
+import { itemsOf } from '#mobile/hooks/usePagedQuery';
+import { isRefusal } from '#mobile/platform/api-error';
+import { formatDate } from '#mobile/platform/dates';
+
+function Introduction({ person }) {
+  const { t } = useTranslation('recommendations');
+  return (
+    <View className="flex-row items-center gap-4">
+      <Avatar size={64} name={person.displayName} photoUrl={person.photoUrl} />
+      <View className="flex-1">
+        <Text variant="title">{person.displayName}</Text>
+        <Text variant="secondary">{t('person.subtitle')}</Text>
+      </View>
+    </View>
+  );
+}
+
+function Trusted({
+  recommendation: { professional, text, serviceName, createdAt },
+  startsCategory,
+}) {
+  return (
+    <View className="gap-2">
+      {startsCategory && (
+        <View className="flex-row items-end gap-1 pl-1">
+          <Icon name={categoryIcon(professional.category)} size={18} tone="brand" />
+          <SectionLabel>{categoryName(professional.category)}</SectionLabel>
+        </View>
+      )}
+      <ProfessionalCard professional={professional}>
+        <Excerpt lines={6} caption={`${serviceName} · ${formatDate(createdAt)}`}>
+          {text}
+        </Excerpt>
+      </ProfessionalCard>
+    </View>
+  );
+}
+
+/** Everyone whom one friend recommends, by category. */
+export function PersonScreen() {
+  const { t } = useTranslation('recommendations');
+  const query = useTrustedBy(useLocalSearchParams().id);
+  const person = isRefusal(query.error) ? null : query.data?.pages[0].person;
+  const items = itemsOf(query.data);
+  return (
+    <Screen back updatedAt={query.dataUpdatedAt}>
+      <PagedList
+        query={query}
+        items={items}
+        header={person && <Introduction person={person} />}
+        renderItem={({ item, index }) => (
+          <Trusted
+            recommendation={item}
+            startsCategory={item.professional.category !== items[index - 1]?.professional.category}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="thumbs-up"
+            title={t('person.emptyTitle')}
+            text={t('person.emptyText')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

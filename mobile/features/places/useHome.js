@@ -1,7 +1,0 @@
-import { useMe } from '../../platform/session';
-
-/** The user's home as a place, or null until onboarding has set it. */
-export function useHome() {
-  const { homeLat: lat, homeLng: lng, homeLabel: label } = useMe();
-  return lat === null ? null : { lat, lng, label };
-}

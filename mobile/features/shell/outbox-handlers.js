@@ -1,0 +1,9 @@
+import { SAVED_CHANGE } from '#mobile/entities/saved/queries';
+import { MESSAGE, messageHandler } from '#mobile/features/chat/sending';
+import { savedHandler } from '#mobile/features/saved/sync';
+
+/** Who sends each kind of outbox entry. Devices store these names, so they never change. */
+export const outboxHandlers = {
+  [MESSAGE]: messageHandler,
+  [SAVED_CHANGE]: savedHandler,
+};

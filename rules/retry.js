@@ -1,7 +1,0 @@
-import { SECOND } from './time.js';
-
-/** The server understood and said no, so sending the same again will not help. */
-export const isRefusal = (error) =>
-  error?.status >= 400 && error.status < 500 && ![401, 408, 429].includes(error.status);
-
-export const retryDelay = (failures) => Math.min(15 * SECOND, SECOND * 1.5 ** failures);
