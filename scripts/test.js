@@ -28,6 +28,7 @@ async function nodeTests(files, report, env) {
     [
       // Optimising the embedded database's code costs a short test more than it saves.
       '--wasm-tiering-budget=100000000',
+      '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
       ...['--test', `--test-concurrency=${workers}`, `--test-timeout=${FILE_TIMEOUT_MS}`],
       ...['--test-reporter=spec', '--test-reporter-destination=stdout'],
       ...['--test-reporter=tap', `--test-reporter-destination=${report}`],

@@ -1,5 +1,5 @@
 // Runs before anything is installed, so it imports nothing but Node's own modules.
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import { mobile, root, run } from './programs.js';
 
@@ -36,8 +36,19 @@ async function install(folder, dev) {
   await run([npm, ...command, ...flags, ...undone], { cwd: folder, stdio });
 }
 
+// Node reads an alias only inside its package, so the app's plain modules reach #rules by a link.
+function linkRules() {
+  const link = join(mobile, 'rules');
+  if (existsSync(link)) return;
+  rmSync(link, { force: true });
+  symlinkSync(join(root, 'rules'), link, 'junction');
+}
+
 /** Without `dev`, missing test and lint tools are no reason to install. */
-export const installServer = ({ dev = true } = {}) => install(root, dev);
+export async function installServer({ dev = true } = {}) {
+  if (dev) linkRules();
+  await install(root, dev);
+}
 
 export const installApp = () => install(mobile, true);
 
