@@ -1,4 +1,6 @@
 import { foldedWords } from '../fold.js';
+import { categories } from '../categories.js';
+import { tradeNames } from './vocabulary/trade-names.js';
 import { vocabulary } from './vocabulary/index.js';
 
 /** How strongly each kind of entry speaks for its category. */
@@ -47,6 +49,10 @@ for (const [category, languages] of Object.entries(vocabulary)) {
   for (const kinds of Object.values(languages)) {
     for (const [kind, list] of Object.entries(kinds)) learn(category, kind, list);
   }
+}
+
+for (const { id, name } of categories.filter(({ id }) => id in tradeNames)) {
+  learn(id, 'trade', [name.en, name.de, ...tradeNames[id].en, ...tradeNames[id].de].join());
 }
 
 /** first word -> the phrases that start with it */

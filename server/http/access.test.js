@@ -22,6 +22,7 @@ test('these routes, and no others, are public', () => {
       .map(({ name }) => name)
       .sort(),
     [
+      'GET /categories',
       'GET /config',
       'GET /health',
       'GET /media/{id}',

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { categoryIds } from '#rules/categories.js';
 import { startTestServer } from '#server/testing/server.js';
 import { sampleTown } from '#server/features/status/sample-accounts.js';
 import { drawUpTown } from './blueprint.js';
 import { seedSampleTown } from './town.js';
+import { trades } from './trades/index.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -24,12 +24,15 @@ test('the town is the same every time, and nobody in it can be reached', () => {
   assert.ok(first.people.every(({ identifier }) => identifier.endsWith('@example.com')));
 });
 
-test('every category has professionals, and the real rules verify every recommendation', async () => {
+test('every trade has professionals, and the real rules verify every recommendation', async () => {
   const valuesOf = async (table, column) =>
     (await server.context.db.selectFrom(table).select(column).distinct().execute()).map(
       (row) => row[column],
     );
-  assert.deepEqual((await valuesOf('professionals', 'category')).sort(), categoryIds.toSorted());
+  assert.deepEqual(
+    (await valuesOf('professionals', 'category')).sort(),
+    Object.keys(trades).sort(),
+  );
   assert.deepEqual(await valuesOf('recommendations', 'state'), ['verified']);
 });
 
