@@ -3,6 +3,11 @@ const MEGABYTE = 1024 * 1024;
 export const limits = {
   jsonBodyBytes: MEGABYTE,
   requestsPerMinute: 1200,
+  // One screen loads many pictures, and without a token a whole household counts as one client.
+  downloadsPerMinute: 6000,
+  socketsPerUser: 20,
+  unsignedSocketsPerAddress: 50,
+  socketEventBytes: MEGABYTE / 8,
   pageSize: 100,
   mapPins: 500,
 

@@ -3,18 +3,16 @@ import autoload from '@fastify/autoload';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { limits } from '#rules/limits.js';
 import { MINUTE } from '#rules/time.js';
-import { authenticate, authenticateRequest } from './core/sessions.js';
-import { clientNetwork } from './http/client-network.js';
+import { readAccessToken, userOfToken } from './core/sessions.js';
+import { createDoor, guardRoutes } from './http/door.js';
 import { invalidInput, refuse, sendError } from './http/errors.js';
 import { languageOf } from './http/language.js';
 import { describeApi } from './http/openapi.js';
 import { serveSockets } from './http/sockets.js';
-import { spareRoomGuard } from './http/spare-room.js';
 import { webApp } from './http/web-app.js';
 import { createSweeps } from './sweeps.js';
 
@@ -61,11 +59,10 @@ export async function buildApp(context) {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(refuse.notFound(), request, reply));
 
+  const door = createDoor(context, { readAccessToken, userOfToken });
   app.decorate('context', context);
-  app.decorate('sweeps', createSweeps(context));
-  app.decorate('requireSpareRoom', spareRoomGuard(context));
-  app.decorate('onSocketEvent', serveSockets(app, authenticate));
-  app.decorateRequest('user', null);
+  app.decorate('sweeps', createSweeps({ ...context, db: context.patientDb }));
+  app.decorate('onSocketEvent', serveSockets(app, door));
   app.decorateRequest('language', {
     getter() {
       return languageOf(this.headers);
@@ -77,20 +74,7 @@ export async function buildApp(context) {
   if (settings.mode !== 'real') await app.register(cors, { methods: 'GET,POST,PUT,PATCH,DELETE' });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
 
-  app.addHook('onRequest', async (request, reply) => {
-    if (request.is404 || request.routeOptions.config.public) return;
-    reply.header('cache-control', 'no-store');
-    request.user = await authenticateRequest(context, request);
-    if (/^(POST|PUT|PATCH)$/.test(request.method)) await app.requireSpareRoom();
-  });
-  if (settings.rateLimits) {
-    await app.register(rateLimit, {
-      max: limits.requestsPerMinute,
-      keyGenerator: (request) => request.user?.id ?? clientNetwork(request.ip),
-      errorResponseBuilder: refuse.tooManyRequests,
-    });
-  }
-
+  guardRoutes(app, door);
   await describeApi(app);
   await app.register(webApp);
   await app.register(autoload, {

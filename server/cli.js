@@ -13,7 +13,7 @@ const lazily =
     (await import(`./commands/${file}.js`))[name](...args);
 
 const settingsHelp = settingDescriptions.map(
-  (setting) => `  ${setting.name.padEnd(17)}${setting.description}`,
+  (setting) => `  ${setting.name.padEnd(20)}${setting.description}`,
 );
 
 program

@@ -14,7 +14,7 @@ const systemClock = { now: () => new Date() };
 export async function openContext(settings, replacements = {}) {
   const log = replacements.log ?? createLog(settings.logLevel);
   refuseOtherMode(await modeOfFolder(settings.dataDir), settings.mode);
-  const { db, pool, close } = await connect(settings, log);
+  const { db, timedDb, pool, close } = await connect(settings, log);
   const storage = createFolderStorage(join(settings.dataDir, 'media'));
   const keys = await openInstallation(db, storage, settings).catch(async (error) => {
     await close();
@@ -24,7 +24,9 @@ export async function openContext(settings, replacements = {}) {
   return {
     settings,
     log,
-    db,
+    // An operator's command may wait for as long as it takes; a request may not.
+    db: settings.asItIs ? db : timedDb,
+    patientDb: db,
     pool,
     keys,
     realtime,

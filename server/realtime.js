@@ -1,5 +1,6 @@
 import { Server } from 'socket.io';
 import { limits } from '#rules/limits.js';
+import { SECOND } from '#rules/time.js';
 import { createRelay } from './socket-relay.js';
 
 /**
@@ -7,7 +8,11 @@ import { createRelay } from './socket-relay.js';
  * With `databaseUrl`, events reach the sockets of every process on that PostgreSQL.
  */
 export async function createRealtime({ log, databaseUrl }) {
-  const io = new Server({ serveClient: false, maxHttpBufferSize: limits.jsonBodyBytes });
+  const io = new Server({
+    serveClient: false,
+    maxHttpBufferSize: limits.socketEventBytes,
+    connectTimeout: 15 * SECOND,
+  });
 
   // Closing the transport, unlike a disconnect, makes apps reconnect and fetch what they missed.
   const reconnectAll = () =>

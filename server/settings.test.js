@@ -64,3 +64,12 @@ test('a range of proxies that would let every client name its own address is ref
     assert.throws(() => readSettings('real', { TRUSTED_PROXIES }), /must not trust every address/);
   }
 });
+
+test('behind https, a proxy on loopback is trusted, and any other must be named', () => {
+  const proxies = (env) =>
+    readSettings('real', { PUBLIC_URL: 'https://goodword.example', ...env }).trustedProxies;
+  assert.deepEqual(proxies({}), ['127.0.0.0/8', '::1']);
+  assert.throws(() => proxies({ HOST: '0.0.0.0' }), /Set TRUSTED_PROXIES/);
+  assert.deepEqual(proxies({ HOST: '0.0.0.0', TRUSTED_PROXIES: '10.0.0.7' }), ['10.0.0.7']);
+  assert.equal(proxies({ PUBLIC_URL: 'http://goodword.example' }), undefined);
+});

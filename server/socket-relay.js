@@ -2,6 +2,9 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import { clientConfig } from './database/client-config.js';
 
+// NOTIFY takes less than 8,000 bytes. The adapter's default lets exactly that many through.
+const payloadThreshold = 7999;
+
 /**
  * Carries socket events between the processes on one PostgreSQL. `onListening` is called whenever
  * this process starts to hear the others: at first, and after each lost connection.
@@ -26,7 +29,7 @@ export function createRelay({ databaseUrl, log, onListening }) {
   }
 
   const query = (text, values) => publisher.query(text, values);
-  const adapterFor = createAdapter({ connect, query }, { errorHandler });
+  const adapterFor = createAdapter({ connect, query }, { errorHandler, payloadThreshold });
   let outgoing = Promise.resolve();
 
   // Events leave in order, and this process's own sockets do not wait for them to have left.

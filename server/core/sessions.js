@@ -85,16 +85,16 @@ const userOfSession = (sessionId) => sql`${prepared}
   from sessions join users on users.id = user_id
   where sessions.id = ${sessionId} and status = 'active'`;
 
-/** The active user behind an access token, with their `sessionId`. */
-export async function authenticate({ db, keys, clock }, token) {
+/** What a valid access token says, or null. */
+export async function readAccessToken({ keys, clock }, text) {
   const options = { algorithms: ['HS256'], currentDate: clock.now() };
-  const { payload } = await jwtVerify(token, keys.signing, options).catch(() => {
-    throw refuse.signedOut();
-  });
+  return (await jwtVerify(text, keys.signing, options).catch(() => null))?.payload ?? null;
+}
+
+/** The active user behind what `readAccessToken` gave, with their `sessionId`. */
+export async function userOfToken({ db }, payload) {
+  if (!payload) throw refuse.signedOut();
   const [user] = (await userOfSession(payload.sid).execute(db)).rows;
   if (!user) throw refuse.signedOut();
   return user;
 }
-
-export const authenticateRequest = (context, { headers }) =>
-  authenticate(context, headers.authorization?.replace(/^Bearer /i, '') ?? '');

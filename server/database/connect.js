@@ -7,34 +7,53 @@ import { PreparingClient } from './prepared.js';
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-const standalone = (connectionString) => ({
-  // Compiling a query costs more than any of ours takes to run.
-  poolConfig: { ...clientConfig(connectionString), options: '-c jit=off' },
-  close: async () => {},
-});
+// Set after connecting, since poolers such as PgBouncer refuse them as start-up parameters.
+// Compiling a query costs more than any of ours takes to run.
+const SESSION = 'set jit = off';
+const TIMEOUTS = "set lock_timeout = '2s'; set statement_timeout = '10s'";
 
-/** PostgreSQL at `databaseUrl`, or else the embedded one in `dataDir`. Both take the same SQL. */
-export async function connect({ databaseUrl, dataDir }, log) {
-  const engine = databaseUrl
-    ? standalone(databaseUrl)
-    : await (await import('./embedded.js')).openEmbedded(dataDir);
+function standalone(connectionString) {
+  const configWith = (settings) => ({
+    ...clientConfig(connectionString),
+    onConnect: (client) => client.query(settings),
+  });
+  return {
+    poolConfig: configWith(SESSION),
+    timedPoolConfig: configWith(`${SESSION}; ${TIMEOUTS}`),
+    close: async () => {},
+  };
+}
 
-  const pool = new pg.Pool({ ...engine.poolConfig, types, Client: PreparingClient });
+function openPool(config, log) {
+  const pool = new pg.Pool({ ...config, types, Client: PreparingClient });
   // A dropped connection fails its query and leaves the pool. Unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) =>
     client.on('error', (error) => log.warn({ err: error }, 'database connection lost')),
   );
-
   const db = new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+  return { db, pool };
+}
+
+/**
+ * PostgreSQL at `databaseUrl`, or else the embedded one in `dataDir`. Both take the same SQL.
+ * `timedDb` is for requests: it gives up on a held lock or a long statement. `db` waits, as
+ * migrations, backups and upkeep must. The embedded database has one session, and no timeouts.
+ */
+export async function connect({ databaseUrl, dataDir }, log) {
+  const engine = databaseUrl
+    ? standalone(databaseUrl)
+    : await (await import('./embedded.js')).openEmbedded(dataDir);
+  const patient = openPool(engine.poolConfig, log);
+  const timed = engine.timedPoolConfig && openPool(engine.timedPoolConfig, log);
   return {
-    db,
-    pool,
+    ...patient,
+    timedDb: (timed ?? patient).db,
     async close() {
-      await pool.end();
+      await Promise.all([patient.pool.end(), timed?.pool.end()]);
       await engine.close();
     },
   };

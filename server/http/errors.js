@@ -13,10 +13,10 @@ export const refuse = defineRefusals({
     en: 'The request is larger than the limit of 1 MB.',
     de: 'Die Anfrage ist größer als die erlaubten 1 MB.',
   },
-  tooManyRequests: {
-    status: 429,
-    en: 'Too many requests. Wait a minute and try again.',
-    de: 'Zu viele Anfragen. Warte eine Minute und versuche es erneut.',
+  busy: {
+    status: 503,
+    en: 'That took too long, so it was stopped. Try again in a moment.',
+    de: 'Das hat zu lange gedauert und wurde abgebrochen. Versuche es gleich noch einmal.',
   },
   unavailable: {
     status: 503,
@@ -48,6 +48,8 @@ export function invalidInput({ issues: [issue] }) {
 const outageCode = /^(08|57P|53300|25006|ECONN|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_)/;
 // node-postgres gives these faults no code.
 const outageMessage = /Connection terminated|not queryable|timeout exceeded when trying to connect/;
+// The lock timeout and the statement timeout.
+const timeoutCode = /^(55P03|57014)$/;
 const diskFullCode = /^(53100|ENOSPC|EDQUOT)$/;
 
 /** The one error shape, for routes and socket events alike. */
@@ -60,12 +62,14 @@ export function asRefusal(error, log, request) {
   }
   log.error({ err: error, req: request }, 'request failed');
   if (diskFullCode.test(error.code)) return refuse.diskFull();
+  if (timeoutCode.test(error.code)) return refuse.busy();
   const isOutage = outageCode.test(error.code) || outageMessage.test(error.message);
   return isOutage ? refuse.unavailable() : refuse.internal();
 }
 
 export function sendError(error, request, reply) {
   const refusal = asRefusal(error, request.log, request);
-  if (refusal.status === 503) reply.header('retry-after', 2);
+  const retryAfter = refusal.status === 503 ? 2 : refusal.retryAfter;
+  if (retryAfter) reply.header('retry-after', retryAfter);
   return reply.code(refusal.status).send(refusal.body(request.language ?? 'en'));
 }

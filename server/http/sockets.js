@@ -1,31 +1,25 @@
 import pLimit from 'p-limit';
 import { limits } from '#rules/limits.js';
-import { MINUTE } from '#rules/time.js';
 import { asRefusal, invalidInput } from './errors.js';
 import { languageOf } from './language.js';
+import { meters } from './meters.js';
+import { capSockets } from './socket-caps.js';
 
 const shortText = (value) => (typeof value === 'string' && value.length < 2000 ? value : undefined);
 
-/** Returns a function that counts an event, and tells whether it is one too many this minute. */
-function floodMeter() {
-  let count = 0;
-  let since = Date.now();
-  return () => {
-    if (Date.now() - since > MINUTE) [count, since] = [0, Date.now()];
-    return ++count > limits.requestsPerMinute;
-  };
-}
-
 /**
- * Lets signed-in apps open a socket, and returns `onEvent(name, schema, handle)`.
- * An event is acknowledged with what `handle` returns, or with `{ error }`. Given the option
- * `answerEvent`, the same answer is also emitted under that name, with the payload's `id`.
+ * Lets signed-in apps open a socket through the door, and returns
+ * `onEvent(name, schema, handle, { answerEvent, meters })`. An event is acknowledged with what
+ * `handle` returns, or with `{ error }`. Given `answerEvent`, the same answer is also emitted
+ * under that name, with the payload's `id`.
  */
-export function serveSockets(app, authenticate) {
+export function serveSockets(app, door) {
   const { context } = app;
   const { io } = context.realtime;
   const events = new Map();
   io.attach(app.server);
+  const admit = capSockets(io, door, context.settings);
+  const greeted = new WeakSet();
 
   const errorBody = (error, socket) => {
     const refusal = asRefusal(error, context.log);
@@ -33,12 +27,18 @@ export function serveSockets(app, authenticate) {
   };
 
   io.use(async (socket, next) => {
+    // The caps count connections, so each may carry one socket only.
+    if (greeted.has(socket.conn)) return socket.conn.close();
+    greeted.add(socket.conn);
     const { auth, headers } = socket.handshake;
     const language = shortText(auth.language) ?? headers['accept-language'];
     socket.data.language = languageOf({ 'accept-language': language });
     try {
-      const token = shortText(auth.token) ?? headers.authorization ?? '';
-      const { id, sessionId } = await authenticate(context, token.replace(/^Bearer /i, ''));
+      const token = shortText(auth.token) ?? headers.authorization;
+      const { client, signIn } = await door.identify(socket.request, token);
+      door.count(client);
+      const { id, sessionId } = await door.inTurn(client, signIn);
+      admit(socket.conn, id);
       Object.assign(socket.data, { userId: id, sessionId });
       next();
     } catch (error) {
@@ -47,11 +47,24 @@ export function serveSockets(app, authenticate) {
     }
   });
 
-  async function answer(socket, { handle }, { data, error }) {
+  /** Runs before an event waits, so that only what its schema keeps is held in memory. */
+  function check(socket, event, payload) {
     try {
-      if (error) throw invalidInput(error);
-      await app.requireSpareRoom();
-      return await handle(data, socket);
+      door.count(socket.data.userId, event?.meters);
+    } catch (refusal) {
+      return { refusal };
+    }
+    const { data, error } = event?.schema.safeParse(payload) ?? {};
+    return { data, refusal: error && invalidInput(error) };
+  }
+
+  async function answer(socket, { handle }, { data, refusal }) {
+    try {
+      if (refusal) throw refusal;
+      return await door.inTurn(socket.data.userId, async () => {
+        await door.requireSpareRoom();
+        return handle(data, socket);
+      });
     } catch (error) {
       return { error: errorBody(error, socket) };
     }
@@ -59,19 +72,20 @@ export function serveSockets(app, authenticate) {
 
   io.on('connection', (socket) => {
     socket.join([socket.data.userId, socket.data.sessionId]);
-    const isFlooding = floodMeter();
     // One socket's events are handled in the order in which they were sent.
     const inOrder = pLimit(1);
+    const isFlooding = ({ refusal }) =>
+      meters.request.includes(refusal?.meter) ||
+      (context.settings.rateLimits && inOrder.pendingCount > limits.requestsPerMinute);
 
     socket.onAny((name, payload, acknowledge) => {
-      if (context.settings.rateLimits && isFlooding()) return socket.conn.close();
       const event = events.get(name);
+      const checked = check(socket, event, payload);
+      if (isFlooding(checked)) return socket.conn.close();
       if (!event) return;
-      // Checked before it waits, so that only what the schema keeps is held in memory.
-      const parsed = event.schema.safeParse(payload);
       const id = shortText(payload?.id);
       inOrder(async () => {
-        const reply = await answer(socket, event, parsed);
+        const reply = await answer(socket, event, checked);
         if (event.answerEvent) socket.emit(event.answerEvent, { id, ...reply });
         if (typeof acknowledge === 'function') acknowledge(reply);
       });

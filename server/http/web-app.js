@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
+import { meters } from './meters.js';
 import { defineRefusals } from './refusals.js';
 
 const refuse = defineRefusals({
@@ -12,7 +13,7 @@ const refuse = defineRefusals({
 });
 
 const hidden = {
-  config: { public: true, rateLimit: false, compress: false },
+  config: { public: true, meters: meters.none, instant: true, compress: false },
   schema: { hide: true },
 };
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { conversationInput, MAX_SEQ, messageInput } from '#rules/input/chat.js';
+import { meters } from '#server/http/meters.js';
 import { cursorTime, listOf, paging } from '#server/http/paging.js';
 import { id, idParams } from '#server/http/shapes.js';
 import { listConversations, openConversation, showConversation } from './conversations.js';
@@ -69,6 +70,7 @@ export default async function chatRoutes(app) {
   app.post(
     '/conversations/:id/messages',
     {
+      config: { meters: meters.message },
       schema: {
         summary: 'Send a message, as the socket event `message:send` does',
         params: idParams,

@@ -3,19 +3,16 @@ import { z } from 'zod';
 import { limits } from '#rules/limits.js';
 import { DAY } from '#rules/time.js';
 import { refuse as refuseRequest } from '#server/http/errors.js';
+import { meters } from '#server/http/meters.js';
 import { defineRefusals } from '#server/http/refusals.js';
 import { idParams } from '#server/http/shapes.js';
 import { withinRateLimit } from '#server/core/quotas.js';
-import { authenticateRequest } from '#server/core/sessions.js';
 import { findMedia } from '#server/core/uploads.js';
 import { isPublic, mayOpen } from './access.js';
 import { mediaShape, withoutName } from '#server/core/media-shapes.js';
 import { storeMedia, thumbnailKey } from './store.js';
 
 export const uploads = { name: 'uploads', limit: limits.uploadsPerDay, window: DAY };
-
-// One screen loads many pictures, and without a token a whole household counts as one client.
-const DOWNLOADS_PER_MINUTE = 6000;
 
 const refuse = defineRefusals({
   fileMissing: {
@@ -70,6 +67,8 @@ export default async function mediaRoutes(app) {
     if (!(await withinRateLimit(context, uploads, user.id))) {
       throw refuse.tooManyUploads();
     }
+    // The rest is the network's time, and photos take turns of their own.
+    request.endTurn();
     const part = await request.file().catch(() => null);
     if (part?.fieldname !== 'file') throw refuse.fileMissing();
     const claim = { name: query.name ?? decodedName(part.filename ?? ''), mime: part.mimetype };
@@ -95,7 +94,7 @@ export default async function mediaRoutes(app) {
     const open = media && (await isPublic(context, media));
     if (!open) {
       reply.header('cache-control', 'no-store');
-      const viewer = request.headers.authorization && (await authenticateRequest(context, request));
+      const viewer = request.headers.authorization && (await request.signIn());
       if (!media || !viewer || !(await mayOpen(context, viewer, media)))
         throw refuseRequest.notFound();
     }
@@ -110,7 +109,7 @@ export default async function mediaRoutes(app) {
   };
 
   const download = (summary) => ({
-    config: { public: true, compress: false, rateLimit: { max: DOWNLOADS_PER_MINUTE } },
+    config: { public: true, compress: false, meters: meters.download },
     schema: { summary, params: idParams },
   });
 

@@ -1,4 +1,5 @@
 import { quoteInput } from '#rules/input/quote.js';
+import { meters } from '#server/http/meters.js';
 import { idParams } from '#server/http/shapes.js';
 import { decideQuote, sendQuote, showQuote } from './quotes.js';
 import { quoteShape } from '#server/features/chat/quote-shapes.js';
@@ -12,7 +13,7 @@ export default async function quoteRoutes(app) {
 
   app.post(
     '/conversations/:id/quotes',
-    options('Send a quote', { body: quoteInput }),
+    { ...options('Send a quote', { body: quoteInput }), config: { meters: meters.message } },
     ({ user, params, body }) => sendQuote(context, user.id, params.id, body),
   );
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { meters } from '#server/http/meters.js';
 import { done } from '#server/http/shapes.js';
 import { sampleTown } from './sample-accounts.js';
 import { LOOPBACK_CODE } from '#server/settings.js';
@@ -18,7 +19,7 @@ export default async function statusRoutes(app) {
   app.get(
     '/health',
     {
-      config: { public: true, rateLimit: false },
+      config: { public: true, meters: meters.none },
       logLevel: 'error',
       schema: {
         summary: '200 once the server and its database are ready',
@@ -35,7 +36,7 @@ export default async function statusRoutes(app) {
   app.get(
     '/config',
     {
-      config: { public: true },
+      config: { public: true, instant: true },
       schema: {
         summary: 'What the app needs to know before sign-in',
         response: { 200: z.object({ publicUrl: z.string(), sample: sampleShape.nullable() }) },
