@@ -11,6 +11,7 @@ const featureRows = {
     ['gallery', 'recommendations'],
     ['chat', 'professionals'],
     ['media'],
+    ['deletion'],
   ],
   mobile: [
     ['language', 'map', 'media', 'money', 'notifications', 'plans', 'safety'],

@@ -20,6 +20,8 @@ test('every spelling of a phone number is the same person', () => {
     ['＋４４７４００１２３４５６'],
     ['+٤٤٧٤٠٠١٢٣٤٥٦'],
     ['tel:+447400123456'],
+    ['+44 7\ufe0f400 123456\ufe0f'],
+    ['०७४०० १२३४५६', 'GB'],
   ];
   for (const [typed, region] of spellings) {
     assert.deepEqual(
@@ -54,6 +56,32 @@ test('a national number with no known country asks for one', () => {
   assert.deepEqual(parseIdentifier('07400 123456'), { problem: 'needsCountry' });
   assert.deepEqual(parseIdentifier('07400 123456', '419'), { problem: 'needsCountry' });
   assert.deepEqual(parseIdentifier('07400 1', 'GB'), { problem: 'invalid' });
+});
+
+test('a national number from another country asks for its code', () => {
+  assert.deepEqual(parseIdentifier('0151 23456789', 'GB'), { problem: 'needsCountry' });
+  assert.deepEqual(parseIdentifier('07400 123456', 'US'), { problem: 'needsCountry' });
+  assert.deepEqual(parseIdentifier('0044 7400 1234567890', 'US'), { problem: 'invalid' });
+});
+
+test('a number or a domain that has two forms is one person', () => {
+  const people = [
+    ['+5491123456780', '11 2345-6780', 'AR'],
+    ['+5491123456780', '011 15 2345-6780', 'AR'],
+    ['+5521987654320', '(21) 8765-4320', 'BR'],
+    ['+523312345678', '+52 1 33 1234 5678'],
+    ['+523312345678', '044 33 1234 5678', 'MX'],
+    ['ana@bücher.example', 'Ana@XN--BCHER-KVA.example'],
+  ];
+  for (const [value, typed, region] of people) {
+    assert.equal(parseIdentifier(typed, region).value, value, typed);
+    assert.equal(parseIdentifier(value).value, value);
+  }
+});
+
+test('a landline is dialled as it was typed', () => {
+  assert.equal(toE164('11 4345-6780', 'AR'), '+541143456780');
+  assert.equal(parseIdentifier('(21) 3765-4320', 'BR').value, '+552137654320');
 });
 
 test('an e-mail address loses its case and outer spaces, and nothing else', () => {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withWesternDigits } from '../digits.js';
 import { parseIdentifier } from '../identifier.js';
 import { limits } from '../limits.js';
 import { problem } from './describe.js';
@@ -7,8 +8,8 @@ import { line } from './text.js';
 
 const problems = {
   needsCountry: [
-    'Add the country code, as in +44 7400 123456.',
-    'Ergänze die Ländervorwahl, etwa +49 151 23456789.',
+    'Add the country code, as in +44 7400 123456, or check the number.',
+    'Ergänze die Ländervorwahl, etwa +49 151 23456789, oder prüfe die Nummer.',
   ],
   identifier: [
     'Enter a phone number or an e-mail address.',
@@ -31,7 +32,7 @@ export const withIdentifier = (field, others = {}) =>
 
 const oneTimeCode = z
   .string()
-  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s\p{Cf}-]/gu, ''))
+  .overwrite((typed) => withWesternDigits(typed).replace(/[\s-]/g, ''))
   .refine((code) => /^\d{6}$/.test(code), problem('Enter the 6 digits.', 'Gib die 6 Ziffern ein.'));
 
 export const codeInput = z.object({ code: oneTimeCode });

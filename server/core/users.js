@@ -5,6 +5,7 @@ import { DAY, later } from '#rules/time.js';
 import { prepared } from '#server/database/prepared.js';
 import { defineRefusals } from '#server/http/refusals.js';
 import { hashColumn, identifierHash } from './hashes.js';
+import { findByIdentifier } from './identities.js';
 import { thumbnailUrl } from './media-shapes.js';
 
 const refuse = defineRefusals({
@@ -31,7 +32,7 @@ export const homeOf = (user) =>
 export const switchesOf = ({ notifications }) =>
   Object.fromEntries(notificationKinds.map((kind) => [kind, notifications[kind] ?? true]));
 
-const isOnboarded = (user) => user.displayName !== '' && user.homeLat !== null;
+export const isOnboarded = (user) => user.displayName !== '' && user.homeLat !== null;
 
 export function requireOnboarded(user) {
   if (!isOnboarded(user)) throw refuse.onboardingNeeded();
@@ -60,6 +61,8 @@ export async function ownUser({ db }, user) {
 }
 
 export async function findOrCreateUser(context, identifier) {
+  const known = await findByIdentifier(context, identifier);
+  if (known) return known;
   const column = hashColumn[identifier.kind];
   const hash = identifierHash(context, identifier);
   await context.db

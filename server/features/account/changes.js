@@ -6,9 +6,11 @@ import { defineRefusals } from '#server/http/refusals.js';
 import { identifierHash } from '#server/core/hashes.js';
 import { spendQuota } from '#server/core/quotas.js';
 import { holdOwnUpload } from '#server/core/uploads.js';
+import { requestDeletion } from '#server/features/deletion/request.js';
 import { reindexProfile } from '#server/features/professionals/own-profile.js';
 import { recheckPending } from '#server/features/recommendations/verification.js';
-import { lockUser } from '#server/core/users.js';
+import { findByIdentifier } from '#server/core/identities.js';
+import { isOnboarded, lockUser } from '#server/core/users.js';
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -64,8 +66,19 @@ export const changeAccount = (outer, { id }, { homeLat, homeLng, notifications, 
     return changed;
   });
 
+/** A sign-up that was left halfway gives its number up, and is erased if that was all it had. */
+async function freePhone(context, holderId) {
+  const holder = await lockUser(context, holderId);
+  if (holder.status !== 'active' || isOnboarded(holder)) throw refuse.phoneInUse();
+  await update(context, holder.id, { phoneHash: null });
+  if (!holder.emailHash) await requestDeletion(context, holder);
+}
+
 export const addPhone = (outer, user, phone) =>
   inTransaction(outer, async (context) => {
+    const holder = await findByIdentifier(context, phone);
+    if (holder?.id === user.id) return holder;
+    if (holder) await freePhone(context, holder.id);
     const phoneHash = identifierHash(context, phone);
     const changed = await update(context, user.id, { phoneHash }).catch((error) => {
       throw error.code === UNIQUE_VIOLATION ? refuse.phoneInUse() : error;

@@ -2,6 +2,7 @@ import { limits } from '#rules/limits.js';
 import { DAY, later } from '#rules/time.js';
 import { afterCommit, inTransaction } from '#server/database/transaction.js';
 import { hashColumn, identifierHash } from '#server/core/hashes.js';
+import { findByIdentifier } from '#server/core/identities.js';
 import { withinRateLimit } from '#server/core/quotas.js';
 import { reachableBy } from '#server/core/blocks.js';
 import { announceRequestChange } from '#server/core/announce.js';
@@ -36,7 +37,8 @@ async function reachRecipient(context, sender, column, hash) {
 export const sendLookup = (outer, user, identifier) =>
   inTransaction(outer, async (context) => {
     const column = hashColumn[identifier.kind];
-    const hash = identifierHash(context, identifier);
+    const holder = await findByIdentifier(context, { ...identifier, written: identifier.value });
+    const hash = holder?.[column] ?? identifierHash(context, identifier);
     if (user[column] === hash) throw refuse.thatIsYou();
     if (!(await withinRateLimit(context, lookupQuota, user.id))) {
       throw refuse.tooManyLookups();
