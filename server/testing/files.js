@@ -17,23 +17,47 @@ export const heic = () =>
     Buffer.alloc(64),
   ]);
 
-/** The entries of a zip archive, uncompressed: enough for its type to be told. */
+const littleEndian = (bytes, value) => {
+  const field = Buffer.alloc(bytes);
+  field.writeUIntLE(value, 0, bytes);
+  return field;
+};
+const u16 = (...values) => values.map((value) => littleEndian(2, value));
+const u32 = (...values) => values.map((value) => littleEndian(4, value));
+
+/** An uncompressed zip archive, streamed as LibreOffice writes it: sizes follow each entry. */
 export function zip(files) {
-  const entries = Object.entries(files).flatMap(([name, content]) => {
-    const header = Buffer.alloc(30);
-    header.writeUInt32LE(0x04034b50, 0);
-    header.writeUInt16LE(20, 4);
-    header.writeUInt32LE(crc32(content), 14);
-    header.writeUInt32LE(content.length, 18);
-    header.writeUInt32LE(content.length, 22);
-    header.writeUInt16LE(name.length, 26);
-    return [header, Buffer.from(name), Buffer.from(content)];
-  });
-  return Buffer.concat(entries);
+  const [entries, directory] = [[], []];
+  for (const [path, text] of Object.entries(files)) {
+    const [name, content] = [Buffer.from(path), Buffer.from(text)];
+    const format = u16(20, 8, 0, 0, 0);
+    const sizes = u32(crc32(content), content.length, content.length);
+    const offset = Buffer.concat(entries).length;
+    entries.push(...u32(0x04034b50), ...format, ...u32(0, 0, 0), ...u16(name.length, 0), name);
+    entries.push(content, ...u32(0x08074b50), ...sizes);
+    directory.push(...u32(0x02014b50), ...u16(20), ...format, ...sizes);
+    directory.push(...u16(name.length, 0, 0, 0, 0), ...u32(0, offset), name);
+  }
+  const [body, index] = [Buffer.concat(entries), Buffer.concat(directory)];
+  const count = Object.keys(files).length;
+  const end = [...u32(0x06054b50), ...u16(0, 0, count, count), ...u32(index.length, body.length)];
+  return Buffer.concat([body, index, ...end, ...u16(0)]);
 }
 
-export const officeFile = (mime) =>
-  zip({ '[Content_Types].xml': `<Types><Override ContentType="${mime}.main+xml"/></Types>` });
+export const officeFile = (mime, parts) =>
+  zip({
+    ...parts,
+    '[Content_Types].xml': `<Types><Override ContentType="${mime}.main+xml"/></Types>`,
+  });
+
+/** The outline of a compound file that holds one stream, as older and locked Office files do. */
+export function compoundFile(streamName) {
+  const bytes = Buffer.alloc(1536);
+  bytes.write('d0cf11e0a1b11ae1', 'hex');
+  bytes.write('Root Entry', 1024, 'utf16le');
+  bytes.write(streamName, 1152, 'utf16le');
+  return bytes;
+}
 
 export function fileForm(name, bytes, type = 'application/octet-stream') {
   const form = new FormData();

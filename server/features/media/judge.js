@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { fileTypeFromFile } from 'file-type';
 import { claimedType, fileTypes, typeOfMime } from '#rules/attachments.js';
+import { isLockedOfficeFile, officeTypeOf } from './office-files.js';
 
 // PDF readers accept the header anywhere in the first kilobyte, and some scanners rely on that.
 const HEAD_BYTES = 1024;
@@ -37,6 +38,8 @@ export async function judgeFile(path, claim) {
   const detected = await fileTypeFromFile(path).catch((error) => {
     if (error.syscall) throw error;
   });
+  if (detected?.ext === 'zip') return officeTypeOf(path);
+  if (detected?.ext === 'cfb') return (await isLockedOfficeFile(path, claimed)) ? claimed : null;
   if (detected) return detected.ext === 'apng' ? fileTypes.png : typeOfMime(detected.mime);
   return claimed === fileTypes.pdf && head.includes('%PDF-') ? fileTypes.pdf : null;
 }

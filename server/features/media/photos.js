@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { fileTypes } from '#rules/attachments.js';
@@ -31,13 +32,8 @@ async function encodeWithinLimit(image, type) {
 // too. Heavy ones have a queue of their own: a progressive image at the limit takes over 500 MB.
 const turns = { light: pLimit(1), heavy: pLimit(1) };
 
-/**
- * Turns an uploaded image upright and re-encodes it, which drops EXIF and with it the location.
- * Resolves to `{ photo, thumbnail, width, height }`, or to `{ problem }`.
- */
-export async function preparePhoto(path, type) {
-  // Cameras write small faults that every viewer forgives; only real damage is refused.
-  const upload = sharp(path, { limitInputPixels: false, failOn: 'error' });
+async function reencode(source, type, failOn) {
+  const upload = sharp(source, { limitInputPixels: false, failOn });
   try {
     const { width, height, isProgressive } = await upload.metadata();
     if (width * height > limits.imagePixels) return { problem: 'imageTooManyPixels' };
@@ -52,4 +48,18 @@ export async function preparePhoto(path, type) {
   } catch {
     return { problem: 'imageDamaged' };
   }
+}
+
+const JPEG_END = Buffer.from([0xff, 0xd9]);
+
+/**
+ * Turns an uploaded image upright and re-encodes it, which drops EXIF and with it the location.
+ * Resolves to `{ photo, thumbnail, width, height }`, or to `{ problem }`.
+ */
+export async function preparePhoto(path, type) {
+  // Cameras write small faults that every viewer forgives; only real damage is refused.
+  const prepared = await reencode(path, type, 'error');
+  if (prepared.problem !== 'imageDamaged' || type !== fileTypes.jpeg) return prepared;
+  // Some leave out the end mark. With it added, rows that are missing show only as a warning.
+  return reencode(Buffer.concat([await readFile(path), JPEG_END]), type, 'warning');
 }
