@@ -1,3 +1,5 @@
+import currencyByCountry from 'country-to-currency';
+
 // ISO 4217, written out because Hermes has no Intl.supportedValuesOf, and because engines
 // disagree on some currencies' decimals, which would change what a stored amount means.
 const codesByDecimals = {
@@ -21,6 +23,12 @@ export const currencyCodes = [...decimalsByCode.keys()].sort();
 
 export const decimalsOf = (currency) => decimalsByCode.get(currency);
 
+/** The currency of a country such as 'GB', if it is known. */
+export function currencyOfRegion(region) {
+  const currency = currencyByCountry[region?.toUpperCase()];
+  return decimalsByCode.has(currency) ? currency : undefined;
+}
+
 const codesBySign = {
   '€': 'EUR',
   '£': 'GBP EGP FKP GIP LBP SHP SSP SYP',
@@ -39,21 +47,45 @@ const codesBySign = {
   '฿': 'THB',
   $: `USD ARS AUD BBD BMD BND BRL BSD BZD CAD CLP COP CUP CVE DOP FJD GYD HKD JMD KYD LRD MOP MXN
       NAD NIO NZD SBD SGD SRD TOP TTD TWD UYU WST XCD`,
+  '৳': 'BDT',
+  원: 'KRW',
   R$: 'BRL',
-  US$: 'USD',
-  EURO: 'EUR',
-  EUROS: 'EUR',
+  EC$: 'XCD',
+  NT$: 'TWD',
+  RD$: 'DOP',
   FR: 'CHF',
   KR: 'DKK ISK NOK SEK',
   ZŁ: 'PLN',
   KČ: 'CZK',
   FT: 'HUF',
+  LEI: 'RON MDL',
+  TL: 'TRY',
+  РУБ: 'RUB BYN',
+  ГРН: 'UAH',
   KD: 'KWD',
+  DH: 'AED MAD',
+  RS: 'INR PKR LKR NPR MUR SCR',
+  RM: 'MYR',
+  RP: 'IDR',
+  R: 'ZAR',
+  KSH: 'KES',
+  'S/': 'PEN',
+  CG: 'XCG',
+  FCFA: 'XAF XOF',
+  'F CFA': 'XAF XOF',
+  CFPF: 'XPF',
 };
+
+const signsByWord = { EURO: '€', DOLLAR: '$', POUND: '£', RUPEE: 'RS' };
+
+const listedFor = (sign) => codesBySign[sign]?.split(/\s+/) ?? [];
 
 /** The currencies that a sign or code typed beside an amount can stand for. */
 export function currenciesSigned(sign) {
   const name = sign.toUpperCase().replace(/\.$/, '');
   if (decimalsByCode.has(name)) return [name];
-  return codesBySign[name]?.split(/\s+/) ?? [];
+  const listed = listedFor(signsByWord[name.replace(/S$/, '')] ?? name);
+  // "A$", "CA$" and "CN¥" put the start of the code before a sign that several share.
+  const [, start, shared] = name.match(/^([A-Z]{1,3})(\p{Sc})$/u) ?? [];
+  return listed.length > 0 ? listed : listedFor(shared).filter((code) => code.startsWith(start));
 }

@@ -6,11 +6,19 @@ const MAX_LINK_LENGTH = 500;
 const network = (name, hosts, profilePrefix) => ({ name, hosts, profilePrefix });
 
 const networks = {
-  instagram: network('Instagram', ['instagram.com'], 'https://instagram.com/'),
-  facebook: network('Facebook', ['facebook.com', 'fb.com', 'fb.me'], 'https://facebook.com/'),
+  instagram: network(
+    'Instagram',
+    ['instagram.com', 'instagr.am', 'ig.me'],
+    'https://instagram.com/',
+  ),
+  facebook: network(
+    'Facebook',
+    ['facebook.com', 'fb.com', 'fb.me', 'fb.watch', 'm.me', 'messenger.com'],
+    'https://facebook.com/',
+  ),
   tiktok: network('TikTok', ['tiktok.com'], 'https://tiktok.com/@'),
   youtube: network('YouTube', ['youtube.com', 'youtu.be'], 'https://youtube.com/@'),
-  linkedin: network('LinkedIn', ['linkedin.com'], 'https://linkedin.com/in/'),
+  linkedin: network('LinkedIn', ['linkedin.com', 'lnkd.in'], 'https://linkedin.com/in/'),
   x: network('X', ['x.com', 'twitter.com'], 'https://x.com/'),
 };
 

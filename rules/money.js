@@ -1,4 +1,5 @@
 import { currenciesSigned, decimalsOf } from './currencies.js';
+import { withWesternDigits } from './digits.js';
 
 export const priceUnits = ['fixed', 'hour', 'visit', 'from'];
 
@@ -17,13 +18,10 @@ export function toMinorUnits(amount, currency) {
 const decimalMarkOf = (locale) =>
   new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.';
 
-const withWesternDigits = (text) =>
-  text
-    .normalize('NFKC')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => digit.charCodeAt(0) % 16)
+const withWesternMarks = (text) =>
+  withWesternDigits(text)
     .replace(/\u066b/g, '.')
-    .replace(/[\u066c'’]/g, ' ')
-    .replace(/[\u200e\u200f\u061c]/g, '');
+    .replace(/[\u066c'’]/g, ' ');
 
 // Thousands in threes, or India's lakhs: 1,20,000.
 const groupedDigits = /^[1-9]\d{0,2}(?:([ .,])(?:\d{2}\1)*\d{3}(?:\1\d{3})*)$/;
@@ -54,14 +52,15 @@ function readFigure(figure, currency, locale) {
 export function parseAmount(typed, currency, locale = 'en') {
   // Normalising would make plain digits of the raised cents in "120⁵⁰".
   if (/\p{No}/u.test(typed)) return { problem: 'invalid' };
-  // The dash of "120,-" stands for no cents, and only at the end.
-  const text = withWesternDigits(typed)
+  // The dash of "120,-" and "120/-" stands for no cents, and only at the end.
+  const text = withWesternMarks(typed)
+    .replace(/(\d)\/-$/, '$1')
     .replace(/(\d[.,])[-–—]+(?=\D*$)/, '$1')
     .trim();
   if (!text) return { problem: 'empty' };
 
   // A full stop belongs to the sign in "Fr.50", and to the figure in "$.50".
-  const parts = text.match(/^(\p{L}+\.|[^\d\s.,]*)\s*([.,]?\d(?:[\d .,]*[\d.,])?)\s*(\D*)$/u);
+  const parts = text.match(/^(\p{L}+\.|F CFA|[^\d\s.,]*)\s*([.,]?\d(?:[\d .,]*[\d.,])?)\s*(\D*)$/u);
   if (!parts) return { problem: 'invalid' };
   const [, before, figure, after] = parts;
   for (const signed of [before, after].filter(Boolean).map(currenciesSigned)) {
@@ -96,8 +95,11 @@ const priceWording = {
   de: { free: 'Kostenlos', fixed: '%', hour: '% pro Stunde', visit: '% pro Termin', from: 'ab %' },
 };
 
-export function formatPrice({ price, currency, unit }, locale = 'en') {
+/** With `isLowest` it reads "from", whatever its unit. */
+export function formatPrice({ price, currency, unit }, locale = 'en', { isLowest } = {}) {
   const wording = priceWording[locale.slice(0, 2)] ?? priceWording.en;
   if (price === 0 && unit !== 'from') return wording.free;
-  return wording[unit].replace('%', () => formatMoney(price, currency, locale));
+  const phrase =
+    isLowest && unit !== 'from' ? wording.from.replace('%', wording[unit]) : wording[unit];
+  return phrase.replace('%', () => formatMoney(price, currency, locale));
 }

@@ -41,6 +41,14 @@ const meant = [
   ['1,255', 'KWD', 1.255, 'de'],
   ['0,250', 'KWD', 0.25],
   ['١٢٫٥', 'KWD', 12.5],
+  ['CA$85', 'CAD', 85],
+  ['A$85', 'AUD', 85],
+  ['NZ$ 85', 'NZD', 85],
+  ['85 dollars', 'USD', 85],
+  ['Rs. 1,500', 'INR', 1500],
+  ['Rs 1,500/-', 'PKR', 1500],
+  ['₹१,५००', 'INR', 1500],
+  ['RM 80', 'MYR', 80],
 ];
 for (const [typed, currency, amount, locale] of meant) {
   test(`"${typed}" in ${currency} is ${amount}`, () => {
@@ -57,6 +65,7 @@ const refused = [
   ['0.125', 'EUR', 'decimals'],
   ...['120,-50', '40,- 600', '120⁵⁰'].map((typed) => [typed, 'EUR', 'invalid']),
   ['$120', 'EUR', 'currency'],
+  ['CA$85', 'USD', 'currency'],
   ['120 GBP', 'EUR', 'currency'],
   ...['120 50', '1,2,3', '12,34.5', '1.200.50', '-5', '1e3', '40-60', '5k', 'ask', '.'].map(
     (typed) => [typed, 'EUR', 'invalid'],
@@ -81,6 +90,13 @@ test('every amount survives storage, and being shown and typed again', () => {
     },
   );
   fc.assert(property, { seed: 7, numRuns: 2000 });
+});
+
+test('a price copied from the app reads back, whatever its sign', () => {
+  for (const currency of currencyCodes) {
+    const shown = formatMoney(85, currency, 'en');
+    assert.deepEqual(parseAmount(shown, currency), { amount: 85 }, shown);
+  }
 });
 
 test('an amount finer than the smallest coin has no minor units', () => {

@@ -1,3 +1,4 @@
+import { withWesternDigits } from './digits.js';
 import { foldedWords } from './fold.js';
 
 // Endings that are also words ("it", "me", "in") count only with a path, because people
@@ -8,6 +9,10 @@ const domainEndings = [
 ].join('|');
 // For the same reason, "Great service.Online booking was easy" is two sentences.
 const unspacedFullStop = /(\p{Ll})\.(?!(?:Com|Net|Org)\b)(?=\p{Lu}\p{Ll})/gu;
+// So is "great job.online booking", unless it is introduced as an address.
+const sentenceStartingLikeEnding =
+  /(?<!\b(?:visit|see|at|on|via|auf|unter|siehe) )(?<![\p{L}\d.-])(\p{L}+)\.(?=(?:online|shop|app|info) \p{L})/giu;
+const productNames = /\b(?:(?:asp|vb|ado)\.net|socket\.io)\b(?![./]\w)/gi;
 const links = [
   /\b(?:https?|ftp):\/\/|\bjavascript:\S|\bwww\s?\./i,
   new RegExp(
@@ -25,17 +30,31 @@ const addresses = [
 
 const date =
   /(?<!\d[./])\b(?:\d{1,2}([./-])\d{1,2}\1(?:19|20)?\d\d|(?:19|20)\d\d-\d\d-\d\d)\b(?![./-]?\d)/g;
+const spacedDate = /(?<!\d\. ?)\b\d{1,2}\. ?\d{1,2}\. (?:19|20)?\d\d\b(?!\. ?\d)/g;
 const timeOrPrice = /(?<!\d\.)\b\d{1,4}[.:]\d\d\b(?![.:]?\d)/g;
 const yearList = /\b(?:19|20)\d\d(?:[ /-]{1,3}(?:19|20)\d\d)+\b/g;
-const digitRun = /\+?\p{Nd}(?:[ ()./-]{0,3}\p{Nd})+/gu;
-const priceRange = /^[1-9][\d. ]*0 ?- ?[1-9][\d. ]*00$/;
+const digitRun = /\+?\d(?:[ ()./-]{0,3}\d)+/g;
+
+const clockTime = '(?:[01]\\d|2[0-4])(?:00|15|30|45)';
+const thousands = '[1-9]\\d{0,2}(?:[. ]\\d{3})+';
+/** Runs of digits that are as long as a phone number: opening hours, price ranges, round sums. */
+const otherFigures = [
+  new RegExp(`^(?:${clockTime} ?- ?${clockTime}[ /]*)+$`),
+  new RegExp(`^${thousands} ?- ?${thousands}$`),
+  /^[1-9][\d. ]*0 ?- ?[1-9][\d. ]*00$/,
+  /^[1-9]\d{0,2}(?:[. ]\d{3})+[. ]000$/,
+];
 
 function hasPhoneNumber(text) {
-  const rest = text.replace(date, '|').replace(timeOrPrice, '|').replace(yearList, '|');
-  return (rest.match(digitRun) ?? []).some((run) => {
-    const digits = run.match(/\p{Nd}/gu).length;
-    return !priceRange.test(run) && digits >= (/^[+0]/.test(run) ? 7 : 9);
-  });
+  const rest = [date, spacedDate, timeOrPrice, yearList].reduce(
+    (left, figure) => left.replace(figure, '|'),
+    text,
+  );
+  return (rest.match(digitRun) ?? []).some(
+    (run) =>
+      run.match(/\d/g).length >= (/^[+0]/.test(run) ? 7 : 9) &&
+      !otherFigures.some((pattern) => pattern.test(run)),
+  );
 }
 
 const keyboardRows = [
@@ -70,18 +89,31 @@ const isNoiseWord = (word) =>
   /^[asdfghjkl]{9,}$/.test(word) ||
   /^(.{1,3})\1{2,}.?$/u.test(word);
 
+const rating = /\d ?\/ ?(?:5|10)\b|[⭐★🌟]{3}/u;
+const MOST_PLAIN_REPEATS = 4;
+
+/** One word said again and again: a few times, or with the commas of someone who means it. */
+const isEmphasis = (words, text) =>
+  words.length > 1 &&
+  !alongKeyboard(words[0]) &&
+  (words.length <= MOST_PLAIN_REPEATS || /[,!] /.test(text));
+
 function isNoise(text) {
   const words = foldedWords(text).filter((word) => /\p{L}/u.test(word));
   const letters = words.join('');
-  if (letters.length < 2 || /^(.{1,12})\1{3,}$/u.test(letters)) return true;
+  if (letters.length < 2) return !rating.test(text);
+  if (/^(.{1,12})\1{3,}$/u.test(letters) && !isEmphasis(words, text)) return true;
   return words.filter(isNoiseWord).join('').length > letters.length * 0.6;
 }
 
 /** Why a recommendation's text can't be verified, or null if it reads like a person's words. */
 export function spamReason(typed) {
-  const text = typed.normalize('NFKC').replace(/[\u200b-\u200d\u2060\u00ad]/g, '');
+  const text = withWesternDigits(typed);
   if (addresses.some((pattern) => pattern.test(text))) return 'contact';
-  const spaced = text.replace(unspacedFullStop, '$1. ');
+  const spaced = text
+    .replace(productNames, ' ')
+    .replace(unspacedFullStop, '$1. ')
+    .replace(sentenceStartingLikeEnding, '$1. ');
   if (links.some((pattern) => pattern.test(spaced))) return 'link';
   if (hasPhoneNumber(text)) return 'contact';
   return isNoise(text) ? 'noise' : null;
