@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { currentLocale, deviceRegion } from '#mobile/platform/i18n';
-import { distanceUnit, roundDistance } from './units.js';
+import { distanceUnit, roundDistance } from '#rules/units.js';
 
 export const localUnit = () => distanceUnit(deviceRegion());
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice, SwitchRow } from '#mobile/components';
-import { toKm } from '#mobile/entities/place/units.js';
+import { toKm } from '#rules/units.js';
 import { localUnit, useDistanceText } from '#mobile/entities/place/useDistanceText';
 import { PlaceField } from '#mobile/features/places/PlaceField';
 import { Choices } from './Choices';

@@ -2,7 +2,7 @@ import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '#mobile/components';
-import { toKm } from '#mobile/entities/place/units.js';
+import { toKm } from '#rules/units.js';
 import { localUnit, useDistanceText } from '#mobile/entities/place/useDistanceText';
 import { useColors } from '#mobile/hooks/useColors';
 import { boundsOf, lngNear, pointsPerKm } from './camera';

@@ -1,16 +1,11 @@
 import { sql } from 'kysely';
+import { cardPrice } from '#rules/prices.js';
 import { trustScore } from '#rules/trust.js';
 import { photoUrl } from '#server/core/users.js';
 import { profileRecord, withOwner } from '#server/core/professionals.js';
 import { MM_PER_KM } from '#server/core/geometry.js';
 import { recommendersOf } from './recommenders.js';
 import { standingsOf } from './standings.js';
-
-/** Prices in different currencies can't be compared, so the first service's currency leads. */
-function lowestPrice(services) {
-  const comparable = services.filter(({ currency }) => currency === services[0].currency);
-  return comparable.sort((a, b) => a.price - b.price)[0] ?? null;
-}
 
 /** Each standing with what `query` selects of its professional `p`. */
 async function withColumns(query, standings) {
@@ -42,7 +37,7 @@ async function withDetails(context, standings) {
     return {
       ...record,
       photoUrl: photoUrl(row.photoId),
-      lowestPrice: lowestPrice(record.services),
+      lowestPrice: cardPrice(record.services),
       covers: row.distanceMm !== null && row.distanceMm <= row.radiusKm * MM_PER_KM,
     };
   });

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { cardPrice } from '#rules/prices.js';
 import { opaque, prepared } from '#server/database/prepared.js';
 import { mentionsOf, textHolds } from '#server/core/words.js';
 
@@ -50,7 +51,9 @@ export async function withMatches(context, viewer, cards, search) {
   const matched = cards.map((card) => {
     const inProfile = matchInProfile(card, needles);
     const isTelling = inProfile && inProfile.source !== 'bio';
-    return { ...card, match: isTelling ? inProfile : (byCategory(card) ?? inProfile) };
+    const match = isTelling ? inProfile : (byCategory(card) ?? inProfile);
+    const matchedService = match?.source === 'service' ? match.text : null;
+    return { ...card, match, lowestPrice: cardPrice(card.services, matchedService) };
   });
   const unexplained = matched.filter(({ match }) => !match).map(({ id }) => id);
   const quoted = await matchesInRecommendations(context, viewer, unexplained, needles);

@@ -24,7 +24,7 @@ export const cardShape = pinShape.extend({
   areaLabel: z.string(),
   radiusKm: z.number(),
   covers: z.boolean(),
-  lowestPrice: serviceShape.omit({ name: true }).nullable(),
+  lowestPrice: serviceShape.extend({ hasDearer: z.boolean() }).nullable(),
   recommenderCount: z.int(),
   recommendedByViewer: z.boolean(),
   recommenders: z.array(personShape.extend(relationShape)),

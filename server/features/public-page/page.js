@@ -2,6 +2,7 @@ import { categoryById } from '#rules/categories.js';
 import { linkIcon, linkText } from '#rules/links.js';
 import { mapLink } from '#rules/map-links.js';
 import { formatPrice } from '#rules/money.js';
+import { chosenRadius } from '#rules/units.js';
 import { html, trusted } from './html.js';
 import { icons } from './icons.js';
 import { style } from './style.js';
@@ -62,7 +63,7 @@ function summary({ profile, language, words, inApp, device }) {
       <ul class="facts">
         ${trades.map(({ icon, name }) => html`<li>${disc(icon)}${name[language]}</li>`)}
         <li>${disc('location')}<bdi>${profile.areaLabel}</bdi></li>
-        <li>${disc('navigate')}${words.radius(Math.round(profile.radiusKm))}</li>
+        <li>${disc('navigate')}${words.radius(chosenRadius(profile.radiusKm))}</li>
       </ul>
       ${profile.photoUrl && html`<img class="portrait" src="${profile.photoUrl}" alt="${profile.displayName}" />`}
     </div>

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { limits } from '#rules/limits.js';
+import { toKm } from '#rules/units.js';
 import { buyPlus, fillGallery } from '#server/testing/gallery.js';
 import { startTestServer } from '#server/testing/server.js';
 import { fullestProfile } from '#server/testing/fullest-profile.js';
@@ -93,4 +94,14 @@ test('a profile at every limit is under 30 kB before compression', async () => {
   await fillGallery(pro, limits.galleryImages.plus);
   const { body } = await open(pro.profile.slug);
   assert.ok(body.length < 30_000, `${body.length} bytes`);
+});
+
+test('the radius reads in the unit that it was chosen in', async () => {
+  for (const [radiusKm, words] of [
+    [toKm(10, 'mi'), 'within 10\u00a0mi'],
+    [16, 'within 16\u00a0km'],
+  ]) {
+    const { profile } = await server.signUpProfessional({ radiusKm });
+    assert.ok((await open(profile.slug)).page.includes(words), words);
+  }
 });

@@ -16,3 +16,9 @@ export function roundDistance(km, unit) {
   const step = exact < 100 ? 1 : exact < 1000 ? 10 : 100;
   return { amount: Math.round(exact / step) * step, isUnder: false };
 }
+/** A radius in the unit that it was chosen in, which a whole number of miles gives away. */
+export function chosenRadius(km) {
+  const miles = Math.round(km / KM_PER_MILE);
+  const isMiles = !Number.isInteger(km) && Math.abs(toKm(miles, 'mi') - km) < 0.01;
+  return isMiles ? { amount: miles, unit: 'mi' } : { amount: Math.round(km), unit: 'km' };
+}
