@@ -4,7 +4,7 @@ import { page, rowsFor } from '#server/http/paging.js';
 import { person } from '#server/core/users.js';
 import { announceCircleChange } from '#server/core/announce.js';
 import { endConnection } from '#server/features/circle/connections.js';
-import { lockPair, pairOf } from '#server/features/circle/pairs.js';
+import { closeLookups, lockPair, lookupsBetween, pairOf } from '#server/features/circle/pairs.js';
 import { refuse } from '#server/features/circle/refusals.js';
 
 /** Ends the connection. Everything else that a block stops reads the `barred` view. */
@@ -22,14 +22,20 @@ export const block = (outer, user, blockedId) =>
     await announceCircleChange(context, [user.id, blockedId]);
   });
 
-export async function unblock(context, user, blockedId) {
-  const lifted = await context.db
-    .deleteFrom('blocks')
-    .where((where) => where.and({ blockerId: user.id, blockedId }))
-    .returning('blockedId')
-    .executeTakeFirst();
-  if (lifted) await announceCircleChange(context, [user.id, blockedId]);
-}
+/** What the other asked for by number meanwhile stays unheard. */
+export const unblock = (outer, user, blockedId) =>
+  inTransaction(outer, async (context) => {
+    const { db } = context;
+    const lifted = await db
+      .deleteFrom('blocks')
+      .where((where) => where.and({ blockerId: user.id, blockedId }))
+      .returning('blockedId')
+      .executeTakeFirst();
+    if (!lifted) return;
+    const between = lookupsBetween(db, pairOf(user.id, blockedId));
+    await closeLookups(db, between.where('senderId', '=', blockedId));
+    await announceCircleChange(context, [user.id, blockedId]);
+  });
 
 export async function listBlocked({ db }, user, query) {
   const rows = await db

@@ -6,7 +6,9 @@ import { withinRateLimit } from '#server/core/quotas.js';
 import { announceCircleChange, announceRequestChange } from '#server/core/announce.js';
 import { notifyOf } from './notify.js';
 import {
+  closeLookups,
   connectionOf,
+  forgetLookups,
   lockPair,
   lookupsBetween,
   otherIn,
@@ -40,11 +42,10 @@ async function requireRoom({ db }, userIds) {
 
 /** Both have agreed. The caller holds the pair's lock. */
 export async function makeFriends(context, accepter, askerId) {
-  const { db } = context;
   const both = [accepter.id, askerId];
   const pair = pairOf(...both);
   await requireRoom(context, both);
-  await db.deleteFrom('lookups').where('id', 'in', lookupsBetween(db, pair)).execute();
+  await forgetLookups(context, pair);
   await announceCircleChange(context, both);
   await notifyOf(context, 'accepted', accepter, askerId);
   return save(context, pair, 'accepted', askerId);
@@ -81,11 +82,8 @@ export const requestConnection = (outer, user, otherId) =>
 /** Ends whatever stands between two people, and returns the connection if there was one. */
 export async function endConnection(context, pair, state) {
   const { db } = context;
-  await db
-    .updateTable('lookups')
-    .set({ closed: true })
-    .where('id', 'in', lookupsBetween(db, pair))
-    .execute();
+  const wereFriends = (await connectionOf(context, pair))?.state === 'accepted';
+  await (wereFriends ? forgetLookups(context, pair) : closeLookups(db, lookupsBetween(db, pair)));
   return db
     .updateTable('connections')
     .set({ state })

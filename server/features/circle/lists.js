@@ -91,6 +91,9 @@ export const listSent = (context, user, range) =>
       join users on users.id = person_id and status = 'active'
       where requested_by = ${user.id}
       union all
-      select id, created_at, null, null, null, typed from lookups where sender_id = ${user.id}`,
+      select id, created_at, null, null, null, typed from lookups
+      where sender_id = ${user.id} and not exists (
+        select from users join friends on user_id = ${user.id} and friend_id = users.id
+        where identifier_hash in (email_hash, phone_hash))`,
     range,
   );

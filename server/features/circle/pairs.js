@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { reachableBy } from '#server/core/blocks.js';
 import { refuse } from './refusals.js';
 
@@ -44,3 +45,13 @@ export const lookupsBetween = (db, { userA, userB }) =>
     .select('id')
     .where('senderId', 'in', [userA, userB])
     .where('recipientId', 'in', [userA, userB]);
+
+/** Deletes the look-ups between two people, also those that were declined and so seem to wait. */
+export const forgetLookups = ({ db }, { userA, userB }) =>
+  sql`delete from lookups using users
+    where sender_id in (${userA}, ${userB}) and users.id in (${userA}, ${userB})
+      and identifier_hash in (email_hash, phone_hash)`.execute(db);
+
+/** Ends look-ups in a way that their senders cannot see. */
+export const closeLookups = (db, ids) =>
+  db.updateTable('lookups').set({ closed: true }).where('id', 'in', ids).execute();
