@@ -191,22 +191,24 @@ CREATE TABLE professionals (
   distant_count integer not null default 0,
   nearest_author_id uuid,
   nearest_home integer,
+  other_categories text[] not null default '{}'::text[],
   UNIQUE (slug),
   UNIQUE (user_id),
   PRIMARY KEY (id),
   FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE,
   CHECK (char_length(bio) <= 1000),
   CHECK (NOT published OR jsonb_array_length(services) > 0),
+  CHECK (cardinality(other_categories) <= 2 AND (category <> ALL (other_categories))),
   CHECK (lat >= '-90'::integer::double precision AND lat <= 90::double precision),
   CHECK (lng >= '-180'::integer::double precision AND lng <= 180::double precision),
   CHECK (radius_km >= 1::double precision AND radius_km <= 100::double precision),
   CHECK (jsonb_array_length(services) <= 50 AND NOT services @? '$[*]?((((@."priceMinor" < 0 || @."priceMinor".floor() != @."priceMinor") || !(@."currency" like_regex "^[A-Z]{3}$")) || !(@."name" like_regex "^.{1,60}$")) || !(@."unit" like_regex "^(fixed|hour|visit|from)$"))'::jsonpath),
   CHECK (jsonb_array_length(social_links) <= 6)
 ) WITH (autovacuum_vacuum_scale_factor=0.01);
-CREATE INDEX listed_by_id ON professionals USING btree (id) INCLUDE (user_id, radius_km, x, y, z, live_count, distant_count, category, author_squares) WHERE listed;
+CREATE INDEX listed_by_id ON professionals USING btree (id) INCLUDE (user_id, radius_km, x, y, z, live_count, distant_count, category, other_categories, author_squares) WHERE listed;
 CREATE INDEX most_recommended ON professionals USING btree (live_count DESC) INCLUDE (id) WHERE listed;
 CREATE INDEX professionals_by_name ON professionals USING gin (name_words) WHERE listed;
-CREATE INDEX professionals_by_popularity ON professionals USING btree (cell, live_count DESC) INCLUDE (id, user_id, radius_km, x, y, z, distant_count, nearest_home, nearest_author_id, category, author_squares) WHERE listed AND live_count > 0;
+CREATE INDEX professionals_by_popularity ON professionals USING btree (cell, live_count DESC) INCLUDE (id, user_id, radius_km, x, y, z, distant_count, nearest_home, nearest_author_id, category, other_categories, author_squares) WHERE listed AND live_count > 0;
 CREATE TRIGGER copy_owner BEFORE INSERT OR UPDATE OF published ON professionals FOR EACH ROW EXECUTE FUNCTION copy_owner();
 CREATE TRIGGER follow_professional AFTER UPDATE OF lat, lng ON professionals FOR EACH ROW WHEN (old.lat IS DISTINCT FROM new.lat OR old.lng IS DISTINCT FROM new.lng) EXECUTE FUNCTION follow_professional();
 CREATE TRIGGER index_profile AFTER INSERT OR UPDATE OF words, lat, lng ON professionals FOR EACH ROW EXECUTE FUNCTION index_profile();
@@ -231,7 +233,7 @@ CREATE TABLE quotes (
   FOREIGN KEY (conversation_id) REFERENCES conversations(id) ON DELETE CASCADE,
   CHECK (amount_minor > 0),
   CHECK (currency ~ '^[A-Z]{3}$'::text),
-  CHECK (state = ANY (ARRAY['sent'::text, 'accepted'::text, 'declined'::text])),
+  CHECK (state = ANY (ARRAY['sent'::text, 'accepted'::text, 'declined'::text, 'withdrawn'::text])),
   CHECK (valid_days >= 1 AND valid_days <= 60)
 );
 CREATE INDEX quotes_by_conversation ON quotes USING btree (conversation_id);
@@ -460,10 +462,14 @@ CREATE OR REPLACE FUNCTION public.index_recommendation()
  RETURNS trigger
  LANGUAGE plpgsql
 AS $function$
+declare
+  professional uuid := coalesce(new.professional_id, old.professional_id);
 begin
   if new.live or old.live then
+    -- Waits for a move that is under way, since mentions copy the professional's cell.
+    perform from professionals where id = professional for no key update;
     perform index_words(
-      coalesce(new.professional_id, old.professional_id), coalesce(new.author_id, old.author_id),
+      professional, coalesce(new.author_id, old.author_id),
       new.home, case when old.live then old.words end, case when new.live then new.words end
     );
   end if;

@@ -1,4 +1,5 @@
 import { events } from '#rules/events.js';
+import { quoteStanding } from '#rules/quotes.js';
 import { afterCommit, inTransaction } from '#server/database/transaction.js';
 import { defineRefusals } from '#server/http/refusals.js';
 import { findUser, person } from '#server/core/users.js';
@@ -45,7 +46,7 @@ async function announce(context, conversation, message) {
   const sender = await findUser(context, message.senderId);
   await notifyUser(context, conversation.otherId, {
     kind: message.quote ? 'quotes' : 'messages',
-    event: message.kind === 'decision' ? message.quote.state : message.kind,
+    event: message.kind === 'decision' ? quoteStanding(message.quote) : message.kind,
     from: person(sender),
     conversationId: conversation.id,
     text: [...message.text].slice(0, PREVIEW_LENGTH).join(''),

@@ -10,6 +10,7 @@ export const quoteShape = z.object({
   currency: z.string(),
   validDays: z.number(),
   state: z.enum(['sent', 'accepted', 'declined', 'expired']),
+  withdrawn: z.boolean().describe('The professional ended it early. Its state is then expired.'),
   createdAt: z.date(),
   expiresAt: z.date(),
 });
@@ -21,5 +22,6 @@ export function presentQuote({ amountMinor, ...row }, now) {
     amount: fromMinorUnits(amountMinor, row.currency),
     expiresAt: quoteExpiry(row.createdAt, row.validDays),
   };
-  return { ...quote, state: quoteState(quote, now) };
+  const withdrawn = row.state === 'withdrawn';
+  return { ...quote, withdrawn, state: withdrawn ? 'expired' : quoteState(quote, now) };
 }

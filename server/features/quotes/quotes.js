@@ -26,6 +26,16 @@ const refuse = defineRefusals({
     en: 'Only the client can accept or decline a quote.',
     de: 'Nur wer das Angebot erhalten hat, kann es annehmen oder ablehnen.',
   },
+  onlyProfessionalWithdraws: {
+    status: 403,
+    en: 'Only the professional can withdraw a quote.',
+    de: 'Nur der Profi kann ein Angebot zurückziehen.',
+  },
+  quoteWithdrawn: {
+    status: 409,
+    en: 'This quote was withdrawn. Ask for a new one.',
+    de: 'Dieses Angebot wurde zurückgezogen. Bitte um ein neues.',
+  },
   quoteExpired: {
     status: 409,
     en: 'This quote has expired. Ask for a new one.',
@@ -92,22 +102,37 @@ export const sendQuote = (outer, senderId, conversationId, { id = randomUUID(), 
       .quote;
   });
 
+/** Locks a quote's conversation and then reads the quote: of two racing taps, the second waits. */
+async function lockQuote(context, userId, quoteId) {
+  const { conversationId } = await showQuote(context, userId, quoteId);
+  const conversation = await requireConversation(context, userId, conversationId, { lock: true });
+  return { conversation, quote: await showQuote(context, userId, quoteId) };
+}
+
 /** The decision is a message too, so an app that was offline learns of it by catching up. */
+async function settle(context, senderId, { conversation, quote }, state) {
+  requireOpen(conversation);
+  if (quote.withdrawn) throw refuse.quoteWithdrawn();
+  if (quote.state === 'expired') throw refuse.quoteExpired();
+  if (quote.state !== 'sent') throw refuse.quoteDecided(quote.state);
+
+  await context.db.updateTable('quotes').set({ state }).where('id', '=', quote.id).execute();
+  const decision = { id: randomUUID(), senderId, kind: 'decision', quoteId: quote.id };
+  return (await appendMessage(context, conversation, decision)).quote;
+}
+
 export const decideQuote = (outer, senderId, quoteId, state) =>
   inTransaction(outer, async (context) => {
-    const { conversationId } = await showQuote(context, senderId, quoteId);
-    const conversation = await requireConversation(context, senderId, conversationId, {
-      lock: true,
-    });
-    if (conversation.seekerId !== senderId) throw refuse.onlySeekerDecides();
-    requireOpen(conversation);
+    const locked = await lockQuote(context, senderId, quoteId);
+    if (locked.conversation.seekerId !== senderId) throw refuse.onlySeekerDecides();
+    return settle(context, senderId, locked, state);
+  });
 
-    // Read again under the lock: of two racing taps, the second finds it decided.
-    const current = await showQuote(context, senderId, quoteId);
-    if (current.state === 'expired') throw refuse.quoteExpired();
-    if (current.state !== 'sent') throw refuse.quoteDecided(current.state);
-
-    await context.db.updateTable('quotes').set({ state }).where('id', '=', quoteId).execute();
-    const decision = { id: randomUUID(), senderId, kind: 'decision', quoteId };
-    return (await appendMessage(context, conversation, decision)).quote;
+/** Withdrawing again changes nothing, nor does withdrawing one that has just run out. */
+export const withdrawQuote = (outer, senderId, quoteId) =>
+  inTransaction(outer, async (context) => {
+    const locked = await lockQuote(context, senderId, quoteId);
+    if (locked.conversation.providerId !== senderId) throw refuse.onlyProfessionalWithdraws();
+    if (locked.quote.state === 'expired') return locked.quote;
+    return settle(context, senderId, locked, 'withdrawn');
   });

@@ -94,3 +94,28 @@ test('a quote expires by the server’s clock, unless it was accepted', async ()
   assert.equal((await pro.get(`/quotes/${left.id}`)).state, 'expired');
   assert.equal((await pro.get(`/quotes/${taken.id}`)).state, 'accepted');
 });
+
+test('the professional can withdraw an open quote, which then cannot be accepted', async (t) => {
+  const { seeker, pro, conversation } = await startChat(server);
+  const { id } = await sendOffer(pro, conversation, { amount: 12 });
+  const { heard } = await listenAs(t, server, seeker);
+  assert.equal((await seeker.request('POST', `/quotes/${id}/withdraw`)).status, 403);
+
+  const quote = await pro.post(`/quotes/${id}/withdraw`);
+  assert.deepEqual([quote.state, quote.withdrawn], ['expired', true]);
+  assert.deepEqual(await pro.post(`/quotes/${id}/withdraw`), quote);
+  assert.deepEqual(await heard('quote:update'), [quote]);
+  assert.equal((await seeker.request('POST', `/quotes/${id}/accept`)).body.code, 'quote_withdrawn');
+  const { items } = await seeker.get(`/conversations/${conversation.id}/messages`);
+  assert.deepEqual(
+    items.map(({ kind }) => kind),
+    ['quote', 'decision'],
+  );
+});
+
+test('an accepted quote cannot be withdrawn', async () => {
+  const { seeker, pro, conversation } = await startChat(server);
+  const { id } = await sendOffer(pro, conversation);
+  await seeker.post(`/quotes/${id}/accept`);
+  assert.equal((await pro.request('POST', `/quotes/${id}/withdraw`)).body.code, 'quote_decided');
+});

@@ -1,7 +1,7 @@
 import { quoteInput } from '#rules/input/quote.js';
 import { meters } from '#server/http/meters.js';
 import { idParams } from '#server/http/shapes.js';
-import { decideQuote, sendQuote, showQuote } from './quotes.js';
+import { decideQuote, sendQuote, showQuote, withdrawQuote } from './quotes.js';
 import { quoteShape } from '#server/features/chat/quote-shapes.js';
 
 const options = (summary, more) => ({
@@ -27,5 +27,9 @@ export default async function quoteRoutes(app) {
 
   app.post('/quotes/:id/decline', options('Decline a quote'), ({ user, params }) =>
     decideQuote(context, user.id, params.id, 'declined'),
+  );
+
+  app.post('/quotes/:id/withdraw', options('End your open quote early'), ({ user, params }) =>
+    withdrawQuote(context, user.id, params.id),
   );
 }
