@@ -1,3 +1,4 @@
+const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 
 // Packages that are published as ES modules or as JSX.
@@ -6,14 +7,20 @@ const untranspiled = [
   '(uuid|supercluster|kdbush|p-limit|yocto-queue)',
 ].join('|');
 
-function project(platform) {
+// Every file runs on iOS. One runs on Android too if it reads `Platform.OS` or says `@android`.
+const tests = path.join(__dirname, 'tests');
+const files = readdirSync(tests).filter((file) => /\.test\.jsx?$/.test(file));
+const concernsAndroid = (file) =>
+  /Platform\.OS|@android/.test(readFileSync(path.join(tests, file), 'utf8'));
+
+function project(platform, chosen) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const scripts = '\\.[jt]sx?$';
   const [transformer, options] = preset.transform[scripts];
   return {
     ...preset,
     displayName: platform,
-    testMatch: ['<rootDir>/tests/**/*.test.{js,jsx}'],
+    testMatch: chosen.map((file) => `<rootDir>/tests/${file}`),
     testEnvironment: '<rootDir>/tests/support/environment.js',
     setupFilesAfterEnv: [
       '<rootDir>/tests/support/native-modules.js',
@@ -42,7 +49,7 @@ function project(platform) {
 }
 
 module.exports = {
-  projects: [project('ios'), project('android')],
+  projects: [project('ios', files), project('android', files.filter(concernsAndroid))],
   globalSetup: '<rootDir>/tests/support/start-server.js',
   globalTeardown: '<rootDir>/tests/support/stop-server.js',
   testTimeout: 300_000,

@@ -16,9 +16,9 @@ for (const name of Object.keys(process.env)) {
     delete process.env[name];
 }
 
-const testsIn = (folder, except) =>
+const testsIn = (folder) =>
   readdirSync(join(root, folder), { recursive: true })
-    .filter((file) => file.endsWith('.test.js') && !(except && file.endsWith(except)))
+    .filter((file) => file.endsWith('.test.js'))
     .map((file) => join(folder, file));
 
 const readReport = (file) => readFile(file, 'utf8').catch(() => '');
@@ -34,7 +34,7 @@ async function nodeTests(files, report, env) {
       ...['--test-reporter=tap', `--test-reporter-destination=${report}`],
       ...files,
     ],
-    { env: { SCRATCH_DATABASE_URL: '', ...env } },
+    { env: { SCRATCH_DATABASE_URL: TEST_DATABASE_URL ?? '', ...env } },
   );
   const tap = await readReport(report);
   const count = (name) => Number(tap.match(new RegExp(`^# ${name} (\\d+)$`, 'm'))?.[1] ?? 0);
@@ -48,21 +48,28 @@ async function phoneTests(report) {
   return { ok, passed: numPassedTests, failed: numFailedTests };
 }
 
-// Tests that need neither a server nor a screen.
-const plainFolders = ['rules', 'scripts', 'mobile/platform', 'mobile/entities', 'mobile/features'];
+const plainFolders = [
+  'rules',
+  'scripts',
+  ...['assets', 'entities', 'features', 'platform'].map((name) => `mobile/${name}`),
+];
 
-// A server test runs on both databases, unless its name ends in the one that it is about.
+// A server test runs on PostgreSQL where there is one, and else on the embedded database. Its name
+// can end in the one that it is about, or in `both`.
+const serverTests = (kinds) =>
+  testsIn('server').filter((file) =>
+    kinds.includes(file.match(/\.(\w+)\.test\.js$/)?.[1] ?? 'any'),
+  );
+const onEmbedded = ['embedded', 'both', ...(TEST_DATABASE_URL ? [] : ['any'])];
+
 const suites = {
+  // These need neither a server nor a screen, so they share one process.
   rules: (report) =>
-    nodeTests(
-      plainFolders.flatMap((folder) => testsIn(folder)),
-      report,
-    ),
-  server: (report) => nodeTests(testsIn('server', '.postgres.test.js'), report),
-  postgres: (report) =>
-    nodeTests(testsIn('server', '.embedded.test.js'), report, {
-      SCRATCH_DATABASE_URL: TEST_DATABASE_URL,
+    nodeTests(['scripts/support/run-together.js'], report, {
+      TEST_FILES: JSON.stringify(plainFolders.flatMap(testsIn)),
     }),
+  server: (report) => nodeTests(serverTests(onEmbedded), report, { SCRATCH_DATABASE_URL: '' }),
+  postgres: (report) => nodeTests(serverTests(['postgres', 'both', 'any']), report),
   async browser(report) {
     await buildWebApp();
     (await import('../e2e/support/browser.js')).requireBrowser();
@@ -102,6 +109,6 @@ await rm(reports, { recursive: true });
 const total = (column) => Object.values(results).reduce((sum, row) => sum + row[column], 0);
 console.table(results);
 if (!TEST_DATABASE_URL)
-  console.log("Set TEST_DATABASE_URL to run the server's tests on PostgreSQL too.");
+  console.log("Set TEST_DATABASE_URL to run the server's tests on PostgreSQL.");
 console.log(`${total('passed')} passed, ${total('failed')} failed`);
 process.exitCode = total('failed') > 0 ? 1 : 0;

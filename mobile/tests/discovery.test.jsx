@@ -1,3 +1,4 @@
+// @android: the smoke test of the core job.
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { currentPath, launchApp, network, server } from './support/app';
 import { press } from './support/gestures';

@@ -1,7 +1,16 @@
+import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import de from '#mobile/assets/locales/de';
-import en from '#mobile/assets/locales/en';
+import { test } from 'node:test';
+
+/** The namespaces that a language's index lists. */
+function textsOf(language) {
+  const read = (file) => readFileSync(path.join(import.meta.dirname, language, file), 'utf8');
+  const listed = [...read('index.js').matchAll(/'\.\/([\w-]+)\.json'/g)];
+  return Object.fromEntries(listed.map(([, name]) => [name, JSON.parse(read(`${name}.json`))]));
+}
+
+const [en, de] = [textsOf('en'), textsOf('de')];
 
 const flatten = (texts, prefix = '') =>
   Object.entries(texts).flatMap(([key, text]) =>
@@ -18,16 +27,19 @@ const outline = (texts) =>
   Object.fromEntries(flatten(texts).map(([key, text]) => [key, placeholders(key, text)]));
 
 test('English and German have the same texts, with the same placeholders', () => {
-  expect(outline(de)).toEqual(outline(en));
-  expect([...flatten(en), ...flatten(de)].filter(([, text]) => !text.trim())).toEqual([]);
+  assert.deepEqual(outline(de), outline(en));
+  assert.deepEqual(
+    [...flatten(en), ...flatten(de)].filter(([, text]) => !text.trim()),
+    [],
+  );
 });
 
 const hookCall = /useTranslation\('([\w-]+)'(?:, { keyPrefix: '([^']+)')?/g;
 
 test('every text that the code names exists', () => {
   const known = new Set(flatten(en).map(([key]) => key.replace(/_(zero|one|other)$/, '')));
-  const missing = ['components', 'features', 'hooks', 'platform'].flatMap((name) => {
-    const folder = path.join(__dirname, '..', name);
+  const missing = ['components', 'entities', 'features', 'hooks', 'platform'].flatMap((name) => {
+    const folder = path.join(import.meta.dirname, '../..', name);
     const files = readdirSync(folder, { recursive: true }).filter((file) => /\.jsx?$/.test(file));
     return files.flatMap((file) => {
       const source = readFileSync(path.join(folder, file), 'utf8');
@@ -45,5 +57,5 @@ test('every text that the code names exists', () => {
       return keys.filter((key) => !exists(key)).map((key) => `${file}: ${key}`);
     });
   });
-  expect(missing).toEqual([]);
+  assert.deepEqual(missing, []);
 });
