@@ -7,9 +7,9 @@ import { readdirSync } from 'node:fs';
  */
 const featureRows = {
   server: [
-    ['auth', 'circle', 'discovery', 'places', 'plans'],
+    ['circle', 'discovery', 'places', 'plans'],
     ['gallery', 'recommendations'],
-    ['chat', 'professionals'],
+    ['auth', 'chat', 'professionals'],
     ['media'],
     ['deletion'],
   ],

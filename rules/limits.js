@@ -16,6 +16,7 @@ export const limits = {
   searchText: 200,
   shortestNameSearch: 2,
   homeChangesPerDay: 3,
+  homeChangesIn30Days: 6,
 
   contactsPerMatch: 5000,
   contactsPerDay: 10000,

@@ -64,7 +64,35 @@ reports
 
 reports
   .command('take-down <number>')
-  .description('remove the reported message or recommendation')
+  .description('remove what was reported; for a person, suspend them')
   .action(lazily('reports', 'takeDown'));
+
+const accounts = program.command('accounts').description('suspend accounts, and find made-up ones');
+
+accounts
+  .command('suspend <user-id>')
+  .description('hide an account with its profile and recommendations, and sign it out')
+  .action(lazily('accounts', 'suspend'));
+
+accounts
+  .command('restore <user-id>')
+  .description('undo a suspension')
+  .action(lazily('accounts', 'restore'));
+
+accounts
+  .command('take-down-profile <user-id>')
+  .description('unpublish a professional profile, and keep it so')
+  .action(lazily('accounts', 'takeDownProfile'));
+
+accounts
+  .command('restore-profile <user-id>')
+  .description('let its owner publish it again')
+  .action(lazily('accounts', 'restoreProfile'));
+
+accounts
+  .command('suspicious')
+  .description('list professionals whose recommenders look made up, with the evidence')
+  .option('--json', 'print JSON')
+  .action(lazily('accounts', 'suspicious'));
 
 await program.parseAsync().catch(reportFailure);

@@ -1,10 +1,6 @@
-import { join } from 'node:path';
 import { connect } from './database/connect.js';
 import { modeOfFolder, openInstallation, refuseOtherMode } from './database/installation.js';
-import { createCodeDelivery } from './gateways/code-delivery.js';
-import { createFolderStorage } from './gateways/file-storage.js';
-import { createLocalPush } from './gateways/push.js';
-import { noReceipts, testReceipts } from './gateways/receipts.js';
+import { openGateways } from './gateways/index.js';
 import { createLog } from './log.js';
 import { createRealtime } from './realtime.js';
 
@@ -12,11 +8,11 @@ const systemClock = { now: () => new Date() };
 
 /** Everything that a feature works with. Any gateway, the clock or the log can be replaced. */
 export async function openContext(settings, replacements = {}) {
-  const log = replacements.log ?? createLog(settings.logLevel);
+  const { log = createLog(settings.logLevel), clock = systemClock, ...replaced } = replacements;
   refuseOtherMode(await modeOfFolder(settings.dataDir), settings.mode);
+  const gateways = await openGateways(settings, log, replaced);
   const { db, timedDb, pool, close } = await connect(settings, log);
-  const storage = createFolderStorage(join(settings.dataDir, 'media'));
-  const keys = await openInstallation(db, storage, settings).catch(async (error) => {
+  const keys = await openInstallation(db, gateways.storage, settings).catch(async (error) => {
     await close();
     throw error;
   });
@@ -30,12 +26,8 @@ export async function openContext(settings, replacements = {}) {
     pool,
     keys,
     realtime,
-    clock: systemClock,
-    storage,
-    push: createLocalPush({ log, realtime }),
-    receipts: settings.mode === 'real' ? noReceipts : testReceipts,
-    codeDelivery: createCodeDelivery(settings.smtp),
-    ...replacements,
+    clock,
+    ...gateways,
     async close() {
       await realtime.close();
       await close();

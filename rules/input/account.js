@@ -57,6 +57,7 @@ export const accountChanges = z
     homeLat: latitude,
     homeLng: longitude,
     homeLabel: line({ max: limits.placeLabel }),
+    findableByPhone: z.boolean(),
     notifications: notificationSwitches.partial(),
   })
   .partial()

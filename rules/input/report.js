@@ -2,11 +2,13 @@ import { z } from 'zod';
 import { limits } from '../limits.js';
 import { text } from './text.js';
 
+export const reportKinds = ['message', 'recommendation', 'profile', 'photo', 'person'];
+
 export const reportReasons = ['spam', 'abuse', 'untrue', 'other'];
 
 export const reportInput = z.object({
-  kind: z.enum(['message', 'recommendation']),
-  targetId: z.guid(),
+  kind: z.enum(reportKinds),
+  targetId: z.guid().toLowerCase(),
   reason: z.enum(reportReasons),
   details: text({ max: limits.reportDetails }).default(''),
 });

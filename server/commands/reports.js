@@ -14,14 +14,18 @@ function reportId(typed) {
 // Every line of what a user wrote is marked, so it cannot pose as a line of this listing.
 const quoted = (text) => text && text.replace(/^/gm, '    | ');
 
+const article = (noun) => (/^[aeiou]/.test(noun) ? 'An' : 'A');
+
 function describe(report) {
   const time = new Date(report.createdAt).toISOString().slice(0, 16).replace('T', ' ');
   const subject = report.professional ? ` for /p/${report.professional}` : '';
+  const what =
+    report.kind === 'person' ? 'The person' : `${article(report.kind)} ${report.kind}${subject} by`;
   return [
     `Report ${report.id} (${report.state}), ${time} UTC: ${report.reason}`,
     `  Reported by ${report.reporter}`,
     quoted(report.details),
-    `  A ${report.kind}${subject} by ${report.author} (user ${report.authorId})`,
+    `  ${what} ${report.author} (user ${report.authorId})`,
     quoted(report.text),
     report.fileId && `  With the file "${report.fileName}", stored as ${report.fileId}`,
   ]
@@ -45,5 +49,6 @@ export async function dismiss(typed) {
 
 export async function takeDown(typed) {
   const { kind, closed } = await run('takeDownReported', { id: reportId(typed) });
-  console.log(`The ${kind} is taken down. Reports closed: ${closed}.`);
+  const outcome = kind === 'person' ? 'suspended' : 'taken down';
+  console.log(`The ${kind} is ${outcome}. Reports closed: ${closed}.`);
 }

@@ -1,46 +1,32 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { json, text } from 'node:stream/consumers';
+import { json } from 'node:stream/consumers';
 import { after, test } from 'node:test';
-import { SMTPServer } from 'smtp-server';
 import { openSocket } from '#server/testing/chat.js';
 import { apiClient } from '#server/testing/client.js';
 import { startServerProcess } from '#server/testing/process.js';
 import { scratchData } from '#server/testing/scratch.js';
+import { smsStandIn, smtpStandIn } from '#server/testing/stand-ins.js';
 import { eventually } from '#server/testing/wait.js';
 
-const mails = [];
-const mailServer = new SMTPServer({
-  disabledCommands: ['STARTTLS'],
-  disableReverseLookup: true,
-  allowInsecureAuth: true,
-  closeTimeout: 1,
-  onAuth: ({ username, password }, _session, done) =>
-    password === 'p@ss word' ? done(null, { user: username }) : done(new Error('Wrong password')),
-  onRcptTo: ({ address }, _session, done) =>
-    done(address.startsWith('nobody') ? new Error(`No such mailbox: ${address}`) : null),
-  async onData(stream, { envelope }, done) {
-    mails.push({ to: envelope.rcptTo.map(({ address }) => address), source: await text(stream) });
-    done();
-  },
-});
-await once(mailServer.listen(0, '127.0.0.1'), 'listening');
-
+const smtp = await smtpStandIn();
+const sms = await smsStandIn();
 const data = await scratchData();
 const server = await startServerProcess({
   args: ['serve'],
   env: {
     ...data.env,
     LOG_LEVEL: 'debug',
-    SMTP_URL: `smtp://goodword:p%40ss%20word@127.0.0.1:${mailServer.server.address().port}`,
-    MAIL_FROM: 'Goodword <codes@goodword.example>',
+    ...smtp.env,
+    ...sms.env,
   },
 });
 const { visitor } = server;
 after(async () => {
   await server.stop();
-  mailServer.close();
+  smtp.close();
+  sms.close();
   await data.remove();
 });
 
@@ -49,12 +35,11 @@ const email = 'ana.sousa@example.com';
 const secrets = [phone.slice(3), 'ana.sousa', 'nobody@', 'p@ss', 'p%40ss'];
 let session;
 
-test('a real server refuses 000000, and takes the code that it printed', async () => {
+test('a real server refuses 000000, and takes the code that it texted', async () => {
   let code;
   do {
-    const printed = server.output.stderr.length;
     await visitor.post('/auth/request-code', { identifier: phone });
-    code = await eventually(() => server.output.stderr.slice(printed).match(/678: (\d{6})/)[1]);
+    code = sms.lastCode();
   } while (code === '000000');
 
   const fixed = await visitor.request('POST', '/auth/verify', {
@@ -65,6 +50,7 @@ test('a real server refuses 000000, and takes the code that it printed', async (
   session = await visitor.post('/auth/verify', { identifier: phone, code });
   secrets.push(session.accessToken.split('.')[2], session.refreshToken);
   assert.equal((await visitor.get('/config')).sample, null);
+  assert.ok(!server.output.stderr.includes(code));
 });
 
 test("a code for an e-mail address goes through the operator's SMTP server", async () => {
@@ -76,7 +62,7 @@ test("a code for an e-mail address goes through the operator's SMTP server", asy
     german,
   );
 
-  const [{ to, source }] = mails;
+  const [{ to, source }] = smtp.sent;
   assert.deepEqual(to, [email]);
   assert.match(source, /^From: Goodword <codes@goodword.example>/m);
   const [, code] = source.match(/^Subject: (\d{6}) ist dein Goodword-Code/m);
@@ -86,6 +72,7 @@ test("a code for an e-mail address goes through the operator's SMTP server", asy
 
 test('a mail that is turned away is reported to the caller', async () => {
   const identifier = 'nobody@example.com';
+  smtp.behaviour = 'refuse';
   const { status, body } = await visitor.request('POST', '/auth/request-code', { identifier });
   assert.deepEqual([status, body.code], [503, 'code_not_sent']);
 });

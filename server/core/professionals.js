@@ -3,6 +3,12 @@ import { defineRefusals } from '#server/http/refusals.js';
 
 export const refuse = defineRefusals({
   profileUnavailable: { status: 404, en: 'Profile not available', de: 'Profil nicht verfügbar' },
+  profileTakenDown: {
+    status: 403,
+    field: 'published',
+    en: 'The operator has taken this profile down, so it cannot be published.',
+    de: 'Der Betreiber hat dieses Profil gesperrt, daher kann es nicht veröffentlicht werden.',
+  },
   noProfileYet: {
     status: 404,
     en: 'You have no professional profile yet.',

@@ -3,7 +3,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import { sql } from 'kysely';
 import { DAY, later, MINUTE } from '#rules/time.js';
 import { prepared } from '#server/database/prepared.js';
-import { inTransaction } from '#server/database/transaction.js';
+import { afterCommit, inTransaction } from '#server/database/transaction.js';
 import { defineRefusals } from '#server/http/refusals.js';
 import { sha256 } from './hashes.js';
 
@@ -22,8 +22,13 @@ export const signAccessToken = ({ keys, clock }, session) =>
     .setExpirationTime(later(clock.now(), ACCESS_LIFE))
     .sign(keys.signing);
 
-async function issueTokens(context, session, generation) {
-  const refreshToken = randomBytes(32).toString('base64url');
+const secret = () => randomBytes(32).toString('base64url');
+
+// A refresh token is `chain.secret`. One from before there were chains starts its own.
+const chainOf = (refreshToken) => refreshToken.split('.')[0];
+
+async function issueTokens(context, session, chain, generation) {
+  const refreshToken = `${chain}.${secret()}`;
   await context.db
     .insertInto('refreshTokens')
     .values({ tokenHash: sha256(refreshToken), sessionId: session.id, generation })
@@ -31,57 +36,78 @@ async function issueTokens(context, session, generation) {
   return { accessToken: await signAccessToken(context, session), refreshToken };
 }
 
+const renewal = ({ clock }, chain) => ({
+  chainHash: sha256(chain),
+  expiresAt: later(clock.now(), IDLE_LIFE),
+});
+
 export const startSession = (outer, userId) =>
   inTransaction(outer, async (context) => {
+    const chain = secret();
     const session = await context.db
       .insertInto('sessions')
-      .values({ userId, expiresAt: later(context.clock.now(), IDLE_LIFE) })
+      .values({ userId, ...renewal(context, chain) })
       .returningAll()
       .executeTakeFirst();
-    return issueTokens(context, session, 0);
+    return issueTokens(context, session, chain, 0);
   });
 
-/** A rotated token works until a successor is used, so a lost reply signs nobody out. */
-export const refreshSession = (outer, refreshToken) =>
+const rotate = (outer, refreshToken) =>
   inTransaction(outer, async (context) => {
     const { db, clock } = context;
+    const chain = chainOf(refreshToken);
     const tokenHash = sha256(refreshToken);
+    const token = db.selectFrom('refreshTokens').where('tokenHash', '=', tokenHash);
     const session = await db
       .updateTable('sessions')
-      .from('refreshTokens')
-      .set({ expiresAt: later(clock.now(), IDLE_LIFE) })
-      .whereRef('sessions.id', '=', 'sessionId')
-      .where('tokenHash', '=', tokenHash)
+      .set(renewal(context, chain))
+      .where('id', '=', token.select('sessionId'))
       .where('expiresAt', '>', clock.now())
-      .returning(['id', 'userId', 'generation'])
+      .returning(['id', 'userId'])
       .executeTakeFirst();
-    if (!session) throw refuse.signedOut();
+    // Read under the session's lock, which the use of a successor may just have held.
+    const current = session && (await token.select('generation').executeTakeFirst());
+    if (!current) return null;
     await db
       .deleteFrom('refreshTokens')
       .where('sessionId', '=', session.id)
-      .where('generation', '<=', session.generation)
+      .where('generation', '<=', current.generation)
       .where('tokenHash', '<>', tokenHash)
       .execute();
-    return issueTokens(context, session, session.generation + 1);
+    return issueTokens(context, session, chain, current.generation + 1);
   });
 
+/** Takes any token that the session has ever had. */
 export async function endSession({ db, realtime }, refreshToken) {
-  const token = db
-    .selectFrom('refreshTokens')
-    .select('sessionId')
-    .where('tokenHash', '=', sha256(refreshToken));
-  const ended = await db
-    .deleteFrom('sessions')
-    .where('id', '=', token)
-    .returning('id')
-    .executeTakeFirst();
-  if (ended) realtime.disconnect(ended.id);
+  const { rows } = await sql`
+    delete from sessions where id in (
+      select id from sessions where chain_hash = ${sha256(chainOf(refreshToken))}
+      union select session_id from refresh_tokens where token_hash = ${sha256(refreshToken)})
+    returning id`.execute(db);
+  for (const { id } of rows) realtime.disconnect(id);
+}
+
+/**
+ * A rotated token works until a successor is used, so a lost reply signs nobody out. One that
+ * comes back after that was copied, and there is no telling by whom: the session ends for both.
+ */
+export async function refreshSession(context, refreshToken) {
+  const tokens = await rotate(context, refreshToken);
+  if (tokens) return tokens;
+  await endSession(context, refreshToken);
+  throw refuse.signedOut();
+}
+
+export async function endSessionsOf(context, userId) {
+  await context.db.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await afterCommit(context, ({ realtime }) => realtime.disconnect(userId));
 }
 
 // Not `*`: a prepared statement breaks once a newer process's migration changes what it returns.
 const userOfSession = (sessionId) => sql`${prepared}
   select users.id, auth_id, email_hash, phone_hash, display_name, photo_id, home_lat, home_lng,
-    home_label, notifications, status, created_at, deletion_requested_at, sessions.id as session_id
+    home_label, notifications, findable_by_phone,
+    status, created_at, deletion_requested_at, sessions.id as session_id
   from sessions join users on users.id = user_id
   where sessions.id = ${sessionId} and status = 'active'`;
 

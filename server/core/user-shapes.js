@@ -17,6 +17,7 @@ export const userShape = personShape.extend({
   deletionRequestedAt: z.date().nullable(),
   erasedBy: z.date().nullable(),
   phoneVerified: z.boolean(),
+  findableByPhone: z.boolean(),
   onboarded: z.boolean(),
   professionalId: z.string().nullable(),
   notifications: notificationSwitches,

@@ -161,7 +161,8 @@ CREATE TABLE one_time_codes (
   code_hash text not null,
   wrong_tries integer not null default 0,
   expires_at timestamp with time zone not null,
-  PRIMARY KEY (identifier_hash, purpose)
+  asker_hash text not null default ''::text,
+  PRIMARY KEY (identifier_hash, purpose, asker_hash)
 );
 
 CREATE TABLE professionals (
@@ -192,6 +193,7 @@ CREATE TABLE professionals (
   nearest_author_id uuid,
   nearest_home integer,
   other_categories text[] not null default '{}'::text[],
+  taken_down boolean not null default false,
   UNIQUE (slug),
   UNIQUE (user_id),
   PRIMARY KEY (id),
@@ -203,7 +205,8 @@ CREATE TABLE professionals (
   CHECK (lng >= '-180'::integer::double precision AND lng <= 180::double precision),
   CHECK (radius_km >= 1::double precision AND radius_km <= 100::double precision),
   CHECK (jsonb_array_length(services) <= 50 AND NOT services @? '$[*]?((((@."priceMinor" < 0 || @."priceMinor".floor() != @."priceMinor") || !(@."currency" like_regex "^[A-Z]{3}$")) || !(@."name" like_regex "^.{1,60}$")) || !(@."unit" like_regex "^(fixed|hour|visit|from)$"))'::jsonpath),
-  CHECK (jsonb_array_length(social_links) <= 6)
+  CHECK (jsonb_array_length(social_links) <= 6),
+  CHECK (NOT (taken_down AND published))
 ) WITH (autovacuum_vacuum_scale_factor=0.01);
 CREATE INDEX listed_by_id ON professionals USING btree (id) INCLUDE (user_id, radius_km, x, y, z, live_count, distant_count, category, other_categories, author_squares) WHERE listed;
 CREATE INDEX most_recommended ON professionals USING btree (live_count DESC) INCLUDE (id) WHERE listed;
@@ -252,11 +255,12 @@ CREATE TABLE recommendations (
   live boolean not null default false,
   home integer,
   words text not null default ''::text,
+  taken_down boolean not null default false,
   PRIMARY KEY (id),
   FOREIGN KEY (author_id) REFERENCES users(id) ON DELETE CASCADE,
   FOREIGN KEY (professional_id) REFERENCES professionals(id) ON DELETE CASCADE,
   CHECK (char_length(service_name) <= 60),
-  CHECK (spam_reason = ANY (ARRAY['link'::text, 'contact'::text, 'noise'::text, 'pasted'::text])),
+  CHECK (spam_reason = ANY (ARRAY['link'::text, 'contact'::text, 'noise'::text, 'pasted'::text, 'taken-down'::text])),
   CHECK (state = ANY (ARRAY['pending'::text, 'verified'::text, 'rejected'::text, 'withdrawn'::text])),
   CHECK (char_length(text) >= 10 AND char_length(text) <= 500)
 ) WITH (autovacuum_vacuum_scale_factor=0.002, autovacuum_vacuum_insert_scale_factor=0.002);
@@ -282,25 +286,24 @@ CREATE INDEX refresh_tokens_by_session ON refresh_tokens USING btree (session_id
 CREATE TABLE reports (
   id integer not null generated as identity,
   reporter_id uuid not null,
-  message_id uuid,
-  recommendation_id uuid,
   reason text not null,
   details text not null,
   state text not null default 'open'::text,
   created_at timestamp with time zone not null,
-  UNIQUE (message_id, reporter_id),
-  UNIQUE (recommendation_id, reporter_id),
+  kind text not null,
+  target_id uuid not null,
+  author_id uuid not null,
   PRIMARY KEY (id),
-  FOREIGN KEY (message_id) REFERENCES messages(id) ON DELETE CASCADE,
-  FOREIGN KEY (recommendation_id) REFERENCES recommendations(id) ON DELETE CASCADE,
+  FOREIGN KEY (author_id) REFERENCES users(id) ON DELETE CASCADE,
   FOREIGN KEY (reporter_id) REFERENCES users(id) ON DELETE CASCADE,
-  CHECK (num_nonnulls(message_id, recommendation_id) = 1),
   CHECK (char_length(details) <= 500),
   CHECK (reason = ANY (ARRAY['spam'::text, 'abuse'::text, 'untrue'::text, 'other'::text])),
   CHECK (state = ANY (ARRAY['open'::text, 'dismissed'::text, 'taken-down'::text]))
 );
+CREATE INDEX reports_by_author ON reports USING btree (author_id);
 CREATE INDEX reports_by_reporter ON reports USING btree (reporter_id);
 CREATE INDEX reports_open ON reports USING btree (id) WHERE state = 'open'::text;
+CREATE UNIQUE INDEX one_open_report ON reports USING btree (kind, target_id, reporter_id) WHERE state = 'open'::text;
 
 CREATE TABLE saved_pros (
   user_id uuid not null,
@@ -319,6 +322,8 @@ CREATE TABLE sessions (
   id uuid not null default gen_random_uuid(),
   user_id uuid not null,
   expires_at timestamp with time zone not null,
+  chain_hash text,
+  UNIQUE (chain_hash),
   PRIMARY KEY (id),
   FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE
 );
@@ -346,6 +351,8 @@ CREATE TABLE users (
   status text not null default 'active'::text,
   created_at timestamp with time zone not null,
   deletion_requested_at timestamp with time zone,
+  mailbox_hash text,
+  findable_by_phone boolean not null default true,
   UNIQUE (auth_id),
   UNIQUE (email_hash),
   UNIQUE (phone_hash),
@@ -356,8 +363,9 @@ CREATE TABLE users (
   CHECK (char_length(display_name) <= 80),
   CHECK (home_lat >= '-90'::integer::double precision AND home_lat <= 90::double precision),
   CHECK (home_lng >= '-180'::integer::double precision AND home_lng <= 180::double precision),
-  CHECK (status = ANY (ARRAY['active'::text, 'deleting'::text, 'deleted'::text]))
+  CHECK (status = ANY (ARRAY['active'::text, 'suspended'::text, 'deleting'::text, 'deleted'::text]))
 );
+CREATE INDEX users_by_mailbox ON users USING btree (mailbox_hash) WHERE mailbox_hash IS NOT NULL;
 CREATE INDEX users_by_photo ON users USING btree (photo_id) WHERE photo_id IS NOT NULL;
 CREATE INDEX users_deleting ON users USING btree (deletion_requested_at) WHERE status = 'deleting'::text;
 CREATE TRIGGER refresh_copies AFTER UPDATE ON users FOR EACH ROW WHEN (old.status IS DISTINCT FROM new.status OR old.home_lat IS DISTINCT FROM new.home_lat OR old.home_lng IS DISTINCT FROM new.home_lng) EXECUTE FUNCTION refresh_copies();
@@ -389,7 +397,7 @@ CREATE VIEW open_lookups AS
     l.created_at
    FROM lookups l
      JOIN users u ON l.identifier_hash = u.email_hash OR l.identifier_hash = u.phone_hash
-  WHERE NOT l.closed;
+  WHERE NOT l.closed AND (u.findable_by_phone OR l.identifier_hash = u.email_hash);
 
 CREATE OR REPLACE FUNCTION public.closeness(home integer, x double precision, y double precision, z double precision)
  RETURNS double precision

@@ -1,44 +1,45 @@
-import nodemailer from 'nodemailer';
-import { SECOND } from '#rules/time.js';
+import { smsSender } from './sms.js';
 
 /*
- * A code channel has one method:
+ * A code delivery:
  *
+ *   kinds                                                   which of 'phone' and 'email' it reaches
  *   send({ identifier: { kind, value }, code, language })   resolves once the code is on its way
  */
 
-const mails = {
+export const identifierKinds = ['phone', 'email'];
+
+const wording = {
   en: (code) => ({
     subject: `${code} is your Goodword code`,
-    text: `Your Goodword code is ${code}. It works once, for 10 minutes.\n\nIf you did not ask for it, you can ignore this mail.`,
+    text: `Your Goodword code is ${code}. It works once, for 10 minutes.`,
+    footnote: 'If you did not ask for it, you can ignore this mail.',
   }),
   de: (code) => ({
     subject: `${code} ist dein Goodword-Code`,
-    text: `Dein Goodword-Code lautet ${code}. Er gilt einmal, für 10 Minuten.\n\nFalls du ihn nicht angefordert hast, kannst du diese E-Mail ignorieren.`,
+    text: `Dein Goodword-Code lautet ${code}. Er gilt einmal, für 10 Minuten.`,
+    footnote: 'Falls du ihn nicht angefordert hast, kannst du diese E-Mail ignorieren.',
   }),
 };
 
 // On standard error, apart from the log on standard output, which holds no contact details.
-const consoleChannel = {
+export const consoleDelivery = {
+  kinds: identifierKinds,
   send: async ({ identifier, code }) =>
     console.error(`Sign-in code for ${identifier.value}: ${code}`),
 };
 
-function smtpChannel({ url, from }) {
-  const timeout = 8 * SECOND;
-  const transport = nodemailer.createTransport({
-    url,
-    connectionTimeout: timeout,
-    greetingTimeout: timeout,
-    socketTimeout: timeout,
-  });
+/** The console serves only a server with no other channel. */
+export function createCodeDelivery(settings, mail) {
+  const sendText = settings.sms.url && smsSender(settings);
+  const sendMail = ({ to, subject, text, footnote }) =>
+    mail.send({ to, subject, text: `${text}\n\n${footnote}` });
+  const channels = { phone: sendText, email: mail.available && sendMail };
+  const kinds = identifierKinds.filter((kind) => channels[kind]);
+  if (kinds.length === 0) return consoleDelivery;
   return {
+    kinds,
     send: ({ identifier, code, language }) =>
-      transport.sendMail({ from, to: { address: identifier.value }, ...mails[language](code) }),
+      channels[identifier.kind]({ to: identifier.value, ...wording[language](code) }),
   };
-}
-
-export function createCodeDelivery(smtp) {
-  const channels = { email: smtp ? smtpChannel(smtp) : consoleChannel, phone: consoleChannel };
-  return { send: (delivery) => channels[delivery.identifier.kind].send(delivery) };
 }

@@ -1,10 +1,8 @@
-import { events } from '#rules/events.js';
-
 /**
- * The local PushGateway: it logs, and raises a banner in each of the user's open apps.
- * A vendor's gateway has the same two methods. The log gets no token and no message text.
+ * The local PushGateway, which logs. A vendor's has the same two methods, and with either the
+ * user's open apps raise a banner. The log gets no token and no message text.
  */
-export function createLocalPush({ log, realtime }) {
+export function createLocalPush({ log }) {
   return {
     async register(_token, userId) {
       log.info({ userId }, 'push: device registered');
@@ -12,7 +10,6 @@ export function createLocalPush({ log, realtime }) {
 
     async notify(userId, payload) {
       log.info({ userId, kind: payload.kind }, 'push: notification');
-      realtime.emit([userId], events.notification, payload);
     },
   };
 }

@@ -14,15 +14,20 @@ import { isOnboarded, lockUser } from '#server/core/users.js';
 
 const UNIQUE_VIOLATION = '23505';
 
-// Moving freely would let someone trace the 25 km edge, and so find an author's home.
-const homeChanges = { name: 'home changes', limit: limits.homeChangesPerDay, window: DAY };
+const { homeChangesPerDay: perDay, homeChangesIn30Days: perMonth } = limits;
+
+// Each move shows whether an author's home is within 25 km of one more point.
+const moveQuotas = [
+  { name: 'home changes', limit: perDay, window: DAY },
+  { name: 'home changes in 30 days', limit: perMonth, window: 30 * DAY },
+];
 
 const refuse = defineRefusals({
   tooManyMoves: {
     status: 429,
     field: 'homeLat',
-    en: `Your home area can be changed ${homeChanges.limit} times a day. To look elsewhere, use “Looking near” on Home.`,
-    de: `Du kannst deinen Wohnort ${homeChanges.limit}-mal am Tag ändern. Einen anderen Suchort wählst du auf der Startseite.`,
+    en: `Your home area can be changed ${perDay} times a day, and ${perMonth} times in 30 days. To look elsewhere, use “Looking near” on Home.`,
+    de: `Du kannst deinen Wohnort ${perDay}-mal am Tag und ${perMonth}-mal in 30 Tagen ändern. Einen anderen Suchort wählst du auf der Startseite.`,
   },
   photoUnknown: {
     status: 400,
@@ -44,7 +49,9 @@ const update = ({ db }, userId, columns) =>
 async function homeColumns(context, user, point) {
   const { lat, lng } = roundToArea(point);
   const isMove = user.homeLat !== null && (lat !== user.homeLat || lng !== user.homeLng);
-  if (isMove && !(await spendQuota(context, homeChanges, user.id))) throw refuse.tooManyMoves();
+  for (const quota of isMove ? moveQuotas : []) {
+    if (!(await spendQuota(context, quota, user.id))) throw refuse.tooManyMoves();
+  }
   return { homeLat: lat, homeLng: lng };
 }
 

@@ -1,6 +1,7 @@
 import { accountChanges, requestPhoneCodeInput, verifyPhoneInput } from '#rules/input/account.js';
 import { done } from '#server/http/shapes.js';
-import { redeemCode, sendCode } from '#server/features/auth/codes.js';
+import { redeemCode } from '#server/features/auth/redeem-code.js';
+import { sendCode } from '#server/features/auth/send-code.js';
 import { addPhone, changeAccount } from './changes.js';
 import { userShape } from '#server/core/user-shapes.js';
 import { ownUser } from '#server/core/users.js';
@@ -29,8 +30,8 @@ export default async function accountRoutes(app) {
         response: { 200: done },
       },
     },
-    async ({ user, body, ip, language }) => {
-      await sendCode(context, { identifier: body.phone, purpose: user.id, ip, language });
+    async ({ user, body, ip, language, endTurn }) => {
+      await sendCode(context, { identifier: body.phone, purpose: user.id, ip, language, endTurn });
       return { ok: true };
     },
   );

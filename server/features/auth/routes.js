@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { requestCodeInput, verifyCodeInput } from '#rules/input/account.js';
 import { done } from '#server/http/shapes.js';
 import { userShape } from '#server/core/user-shapes.js';
-import { findOrCreateUser, ownUser } from '#server/core/users.js';
-import { redeemCode, sendCode } from './codes.js';
-import { endSession, refreshSession, startSession } from '#server/core/sessions.js';
+import { endSession, endSessionsOf, refreshSession } from '#server/core/sessions.js';
+import { SIGN_IN } from './code-keys.js';
+import { sendCode } from './send-code.js';
+import { signIn } from './sign-in.js';
 
 const config = { public: true };
-const purpose = 'sign-in';
 const refreshInput = z.object({ refreshToken: z.string().max(200) });
 
 export default async function authRoutes(app) {
@@ -23,8 +23,14 @@ export default async function authRoutes(app) {
         response: { 200: done },
       },
     },
-    async ({ body, ip, language }) => {
-      await sendCode(context, { identifier: body.identifier, purpose, ip, language });
+    async ({ body, ip, language, endTurn }) => {
+      await sendCode(context, {
+        identifier: body.identifier,
+        purpose: SIGN_IN,
+        ip,
+        language,
+        endTurn,
+      });
       return { ok: true };
     },
   );
@@ -45,15 +51,7 @@ export default async function authRoutes(app) {
         },
       },
     },
-    async ({ body, ip }) => {
-      await redeemCode(context, { ...body, purpose, ip });
-      const user = await findOrCreateUser(context, body.identifier);
-      const tokens =
-        user.status === 'active'
-          ? await startSession(context, user.id)
-          : { accessToken: null, refreshToken: null };
-      return { ...tokens, user: await ownUser(context, user) };
-    },
+    ({ body, ip }) => signIn(context, { ...body, ip }),
   );
 
   app.post(
@@ -74,6 +72,15 @@ export default async function authRoutes(app) {
     { config, schema: { summary: 'End a session', body: refreshInput, response: { 200: done } } },
     async ({ body }) => {
       await endSession(context, body.refreshToken);
+      return { ok: true };
+    },
+  );
+
+  app.post(
+    '/auth/sign-out-everywhere',
+    { schema: { summary: 'End all your sessions, this one too', response: { 200: done } } },
+    async ({ user }) => {
+      await endSessionsOf(context, user.id);
       return { ok: true };
     },
   );

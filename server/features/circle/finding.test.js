@@ -126,13 +126,7 @@ test('contacts match in any format, leaving out those who cannot be asked', asyn
   const book = ['02 1234 5678', '(0044) 7400-123456', newPhone(), ...known];
   const hashes = book.map((number) => sha256(toE164(number, 'IT')));
   const { items } = await ana.post('/contacts/match', { hashes });
-  assert.deepEqual(
-    items.map(({ displayName, hash }) => [displayName, hash]),
-    [
-      ['Gia', hashes[0]],
-      ['Uma', hashes[1]],
-    ],
-  );
+  assert.deepEqual(items, [{ hash: hashes[0] }, { hash: hashes[1] }]);
   const stored = await server.context.db.selectFrom('users').select('phoneHash').execute();
   assert.ok(stored.every(({ phoneHash }) => !hashes.includes(phoneHash)));
 });

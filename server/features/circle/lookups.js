@@ -18,6 +18,7 @@ async function reachRecipient(context, sender, column, hash) {
     .selectFrom('users')
     .select('id')
     .where(column, '=', hash)
+    .$if(column === 'phoneHash', (query) => query.where('findableByPhone', '=', true))
     .where(reachableBy(sender.id))
     .executeTakeFirst();
   if (!recipient) return;

@@ -41,6 +41,11 @@ export const refuse = defineRefusals({
     en: `You can add ${limits.lookupsPerDay} people a day by phone or e-mail. Share your invite link instead.`,
     de: `Du kannst ${limits.lookupsPerDay} Personen am Tag per Telefon oder E-Mail hinzufügen. Teile stattdessen deinen Einladungslink.`,
   },
+  tooManyContactsFromAddress: {
+    status: 429,
+    en: 'Too many contacts were checked from this network today. Try again tomorrow.',
+    de: 'Aus diesem Netzwerk wurden heute zu viele Kontakte abgeglichen. Versuche es morgen erneut.',
+  },
   tooManyContacts: {
     status: 429,
     en: `At most ${en(limits.contactsPerDay)} contacts can be matched a day. Try again tomorrow.`,

@@ -4,7 +4,6 @@ import { line } from '#rules/input/text.js';
 import { limits } from '#rules/limits.js';
 import { cursorTime, listOf, paging } from '#server/http/paging.js';
 import { done, id, idParams } from '#server/http/shapes.js';
-import { personShape } from '#server/core/user-shapes.js';
 import {
   acceptRequest,
   declineRequest,
@@ -104,13 +103,13 @@ export default async function circleRoutes(app) {
     '/contacts/match',
     {
       schema: {
-        summary: 'Find people by the SHA-256 of their phone numbers in E.164',
+        summary: 'Which of these SHA-256 hashes of phone numbers in E.164 have an account',
         body: contactsInput,
-        response: { 200: listOf(personShape.extend({ hash: z.string() })) },
+        response: { 200: listOf(z.object({ hash: z.string() })) },
       },
     },
-    async ({ user, body }) => ({
-      items: await matchContacts(context, user, body.hashes),
+    async ({ user, ip, body }) => ({
+      items: await matchContacts(context, { user, ip }, body.hashes),
       nextCursor: null,
     }),
   );

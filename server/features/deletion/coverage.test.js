@@ -19,6 +19,7 @@ const erasedOtherwise = {
 
 // Ids with no foreign key, which could be a user's for all that the database knows.
 const unchecked = {
+  'reports.targetId': "a user's only if it is also the report's authorId",
   'connections.requestedBy': 'goes with its connection',
   'mentions.authorId': 'a trigger removes it with its recommendation',
   'professionals.nearestAuthorId': 'a trigger replaces it when that recommendation goes',

@@ -76,7 +76,8 @@ test('a deletion request hides the person everywhere at once, and signs them out
     for (const [viewer, ...request] of views) {
       const { body } = await viewer.request(...request);
       const shown = Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
-      assert.equal(/leona/i.test(shown), expected, request[1]);
+      const isThere = /leona/i.test(shown) || shown.includes(sha256(leaver.identifier));
+      assert.equal(isThere, expected, request[1]);
     }
   }
 

@@ -11,7 +11,7 @@ const ERASE_AFTER = (limits.erasureDays - 2) * DAY;
 
 /** Rows that go with a user, by the columns that name them. A test finds any that are missing. */
 export const ownedRows = {
-  reports: ['reporterId'],
+  reports: ['reporterId', 'authorId'],
   recommendations: ['authorId'],
   savedPros: ['userId'],
   professionals: ['userId'],
@@ -23,13 +23,11 @@ export const ownedRows = {
   sessions: ['userId'],
 };
 
-/** What others' rows say of the user: their number as it was typed, or a complaint about them. */
-async function eraseMentions({ db }, { id, emailHash, phoneHash }) {
+/** What others' rows say of the user: their number as it was typed, or a code for it. */
+async function eraseMentions({ db }, { emailHash, phoneHash }) {
   for (const table of ['lookups', 'oneTimeCodes']) {
     await db.deleteFrom(table).where('identifierHash', 'in', [emailHash, phoneHash]).execute();
   }
-  const messages = db.selectFrom('messages').select('id').where('senderId', '=', id);
-  await db.deleteFrom('reports').where('messageId', 'in', messages).execute();
 }
 
 const erase = (outer, user) =>
@@ -47,7 +45,7 @@ const erase = (outer, user) =>
     await sql`
       update users set status = 'deleted', auth_id = default, email_hash = null, phone_hash = null,
         display_name = '', photo_id = null, home_lat = null, home_lng = null, home_label = null,
-        notifications = default
+        notifications = default, mailbox_hash = null, findable_by_phone = default
       where id = ${user.id}`.execute(db);
   });
 

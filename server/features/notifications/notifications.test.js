@@ -71,7 +71,6 @@ test('the local gateway logs neither tokens nor what was written', async () => {
   const lines = [];
   const push = createLocalPush({
     log: { info: (...line) => lines.push(line) },
-    realtime: { emit() {} },
   });
   await push.register('secret', 'ana');
   await push.notify('ana', { kind: 'messages', text: 'secret' });

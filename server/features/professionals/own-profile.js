@@ -37,7 +37,10 @@ export async function saveProfile(context, user, input) {
       createdAt: context.clock.now(),
     })
     .onConflict((conflict) => conflict.column('userId').doUpdateSet(columns))
-    .execute();
+    .execute()
+    .catch((error) => {
+      throw error.constraint === 'taken_down_stays_unpublished' ? refuse.profileTakenDown() : error;
+    });
   return ownProfile(context, user);
 }
 

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { later } from '#rules/time.js';
 import { newestFirst } from '#server/database/newest-first.js';
 import { person } from '#server/core/users.js';
+import { pendingDetails } from '#server/core/verification.js';
 import { acceptedQuote, chatted } from './evidence.js';
-import { PENDING_LIFE, TRUSTED_ACCOUNT_AGE, waitingFor } from './verification.js';
+import { verification } from './verification.js';
 
 export const isActive = sql`r.state in ('pending', 'verified')`;
 
@@ -20,21 +20,24 @@ const selectDetailed = (context, viewer) =>
       viewer.isLocal.as('isLocal'),
       chatted.as('chatted'),
       acceptedQuote.as('acceptedQuote'),
-      sql`case when r.state = 'pending' then ${waitingFor(context)} end`.as('waitingFor'),
+      sql`case when r.state = 'pending' then ${verification.waitingFor(context)} end`.as(
+        'waitingFor',
+      ),
     ]);
 
-function describe(viewer, { spamReason, waitingFor: checks, ...row }) {
+function describe(viewer, { spamReason, waitingFor, ...row }) {
   return {
     ...row,
     author: person({ ...row, id: row.authorId }),
     isViewer: row.authorId === viewer.id,
     evidence: { hired: row.hired, chatted: row.chatted, acceptedQuote: row.acceptedQuote },
-    ...(row.state === 'pending' && {
-      waitingFor: checks,
-      spamReason,
-      accountReadyAt: later(row.authorSince, TRUSTED_ACCOUNT_AGE),
-      expiresAt: later(row.createdAt, PENDING_LIFE),
-    }),
+    ...(row.state === 'pending' &&
+      pendingDetails({
+        waitingFor,
+        spamReason,
+        authorSince: row.authorSince,
+        postedAt: row.createdAt,
+      })),
   };
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { personShape } from '#server/core/user-shapes.js';
+import { pendingFields } from '#server/core/verification.js';
 import { relationShape } from '#server/features/discovery/shapes.js';
 
 export const recommendationShape = z.object({
@@ -14,9 +15,6 @@ export const recommendationShape = z.object({
   author: personShape,
   ...relationShape,
   evidence: z.object({ hired: z.boolean(), chatted: z.boolean(), acceptedQuote: z.boolean() }),
-  // These four are there while it is pending, when only its author sees it.
-  waitingFor: z.array(z.enum(['account', 'contact', 'text'])).optional(),
-  spamReason: z.enum(['link', 'contact', 'noise', 'pasted']).nullish(),
-  accountReadyAt: z.date().optional(),
-  expiresAt: z.date().optional(),
+  takenDown: z.boolean(),
+  ...pendingFields,
 });

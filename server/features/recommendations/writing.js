@@ -1,16 +1,15 @@
 import { fold } from '#rules/fold.js';
-import { spamReason, textFingerprint } from '#rules/spam.js';
 import { inTransaction } from '#server/database/transaction.js';
 import { refuse as refuseGenerally } from '#server/http/errors.js';
 import { defineRefusals } from '#server/http/refusals.js';
 import { lockUser, requireOnboarded } from '#server/core/users.js';
-import { sha256 } from '#server/core/hashes.js';
 import { viewerOf } from '#server/core/viewer.js';
 import { storedWords } from '#server/core/words.js';
 import { requireProfessional } from '#server/core/professionals.js';
 import { announceFeedChange } from '#server/core/announce.js';
 import { isActive, ownRecommendation } from './lists.js';
-import { recheckPending } from './verification.js';
+import { wasTakenDown } from './take-down.js';
+import { recheckPending, verification } from './verification.js';
 
 const refuse = defineRefusals({
   ownProfile: {
@@ -37,20 +36,6 @@ async function withdrawWhere(context, author, match) {
   if (withdrawn.length > 0) await announceFeedChange(context, author.id);
 }
 
-async function judgeText({ db }, author, text) {
-  const distinctive = textFingerprint(text);
-  const fingerprint = distinctive && sha256(distinctive);
-  const twin =
-    fingerprint &&
-    (await db
-      .selectFrom('recommendations as r')
-      .select('id')
-      .where((where) => where.and({ authorId: author.id, fingerprint }))
-      .where(isActive)
-      .executeTakeFirst());
-  return { fingerprint, spamReason: spamReason(text) ?? (twin ? 'pasted' : null) };
-}
-
 /** Replaces the author's recommendation for this professional, and verifies it if it can. */
 export const recommend = (outer, author, { professionalId, serviceName, text, hired }) =>
   inTransaction(outer, async (context) => {
@@ -68,6 +53,9 @@ export const recommend = (outer, author, { professionalId, serviceName, text, hi
     // Two taps at once then replace each other in turn.
     await lockUser(context, author.id);
     await withdrawWhere(context, author, { professionalId });
+    const judgement = await verification.judgeText(context, author.id, text, {
+      wasTakenDown: await wasTakenDown(context, author.id, professionalId),
+    });
     const { id } = await db
       .insertInto('recommendations')
       .values({
@@ -79,7 +67,7 @@ export const recommend = (outer, author, { professionalId, serviceName, text, hi
         state: 'pending',
         words: storedWords(text),
         createdAt: clock.now(),
-        ...(await judgeText(context, author, text)),
+        ...judgement,
       })
       .returning('id')
       .executeTakeFirst();

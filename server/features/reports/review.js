@@ -1,28 +1,27 @@
 import { sql } from 'kysely';
 import { inTransaction } from '#server/database/transaction.js';
 import { OperatorError } from '#server/operator-error.js';
-import { takeDownMessage } from '#server/features/chat/erasure.js';
-import { announceFeedChange } from '#server/core/announce.js';
+import { kinds } from './kinds.js';
+
+const contentOf = async ({ db }, { kind, targetId }) =>
+  (await kinds[kind].content(targetId).execute(db)).rows[0];
+
+const noContent = { text: null, fileId: null, fileName: null, professional: null };
 
 /** Oldest first, each with the content that it is about. */
-export async function listReports({ db }, { all = false }) {
+export async function listReports(context, { all = false }) {
   const { rows } = await sql`
-    select reports.id, reports.state, reason, details, reports.created_at,
-      case when m.id is null then 'recommendation' else 'message' end as kind,
-      reporter.display_name as reporter, author.display_name as author, author.id as author_id,
-      coalesce(r.text, quotes.description, m.text) as text,
-      media.id as file_id, media.name as file_name, p.slug as professional
+    select reports.id, state, reason, details, reports.created_at, kind, target_id, author_id,
+      reporter.display_name as reporter, author.display_name as author
     from reports
-    left join messages m on m.id = message_id
-    left join quotes on quotes.id = m.quote_id and m.kind = 'quote'
-    left join media on media.id = m.media_id
-    left join recommendations r on r.id = recommendation_id
-    left join professionals p on p.id = r.professional_id
     join users reporter on reporter.id = reporter_id
-    join users author on author.id = coalesce(m.sender_id, r.author_id)
-    where ${all} or reports.state = 'open'
-    order by reports.id`.execute(db);
-  return rows;
+    join users author on author.id = author_id
+    where ${all} or state = 'open'
+    order by reports.id`.execute(context.db);
+  const reports = [];
+  for (const row of rows)
+    reports.push({ ...row, ...noContent, ...(await contentOf(context, row)) });
+  return reports;
 }
 
 async function requireReport({ db }, id) {
@@ -49,27 +48,27 @@ export const dismissReport = (outer, { id }) =>
       .execute();
   });
 
-async function takeDownRecommendation(context, id) {
-  const { authorId } = await context.db
-    .updateTable('recommendations')
-    .set({ state: 'rejected' })
-    .where('id', '=', id)
-    .returning('authorId')
-    .executeTakeFirst();
-  await announceFeedChange(context, authorId);
-}
-
 /** Removes the content, and closes every report about it. */
 export const takeDownReported = (outer, { id }) =>
   inTransaction(outer, async (context) => {
-    const { messageId, recommendationId } = await requireReport(context, id);
-    if (messageId) await takeDownMessage(context, messageId);
-    else await takeDownRecommendation(context, recommendationId);
+    const { kind, targetId, authorId } = await requireReport(context, id);
+    if (await contentOf(context, { kind, targetId })) await kinds[kind].takeDown(context, targetId);
     const closed = await context.db
       .updateTable('reports')
       .set({ state: 'taken-down' })
-      .where((where) => where.and({ messageId, recommendationId }))
+      .where((where) => where.and({ kind, targetId, authorId }))
       .returning('id')
       .execute();
-    return { kind: messageId ? 'message' : 'recommendation', closed: closed.length };
+    return { kind, closed: closed.length };
   });
+
+/** A complaint may quote what it is about, so it goes when that does. */
+export async function forgetOrphanedReports({ db }) {
+  for (const [kind, { table }] of Object.entries(kinds)) {
+    await db
+      .deleteFrom('reports')
+      .where('kind', '=', kind)
+      .where(sql`not exists (select from ${sql.table(table)} where id = target_id)`)
+      .execute();
+  }
+}

@@ -7,7 +7,7 @@ export default async function reportRoutes(app) {
     '/reports',
     {
       schema: {
-        summary: 'Report a message or a recommendation to the operator',
+        summary: 'Report a person, or something that they posted, to the operator',
         body: reportInput,
         response: { 200: done },
       },
