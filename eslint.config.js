@@ -90,7 +90,13 @@ export default [
     },
   },
   {
-    files: ['*.js', '{server,scripts,e2e,bench}/**', 'mobile/*.config.js', ...tests],
+    files: [
+      '*.js',
+      '{server,scripts,e2e,bench}/**',
+      'mobile/*.config.js',
+      'mobile/native-config/**',
+      ...tests,
+    ],
     languageOptions: { globals: globals.node },
   },
   { files: ['e2e/**', 'bench/**', 'scripts/**'], languageOptions: { globals: globals.browser } },

@@ -1,8 +1,9 @@
-const { withGradleProperties } = require('expo/config-plugins');
+const { APP_ID, appLinkPrefixes } = require('../rules/app-links.js');
 const { colors } = require('../rules/tokens.js');
+const withAndroidBuild = require('./native-config/android-build.js');
+const privacyManifests = require('./native-config/privacy-manifest.js');
+const { reasonsIn } = require('./native-config/reasons.js');
 const { version } = require('./package.json');
-
-const APP_ID = 'app.goodword';
 
 // Optional. Without it, Android shows the bundled map.
 const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
@@ -13,48 +14,23 @@ const linkFilter = {
   action: 'VIEW',
   autoVerify: true,
   category: ['BROWSABLE', 'DEFAULT'],
-  data: ['/app/', '/p/'].map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
+  data: appLinkPrefixes.map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
 };
-
-const reasons = {
-  camera: 'Goodword uses the camera when you take a photo for a chat or your profile.',
-  photos: 'Goodword opens your photos when you pick one for a chat or your profile.',
-  contacts: 'Goodword finds friends by scrambled phone numbers. Names never leave your phone.',
-  location: 'Goodword uses your location to show professionals near you.',
-};
-
-const germanReasons = {
-  NSCameraUsageDescription:
-    'Goodword nutzt die Kamera, wenn du ein Foto für einen Chat oder dein Profil aufnimmst.',
-  NSPhotoLibraryUsageDescription:
-    'Goodword öffnet deine Fotos, wenn du eines für einen Chat oder dein Profil auswählst.',
-  NSContactsUsageDescription:
-    'Goodword findet Freunde über unkenntlich gemachte Nummern. Namen verlassen dein Handy nie.',
-  NSLocationWhenInUseUsageDescription:
-    'Goodword nutzt deinen Standort, um Profis in deiner Nähe zu zeigen.',
-};
-
-// Android caps AsyncStorage at 6 MB, which a long Saved list outgrows.
-const withRoomForOfflineData = (config) =>
-  withGradleProperties(config, (gradle) => {
-    const key = 'AsyncStorage_db_size_in_MB';
-    gradle.modResults = gradle.modResults.filter((entry) => entry.key !== key);
-    gradle.modResults.push({ type: 'property', key, value: '100' });
-    return gradle;
-  });
 
 module.exports = () =>
-  withRoomForOfflineData({
+  withAndroidBuild({
     name: 'Goodword',
     slug: 'goodword',
     scheme: 'goodword',
     version,
     icon: './assets/images/icon.png',
-    locales: { de: { ios: germanReasons } },
+    locales: { de: { ios: reasonsIn('de') } },
     userInterfaceStyle: 'automatic',
     ios: {
       bundleIdentifier: APP_ID,
       supportsTablet: true,
+      infoPlist: { ...reasonsIn('en'), ITSAppUsesNonExemptEncryption: false },
+      privacyManifests,
       associatedDomains: linkHost && [`applinks:${linkHost}`],
     },
     android: {
@@ -77,6 +53,7 @@ module.exports = () =>
     experiments: { baseUrl: process.env.GOODWORD_WEB_BASE },
     extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
     plugins: [
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
       ['expo-router', { sitemap: false }],
       [
@@ -90,31 +67,21 @@ module.exports = () =>
       ],
       ['expo-localization', { supportedLocales: ['en', 'de'] }],
       ['expo-secure-store', { faceIDPermission: false }],
-      ['expo-contacts', { contactsPermission: reasons.contacts }],
+      'expo-contacts',
       [
         'expo-camera',
         {
-          cameraPermission: reasons.camera,
           microphonePermission: false,
           recordAudioAndroid: false,
           barcodeScannerEnabled: false,
         },
       ],
-      [
-        'expo-image-picker',
-        {
-          photosPermission: reasons.photos,
-          cameraPermission: reasons.camera,
-          microphonePermission: false,
-        },
-      ],
+      ['expo-image-picker', { microphonePermission: false }],
       [
         'expo-location',
         {
-          locationWhenInUsePermission: reasons.location,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
         },
       ],
     ],

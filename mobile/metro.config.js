@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const { requireReleaseAddress } = require('./native-config/release-address.js');
 
 const inApp = (name) => path.join(__dirname, name);
 const config = getDefaultConfig(__dirname);
@@ -10,6 +11,7 @@ config.watchFolders = [inApp('../rules'), inApp('../node_modules')];
 config.resolver.nodeModulesPaths = [inApp('node_modules')];
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  if (name.endsWith('server-address')) requireReleaseAddress({ dev: context.dev, platform });
   // Paper would otherwise bring a second icon font of 1.3 MB.
   if (name.endsWith('/MaterialCommunityIcons')) {
     return { type: 'sourceFile', filePath: inApp('components/PaperIcon.jsx') };

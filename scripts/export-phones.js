@@ -10,5 +10,8 @@ const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
 const flags = ['--platform', 'ios', '--platform', 'android', '--output-dir', 'dist/phones'];
 await run([expo, 'export', ...flags, ...(hasCompiler ? [] : ['--no-bytecode'])], {
   cwd: mobile,
-  env: offlineExpo,
+  env: {
+    EXPO_PUBLIC_SERVER_URL: process.env.EXPO_PUBLIC_SERVER_URL || 'https://goodword.example',
+    ...offlineExpo,
+  },
 });

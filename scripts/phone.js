@@ -1,8 +1,9 @@
 // The demo and Expo's development server, for a phone on the same network.
 // Arguments go to `expo start`, and HOST names the address if the wrong one is found.
 import { networkInterfaces } from 'node:os';
+import { expoNetwork } from './support/expo-network.js';
 import { lanAddress } from './support/lan-address.js';
-import { expo, mobile, offlineExpo, startNode, stopWhenNpmDoes } from './support/programs.js';
+import { expo, mobile, startNode, stopWhenNpmDoes } from './support/programs.js';
 import { buildWebApp } from './support/setup.js';
 
 const chosen = process.env.HOST?.trim();
@@ -18,9 +19,11 @@ const { startDemo } = await import('#server/commands/demo.js');
 const { reportFailure } = await import('#server/operator-error.js');
 const { url, shutDown } = await startDemo({ ...process.env, HOST: host }).catch(reportFailure);
 
+const { env, advice } = await expoNetwork();
+console.error(`${advice}\n`);
 const devServer = startNode([expo, 'start', ...process.argv.slice(2)], {
   cwd: mobile,
-  env: { ...offlineExpo, EXPO_PUBLIC_SERVER_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+  env: { ...env, EXPO_PUBLIC_SERVER_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: host },
 });
 devServer.on('exit', (code) => {
   process.exitCode = code ?? 0;

@@ -75,6 +75,10 @@ const suites = {
     (await import('../e2e/support/browser.js')).requireBrowser();
     return nodeTests(testsIn('e2e'), report);
   },
+  async native(report) {
+    await installApp();
+    return nodeTests(testsIn('mobile/native-config'), report);
+  },
   async phone(report) {
     await installApp();
     return phoneTests(report);

@@ -6,3 +6,14 @@ NetInfo.configure({ reachabilityUrl: `${serverUrl}/health`, reachabilityShouldRu
 
 export const watchDeviceNetwork = (onChange) =>
   NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false));
+
+/** Calls `listener` when the phone moves to another network, as from Wi-Fi to mobile data. */
+export function onNetworkSwitch(listener) {
+  let before;
+  return NetInfo.addEventListener(({ isConnected, type, details }) => {
+    if (!isConnected) return;
+    const network = `${type} ${details?.ipAddress}`;
+    if (before && before !== network) listener();
+    before = network;
+  });
+}

@@ -7,3 +7,6 @@ export function watchDeviceNetwork(onChange) {
     window.removeEventListener('offline', report);
   };
 }
+
+// A browser does not say which network it is on.
+export const onNetworkSwitch = () => () => {};

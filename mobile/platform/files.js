@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 // The system may empty the cache at any time, so files that wait to be sent live elsewhere.
 const unsentFolder = (accountId) => new Directory(Paths.document, 'unsent', accountId);
@@ -46,8 +48,24 @@ export async function localCopy(accountId, { key, name }, fetchBytes) {
   return file.uri;
 }
 
-export const openFile = (uri, { name, mime }) =>
+export const shareFile = (uri, { name, mime }) =>
   shareAsync(uri, { mimeType: mime, dialogTitle: name });
+
+const GRANT_READ_URI_PERMISSION = 1;
+
+/** Android's share sheet lists no viewers, so there opening and sharing are two things. */
+export const opensApartFromSharing = Platform.OS === 'android';
+
+export async function openFile(uri, media) {
+  if (!opensApartFromSharing) return shareFile(uri, media);
+  const view = {
+    data: new File(uri).contentUri,
+    type: media.mime,
+    flags: GRANT_READ_URI_PERMISSION,
+  };
+  // It fails where no app shows this type.
+  return startActivityAsync('android.intent.action.VIEW', view).catch(() => shareFile(uri, media));
+}
 
 export async function eraseFiles(accountId, { keepOutbox }) {
   remove(downloadFolder(accountId));

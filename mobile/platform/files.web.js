@@ -48,6 +48,10 @@ export async function openFile(uri, { name }) {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 }
 
+export const shareFile = openFile;
+
+export const opensApartFromSharing = false;
+
 export async function eraseFiles(accountId, { keepOutbox }) {
   const isTheirs = (name) => name.startsWith(nameOf(accountId, ''));
   [...addresses.keys()].filter(isTheirs).forEach(release);

@@ -17,9 +17,10 @@ function queryString(query = {}) {
 export function parseAnswer(status, text) {
   let answer;
   try {
-    answer = text ? JSON.parse(text) : null;
+    answer = JSON.parse(text);
   } catch {
-    // Not our server's JSON: a proxy's error page, or a hotel's sign-in page.
+    // Not our server's JSON: a proxy's error page, a hotel's sign-in page, or an answer that broke
+    // off, which Android's fetch gives as if it were whole.
   }
   if (status < 300 && answer !== undefined) {
     reportReachable();

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { io } from 'socket.io-client';
 import { retryDelay } from './retry.js';
+import { onNetworkSwitch } from './device-network';
 import { i18n } from './i18n';
 import { onForeground, onReconnect, probeServer } from './reachability';
 import { serverUrl } from './server-address';
@@ -22,12 +23,13 @@ export function openSocket(credentials) {
     },
   });
 
-  function connectNow() {
-    if (closed || socket.connected) return;
+  function reconnect() {
     clearTimeout(retry);
     // Closing first skips what is left of Socket.IO's own wait between attempts.
     socket.disconnect().connect();
   }
+
+  const connectNow = () => !closed && !socket.connected && reconnect();
 
   // Socket.IO retries by itself after a network failure, but not after a refusal.
   socket.on('connect_error', async (error) => {
@@ -41,7 +43,12 @@ export function openSocket(credentials) {
     if (reason === 'io server disconnect') retry = setTimeout(connectNow, 0);
     else if (reason !== 'io client disconnect') probeServer();
   });
-  const subscriptions = [onReconnect(connectNow), onForeground(connectNow)];
+  // After a switch the old connection is dead, which Socket.IO would take 45 s to notice.
+  const subscriptions = [
+    onReconnect(connectNow),
+    onForeground(connectNow),
+    onNetworkSwitch(reconnect),
+  ];
 
   function close() {
     closed = true;

@@ -45,7 +45,10 @@ export function downloadMedia(account, media, { thumbnail = false } = {}) {
     withHeaders(account, async (headers) => {
       const response = await fetch(url, { headers }).catch(cutOff);
       if (!response.ok) return parseAnswer(response.status, await response.text());
-      return new Uint8Array(await response.arrayBuffer().catch(cutOff));
+      const bytes = new Uint8Array(await response.arrayBuffer().catch(cutOff));
+      // Android's fetch gives a download that broke off as if it were whole.
+      const length = thumbnail ? Number(response.headers.get('content-length')) : media.sizeBytes;
+      return bytes.length < length ? cutOff() : bytes;
     }),
   );
 }

@@ -6,7 +6,7 @@ import { typeOfMime } from '#rules/attachments.js';
 import { IconButton, IconDisc, Sheet, Tappable, Text } from '#mobile/components';
 import { PrivateImage, QueriedImage } from '#mobile/features/media/PrivateImage';
 import { useColors } from '#mobile/hooks/useColors';
-import { findUnsent, openFile } from '#mobile/platform/files';
+import { findUnsent, openFile, opensApartFromSharing, shareFile } from '#mobile/platform/files';
 import { useAccount } from '#mobile/platform/session';
 import { toastError } from '#mobile/platform/toast';
 import { downloadMedia } from '#mobile/platform/transfers';
@@ -15,10 +15,10 @@ import { formatSize } from './wording';
 const WIDTH = 232;
 const frame = 'max-w-full overflow-hidden rounded-[14px] bg-card';
 
-function useOpenMedia(media) {
+function useHandOver(media, handOver) {
   const account = useAccount();
   return useMutation({
-    mutationFn: async () => openFile(await downloadMedia(account, media), media),
+    mutationFn: async () => handOver(await downloadMedia(account, media), media),
     onError: toastError,
   });
 }
@@ -26,7 +26,8 @@ function useOpenMedia(media) {
 export function DocumentAttachment({ message: { media, unsent } }) {
   const { t } = useTranslation('chat');
   const colors = useColors();
-  const open = useOpenMedia(media);
+  const open = useHandOver(media, openFile);
+  const share = useHandOver(media, shareFile);
   const Surface = unsent ? View : Tappable;
   return (
     <Surface
@@ -51,6 +52,14 @@ export function DocumentAttachment({ message: { media, unsent } }) {
           {typeOfMime(media.mime).extensions[0].toUpperCase()} · {formatSize(media.sizeBytes)}
         </Text>
       </View>
+      {opensApartFromSharing && !unsent && (
+        <IconButton
+          icon="share-social-outline"
+          label={t('shareFile', { name: media.name })}
+          disabled={share.isPending}
+          onPress={() => share.mutate()}
+        />
+      )}
     </Surface>
   );
 }
@@ -72,13 +81,13 @@ function UnsentPhoto({ id }) {
 
 function PhotoSheet({ media, onClose }) {
   const { t } = useTranslation('chat');
-  const open = useOpenMedia(media);
+  const share = useHandOver(media, shareFile);
   const save = (
     <IconButton
       icon="download-outline"
       label={t('savePhoto')}
-      disabled={open.isPending}
-      onPress={() => open.mutate()}
+      disabled={share.isPending}
+      onPress={() => share.mutate()}
     />
   );
   return (

@@ -28,6 +28,9 @@ class File {
   get parentDirectory() {
     return new Directory(this.uri.replace(/\/[^/]*$/, ''));
   }
+  get contentUri() {
+    return this.uri.replace('file://', 'content://app.goodword.FileSystemFileProvider');
+  }
   get exists() {
     return disk.has(this.uri);
   }
