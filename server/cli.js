@@ -38,7 +38,7 @@ program
 
 program
   .command('backup')
-  .description('save the database, keys and media into a new folder; the server may be running')
+  .description('save the database and media into a new folder; the server may be running')
   .argument('<folder>')
   .action(lazily('backup', 'backup'));
 
@@ -46,6 +46,7 @@ program
   .command('restore')
   .description('load a backup into a new DATA_DIR, or into an empty PostgreSQL database')
   .argument('<folder>')
+  .option('--skip-damaged', 'leave out media files that are damaged, and restore the rest')
   .action(lazily('backup', 'restore'));
 
 const reports = program.command('reports').description('review what users have reported');

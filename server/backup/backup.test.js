@@ -29,6 +29,7 @@ const strayKey = randomUUID();
 await source.context.storage.put(strayKey, Buffer.from('No record names this file.'));
 const target = await scratchData();
 let restored;
+let there;
 after(async () => {
   await stopTasks();
   await Promise.all([source.close(), restored?.close() ?? target.remove(), removeFolder(shelf)]);
@@ -41,6 +42,12 @@ async function contents({ db }) {
     const { rows } = await sql`select ${list} from ${sql.id(name)}`.execute(db);
     tables[name] = rows.map((row) => JSON.stringify(row)).sort();
   }
+  // A restore makes a new signing key, and keeps no live code.
+  tables.installation = await db
+    .selectFrom('installation')
+    .select(['mode', 'hashingKey'])
+    .execute();
+  delete tables.one_time_codes;
   return tables;
 }
 
@@ -72,7 +79,7 @@ test('a damaged backup is refused, and leaves the database fit for another try',
   await assert.rejects(restoreBackup(readSettings('real', target.env), shelf), /is not a backup/);
 });
 
-test('a restore gives the same rows, keys and files, and the server carries on', async () => {
+test('a restore gives the same rows and files, and the server carries on', async () => {
   const { code, stderr } = await runCommand(['restore', folder], target.env);
   assert.equal(code, 0, stderr);
   restored = await startTestServer({ data: target });
@@ -80,7 +87,9 @@ test('a restore gives the same rows, keys and files, and the server carries on',
   assert.equal(await restored.context.storage.read(strayKey), null);
 
   const { owner, pro, document, conversation } = world;
-  const there = apiClient(restored.url, owner.token);
+  const { refreshToken } = owner.session;
+  const { accessToken } = await restored.visitor.post('/auth/refresh', { refreshToken });
+  there = apiClient(restored.url, () => accessToken);
   for (const path of ['/me', '/feed?mode=local&q=tidy', '/conversations', document.url]) {
     assert.deepEqual(await there.get(path), await owner.get(path));
   }
@@ -93,7 +102,6 @@ test('a restore gives the same rows, keys and files, and the server carries on',
 });
 
 test('a backup taken during writes holds one moment', async (t) => {
-  const there = apiClient(restored.url, world.owner.token);
   let writing = true;
   const writer = (async () => {
     while (writing) await say(there, world.conversation, 'Meanwhile');

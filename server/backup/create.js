@@ -4,7 +4,8 @@ import { lastMigration } from '#server/database/migrate.js';
 import { orNullIfMissing, syncFolder } from '#server/disk.js';
 import { createFolderStorage } from '#server/gateways/file-storage.js';
 import { OperatorError } from '#server/operator-error.js';
-import { copyFiles, measureFiles } from './files.js';
+import { writeChecksums } from './checksums.js';
+import { checkFiles, copyFiles, measureFiles } from './files.js';
 import { writeManifest } from './manifest.js';
 import { dumpTables } from './tables.js';
 
@@ -21,14 +22,18 @@ async function fill({ db, storage, settings, clock }, folder) {
   const copies = createFolderStorage(join(folder, 'media'));
   // The first pass keeps files that go after the snapshot; the second, those that came before it.
   const copied = await copyFiles(storage, copies);
-  const createdAt = clock.now().toISOString();
+  const now = clock.now();
   const database = await dumpSnapshot(db.withoutPlugins(), folder);
   await copyFiles(storage, copies, (key) => !copied.has(key));
   const media = await measureFiles(copies);
-  return writeManifest(folder, { createdAt, mode: settings.mode, ...database, media });
+  // After the snapshot, which holds up the embedded database; and blind to newer uploads.
+  const { faulty: lacking } = await checkFiles(db.withoutPlugins(), copies, { until: now });
+  await writeChecksums(folder);
+  const createdAt = now.toISOString();
+  return writeManifest(folder, { createdAt, mode: settings.mode, ...database, media, lacking });
 }
 
-/** Writes the database as of one moment, with its keys and the media, into a new folder. */
+/** Writes the database as of one moment, and the media, into a new folder. */
 export async function createBackup(context, { folder }) {
   if ((await orNullIfMissing(readdir(folder)))?.length > 0) {
     throw new OperatorError(`${folder} is not empty. Name a new folder for the backup.`);

@@ -12,6 +12,8 @@ const manifestShape = z.object({
   migration: z.string(),
   rows: z.record(z.string(), z.number()),
   media: z.object({ files: z.number(), bytes: z.number() }),
+  // Files that the server itself had lost.
+  lacking: z.array(z.string()).default([]),
 });
 
 export async function writeManifest(folder, facts) {

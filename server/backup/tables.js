@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -9,6 +10,20 @@ const BATCH_ROWS = 1000;
 
 // The migrator's own records, and socket events in passing.
 const notData = ['kysely_migration', 'kysely_migration_lock', 'socket_io_attachments'];
+
+/**
+ * Nothing in a backup may sign anyone in. So it holds no live code, which is short enough to guess
+ * from its hash, and a stand-in for the signing key. Refresh tokens are hashes of random values.
+ */
+function rowsToKeep(table) {
+  if (table === 'one_time_codes') return sql`select null where false`;
+  const standIn = { signing_key: `\\x${randomBytes(32).toString('hex')}` };
+  const row =
+    table === 'installation'
+      ? sql`jsonb_populate_record(t.*, ${sql.lit(JSON.stringify(standIn))})`
+      : sql`t.*`;
+  return sql`select (${row})::text as row from ${sql.id(table)} t`;
+}
 
 const rowsOf = async (db, query) => (await query.execute(db)).rows;
 const fileOf = (folder, table) => join(folder, `${table}.jsonl.gz`);
@@ -33,8 +48,7 @@ export async function dumpTables(db, folder) {
   const counts = {};
   async function* batches(name) {
     counts[name] = 0;
-    const query = sql`select (t.*)::text as row from ${sql.id(name)} t`;
-    await sql`declare dump no scroll cursor for ${query}`.execute(db);
+    await sql`declare dump no scroll cursor for ${rowsToKeep(name)}`.execute(db);
     for (;;) {
       const rows = await rowsOf(db, sql`fetch ${sql.lit(BATCH_ROWS)} from dump`);
       if (rows.length === 0) break;
@@ -70,6 +84,11 @@ async function loadTable(db, folder, { name, columns }) {
   return count;
 }
 
+const explainDamage = (table) => (error) => {
+  if (!/^(Z_|ENOENT)/.test(error.code) && !(error instanceof SyntaxError)) throw error;
+  throw new OperatorError(`The backup is damaged: ${fileOf('', table.name)} cannot be read.`);
+};
+
 async function resumeSequences(db, { name, columns }) {
   const counters = await rowsOf(
     db,
@@ -101,7 +120,8 @@ export async function loadTables(db, folder, counts) {
   }
   for (const table of tables) {
     await alter(sql.id(table.name), sql`disable trigger user`);
-    if ((await loadTable(db, folder, table)) !== counts[table.name]) {
+    const count = await loadTable(db, folder, table).catch(explainDamage(table));
+    if (count !== counts[table.name]) {
       throw new OperatorError(`The backup is damaged: rows of "${table.name}" are missing.`);
     }
     await resumeSequences(db, table);

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { orNullIfMissing } from '#server/disk.js';
 import { OperatorError } from '#server/operator-error.js';
-import { migrate } from './migrate.js';
+import { migrate, refuseNewerDatabase } from './migrate.js';
 
 const owners = { real: 'a real server', demo: 'the demo', test: 'a test server' };
 
@@ -75,6 +75,7 @@ export async function openInstallation(db, storage, settings) {
   // New keys would sign every user out, and a backup would hold nobody.
   if (!found && (hasUploads || asItIs)) throw wrongDatabase(settings);
 
+  if (asItIs) await refuseNewerDatabase(db);
   const installation = asItIs ? found : await install(db, settings);
   refuseOtherMode(installation.mode, mode);
   await markFolder(dataDir, mode);

@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import { openContext } from '#server/context.js';
 import { createFolderStorage } from '#server/gateways/file-storage.js';
 import { readSettings } from '#server/settings.js';
+import { runCommand } from '#server/testing/process.js';
 import { removeFolder, scratchData, scratchFolder } from '#server/testing/scratch.js';
 import { markFolder } from './installation.js';
 
@@ -55,4 +56,7 @@ test('a database that a newer Goodword has migrated is refused', async (t) => {
     .execute(db)
     .finally(close);
   await assert.rejects(open('real', env), /A newer Goodword has upgraded this database/);
+  const { code, stderr } = await runCommand(['reports'], env);
+  assert.equal(code, 1);
+  assert.match(stderr, /^A newer Goodword has upgraded this database\..*\n$/);
 });

@@ -21,6 +21,14 @@ export async function lastMigration(db) {
   return (await sql`select max(name) as name from kysely_migration`.execute(db)).rows[0].name;
 }
 
+export async function refuseNewerDatabase(db) {
+  const applied = await lastMigration(db);
+  if (!applied || (await migrationNames()).includes(applied)) return;
+  throw new OperatorError(
+    'A newer Goodword has upgraded this database. Run that version, or restore an earlier backup.',
+  );
+}
+
 // In another encoding, an emoji is refused or counts as four characters.
 async function checkNewDatabase(db) {
   const { rows } = await sql`select current_setting('server_encoding') = 'UTF8'
@@ -34,14 +42,10 @@ async function checkNewDatabase(db) {
 
 /** Applies the numbered SQL files, or those up to `last`, in one transaction, one process at a time. */
 export async function migrate(db, last) {
+  await refuseNewerDatabase(db);
   const applied = await lastMigration(db);
   if (!applied) await checkNewDatabase(db);
   const newest = (await migrationNames()).at(-1);
-  if (applied > newest) {
-    throw new OperatorError(
-      'A newer Goodword has upgraded this database. Run that version, or restore an earlier backup.',
-    );
-  }
   const isUpgrade = applied !== null && applied < (last ?? newest);
   if (isUpgrade) console.error('Upgrading the database. A large one takes some minutes.');
   const migrator = new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } });

@@ -9,6 +9,9 @@ const KEY = /^[a-z0-9]{2}[a-z0-9.-]*$/;
 const SHARD_LENGTH = 2;
 const OWNER_ONLY = { folder: 0o700, file: 0o600 };
 
+/** Where a file lies inside a storage's folder. */
+export const placeOf = (key) => `${key.slice(0, SHARD_LENGTH)}/${key}`;
+
 async function makeFolder(path) {
   const created = await mkdir(path, { recursive: true, mode: OWNER_ONLY.folder });
   if (created) await syncFolder(dirname(path));
@@ -33,7 +36,7 @@ export function createFolderStorage(folder) {
 
   function pathOf(key) {
     if (!KEY.test(key)) throw new Error(`Not a storage key: ${JSON.stringify(key)}`);
-    return join(folder, key.slice(0, SHARD_LENGTH), key);
+    return join(folder, placeOf(key));
   }
 
   async function withDraft(source, { flush }, use) {
