@@ -22,6 +22,7 @@ export const maxBytes = { image: limits.imageBytes, document: limits.documentByt
 
 export const megabytes = (kind) => `${maxBytes[kind] / (1024 * 1024)} MB`;
 const megapixels = limits.imagePixels / 1_000_000;
+const decodingMegabytes = limits.imageDecodingBytes / (1024 * 1024);
 
 /** Why a file is refused, in the same words whether the app or the server noticed. */
 export const attachmentMessages = {
@@ -38,6 +39,10 @@ export const attachmentMessages = {
   imageTooManyPixels: {
     en: `This image is too large. Images can have up to ${megapixels} megapixels.`,
     de: `Dieses Bild ist zu groß. Bilder dürfen bis zu ${megapixels} Megapixel haben.`,
+  },
+  imageTooDemanding: {
+    en: `This image needs more than ${decodingMegabytes} MB of memory to open. Save it smaller, or not as progressive or interlaced.`,
+    de: `Dieses Bild braucht zum Öffnen mehr als ${decodingMegabytes} MB Speicher. Speichere es kleiner oder nicht progressiv bzw. interlaced.`,
   },
   imageDamaged: {
     en: 'This image is damaged and can’t be opened.',

@@ -47,6 +47,7 @@ export const limits = {
   imageBytes: 10 * MEGABYTE,
   documentBytes: 20 * MEGABYTE,
   imagePixels: 120_000_000,
+  imageDecodingBytes: 150 * MEGABYTE,
   uploadsPerDay: 300,
 
   reportDetails: 500,

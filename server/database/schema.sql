@@ -118,6 +118,7 @@ CREATE TABLE media (
   CHECK (size_bytes >= 0)
 );
 CREATE INDEX media_by_uploader ON media USING btree (uploaded_by);
+CREATE TRIGGER count_bytes AFTER INSERT OR DELETE ON media FOR EACH ROW EXECUTE FUNCTION count_upload_bytes();
 
 CREATE TABLE mentions (
   professional_id uuid not null,
@@ -154,6 +155,9 @@ CREATE TABLE messages (
 CREATE INDEX messages_by_media ON messages USING btree (media_id) WHERE media_id IS NOT NULL;
 CREATE INDEX messages_by_quote ON messages USING btree (quote_id) WHERE quote_id IS NOT NULL;
 CREATE INDEX messages_by_sender ON messages USING btree (sender_id);
+CREATE TRIGGER count_added AFTER INSERT ON messages REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION count_message_bytes();
+CREATE TRIGGER count_changed AFTER UPDATE ON messages REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION count_message_bytes();
+CREATE TRIGGER count_removed AFTER DELETE ON messages REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT EXECUTE FUNCTION count_message_bytes();
 
 CREATE TABLE one_time_codes (
   identifier_hash text not null,
@@ -337,6 +341,13 @@ CREATE TABLE socket_io_attachments (
   UNIQUE (id)
 );
 
+CREATE TABLE stored_bytes (
+  user_id uuid not null,
+  bytes bigint not null,
+  PRIMARY KEY (user_id),
+  FOREIGN KEY (user_id) REFERENCES users(id)
+);
+
 CREATE TABLE users (
   id uuid not null default gen_random_uuid(),
   auth_id text not null default (gen_random_uuid())::text,
@@ -437,6 +448,38 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.count_message_bytes()
+ RETURNS trigger
+ LANGUAGE plpgsql
+AS $function$
+begin
+  if tg_op <> 'INSERT' then
+    update stored_bytes set bytes = bytes - freed
+    from (select sender_id, sum(message_bytes(kind, text)) as freed from old_rows group by 1) gone
+    where user_id = sender_id;
+  end if;
+  if tg_op <> 'DELETE' then
+    insert into stored_bytes
+    select sender_id, sum(message_bytes(kind, text)) from new_rows where kind <> 'erased' group by 1
+    on conflict (user_id) do update set bytes = stored_bytes.bytes + excluded.bytes;
+  end if;
+  return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.count_upload_bytes()
+ RETURNS trigger
+ LANGUAGE plpgsql
+AS $function$
+begin
+  if tg_op = 'DELETE' then
+    update stored_bytes set bytes = bytes - old.size_bytes where user_id = old.uploaded_by;
+  else
+    insert into stored_bytes values (new.uploaded_by, new.size_bytes)
+    on conflict (user_id) do update set bytes = stored_bytes.bytes + excluded.bytes;
+  end if;
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.follow_professional()
  RETURNS trigger
  LANGUAGE plpgsql
@@ -497,6 +540,12 @@ begin
     from professionals p, string_to_table(new_words, ' ') as word
     where p.id = professional;
 end $function$;
+
+CREATE OR REPLACE FUNCTION public.message_bytes(kind text, body text)
+ RETURNS integer
+ LANGUAGE sql
+ IMMUTABLE
+RETURN CASE kind WHEN 'erased'::text THEN 0 WHEN 'quote'::text THEN 4200 ELSE (200 + octet_length(body)) END;
 
 CREATE OR REPLACE FUNCTION public.refresh_copies()
  RETURNS trigger

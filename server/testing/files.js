@@ -10,6 +10,23 @@ export function pdf(sizeBytes = 200) {
 export const picture = (width = 60, height = 40) =>
   sharp({ create: { width, height, channels: 3, background: '#2563eb' } });
 
+/** A small JPEG or PNG whose header gives another size, which is far cheaper than making one. */
+export function claimingSize(image, width, height) {
+  const bytes = Buffer.from(image);
+  if (bytes[0] === 0xff) {
+    const frame = bytes.findIndex(
+      (byte, at) => byte === 0xff && /^c[02]$/.test(bytes[at + 1].toString(16)),
+    );
+    bytes.writeUInt16BE(height, frame + 5);
+    bytes.writeUInt16BE(width, frame + 7);
+  } else {
+    bytes.writeUInt32BE(width, 16);
+    bytes.writeUInt32BE(height, 20);
+    bytes.writeUInt32BE(crc32(bytes.subarray(12, 29)), 29);
+  }
+  return bytes;
+}
+
 export const heic = () =>
   Buffer.concat([
     Buffer.from([0, 0, 0, 24]),

@@ -3,6 +3,7 @@ import { inTransaction } from '#server/database/transaction.js';
 import { page, rowsFor } from '#server/http/paging.js';
 import { person } from '#server/core/users.js';
 import { announceCircleChange } from '#server/core/announce.js';
+import { holdChatsBetween } from '#server/features/chat/membership.js';
 import { endConnection } from '#server/features/circle/connections.js';
 import { closeLookups, lockPair, lookupsBetween, pairOf } from '#server/features/circle/pairs.js';
 import { refuse } from '#server/features/circle/refusals.js';
@@ -11,6 +12,7 @@ import { refuse } from '#server/features/circle/refusals.js';
 export const block = (outer, user, blockedId) =>
   inTransaction(outer, async (context) => {
     if (blockedId === user.id) throw refuse.thatIsYou();
+    await holdChatsBetween(context, [user.id, blockedId]);
     const pair = pairOf(user.id, blockedId);
     if ((await lockPair(context, pair)).length < 2) throw refuse.personUnavailable();
     await context.db

@@ -48,11 +48,24 @@ export const conversationsOf = (db, userId) =>
     .where((where) => where.or({ seekerId: userId, providerId: userId }))
     .where(sql`exists (select from users where id = ${userId} and status = 'active')`);
 
+const lockConversations = (db, which) =>
+  db.selectFrom('conversations').select('id').where(which).orderBy('id').forNoKeyUpdate().execute();
+
+/** Waits for what these two are sending each other, and holds back more until the commit. */
+export const holdChatsBetween = ({ db }, userIds) =>
+  lockConversations(db, (where) =>
+    where.and([where('seekerId', 'in', userIds), where('providerId', 'in', userIds)]),
+  );
+
 /** With `lock`, writers to the conversation take turns until the transaction ends. */
 export async function requireConversation({ db }, userId, id, { lock = false } = {}) {
+  // A statement of its own: one that waits for a lock would not see a block made meanwhile.
+  if (lock)
+    await lockConversations(db, (where) =>
+      where.and([where('id', '=', id), where.or({ seekerId: userId, providerId: userId })]),
+    );
   const conversation = await conversationsOf(db, userId)
     .where('conversations.id', '=', id)
-    .$if(lock, (query) => query.forNoKeyUpdate('conversations'))
     .executeTakeFirst();
   if (!conversation) throw refuse.conversationUnknown();
   return conversation;

@@ -4,6 +4,7 @@ import { afterCommit, inTransaction } from '#server/database/transaction.js';
 import { defineRefusals } from '#server/http/refusals.js';
 import { findUser, person } from '#server/core/users.js';
 import { holdOwnUpload } from '#server/core/uploads.js';
+import { requireWithinStorage } from '#server/core/stored-bytes.js';
 import { notifyUser } from '#server/core/notify.js';
 import { recheckPending } from '#server/features/recommendations/verification.js';
 import { presentMessages } from './history.js';
@@ -65,6 +66,7 @@ export async function appendMessage(context, conversation, columns) {
     .returningAll()
     .executeTakeFirst();
   if (!row) throw refuse.idTaken();
+  if (row.kind !== 'decision') await requireWithinStorage(context, row.senderId);
 
   // A message from an outbox must not mark as read what its sender has yet to see.
   const caughtUp = conversation.readSeq === conversation.lastSeq;

@@ -21,6 +21,7 @@ export const ownedRows = {
   lookups: ['senderId'],
   invites: ['userId'],
   sessions: ['userId'],
+  storedBytes: ['userId'],
 };
 
 /** What others' rows say of the user: their number as it was typed, or a code for it. */

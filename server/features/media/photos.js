@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { fileTypes } from '#rules/attachments.js';
 import { limits } from '#rules/limits.js';
+import { decodingBytes } from './decoding-memory.js';
+import { inUploadersTurn, onFreeThread } from './photo-turns.js';
 
 // A 120-megapixel photo would exhaust a phone's memory, and no screen shows more than this.
 const LONGEST_SIDE = { photo: 4096, thumbnail: 640 };
@@ -28,19 +29,16 @@ async function encodeWithinLimit(image, type) {
   return photo;
 }
 
-// Each photo holds one of Node's four pool threads, which checking tokens and reading files need
-// too. Heavy ones have a queue of their own: a progressive image at the limit takes over 500 MB.
-const turns = { light: pLimit(1), heavy: pLimit(1) };
-
 async function reencode(source, type, failOn) {
   const upload = sharp(source, { limitInputPixels: false, failOn });
   try {
-    const { width, height, isProgressive } = await upload.metadata();
-    if (width * height > limits.imagePixels) return { problem: 'imageTooManyPixels' };
+    const facts = await upload.metadata();
+    const [pixels, bytes] = [facts.width * facts.height, decodingBytes(facts)];
+    if (pixels > limits.imagePixels) return { problem: 'imageTooManyPixels' };
+    if (bytes > limits.imageDecodingBytes) return { problem: 'imageTooDemanding' };
 
-    const isHeavy = isProgressive || width * height > LONGEST_SIDE.photo ** 2;
-    const inTurn = isHeavy ? turns.heavy : turns.light;
-    return await inTurn(async () => {
+    const isHeavy = pixels > LONGEST_SIDE.photo ** 2 || bytes > limits.imageDecodingBytes / 3;
+    return await onFreeThread(isHeavy, async () => {
       const { data, info } = await encodeWithinLimit(upload.rotate(), type);
       const thumbnail = await encode(sharp(data), type, LONGEST_SIDE.thumbnail);
       return { photo: data, thumbnail: thumbnail.data, width: info.width, height: info.height };
@@ -52,14 +50,17 @@ async function reencode(source, type, failOn) {
 
 const JPEG_END = Buffer.from([0xff, 0xd9]);
 
-/**
- * Turns an uploaded image upright and re-encodes it, which drops EXIF and with it the location.
- * Resolves to `{ photo, thumbnail, width, height }`, or to `{ problem }`.
- */
-export async function preparePhoto(path, type) {
+async function reencodeLeniently(path, type) {
   // Cameras write small faults that every viewer forgives; only real damage is refused.
   const prepared = await reencode(path, type, 'error');
   if (prepared.problem !== 'imageDamaged' || type !== fileTypes.jpeg) return prepared;
   // Some leave out the end mark. With it added, rows that are missing show only as a warning.
   return reencode(Buffer.concat([await readFile(path), JPEG_END]), type, 'warning');
 }
+
+/**
+ * Turns an uploaded image upright and re-encodes it, which drops EXIF and with it the location.
+ * Resolves to `{ photo, thumbnail, width, height }`, or to `{ problem }`.
+ */
+export const preparePhoto = (path, type, uploaderId) =>
+  inUploadersTurn(uploaderId, () => reencodeLeniently(path, type));

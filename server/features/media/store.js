@@ -6,6 +6,8 @@ import {
   maxBytes,
   safeFileName,
 } from '#rules/attachments.js';
+import { requireWithinStorage } from '#server/core/stored-bytes.js';
+import { inTransaction } from '#server/database/transaction.js';
 import { defineRefusals } from '#server/http/refusals.js';
 import { judgeFile } from './judge.js';
 import { preparePhoto } from './photos.js';
@@ -17,6 +19,7 @@ const statuses = {
   imageDamaged: 400,
   imageTooLarge: 413,
   imageTooManyPixels: 413,
+  imageTooDemanding: 413,
   documentTooLarge: 413,
 };
 
@@ -30,8 +33,6 @@ const refuse = defineRefusals(
 );
 
 export const thumbnailKey = (mediaId) => `${mediaId}.thumbnail`;
-
-export const mediaIdOf = (key) => key.split('.')[0];
 
 export const removeFiles = (storage, mediaId) =>
   Promise.all([storage.remove(mediaId), storage.remove(thumbnailKey(mediaId))]);
@@ -47,13 +48,21 @@ async function* capped(source, claim) {
   }
 }
 
+const insertRecord = (outer, columns) =>
+  inTransaction(outer, async (context) => {
+    const row = await context.db
+      .insertInto('media')
+      .values({ ...columns, createdAt: context.clock.now() })
+      .returningAll()
+      .executeTakeFirst();
+    await requireWithinStorage(context, row.uploadedBy);
+    return row;
+  });
+
 // The record comes first and goes last, so a crash never leaves a file that no sweep would find.
-async function record({ db, storage, clock }, columns, writeFiles) {
-  const row = await db
-    .insertInto('media')
-    .values({ ...columns, createdAt: clock.now() })
-    .returningAll()
-    .executeTakeFirst();
+async function record(context, columns, writeFiles) {
+  const { db, storage } = context;
+  const row = await insertRecord(context, columns);
   try {
     await writeFiles(row.id);
   } catch (error) {
@@ -84,7 +93,12 @@ export function storeMedia(context, uploadedBy, source, claim) {
       );
     }
 
-    const { photo, thumbnail, problem: fault, ...size } = await preparePhoto(path, type);
+    const {
+      photo,
+      thumbnail,
+      problem: fault,
+      ...size
+    } = await preparePhoto(path, type, uploadedBy);
     if (fault) throw refuse[fault]();
     return record(context, { ...columns, ...size, sizeBytes: photo.length }, async (id) => {
       await storage.put(id, photo);
