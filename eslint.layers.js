@@ -10,7 +10,8 @@ const featureRows = {
     ['circle', 'discovery', 'places', 'plans'],
     ['gallery', 'recommendations'],
     ['auth', 'chat', 'professionals'],
-    ['media'],
+    ['media', 'saved'],
+    ['referrals'],
     ['deletion'],
   ],
   mobile: [
@@ -32,7 +33,7 @@ const entityRows = [['category', 'feed', 'person', 'place', 'trust'], ['saved'],
 const layerRows = {
   server: [
     ['database', 'gateways', 'http'],
-    ['core'],
+    ['core', 'pages'],
     ['features'],
     ['backup', 'sample'],
     ['commands', 'operator'],

@@ -9,4 +9,5 @@ export const events = {
   circleChanged: 'circle:changed',
   feedChanged: 'feed:changed',
   savedChanged: 'saved:changed',
+  referralChanged: 'referral:changed',
 };

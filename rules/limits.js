@@ -26,6 +26,7 @@ export const limits = {
   lookupDays: 30,
   saved: 5000,
   savedNote: 200,
+  referrals: 1000,
 
   otherCategories: 2,
   bio: 1000,

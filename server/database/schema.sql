@@ -278,6 +278,70 @@ CREATE TRIGGER copy_author BEFORE INSERT OR UPDATE OF state ON recommendations F
 CREATE TRIGGER count_live AFTER INSERT OR DELETE OR UPDATE ON recommendations FOR EACH ROW EXECUTE FUNCTION count_live();
 CREATE TRIGGER index_recommendation AFTER INSERT OR DELETE OR UPDATE ON recommendations FOR EACH ROW EXECUTE FUNCTION index_recommendation();
 
+CREATE TABLE referral_bars (
+  key text not null,
+  barred_by text not null,
+  author_id uuid not null,
+  PRIMARY KEY (key, barred_by),
+  FOREIGN KEY (author_id) REFERENCES users(id) ON DELETE CASCADE,
+  CHECK (barred_by = ANY (ARRAY['professional'::text, 'operator'::text]))
+);
+CREATE INDEX referral_bars_by_author ON referral_bars USING btree (author_id);
+
+CREATE TABLE referral_claims (
+  referral_id uuid not null,
+  professional_id uuid not null,
+  state text not null,
+  created_at timestamp with time zone not null,
+  PRIMARY KEY (referral_id, professional_id),
+  FOREIGN KEY (professional_id) REFERENCES professionals(id) ON DELETE CASCADE,
+  FOREIGN KEY (referral_id) REFERENCES referrals(id) ON DELETE CASCADE,
+  CHECK (state = ANY (ARRAY['claimed'::text, 'offered'::text, 'declined'::text, 'untold'::text]))
+);
+CREATE INDEX referral_claims_by_professional ON referral_claims USING btree (professional_id);
+
+CREATE TABLE referrals (
+  id uuid not null,
+  author_id uuid not null,
+  name text not null,
+  category text not null,
+  phone text,
+  number text,
+  website text,
+  note text not null,
+  saved_at timestamp with time zone not null,
+  copy_of uuid,
+  claim_code text not null,
+  phone_hashes text[] not null,
+  state text not null,
+  text text not null,
+  hired boolean not null,
+  shared_at timestamp with time zone,
+  spam_reason text,
+  fingerprint text,
+  barred_by text,
+  live boolean not null default false,
+  words text not null,
+  contact_key bigint generated always as (COALESCE((substr(number, 2))::bigint, (- ((('x'::text || "left"(md5((id)::text), 14)))::bit(56))::bigint))) stored,
+  UNIQUE (claim_code),
+  PRIMARY KEY (id),
+  FOREIGN KEY (author_id) REFERENCES users(id) ON DELETE CASCADE,
+  CHECK (barred_by = ANY (ARRAY['professional'::text, 'operator'::text])),
+  CHECK (num_nonnulls(phone, website) > 0),
+  CHECK ((state <> ALL (ARRAY['pending'::text, 'verified'::text])) OR hired AND char_length(text) >= 10 AND shared_at IS NOT NULL),
+  CHECK (char_length(name) >= 1 AND char_length(name) <= 80),
+  CHECK (char_length(note) <= 200),
+  CHECK (number ~ '^\+\d{1,18}$'::text),
+  CHECK (state = ANY (ARRAY['private'::text, 'pending'::text, 'verified'::text, 'rejected'::text])),
+  CHECK (char_length(text) <= 500)
+) WITH (autovacuum_vacuum_scale_factor=0.01, autovacuum_vacuum_insert_scale_factor=0.01);
+CREATE INDEX referrals_by_author ON referrals USING btree (author_id, saved_at, id);
+CREATE INDEX referrals_by_number ON referrals USING gin (phone_hashes) WHERE live;
+CREATE INDEX referrals_live ON referrals USING btree (author_id) INCLUDE (id, contact_key, shared_at, category) WHERE live;
+CREATE INDEX referrals_pending ON referrals USING btree (shared_at) WHERE state = 'pending'::text;
+CREATE UNIQUE INDEX one_shared_referral ON referrals USING btree (author_id, number) WHERE state = ANY (ARRAY['pending'::text, 'verified'::text]);
+CREATE TRIGGER referral_is_live BEFORE INSERT OR UPDATE OF state ON referrals FOR EACH ROW EXECUTE FUNCTION referral_is_live();
+
 CREATE TABLE refresh_tokens (
   token_hash text not null,
   session_id uuid not null,
@@ -380,6 +444,7 @@ CREATE INDEX users_by_mailbox ON users USING btree (mailbox_hash) WHERE mailbox_
 CREATE INDEX users_by_photo ON users USING btree (photo_id) WHERE photo_id IS NOT NULL;
 CREATE INDEX users_deleting ON users USING btree (deletion_requested_at) WHERE status = 'deleting'::text;
 CREATE TRIGGER refresh_copies AFTER UPDATE ON users FOR EACH ROW WHEN (old.status IS DISTINCT FROM new.status OR old.home_lat IS DISTINCT FROM new.home_lat OR old.home_lng IS DISTINCT FROM new.home_lng) EXECUTE FUNCTION refresh_copies();
+CREATE TRIGGER refresh_referrals AFTER UPDATE ON users FOR EACH ROW WHEN (old.status <> new.status) EXECUTE FUNCTION refresh_referrals();
 
 CREATE VIEW barred AS
  SELECT blocks.blocker_id AS user_id,
@@ -547,6 +612,16 @@ CREATE OR REPLACE FUNCTION public.message_bytes(kind text, body text)
  IMMUTABLE
 RETURN CASE kind WHEN 'erased'::text THEN 0 WHEN 'quote'::text THEN 4200 ELSE (200 + octet_length(body)) END;
 
+CREATE OR REPLACE FUNCTION public.referral_is_live()
+ RETURNS trigger
+ LANGUAGE plpgsql
+AS $function$
+begin
+  select new.state = 'verified' and status = 'active' into new.live
+    from users where id = new.author_id for share;
+  return new;
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.refresh_copies()
  RETURNS trigger
  LANGUAGE plpgsql
@@ -559,6 +634,15 @@ begin
   ) order by id for no key update;
   update recommendations set state = state where author_id = new.id;
   update professionals set published = published where user_id = new.id;
+  return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.refresh_referrals()
+ RETURNS trigger
+ LANGUAGE plpgsql
+AS $function$
+begin
+  update referrals set state = state where author_id = new.id and state = 'verified';
   return null;
 end $function$;
 

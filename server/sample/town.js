@@ -8,6 +8,7 @@ import { drawUpTown } from './blueprint.js';
 import { createBuilder } from './builder.js';
 import { drawPortrait } from './pictures/portrait.js';
 import { drawScene } from './pictures/scenes.js';
+import { passNamesOn } from './referrals.js';
 import { tellStories } from './stories.js';
 
 const FOUNDED_DAYS_AGO = 365;
@@ -80,7 +81,14 @@ export const seedSampleTown = (outer) =>
   inTransaction(outer, async (context) => {
     const town = drawUpTown();
     const builder = createBuilder(context);
-    for (const step of [settle, openBusinesses, makeFriends, spreadTheWord, tellStories]) {
+    for (const step of [
+      settle,
+      openBusinesses,
+      makeFriends,
+      spreadTheWord,
+      tellStories,
+      passNamesOn,
+    ]) {
       await step(builder, town);
     }
   });

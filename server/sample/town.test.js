@@ -44,6 +44,11 @@ test("the seeker finds a friends' plumber first, and something on every tab", as
     ['Tomasz Nowak', 'plumbing', 4],
   );
   assert.equal((await itemsAt(seeker, '/saved')).length, 5);
+  const referrals = await itemsAt(seeker, '/feed/referrals');
+  assert.deepEqual(
+    referrals.map(({ circleCount }) => circleCount),
+    [2, 1, 1],
+  );
   const [chat] = await itemsAt(seeker, '/conversations');
   assert.equal(chat.lastMessage.quote.state, 'sent');
   assert.ok(chat.unreadCount > 0);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { offer } from './chat.js';
 import { fileForm, pdf } from './files.js';
 import { LISBON, newPhone, plumberProfile } from './people.js';
+import { referralFields, share, sharing } from './referrals.js';
 
 const code = '000000';
 const bounds = '-10,38,-8,39';
@@ -19,6 +20,8 @@ const byId =
   (world) => ({ as, params: { id: world[record].id } });
 const profile = ({ pro }) => ({ params: { id: pro.professionalId } });
 const invite = async ({ asker }) => ({ params: { code: (await asker.get('/me/invite')).code } });
+const claimLink = ({ claimCode }) => ({ params: { code: claimCode } });
+const withReferral = (body) => (world) => ({ ...byId('referral')(world), body });
 const asPro = () => ({ as: 'pro' });
 
 /**
@@ -87,6 +90,39 @@ const examples = {
   'DELETE /saved/{professionalId}': ({ pro }) => ({
     params: { professionalId: pro.professionalId },
   }),
+
+  'GET /referrals/{id}': byId('referral'),
+  'PUT /referrals/{id}': withReferral({ note: 'Cash only', shared: false }),
+  'PATCH /referrals/{id}': withReferral(
+    referralFields({
+      ...sharing,
+      website: 'dave.example',
+      region: 'DE',
+      note: '',
+      savedAt: new Date().toISOString(),
+      copyOf: randomUUID(),
+    }),
+  ),
+  'DELETE /referrals/{id}': byId('referral'),
+  'POST /referrals/{id}/confirm': withReferral({
+    serviceName: 'Leak repair',
+    text: 'Quick and tidy.',
+  }),
+  'POST /referrals/{id}/swap': withReferral({}),
+  'DELETE /referrals/{id}/claimants/{professionalId}': ({ referral, pro }) => ({
+    params: { id: referral.id, professionalId: pro.professionalId },
+  }),
+  'GET /feed/referrals': () => ({ query: { category: 'plumbing', q: 'leak' } }),
+  'GET /claims/{code}': claimLink,
+  'POST /claims/{code}': (world) => ({ as: 'pro', ...claimLink(world) }),
+  'POST /claims/{code}/remove': async ({ asker }) => claimLink(await share(asker)),
+  'POST /me/professional/referrals': () => ({ as: 'pro', body: { tell: true } }),
+  'GET /claim/{*}': ({ claimCode }) => ({ params: { '*': claimCode } }),
+  'GET /invite/{*}': async (world) => ({ params: { '*': (await invite(world)).params.code } }),
+  'GET /recommend/{*}': ({ pro }) => ({ params: { '*': pro.profile.slug } }),
+  'GET /links/claim/{code}': claimLink,
+  'GET /links/invite/{code}': invite,
+  'GET /links/recommend/{code}': ({ pro }) => ({ params: { code: pro.profile.slug } }),
 
   'GET /me/professional': asPro,
   'PUT /me/professional': () => ({

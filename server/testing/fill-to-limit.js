@@ -21,3 +21,12 @@ export const addSaved = ({ db }, { id }, count) =>
     )
     insert into saved_pros (user_id, professional_id, saved_at)
     select ${id}, id, now() from made`.execute(db);
+
+/** Gives a user `count` more private referrals. */
+export const addReferrals = ({ db }, { id }, count) =>
+  sql`
+    insert into referrals (id, author_id, name, category, website, note, saved_at, claim_code,
+      phone_hashes, state, text, hired, words)
+    select gen_random_uuid(), ${id}, 'Sample', 'plumbing', 'https://example.com', '', now(),
+      gen_random_uuid(), '{}', 'private', '', false, ''
+    from generate_series(1, ${count}::int)`.execute(db);

@@ -2,6 +2,7 @@ import { say, sendOffer } from './chat.js';
 import { pdf, upload, uploadPhoto } from './files.js';
 import { buyPlus, fillGallery } from './gallery.js';
 import { LISBON, newEmail } from './people.js';
+import { share } from './referrals.js';
 
 /** Marks whatever nobody outside should ever read. */
 export const SECRET = 'Confidential';
@@ -27,6 +28,10 @@ export async function livedInWorld(server) {
   await owner.put(`/saved/${pro.professionalId}`, { note: `${SECRET} note` });
   await server.recommend(friend, pro);
   const recommendation = await server.recommend(owner, pro, { text: `${SECRET}, and very kind.` });
+  await share(friend);
+  const referral = await share(owner, { name: `${SECRET} Dave`, note: `${SECRET} note` });
+  await pro.post(`/claims/${referral.claimCode}`);
+  const { claimCode } = await share(asker);
 
   const conversation = await owner.post('/conversations', { professionalId: pro.professionalId });
   const document = await upload(pro, `${SECRET}.pdf`, pdf());
@@ -35,7 +40,7 @@ export async function livedInWorld(server) {
   const looseUpload = await uploadPhoto(pro);
 
   const people = { owner, friend, asker, blocked, pro };
-  const circle = { connection, request, lookup, recommendation };
+  const circle = { connection, request, lookup, recommendation, referral, claimCode };
   return {
     ...people,
     ...circle,

@@ -9,6 +9,7 @@ import { holdOwnUpload } from '#server/core/uploads.js';
 import { requestDeletion } from '#server/features/deletion/request.js';
 import { reindexProfile } from '#server/features/professionals/own-profile.js';
 import { recheckPending } from '#server/features/recommendations/verification.js';
+import { recheckReferrals } from '#server/features/referrals/verification.js';
 import { findByIdentifier } from '#server/core/identities.js';
 import { isOnboarded, lockUser } from '#server/core/users.js';
 
@@ -91,5 +92,6 @@ export const addPhone = (outer, user, phone) =>
       throw error.code === UNIQUE_VIOLATION ? refuse.phoneInUse() : error;
     });
     await recheckPending(context, user.id);
+    await recheckReferrals(context, user.id);
     return changed;
   });

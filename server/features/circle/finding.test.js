@@ -90,7 +90,7 @@ test('look-ups are limited by the day, and one’s own number is refused', async
 test('reading an invitation connects nobody, and accepting it does', async () => {
   const [ana, ben] = await signUpAll(server, 'Ana', 'Ben');
   const { code, url } = await ana.get('/me/invite');
-  assert.equal(url, `${server.url}/app/invite/${code}`);
+  assert.equal(url, `${server.url}/invite/${code}`);
   const { person, relation } = await ben.get(`/invites/${formatInviteCode(code).toLowerCase()}`);
   assert.deepEqual([person.displayName, relation], ['Ana', 'none']);
   assert.deepEqual(await circleOf(ana), { friends: [], incoming: [], sent: [] });

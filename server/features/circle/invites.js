@@ -19,7 +19,7 @@ export async function ownInvite({ db, settings }, user, { renew = false } = {}) 
     )
     .returning('code')
     .executeTakeFirst();
-  return { code, url: `${settings.publicUrl}/app/invite/${code}` };
+  return { code, url: `${settings.publicUrl}/invite/${code}` };
 }
 
 async function requireInviter({ db }, user, code) {

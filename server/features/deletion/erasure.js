@@ -13,6 +13,8 @@ const ERASE_AFTER = (limits.erasureDays - 2) * DAY;
 export const ownedRows = {
   reports: ['reporterId', 'authorId'],
   recommendations: ['authorId'],
+  referrals: ['authorId'],
+  referralBars: ['authorId'],
   savedPros: ['userId'],
   professionals: ['userId'],
   entitlements: ['userId'],

@@ -3,55 +3,21 @@ import { linkIcon, linkText } from '#rules/links.js';
 import { mapLink } from '#rules/map-links.js';
 import { formatPrice } from '#rules/money.js';
 import { chosenRadius } from '#rules/units.js';
-import { html, trusted } from './html.js';
-import { icons } from './icons.js';
-import { style } from './style.js';
+import { notice, previewTags } from '#server/pages/frame.js';
+import { html } from '#server/pages/html.js';
+import { disc, icon } from '#server/pages/icons.js';
 import { wording } from './wording.js';
 
-const PREVIEW_LENGTH = 200;
-
-// The policy names the style by its hash, so not a character may change on the way.
-const styleElement = trusted(`<style>${style}</style>`);
-
-const disc = (icon) => html`<span class="disc">${icons[icon]}</span>`;
-
-const wholePage = ({ language, title, head, body }) =>
-  String(
-    html`<!doctype html>
-      <html lang="${language}">
-        <head>
-          <meta charset="utf-8" />
-          <meta name="viewport" content="width=device-width, initial-scale=1" />
-          <title>${title} · Goodword</title>
-          ${head}${styleElement}
-        </head>
-        <body>
-          <header>
-            <a class="wordmark" href="/app"><b>Good</b>word</a>
-          </header>
-          <main>${body}</main>
-        </body>
-      </html>`,
-  );
-
-function previewTags({ profile, title, publicUrl }) {
-  const about = profile.bio || profile.services.map(({ name }) => name).join(' · ');
-  const letters = [...about.replace(/\s+/g, ' ')];
-  const description =
-    letters.slice(0, PREVIEW_LENGTH).join('') + (letters.length > PREVIEW_LENGTH ? '…' : '');
+function preview({ profile, title, publicUrl }) {
   const picture = profile.gallery[0]?.url ?? profile.photoUrl;
-  return html`<meta name="description" content="${description}" />
-    <link rel="canonical" href="${profile.publicUrl}" />
-    <meta property="og:type" content="profile" />
-    <meta property="og:site_name" content="Goodword" />
-    <meta property="og:title" content="${title}" />
-    <meta property="og:description" content="${description}" />
-    <meta property="og:url" content="${profile.publicUrl}" />
-    ${picture && html`<meta property="og:image" content="${publicUrl}${picture}" />`}
-    <meta
-      name="twitter:card"
-      content="${profile.gallery[0] ? 'summary_large_image' : 'summary'}"
-    />`;
+  return previewTags({
+    type: 'profile',
+    title,
+    about: profile.bio || profile.services.map(({ name }) => name).join(' · '),
+    url: profile.publicUrl,
+    picture: picture && publicUrl + picture,
+    isLarge: profile.gallery.length > 0,
+  });
 }
 
 function summary({ profile, language, words, inApp, device }) {
@@ -69,8 +35,8 @@ function summary({ profile, language, words, inApp, device }) {
     </div>
     ${profile.bio && html`<p class="bio" dir="auto">${profile.bio}</p>`}
     <div class="actions">
-      <a class="pill filled" href="${inApp}">${icons.chatbubble}${words.message}</a>
-      <a class="pill" href="${map}" rel="noreferrer">${icons['map-outline']}${words.map}</a>
+      <a class="pill filled" href="${inApp}">${icon('chatbubble')}${words.message}</a>
+      <a class="pill" href="${map}" rel="noreferrer">${icon('map-outline')}${words.map}</a>
     </div>
   </section>`;
 }
@@ -114,13 +80,6 @@ function links({ profile, words }) {
   return listSection(words.links, 'links', rows);
 }
 
-const notice = ({ icon, heading, hint, href, action }) =>
-  html`<section class="notice">
-    ${disc(icon)}${heading}
-    <p>${hint}</p>
-    <a class="pill filled" href="${href}">${action}</a>
-  </section>`;
-
 /** `device` is 'ios', 'android' or 'web', and picks the map app that the map link opens. */
 export function profilePage({ profile, language, publicUrl, device }) {
   const words = wording[language];
@@ -135,21 +94,5 @@ export function profilePage({ profile, language, publicUrl, device }) {
     action: words.seeRecommendations,
   });
   const body = [summary(view), services(view), gallery(view), links(view), invitation];
-  return wholePage({ language, title, head: previewTags(view), body });
-}
-
-export function unavailablePage(language) {
-  const words = wording[language];
-  return wholePage({
-    language,
-    title: words.unavailable,
-    head: html`<meta name="robots" content="noindex" />`,
-    body: notice({
-      icon: 'eye-off-outline',
-      heading: html`<h1>${words.unavailable}</h1>`,
-      hint: words.unavailableHint,
-      href: '/app',
-      action: words.openApp,
-    }),
-  });
+  return { title, head: preview(view), body };
 }

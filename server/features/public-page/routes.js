@@ -2,18 +2,17 @@ import { z } from 'zod';
 import { photoUrl } from '#server/core/users.js';
 import { visibleGalleries } from '#server/features/gallery/gallery.js';
 import { profileRecord, withOwner } from '#server/core/professionals.js';
-import { profilePage, unavailablePage } from './page.js';
-import { contentSecurityPolicy } from './style.js';
+import { codeIn, sendPage, unavailablePage } from '#server/pages/frame.js';
+import { serveLinkPage } from '#server/pages/link-page.js';
+import { profilePage } from './page.js';
+import { recommendPage } from './recommend-page.js';
+import { wording } from './wording.js';
 
-async function listedProfile(context, typedSlug) {
-  // Messaging apps often take the punctuation after a link for part of it.
-  const [, slug] = typedSlug.toLowerCase().match(/^([a-z\d-]+)[\s/.,;:!)]*$/) ?? [];
-  const row =
-    slug &&
-    (await withOwner(context.db)
-      .where('p.slug', '=', slug)
-      .where('p.listed', '=', true)
-      .executeTakeFirst());
+const findListed = ({ db }, slug) =>
+  withOwner(db).where('p.slug', '=', slug).where('p.listed', '=', true).executeTakeFirst();
+
+async function listedProfile(context, slug) {
+  const row = slug && (await findListed(context, slug));
   if (!row) return null;
   const galleries = await visibleGalleries(context, [row.id]);
   return {
@@ -42,15 +41,18 @@ export default async function publicPageRoutes(app) {
       },
     },
     async ({ params, language, headers }, reply) => {
-      const profile = await listedProfile(context, params['*']);
-      reply.type('text/html; charset=utf-8').headers({
-        'content-security-policy': contentSecurityPolicy,
-        // Unpublishing and deletion must take effect at once.
-        'cache-control': 'no-store',
-      });
-      if (!profile) return reply.code(404).send(unavailablePage(language));
+      const profile = await listedProfile(context, codeIn(params['*']));
+      if (!profile) return sendPage(reply, unavailablePage(wording[language]));
       const { publicUrl } = context.settings;
-      return profilePage({ profile, language, publicUrl, device: deviceOf(headers['user-agent']) });
+      const device = deviceOf(headers['user-agent']);
+      return sendPage(reply, profilePage({ profile, language, publicUrl, device }));
     },
   );
+
+  serveLinkPage(app, {
+    kind: 'recommend',
+    summary: 'The page on which a client writes a recommendation, before signing in',
+    find: (slug) => findListed(context, slug),
+    describe: recommendPage,
+  });
 }

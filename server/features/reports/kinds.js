@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import { viewerOf } from '#server/core/viewer.js';
 import { takeDownMessage } from '#server/features/chat/erasure.js';
 import { takeDownRecommendation } from '#server/features/recommendations/take-down.js';
+import { takeDownReferral } from '#server/features/referrals/bars.js';
+import { sharedWith } from '#server/features/referrals/circle.js';
 import { suspendAccount, takeDownPhoto, takeDownProfile } from './sanctions.js';
 
 /**
@@ -38,6 +40,15 @@ export const kinds = {
       select text, slug as professional
       from recommendations r join professionals p on p.id = professional_id where r.id = ${id}`,
     takeDown: takeDownRecommendation,
+  },
+
+  referral: {
+    table: 'referrals',
+    authorSeenBy: (user, id) => sql`
+      select author_id from referrals r where id = ${id} and ${sharedWith(user)}`,
+    content: (id) => sql`
+      select concat_ws(e'\n', name, phone, website, text) as text from referrals where id = ${id}`,
+    takeDown: takeDownReferral,
   },
 
   profile: {

@@ -1,16 +1,19 @@
 import { z } from 'zod';
-import { events } from '#rules/events.js';
 import { saveInput } from '#rules/input/saved.js';
 import { cursorTime, listOf, page, paging, rowsFor } from '#server/http/paging.js';
 import { done, id } from '#server/http/shapes.js';
-import { removeSaved, savedRows, saveProfessional, withProfessionals } from './saved.js';
+import {
+  announceSaved,
+  removeSaved,
+  savedRows,
+  tellDevices,
+  saveProfessional,
+  withProfessionals,
+} from './saved.js';
 import { savedParams, savedShape } from './shapes.js';
 
 export default async function savedRoutes(app) {
   const { context } = app;
-
-  const tellDevices = (user, change) =>
-    context.realtime.emit([user.id], events.savedChanged, change);
 
   app.get(
     '/saved',
@@ -43,9 +46,7 @@ export default async function savedRoutes(app) {
     },
     async ({ user, params, body }) => {
       const row = await saveProfessional(context, user, params.professionalId, body);
-      const [saved] = await withProfessionals(context, user, [row]);
-      tellDevices(user, { professionalId: row.professionalId, row: savedShape.parse(saved) });
-      return saved;
+      return announceSaved(context, user, row);
     },
   );
 
@@ -60,7 +61,7 @@ export default async function savedRoutes(app) {
     },
     async ({ user, params }) => {
       await removeSaved(context, user, params.professionalId);
-      tellDevices(user, { professionalId: params.professionalId, row: null });
+      await tellDevices(context, user, { professionalId: params.professionalId, row: null });
       return { ok: true };
     },
   );

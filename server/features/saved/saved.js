@@ -1,13 +1,15 @@
 import { sql } from 'kysely';
+import { events } from '#rules/events.js';
 import { limits } from '#rules/limits.js';
 import { newestFirst } from '#server/database/newest-first.js';
-import { inTransaction } from '#server/database/transaction.js';
+import { afterCommit, inTransaction } from '#server/database/transaction.js';
 import { defineRefusals } from '#server/http/refusals.js';
 import { lockUser } from '#server/core/users.js';
 import { reachableBy } from '#server/core/blocks.js';
 import { viewerOf } from '#server/core/viewer.js';
 import { loadProfiles } from '#server/features/professionals/profiles.js';
 import { refuse as refuseProfile, withOwner } from '#server/core/professionals.js';
+import { savedShape } from './shapes.js';
 
 const refuse = defineRefusals({
   savedFull: {
@@ -73,13 +75,29 @@ async function requireSavable({ db }, user, professionalId, { savedAt, knownAs }
   return { knowsName: found.isOpen || found.displayName === knownAs };
 }
 
-// A device's clock may be wrong, in either direction.
-const between = (earliest, time, latest) => new Date(Math.min(Math.max(earliest, time), latest));
+/** When something was saved, by the word of a device whose clock may be wrong in either direction. */
+export function savedTime({ clock }, user, claimed) {
+  const now = clock.now();
+  return claimed ? new Date(Math.min(Math.max(user.createdAt, new Date(claimed)), now)) : now;
+}
+
+export const tellDevices = (context, user, change) =>
+  afterCommit(context, ({ realtime }) => realtime.emit([user.id], events.savedChanged, change));
+
+/** Gives a row with its professional, and sends it to the user's devices. */
+export async function announceSaved(context, user, row) {
+  const [saved] = await withProfessionals(context, user, [row]);
+  await tellDevices(context, user, {
+    professionalId: row.professionalId,
+    row: savedShape.parse(saved),
+  });
+  return saved;
+}
 
 /** Saves a professional, or changes the note. The last write to arrive wins. */
 export const saveProfessional = (outer, user, professionalId, { note, savedAt, knownAs }) =>
   inTransaction(outer, async (context) => {
-    const { db, clock } = context;
+    const { db } = context;
     const key = { userId: user.id, professionalId };
     // One save at a time for each user, so that the limit holds.
     await lockUser(context, user.id);
@@ -93,14 +111,13 @@ export const saveProfessional = (outer, user, professionalId, { note, savedAt, k
     if (existing) return existing;
 
     const { knowsName } = await requireSavable(context, user, professionalId, { savedAt, knownAs });
-    const now = clock.now();
     return db
       .insertInto('savedPros')
       .values({
         ...key,
         knowsName,
         note: note ?? '',
-        savedAt: savedAt ? between(user.createdAt, new Date(savedAt), now) : now,
+        savedAt: savedTime(context, user, savedAt),
       })
       .returningAll()
       .executeTakeFirst();

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { colors, fontFamily, fontSizes, layout, radii, shadows } from '#rules/tokens.js';
 
 const variables = (palette) =>
@@ -58,15 +57,23 @@ export const style = `
   .notice p { margin-bottom: 8px; color: var(--secondary) }
   .notice .disc { width: 64px; height: 64px }
   .notice .disc svg { width: 30px; height: 30px }
+  .stack, form { display: grid; gap: 16px }
+  .stack .pill { padding-block: 10px; white-space: normal; text-align: center }
+  .stack h2 { margin: 0 }
+  .quiet { color: var(--secondary); font-size: ${fontSizes.secondary}px }
+  blockquote { padding: 12px 16px; border-radius: ${radii.bubble}px; background: var(--tint); color: var(--heading); white-space: pre-line }
+  button, input, select, textarea { font: inherit; color: var(--heading) }
+  button, summary { cursor: pointer }
+  label { display: grid; gap: 4px }
+  label b { font-size: ${fontSizes.secondary}px; font-weight: 600 }
+  input, select, textarea {
+    width: 100%; min-height: ${layout.touchTarget}px; padding: 10px 12px; resize: vertical;
+    border: 1px solid var(--inputBorder); border-radius: ${radii.input}px; background: var(--fill)
+  }
+  .tick { display: flex; gap: 12px; align-items: center; min-height: ${layout.touchTarget}px; font-weight: 500 }
+  .tick input { flex: none; width: 24px; min-height: 24px; accent-color: var(--brand) }
+  summary { padding: 10px 0; color: var(--brand); font-weight: 600 }
+  .danger { color: var(--danger); border-color: var(--danger) }
 `
   .replace(/\s+/g, ' ')
   .trim();
-
-export const contentSecurityPolicy = [
-  "default-src 'none'",
-  "img-src 'self'",
-  `style-src 'sha256-${createHash('sha256').update(style).digest('base64')}'`,
-  "base-uri 'none'",
-  "form-action 'none'",
-  "frame-ancestors 'none'",
-].join('; ');

@@ -1,0 +1,125 @@
+import { z } from 'zod';
+import { categoryIds } from '../categories.js';
+import { parseIdentifier } from '../identifier.js';
+import { limits } from '../limits.js';
+import { normalizeLink } from '../links.js';
+import { phoneProblem } from './account.js';
+import { problem } from './describe.js';
+import { serviceName } from './professional.js';
+import { line, text, textLength } from './text.js';
+
+const id = z.guid().toLowerCase();
+const typedContact = line({ max: 500 }).nullable();
+
+/** `{ phone }`, to dial, in E.164, or `{ issue }`. */
+function readPhone(typed, region) {
+  const parsed = parseIdentifier(typed, region);
+  return parsed.kind === 'phone'
+    ? { phone: parsed.written ?? parsed.value }
+    : { issue: phoneProblem(parsed) };
+}
+
+function readWebsite(typed) {
+  const website = normalizeLink('website', typed);
+  if (website) return { website };
+  return {
+    issue: problem(
+      'Enter a web address, such as example.com.',
+      'Gib eine Webadresse ein, etwa example.com.',
+    ),
+  };
+}
+
+const needsContact = (field) =>
+  problem('Enter a phone number or a website.', 'Gib eine Telefonnummer oder eine Website ein.', [
+    field,
+  ]);
+
+const fields = {
+  name: line({ min: 1, max: limits.displayName }),
+  category: z.enum(categoryIds),
+  note: text({ max: limits.savedNote }),
+  shared: z.boolean(),
+  text: text({ max: limits.recommendationText.max }),
+  hired: z.boolean(),
+};
+
+/** What an author may change. A field that is left out keeps its value. */
+export const referralChanges = z
+  .object({
+    ...fields,
+    phone: typedContact,
+    website: typedContact,
+    note: fields.note.nullable(),
+    text: fields.text.nullable(),
+    region: z.string().max(3).nullable().describe('The country of a number without a prefix.'),
+    savedAt: z.iso.datetime().describe('When it was made on the device, if not just now.'),
+    copyOf: id.nullable().describe("The friend's referral that this is a copy of."),
+  })
+  .partial()
+  .transform(({ region, ...changes }, check) => {
+    for (const [field, read] of Object.entries({ phone: readPhone, website: readWebsite })) {
+      if (changes[field] === undefined) continue;
+      const { issue, ...found } = changes[field] ? read(changes[field], region) : {};
+      if (issue) check.addIssue({ ...issue, path: [field] });
+      changes[field] = found[field] ?? null;
+    }
+    for (const field of ['note', 'text']) if (changes[field] === null) changes[field] = '';
+    return changes;
+  });
+
+/** Sharing takes what a recommendation takes. */
+function checkSharing({ shared, text: words = '', hired }, check) {
+  if (!shared) return;
+  const { min } = limits.recommendationText;
+  if (textLength(words) < min) {
+    check.addIssue({ code: 'too_small', origin: 'string', minimum: min, path: ['text'] });
+  }
+  if (!hired) {
+    check.addIssue(
+      problem('Confirm that you hired them.', 'Bestätige, dass du sie beauftragt hast.', ['hired']),
+    );
+  }
+}
+
+/** What must hold of a referral once changes are applied to it. */
+export const wholeReferral = z
+  .looseObject({ name: fields.name, category: fields.category })
+  .superRefine(({ phone, website }, check) => {
+    if (!phone && !website) check.addIssue(needsContact('phone'));
+  })
+  .superRefine(checkSharing);
+
+/** One typed field as `{ phone, website }`, of which one is null, or as `{ issue }`. */
+export function readContact(typed, region) {
+  if (textLength(typed) === 0) return { issue: needsContact('contact') };
+  const asPhone = readPhone(typed, region);
+  if (asPhone.phone) return { phone: asPhone.phone, website: null };
+  if (!/\p{L}/u.test(typed)) return asPhone;
+  const { website } = readWebsite(typed);
+  return website ? { phone: null, website } : { issue: needsContact('contact') };
+}
+
+/** The sheet, which has one field for the number or website. */
+export const referralForm = (region) =>
+  z
+    .object({ ...fields, contact: z.string() })
+    .superRefine(checkSharing, { when: () => true })
+    .superRefine(
+      ({ contact }, check) => {
+        const { issue } = readContact(contact, region);
+        if (issue) check.addIssue({ ...issue, path: ['contact'] });
+      },
+      { when: () => true },
+    )
+    .transform(({ contact, ...values }) => ({ ...values, ...readContact(contact, region) }));
+
+export const swapInput = z.object({
+  professionalId: id.optional().describe('The claimant whom the author saw. By default the first.'),
+});
+
+export const confirmInput = swapInput.extend({
+  serviceName,
+  text: text(limits.recommendationText).optional().describe("By default the referral's words."),
+  hired: z.boolean().optional(),
+});

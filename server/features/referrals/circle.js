@@ -1,0 +1,76 @@
+import { sql } from 'kysely';
+import { opaque, prepared } from '#server/database/prepared.js';
+import { person } from '#server/core/users.js';
+
+const MOST_REFERRERS = 25;
+
+const friendIdsOf = (user) => sql`array(select friend_id from friends where user_id = ${user.id})`;
+
+/** SQL that holds for a referral `r` that the user sees from their circle. A block ends a connection. */
+export const sharedWith = (user) => sql`(r.live and r.author_id = any(${friendIdsOf(user)}))`;
+
+// A label may start with a postcode or be a pair of coordinates, and neither is for friends.
+const townOf = (homeLabel) =>
+  homeLabel
+    ?.split(',')
+    .map((part) => part.trim())
+    .find((part) => part && !/\d/.test(part)) ?? null;
+
+function describeGroup(rows) {
+  // The friend whose entry matched the filters leads.
+  const [lead] = rows;
+  return {
+    ...lead,
+    sharedAt: lead.latestAt,
+    website: rows.find(({ website }) => website)?.website ?? null,
+    referrers: rows.map((row) => ({
+      ...row,
+      ...person({ ...row, id: row.authorId }),
+      referralId: row.id,
+      town: townOf(row.homeLabel),
+    })),
+  };
+}
+
+/**
+ * The circle's referrals as `circleReferralShape`s, one for each phone number: more friends first,
+ * then newer. A number is listed if `matches`, SQL over `r`, holds for any friend's entry of it.
+ * `after` is `[circleCount, sharedAt, contactKey]`.
+ */
+export async function circleReferrals({ db }, user, matches, { count, after }) {
+  const behind = after
+    ? sql`(count(*), max(shared_at), contact_key) < (${sql.join(after)})`
+    : sql`true`;
+  const { rows } = await sql`
+    ${prepared} with seen as materialized (
+      select id, contact_key, shared_at, (${matches}) is true as is_match
+      from referrals r where ${sharedWith(user)}
+    ), listed as (
+      select contact_key, count(*) as circle_count, max(shared_at) as latest_at from seen
+      group by contact_key having bool_or(is_match) and ${behind}
+      order by 2 desc, 3 desc, 1 desc limit ${opaque(count, 'int')}
+    ), members as (
+      select listed.*, id, row_number() over (
+        partition by contact_key order by is_match desc, shared_at desc, id) as place
+      from seen join listed using (contact_key)
+    )
+    select m.contact_key::text, circle_count, latest_at, entry.* from members m, lateral (
+      select r.id, name, category, phone, website, text, shared_at, author_id,
+        display_name, photo_id, home_label
+      from referrals r join users on users.id = author_id where r.id = m.id offset 0
+    ) entry
+    where place <= ${sql.lit(MOST_REFERRERS)}
+    order by circle_count desc, latest_at desc, m.contact_key desc, place`.execute(db);
+
+  const keys = [...new Set(rows.map(({ contactKey }) => contactKey))];
+  return keys.map((key) => describeGroup(rows.filter(({ contactKey }) => contactKey === key)));
+}
+
+/** How many numbers each category would list. */
+export async function countByCategory({ db }, user, matches) {
+  const { rows } = await sql`
+    ${prepared} select category, count(*) from (
+      select distinct category, contact_key from referrals r where ${sharedWith(user)} and ${matches}
+    ) numbers group by category`.execute(db);
+  return Object.fromEntries(rows.map(({ category, count }) => [category, count]));
+}

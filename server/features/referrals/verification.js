@@ -1,0 +1,39 @@
+import { sql } from 'kysely';
+import { notifyUser } from '#server/core/notify.js';
+import { defineVerification } from '#server/core/verification.js';
+import { announceReferral } from './announce.js';
+
+export const verification = defineVerification({
+  table: 'referrals',
+  postedAt: 'sharedAt',
+  alias: sql`(author.phone_hash is not null or not exists (
+    select from users alias join referrals theirs on theirs.author_id = alias.id
+    where alias.mailbox_hash = author.mailbox_hash and alias.phone_hash is null
+      and alias.status in ('active', 'suspended') and alias.id <> author.id
+      and theirs.number = r.number and theirs.state = 'verified'))`,
+  async onVerified(context, referral, { hasWaited }) {
+    await announceReferral(context, referral, { toCircle: true });
+    if (!hasWaited) return;
+    await notifyUser(context, referral.authorId, {
+      kind: 'recommendations',
+      event: 'referralVerified',
+      referralId: referral.id,
+    });
+  },
+});
+
+/** For an author who has just verified a number, which may be one that they had shared. */
+export async function recheckReferrals(context, authorId) {
+  const ofThemselves = await context.db
+    .updateTable('referrals')
+    .set({ state: 'private' })
+    .where('authorId', '=', authorId)
+    .where('state', '<>', 'private')
+    .where(sql`(select phone_hash from users where id = ${authorId}) = any(phone_hashes)`)
+    .returning(['id', 'authorId'])
+    .execute();
+  for (const referral of ofThemselves) {
+    await announceReferral(context, referral, { toCircle: true });
+  }
+  await verification.recheck(context, authorId);
+}

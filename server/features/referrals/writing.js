@@ -1,0 +1,102 @@
+import { sql } from 'kysely';
+import { parseIdentifier, spellingsOf } from '#rules/identifier.js';
+import { wholeReferral } from '#rules/input/referral.js';
+import { limits } from '#rules/limits.js';
+import { inTransaction } from '#server/database/transaction.js';
+import { invalidInput } from '#server/http/errors.js';
+import { identifierHash, keyedHash } from '#server/core/hashes.js';
+import { lockUser } from '#server/core/users.js';
+import { storedWords } from '#server/core/words.js';
+import { savedTime } from '#server/features/saved/saved.js';
+import { announceReferral } from './announce.js';
+import { whoBarred } from './bars.js';
+import { isShared, requireOwnReferral } from './own.js';
+import { refuse } from './refusals.js';
+import { sharingColumns } from './sharing.js';
+import { verification } from './verification.js';
+
+const CLAIM_CODE_LENGTH = 20;
+const blank = { phone: null, website: null, note: '', text: '', hired: false };
+const seenByCircle = ['state', 'name', 'category', 'phone', 'website', 'text'];
+
+async function newRow(context, author, id, { savedAt, copyOf }) {
+  const { count } = await context.db
+    .selectFrom('referrals')
+    .select(sql`count(*)::int`.as('count'))
+    .where('authorId', '=', author.id)
+    .executeTakeFirst();
+  if (count >= limits.referrals) throw refuse.referralsFull();
+  return {
+    id,
+    authorId: author.id,
+    savedAt: savedTime(context, author, savedAt),
+    copyOf,
+    // Derived, so that a link already sent works again after Remove and Undo.
+    claimCode: keyedHash(context, `claim ${author.id} ${id}`).slice(0, CLAIM_CODE_LENGTH),
+  };
+}
+
+async function changedColumns(context, author, id, before, changes) {
+  const merged = { ...blank, ...before, shared: Boolean(before && isShared(before)), ...changes };
+  const { error } = wholeReferral.safeParse(merged);
+  if (error) throw invalidInput(error);
+
+  const { name, category, phone, website, note, text, hired, shared } = merged;
+  const parsed = phone && parseIdentifier(phone);
+  const identity = { id, authorId: author.id, number: parsed?.value ?? null, website };
+  const columns = {
+    ...{ name, category, phone, website, note, text, hired },
+    number: identity.number,
+    phoneHashes: (phone ? spellingsOf(parsed) : []).map((value) =>
+      identifierHash(context, { value }),
+    ),
+    words: storedWords(name, text),
+    barredBy: await whoBarred(context, identity),
+  };
+  const referral = { ...identity, ...columns, shared, isUnshared: changes.shared === false };
+  return { ...columns, ...(await sharingColumns(context, author, referral, before)) };
+}
+
+/**
+ * Makes a referral from `referralChanges`, or changes the fields that they name. Without
+ * `mayCreate`, an edit never brings back what another device removed.
+ */
+export const saveReferral = (outer, user, id, changes, { mayCreate = true } = {}) =>
+  inTransaction(outer, async (context) => {
+    const { db } = context;
+    // Every write to a referral holds its author, so limits and bars see each in turn.
+    const author = await lockUser(context, user.id);
+    const before = await db
+      .selectFrom('referrals')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (before ? before.authorId !== author.id : !mayCreate) throw refuse.referralGone();
+
+    const columns = await changedColumns(context, author, id, before, changes);
+    const write = before
+      ? db.updateTable('referrals').set(columns).where('id', '=', id)
+      : db
+          .insertInto('referrals')
+          .values({ ...(await newRow(context, author, id, changes)), ...columns })
+          .onConflict((conflict) => conflict.column('id').doNothing());
+    await write.execute();
+    await verification.recheck(context, author.id, { justPostedId: id });
+
+    const referral = await requireOwnReferral(context, author, id);
+    const toCircle =
+      before?.state === 'verified' && seenByCircle.some((key) => before[key] !== referral[key]);
+    await announceReferral(context, referral, { toCircle });
+    return referral;
+  });
+
+export const removeReferral = (outer, user, id) =>
+  inTransaction(outer, async (context) => {
+    await lockUser(context, user.id);
+    const removed = await context.db
+      .deleteFrom('referrals')
+      .where((where) => where.and({ id, authorId: user.id }))
+      .returning(['id', 'authorId', 'live'])
+      .executeTakeFirst();
+    if (removed) await announceReferral(context, removed, { toCircle: removed.live });
+  });
