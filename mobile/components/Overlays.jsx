@@ -1,18 +1,12 @@
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { ScrollView, View } from 'react-native';
 import { create } from 'zustand';
-import { SECOND } from '#rules/time.js';
-import { layout, radii } from '#rules/tokens.js';
-import { useAnnouncement } from '#mobile/hooks/useAnnouncement';
-import { useTabBarOffset } from '#mobile/hooks/useBottomSpace';
-import { useWide } from '#mobile/hooks/useWide';
 import { useDialog } from '#mobile/platform/dialog';
-import { dismissToast, useToast } from '#mobile/platform/toast';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { Text } from './Text';
+import { Toasts } from './Toasts';
 
 function ConfirmDialog() {
   const { t } = useTranslation();
@@ -45,43 +39,10 @@ function ConfirmDialog() {
   );
 }
 
-function Toast() {
-  const { t } = useTranslation();
-  const { shown, serial } = useToast();
-  const aboveTabBar = useTabBarOffset() + layout.tabBarHeight;
-  const wide = useWide();
-  // The Snackbar is a live region, which iOS doesn't have.
-  useAnnouncement(Platform.OS === 'ios' && shown?.message);
-  if (!shown) return null;
-  const undo = {
-    label: t('undo'),
-    onPress: shown.onUndo,
-    contentStyle: { minHeight: layout.touchTarget },
-  };
-  return (
-    <Snackbar
-      key={serial}
-      visible
-      duration={(shown.onUndo ? 8 : 4) * SECOND}
-      onDismiss={dismissToast}
-      action={shown.onUndo && undo}
-      wrapperStyle={{
-        bottom: wide ? layout.gutter : aboveTabBar,
-        paddingBottom: 0,
-        maxWidth: layout.sheet,
-        alignSelf: 'center',
-      }}
-      style={{ borderRadius: radii.card, marginHorizontal: layout.gutter }}
-    >
-      {shown.message}
-    </Snackbar>
-  );
-}
-
 const useOpenSheets = create(() => ({ ids: [] }));
 
 /**
- * The one toast and the one dialog. A native modal covers whatever is mounted at the root, so
+ * The toasts and the one dialog. A native modal covers whatever is mounted at the root, so
  * each open sheet hosts them too, and only the topmost host draws.
  */
 export function Overlays({ inSheet = false }) {
@@ -95,7 +56,7 @@ export function Overlays({ inSheet = false }) {
   if (topSheet !== (inSheet ? id : undefined)) return null;
   return (
     <>
-      <Toast />
+      <Toasts />
       <ConfirmDialog />
     </>
   );

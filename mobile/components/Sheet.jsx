@@ -8,6 +8,7 @@ import { FloatingTabsContext } from '#mobile/hooks/useBottomSpace';
 import { useColors } from '#mobile/hooks/useColors';
 import { useWide } from '#mobile/hooks/useWide';
 import { confirm } from '#mobile/platform/dialog';
+import { claimTap } from '#mobile/platform/first-tap';
 import { i18n } from '#mobile/platform/i18n';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './Button';
@@ -80,7 +81,7 @@ export function Sheet({
           aria-hidden
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={requestClose}
+          onResponderRelease={(event) => claimTap(event) && requestClose()}
         />
         <SheetPanel header={header} style={panel} onDragClosed={requestClose}>
           <FloatingTabsContext value={false}>

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { describeIssue } from '#rules/input/describe.js';
 import { errorMessage } from '#mobile/platform/api-error';
 import { i18n } from '#mobile/platform/i18n';
+import { useOneAtATime } from './useOneAtATime';
 
 // Zod's own error map is skipped for issues that carry a message, so they are worded afterwards.
 function worded(schema) {
@@ -17,6 +18,7 @@ function worded(schema) {
 /** react-hook-form, checked by the same schema and worded the same way as on the server. */
 export function useZodForm(schema, options) {
   const form = useForm({ resolver: standardSchemaResolver(worded(schema)), ...options });
+  const run = useOneAtATime();
 
   function showFailure(failure) {
     const { field } = failure;
@@ -26,15 +28,20 @@ export function useZodForm(schema, options) {
     else form.setError(field, { message: message.replace(`${field}: `, '') });
   }
 
-  /** Like `handleSubmit`, but a failed call shows beside its field, or else in `FormError`. */
-  const submit = (action) =>
-    form.handleSubmit(async (values) => {
+  /**
+   * Like `handleSubmit`, but a failed call shows beside its field, or else in `FormError`. The
+   * Enter key and the button together submit once.
+   */
+  function submit(action) {
+    const attempt = form.handleSubmit(async (values) => {
       try {
         await action(values);
       } catch (failure) {
         showFailure(failure);
       }
     });
+    return (event) => run(() => attempt(event));
+  }
 
   return { ...form, submit };
 }

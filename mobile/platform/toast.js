@@ -1,11 +1,21 @@
 import { create } from 'zustand';
 import { errorMessage } from './api-error';
 
-export const useToast = create(() => ({ shown: null, serial: 0 }));
+export const useToasts = create(() => ({ toasts: [] }));
 
-export const toast = (message, { onUndo } = {}) =>
-  useToast.setState(({ serial }) => ({ shown: { message, onUndo }, serial: serial + 1 }));
+let serial = 0;
 
-export const toastError = (error) => toast(errorMessage(error));
+const keepOnly = (isKept, ...added) =>
+  useToasts.setState(({ toasts }) => ({ toasts: [...toasts.filter(isKept), ...added] }));
 
-export const dismissToast = () => useToast.setState({ shown: null });
+/** Replaces the message before it, but never one that offers Undo. Returns the way to dismiss it. */
+export function toast(message, { onUndo } = {}) {
+  const id = ++serial;
+  const dismiss = () => keepOnly((other) => other.id !== id);
+  keepOnly((other) => other.onUndo, { id, message, onUndo, dismiss });
+  return dismiss;
+}
+
+export const toastError = (error) => void toast(errorMessage(error));
+
+export const dismissToasts = () => keepOnly(() => false);

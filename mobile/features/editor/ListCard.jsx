@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button, IconButton, IconDisc, Tappable, Text } from '#mobile/components';
 import { FieldError } from '#mobile/components/TextField';
 import { EditorCard } from './EditorCard';
+import { useUndoableRemoval } from './useUndoableRemoval';
 
 function Row({ icon, title, text, onEdit, onRemove }) {
   const { t } = useTranslation('editor');
@@ -46,6 +47,7 @@ export function ListCard({
   onChange,
 }) {
   const [openIndex, setOpenIndex] = useState(null);
+  const remove = useUndoableRemoval({ items, describe, onChange });
 
   function keep(item) {
     onChange([...items.slice(0, openIndex), item, ...items.slice(openIndex + 1)]);
@@ -63,7 +65,7 @@ export function ListCard({
               key={index}
               {...describe(item)}
               onEdit={() => setOpenIndex(index)}
-              onRemove={() => onChange(items.filter((_, other) => other !== index))}
+              onRemove={() => remove(index)}
             />
           ))}
         </View>

@@ -31,8 +31,8 @@ function MeasuredMap({ size, fit, fitKey, children }) {
         <MapButton icon="scan-outline" label={t('recentre')} onPress={() => moveTo(fit(size))} />
         {size.height >= ROOM_FOR_ZOOM_BUTTONS && (
           <>
-            <MapButton icon="add" label={t('zoomIn')} onPress={() => zoomBy(1)} />
-            <MapButton icon="remove" label={t('zoomOut')} onPress={() => zoomBy(-1)} />
+            <MapButton repeatable icon="add" label={t('zoomIn')} onPress={() => zoomBy(1)} />
+            <MapButton repeatable icon="remove" label={t('zoomOut')} onPress={() => zoomBy(-1)} />
           </>
         )}
       </View>

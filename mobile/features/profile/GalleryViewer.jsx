@@ -20,6 +20,7 @@ export function GalleryViewer({ photos, isPublic, startAt, onClose }) {
   const positionText = (at) => t('gallery.position', { number: at + 1, total: photos.length });
   const arrow = (step, icon, label) => (
     <IconButton
+      repeatable
       variant="grey"
       icon={icon}
       label={label}

@@ -8,17 +8,16 @@ import { errorMessage } from '#mobile/platform/api-error';
 import { useMe } from '#mobile/platform/session';
 import { changeMe } from './account';
 
-/** The user's photo. A change is saved at once. */
-export function PhotoField({ size = 96 }) {
+/** `onChange` gets the uploaded Media record, or null for no photo. */
+export function PhotoChoice({ photoUrl, size = 96, saving = false, error, onChange }) {
   const { t } = useTranslation('settings');
-  const { displayName, photoUrl } = useMe();
+  const { displayName } = useMe();
   const upload = usePhotoUpload();
-  const saving = useMutation({ mutationFn: (photoId) => changeMe({ photoId }) });
-  const busy = upload.uploading || saving.isPending;
+  const busy = upload.uploading || saving;
 
   async function choose() {
     const media = await upload.choose();
-    if (media) saving.mutate(media.id);
+    if (media) onChange(media);
   }
 
   return (
@@ -51,11 +50,25 @@ export function PhotoField({ size = 96 }) {
             variant="grey"
             title={t('photo.remove')}
             disabled={busy}
-            onPress={() => saving.mutate(null)}
+            onPress={() => onChange(null)}
           />
         )}
       </View>
-      <FieldError message={upload.error ?? (saving.error && errorMessage(saving.error))} />
+      <FieldError message={upload.error ?? error} />
     </View>
+  );
+}
+
+/** The user's photo. A change is saved at once. */
+export function PhotoField({ size }) {
+  const saving = useMutation({ mutationFn: (media) => changeMe({ photoId: media?.id ?? null }) });
+  return (
+    <PhotoChoice
+      size={size}
+      photoUrl={useMe().photoUrl}
+      saving={saving.isPending}
+      error={saving.error && errorMessage(saving.error)}
+      onChange={saving.mutate}
+    />
   );
 }

@@ -11,19 +11,27 @@ import { PlaceField } from '#mobile/features/places/PlaceField';
 import { useZodForm } from '#mobile/hooks/useZodForm';
 import { useMe } from '#mobile/platform/session';
 import { changeMe, homeFields } from './account';
-import { PhotoField } from './PhotoField';
+import { PhotoChoice } from './PhotoField';
 
 export function ProfileSheet({ onClose }) {
   const { t } = useTranslation('settings');
   const queryClient = useQueryClient();
+  const me = useMe();
   const home = useHome();
   const [newHome, setNewHome] = useState(null);
+  // A Media record, null for no photo, or undefined while it is unchanged.
+  const [photo, setPhoto] = useState();
   const { control, formState, submit } = useZodForm(nameInput, {
-    defaultValues: { displayName: useMe().displayName },
+    defaultValues: { displayName: me.displayName },
   });
 
   const save = submit(async (name) => {
-    await changeMe({ ...name, ...(newHome && homeFields(newHome)) });
+    // Only what was edited is sent, so that another device's changes stay.
+    await changeMe({
+      ...(formState.isDirty && name),
+      ...(newHome && homeFields(newHome)),
+      ...(photo !== undefined && { photoId: photo?.id ?? null }),
+    });
     refreshTrust(queryClient);
     onClose();
   });
@@ -31,14 +39,17 @@ export function ProfileSheet({ onClose }) {
   return (
     <Sheet
       title={t('profile.edit')}
-      dirty={formState.isDirty || newHome !== null}
+      dirty={formState.isDirty || newHome !== null || photo !== undefined}
       onClose={onClose}
       action={
         <Button small title={t('common:save')} loading={formState.isSubmitting} onPress={save} />
       }
     >
       <FormError control={control} />
-      <PhotoField />
+      <PhotoChoice
+        photoUrl={photo === undefined ? me.photoUrl : photo?.localUri}
+        onChange={setPhoto}
+      />
       <FormField
         control={control}
         name="displayName"

@@ -15,7 +15,7 @@ import { restoreLanguage } from '#mobile/platform/i18n';
 import { createQueryClient } from '#mobile/platform/query-cache';
 import { watchReachability } from '#mobile/platform/reachability';
 import { refreshMe, startSession, useAccount, useSession } from '#mobile/platform/session';
-import { dismissToast } from '#mobile/platform/toast';
+import { dismissToasts } from '#mobile/platform/toast';
 import { loadDeferred } from './deferred';
 import { outboxHandlers } from './outbox-handlers';
 import { gateFor, RouteGuard } from './RouteGuard';
@@ -46,7 +46,7 @@ function Navigation() {
   const inside = useSession(gateFor) === null;
   const wide = useWide();
   // An Undo left on screen belongs to the account that just left.
-  useEffect(() => dismissToast, [accountId]);
+  useEffect(() => dismissToasts, [accountId]);
   return (
     <View className="flex-1 flex-row">
       {inside && wide && <CountedSidebar key={accountId} />}
