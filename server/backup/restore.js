@@ -11,6 +11,7 @@ import {
 } from '#server/database/installation.js';
 import { lastMigration, migrate, migrationNames } from '#server/database/migrate.js';
 import { createFolderStorage } from '#server/gateways/file-storage.js';
+import { openGateways } from '#server/gateways/index.js';
 import { createLog } from '#server/log.js';
 import { OperatorError } from '#server/operator-error.js';
 import { readChecksums } from './checksums.js';
@@ -69,7 +70,9 @@ export async function restoreBackup(settings, folder, { skipDamaged } = {}) {
   await checkVersion(manifest);
   refuseOtherMode(await modeOfFolder(settings.dataDir), manifest.mode);
 
-  const { db, close } = await connect(settings, createLog('error'));
+  const log = createLog('error');
+  const { storage } = await openGateways(settings, log);
+  const { db, close } = await connect(settings, log);
   try {
     await checkTarget(db, manifest);
     await migrate(db, manifest.migration);
@@ -88,7 +91,7 @@ export async function restoreBackup(settings, folder, { skipDamaged } = {}) {
         await markFolder(settings.dataDir, manifest.mode);
         // A file uploaded or removed during the backup has no record, so nothing would erase it.
         const hasRecord = (key) => whole.has(key);
-        await copyFiles(files, createFolderStorage(join(settings.dataDir, 'media')), hasRecord);
+        await copyFiles(files, storage, hasRecord);
         return faulty;
       });
     await sql`vacuum analyze`.execute(db);

@@ -56,13 +56,14 @@ export function guardRoutes(app, door) {
 
     // The body is not read until then, so what waits holds little memory.
     request.endTurn = await door.takeTurn(client);
-    if (request.raw.socket.destroyed) {
-      request.endTurn();
-      return void reply.hijack();
+    const hasLeft = () => request.raw.socket.destroyed;
+    if (!isPublic && !hasLeft()) {
+      request.user = await signIn();
+      if (/^(POST|PUT|PATCH)$/.test(request.method)) await door.requireSpareRoom();
     }
-    if (isPublic) return;
-    request.user = await signIn();
-    if (/^(POST|PUT|PATCH)$/.test(request.method)) await door.requireSpareRoom();
+    if (!hasLeft()) return;
+    request.endTurn();
+    reply.hijack();
   });
 
   // Not when the client hangs up, since the work goes on; nor after the answer's slow download.

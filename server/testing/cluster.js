@@ -24,8 +24,8 @@ function findPrograms() {
   return folder;
 }
 
-// PostgreSQL refuses to run as root.
-function unprivilegedUser() {
+// PostgreSQL and PgBouncer refuse to run as root.
+export function unprivilegedUser() {
   if (process.getuid?.() !== 0) return null;
   const id = (flag) => Number(execFileSync('id', [flag, 'nobody']));
   return { uid: id('-u'), gid: id('-g') };
