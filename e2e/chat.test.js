@@ -128,7 +128,7 @@ test('a message raises a banner and a badge; long history pages back; the sender
   });
 
   await button(page, 'Conversation options').click();
-  await button(page, 'Block').click();
+  await button(page, 'Block Ana Sousa').click();
   await button(page.getByRole('dialog', { name: 'Block Ana Sousa?' }), 'Block').click();
   await page.getByText('You can’t exchange messages with this person.').waitFor();
   assert.equal(await composer(page).count(), 0);

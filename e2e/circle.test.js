@@ -66,7 +66,7 @@ test('a typed invite code connects, and a friend can be blocked and unblocked', 
   await button(page, 'Go to your circle').click();
 
   await button(page, 'Options for Ben').click();
-  await button(page, 'Block').click();
+  await button(page, 'Block Ben').click();
   await confirm(page, 'Block Ben?', 'Block');
   await page.getByText('Your circle is empty').waitFor();
 

@@ -168,7 +168,7 @@ test('after a change of account, nothing of the first shows or is sent', async (
   await page.context().setOffline(true);
   await button(page, 'Save Eli Sparks').click();
   await button(page, 'Settings').click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
   await button(page, 'Discard and continue').click();
   await page.waitForURL(/\/welcome/);
   await eventually(async () => assert.deepEqual(await storedKeys(page), []));

@@ -102,7 +102,7 @@ test('recommendations come circle first, with their evidence, page by page, and 
   );
 
   await button(first, /^More about/).click();
-  await button(page, 'Report this recommendation').click();
+  await button(page, 'Report recommendation').click();
   await page.getByRole('radio', { name: 'Untrue or a scam' }).click();
   await button(page, 'Send report').click();
   await shown(page, 'Your report was sent');

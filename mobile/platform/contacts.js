@@ -11,8 +11,10 @@ export const contactsAccess = async () => accessOf(await getPermissionsAsync());
 
 export const askForContacts = async () => accessOf(await requestPermissionsAsync());
 
-/** The address book's phone numbers as they were entered. No name is read. */
-export async function readContactNumbers() {
-  const contacts = await Contact.getAllDetails([ContactField.PHONES]);
-  return contacts.flatMap(({ phones }) => phones ?? []).map(({ number }) => number);
+/** `{ name, number }` for each phone number in the address book, as it was entered. */
+export async function readContacts() {
+  const contacts = await Contact.getAllDetails([ContactField.FULL_NAME, ContactField.PHONES]);
+  return contacts.flatMap(({ fullName, phones }) =>
+    (phones ?? []).map(({ number }) => ({ name: fullName, number })),
+  );
 }

@@ -3,4 +3,4 @@ export const contactsAccess = async () => 'unavailable';
 
 export const askForContacts = contactsAccess;
 
-export const readContactNumbers = async () => [];
+export const readContacts = async () => [];

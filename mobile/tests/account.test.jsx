@@ -33,8 +33,11 @@ test('from sign-in to a feed, by way of a friend found in the contacts', async (
   await server.recommend(uma, plumber);
   answerContactsPrompt(permission('granted'));
   Contact.getAllDetails.mockResolvedValue([
-    { phones: [{ number: `07400 ${british}` }, { number: `(0044) 7400-${british}` }] },
-    { phones: [{ number: `+39 02 12${italian}` }] },
+    {
+      fullName: 'Aunt Uma',
+      phones: [{ number: `07400 ${british}` }, { number: `(0044) 7400-${british}` }],
+    },
+    { fullName: 'Gia Rossi', phones: [{ number: `+39 02 12${italian}` }] },
     { phones: [{ number: '999' }, { number: '' }, {}] },
     { phones: null },
   ]);
@@ -51,12 +54,13 @@ test('from sign-in to a feed, by way of a friend found in the contacts', async (
   await press(/^Hobart, Tasmania/);
   await press('Continue');
 
+  await screen.findByText(/Hashes of their phone numbers go to the server: all once a day/);
   await press(/Find friends in your contacts/);
-  await press('Connect with Uma');
-  await screen.findByRole('button', { name: 'Cancel the request to Uma' });
-  await waitFor(() => expect(screen.queryByLabelText('Connect with Uma')).toBeNull());
-  expect(screen.getByLabelText('Connect with Gia')).toBeOnTheScreen();
-  expect(Contact.getAllDetails.mock.calls).toEqual([[['phones']]]);
+  await press('Connect with Aunt Uma');
+  await screen.findByRole('button', { name: `Cancel the request to +44 7400 ${british}` });
+  await waitFor(() => expect(screen.queryByLabelText('Connect with Aunt Uma')).toBeNull());
+  expect(screen.getByLabelText('Connect with Gia Rossi')).toBeOnTheScreen();
+  expect(Contact.getAllDetails.mock.calls).toEqual([[['fullName', 'phones']]]);
 
   const [request] = (await uma.get('/connections/incoming')).items;
   await uma.post(`/connections/${request.id}/accept`);

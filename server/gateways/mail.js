@@ -12,9 +12,9 @@ const noMail = {
   send: () => Promise.reject(new Error('This server sends no mail')),
 };
 
-export function createMail({ smtp, sendDeadline }) {
-  if (!smtp) return noMail;
-  const { url, from, requireTLS } = smtp;
+export function createMail(settings) {
+  if (!settings.smtp) return noMail;
+  const { url, from, requireTLS } = settings.smtp;
   const transport = nodemailer.createTransport({ url, requireTLS });
   return {
     available: true,
@@ -26,7 +26,7 @@ export function createMail({ smtp, sendDeadline }) {
         subject,
         text,
         headers,
-        signal: AbortSignal.timeout(sendDeadline),
+        signal: AbortSignal.timeout(settings.sendDeadline),
       }),
   };
 }

@@ -19,7 +19,7 @@ export const gatewayEnvironment = {
     .string()
     .transform((list) => list.toUpperCase().match(/[^\s,]+/g) ?? [])
     .refine(
-      (list) => list.length > 0 && list.every(isSupportedCountry),
+      (list) => list.length > 0 && list.every((country) => isSupportedCountry(country)),
       'must be two-letter country codes, as in GB,IE',
     )
     .optional()
@@ -54,6 +54,12 @@ const needs = [
   ['REVIEWER_CODE', 'REVIEWER_ID'],
 ];
 
+// Left to itself, a client sends its password in the clear to whoever says that there is no TLS.
+function requiresTls({ hostname, searchParams }, isLoopback) {
+  const stated = searchParams.get('requireTLS');
+  return stated ? stated !== 'false' : !isLoopback(hostname);
+}
+
 /** Only a real server sends anything, or runs the operator's code. */
 export function gatewaySettings(mode, given, isLoopback) {
   for (const [name, other] of needs) {
@@ -66,7 +72,7 @@ export function gatewaySettings(mode, given, isLoopback) {
     smtp: real.SMTP_URL && {
       url: real.SMTP_URL,
       from: real.MAIL_FROM,
-      requireTLS: !isLoopback(new URL(real.SMTP_URL).hostname),
+      requireTLS: requiresTls(new URL(real.SMTP_URL), isLoopback),
     },
     sms: { url: real.SMS_URL, countries: real.SMS_COUNTRIES, perDay: given.SMS_DAILY_LIMIT },
     gatewaysModule: real.GATEWAYS_MODULE && resolve(real.GATEWAYS_MODULE),

@@ -1,8 +1,8 @@
 import { unescape } from 'node:querystring';
 
 /** Posts `{ to, text }` to the operator's gateway. A login in its address goes as Basic auth. */
-export function smsSender({ sms, sendDeadline }) {
-  const url = new URL(sms.url);
+export function smsSender(settings) {
+  const url = new URL(settings.sms.url);
   const headers = { 'content-type': 'application/json' };
   if (url.username || url.password) {
     const login = Buffer.from(unescape(`${url.username}:${url.password}`));
@@ -16,7 +16,7 @@ export function smsSender({ sms, sendDeadline }) {
       body: JSON.stringify({ to, text }),
       // Followed, a redirect would turn into a GET whose 200 means nothing.
       redirect: 'manual',
-      signal: AbortSignal.timeout(sendDeadline),
+      signal: AbortSignal.timeout(settings.sendDeadline),
     });
     await response.body?.cancel();
     if (!response.ok) {

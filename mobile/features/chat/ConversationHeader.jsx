@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Header, IconButton, SettingsRow, Sheet, Tappable, Text } from '#mobile/components';
+import { Avatar, Header, Tappable, Text } from '#mobile/components';
 import { categoryName } from '#mobile/entities/category/category';
-import { useBlock } from '#mobile/features/safety/useBlock';
+import { SafetyButton } from '#mobile/features/safety/SafetyMenu';
 import { nameOf } from './wording';
 
 function Identity({ conversation }) {
@@ -43,29 +42,18 @@ function Identity({ conversation }) {
 
 export function ConversationHeader({ conversation }) {
   const { t } = useTranslation('chat');
-  const { block } = useBlock();
-  const [menuOpen, setMenuOpen] = useState(false);
-  const closeMenu = () => setMenuOpen(false);
-  const menuButton = (
-    <IconButton icon="ellipsis-vertical" label={t('options')} onPress={() => setMenuOpen(true)} />
+  const menu = (
+    <SafetyButton
+      person={conversation.other}
+      look={{ icon: 'ellipsis-vertical', label: t('options') }}
+      rows={() => <Text variant="secondary">{t('reportHint')}</Text>}
+    />
   );
   return (
-    <>
-      <Header
-        back
-        title={<Identity conversation={conversation} />}
-        actions={conversation.closed ? null : menuButton}
-      />
-      <Sheet visible={menuOpen} title={nameOf(conversation)} onClose={closeMenu}>
-        <SettingsRow
-          flat
-          danger
-          icon="ban-outline"
-          title={t('safety:block.action')}
-          onPress={() => block(conversation.other).then(closeMenu)}
-        />
-        <Text variant="secondary">{t('reportHint')}</Text>
-      </Sheet>
-    </>
+    <Header
+      back
+      title={<Identity conversation={conversation} />}
+      actions={conversation.closed ? null : menu}
+    />
   );
 }

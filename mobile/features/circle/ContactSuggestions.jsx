@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { formatIdentifier } from '#rules/identifier.js';
 import { Button, Notice, SettingsRow, Skeleton } from '#mobile/components';
 import { PersonRow } from '#mobile/entities/person/PersonRow';
 import { api } from '#mobile/platform/api';
@@ -8,16 +9,17 @@ import { useCircleChange } from './queries';
 import { ShortList } from './ShortList';
 import { useContactSuggestions } from './useContactSuggestions';
 
-function SuggestionRow({ item: person }) {
+function SuggestionRow({ item: { name, number } }) {
   const { t } = useTranslation('circle');
-  const name = person.displayName;
+  const shownNumber = formatIdentifier(number);
   const request = useCircleChange(async () => {
-    await api.post('/connections', { userId: person.id });
+    await api.post('/connections/look-up', { identifier: number });
     toast(t('add.sent', { name }));
   });
   return (
     <PersonRow
-      person={person}
+      person={{ displayName: name }}
+      text={shownNumber === name ? undefined : shownNumber}
       actions={
         <Button
           small

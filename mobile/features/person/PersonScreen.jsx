@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -14,6 +14,7 @@ import { categoryIcon, categoryName } from '#mobile/entities/category/category';
 import { Excerpt } from '#mobile/entities/professional/Excerpt';
 import { ProfessionalCard } from '#mobile/entities/professional/ProfessionalCard';
 import { useTrustedBy } from '#mobile/features/recommendations/queries';
+import { SafetyButton } from '#mobile/features/safety/SafetyMenu';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { isRefusal } from '#mobile/platform/api-error';
 import { formatDate } from '#mobile/platform/dates';
@@ -59,7 +60,13 @@ export function PersonScreen() {
   const person = isRefusal(query.error) ? null : query.data?.pages[0].person;
   const items = itemsOf(query.data);
   return (
-    <Screen back updatedAt={query.dataUpdatedAt}>
+    <Screen
+      back
+      actions={
+        person && <SafetyButton person={person} onBlocked={() => router.dismissTo('/circle')} />
+      }
+      updatedAt={query.dataUpdatedAt}
+    >
       <PagedList
         query={query}
         items={items}

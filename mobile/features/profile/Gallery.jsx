@@ -4,7 +4,7 @@ import { ChipRow, Tappable } from '#mobile/components';
 import { GalleryImage } from './GalleryImage';
 import { GalleryViewer } from './GalleryViewer';
 
-export function Gallery({ photos, isPublic }) {
+export function Gallery({ photos, isPublic, canReport }) {
   const { t } = useTranslation('profile');
   const [openedAt, setOpenedAt] = useState(null);
   return (
@@ -25,6 +25,7 @@ export function Gallery({ photos, isPublic }) {
         <GalleryViewer
           photos={photos}
           isPublic={isPublic}
+          canReport={canReport}
           startAt={openedAt}
           onClose={() => setOpenedAt(null)}
         />

@@ -5,14 +5,17 @@ import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '#rules/tokens.js';
 import { Badge, IconButton } from '#mobile/components';
+import { Overlays } from '#mobile/components/Overlays';
+import { ReportSheet } from '#mobile/features/safety/ReportSheet';
 import { GalleryImage } from './GalleryImage';
 
 /** Photos on the whole screen, turned by swiping or with the arrows. */
-export function GalleryViewer({ photos, isPublic, startAt, onClose }) {
+export function GalleryViewer({ photos, isPublic, canReport, startAt, onClose }) {
   const { t } = useTranslation('profile');
   const { top, bottom } = useSafeAreaInsets();
   const pager = useRef(null);
   const [position, setPosition] = useState(startAt);
+  const [reporting, setReporting] = useState(null);
   const [page, setPage] = useState(null);
 
   const turnTo = (target, animated = true) =>
@@ -43,8 +46,16 @@ export function GalleryViewer({ photos, isPublic, startAt, onClose }) {
         className="flex-1"
         style={{ backgroundColor: colors.dark.page, paddingTop: top, paddingBottom: bottom }}
       >
-        <View className="items-start px-4 py-2.5">
+        <View className="flex-row justify-between px-4 py-2.5">
           <IconButton variant="grey" icon="close" label={t('common:close')} onPress={onClose} />
+          {canReport && (
+            <IconButton
+              variant="grey"
+              icon="flag"
+              label={t('safety:report.title.photo')}
+              onPress={() => setReporting({ kind: 'photo', id: photos[position].id })}
+            />
+          )}
         </View>
         <View className="flex-1" onLayout={({ nativeEvent }) => setPage(nativeEvent.layout)}>
           {page && (
@@ -76,6 +87,8 @@ export function GalleryViewer({ photos, isPublic, startAt, onClose }) {
           {arrow(1, 'chevron-forward', t('gallery.next'))}
         </View>
       </View>
+      <ReportSheet target={reporting} onClose={() => setReporting(null)} />
+      <Overlays inSheet />
     </Modal>
   );
 }

@@ -67,7 +67,10 @@ function Links({ links }) {
 }
 
 /** What the professional says about themselves. Sections with nothing in them are left out. */
-export function ProfileDetails({ profile: { bio, services, gallery, socialLinks, published } }) {
+export function ProfileDetails({
+  profile: { bio, services, gallery, socialLinks, published },
+  isOwn,
+}) {
   const { t } = useTranslation('profile');
   return (
     <>
@@ -84,7 +87,7 @@ export function ProfileDetails({ profile: { bio, services, gallery, socialLinks,
       )}
       {gallery.length > 0 && (
         <Section title={t('gallery.title')}>
-          <Gallery photos={gallery} isPublic={published} />
+          <Gallery photos={gallery} isPublic={published} canReport={!isOwn} />
         </Section>
       )}
     </>

@@ -18,6 +18,7 @@ import { OwnRecommendation } from '#mobile/features/recommendations/OwnRecommend
 import { useRecommendations } from '#mobile/features/recommendations/queries';
 import { RecommendationCard } from '#mobile/features/recommendations/RecommendationCard';
 import { RecommendSheet } from '#mobile/features/recommendations/RecommendSheet';
+import { SafetyButton, SafetyMenu } from '#mobile/features/safety/SafetyMenu';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { errorMessage, isRefusal } from '#mobile/platform/api-error';
 import { useMe } from '#mobile/platform/session';
@@ -26,7 +27,6 @@ import { toastError } from '#mobile/platform/toast';
 import { ContactActions, OwnerActions } from './ProfileActions';
 import { ProfileDetails } from './ProfileDetails';
 import { ProfileHero } from './ProfileHero';
-import { SafetyMenu } from './SafetyMenu';
 import { TrustCard } from './TrustCard';
 
 const nothing = <></>;
@@ -53,7 +53,7 @@ function ProfileBody({ query, professional, isOwn, onRecommend, onMenu }) {
       <TrustCard professional={professional} onRecommend={isOwn || mine ? null : onRecommend} />
       {mine && <OwnRecommendation recommendation={mine} onReplace={onRecommend} />}
       <QueryState query={{ ...query, refetch }} skeleton={<Skeleton rows={2} />}>
-        {(profile) => <ProfileDetails profile={profile} />}
+        {(profile) => <ProfileDetails profile={profile} isOwn={isOwn} />}
       </QueryState>
       {byOthers.length > 0 && <SectionLabel>{t('recommendations')}</SectionLabel>}
     </>
@@ -118,6 +118,12 @@ export function ProfileScreen() {
         />
       )}
       {!isOwn && <SaveButton labelled professional={professional} />}
+      {!isOwn && (
+        <SafetyButton
+          person={{ id: professional.userId, displayName: professional.displayName }}
+          content={{ kind: 'profile', id: professional.id }}
+        />
+      )}
     </>
   );
   return (
@@ -135,7 +141,14 @@ export function ProfileScreen() {
           onClose={() => router.setParams({ recommend: undefined })}
         />
       )}
-      {menuFor && <SafetyMenu recommendation={menuFor} onClose={() => setMenuFor(null)} />}
+      {menuFor && (
+        <SafetyMenu
+          title={t('recommendations:menu.title', { name: menuFor.author.displayName })}
+          person={menuFor.author}
+          content={{ kind: 'recommendation', id: menuFor.id }}
+          onClose={() => setMenuFor(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Button, Card, Text } from '#mobile/components';
 import { PhoneSheet } from '#mobile/features/settings/PhoneSheet';
+import { useCanVerifyPhone } from '#mobile/hooks/useConfig';
 import { confirm } from '#mobile/platform/dialog';
 import { toast, toastError } from '#mobile/platform/toast';
 import { PendingReasons } from './PendingReasons';
@@ -19,6 +20,7 @@ const states = {
 function VerifyPhone() {
   const { t } = useTranslation('recommendations');
   const [verifying, setVerifying] = useState(false);
+  if (!useCanVerifyPhone()) return null;
   return (
     <>
       <Button
@@ -37,6 +39,7 @@ export function OwnRecommendation({ recommendation, heading, onReplace }) {
   const { t } = useTranslation('recommendations');
   const withdrawal = useWithdraw();
   const { id, state } = recommendation;
+  const outcome = recommendation.takenDown ? 'takenDown' : state;
   const { tone, icon, isActive } = states[state];
 
   async function withdraw() {
@@ -54,13 +57,13 @@ export function OwnRecommendation({ recommendation, heading, onReplace }) {
       <View className="flex-row items-center gap-2">
         <View className="flex-1">{heading ?? <Text variant="name">{t('yours')}</Text>}</View>
         <Badge tone={tone} icon={icon}>
-          {t(`state.${state}`)}
+          {t(`state.${outcome}`)}
         </Badge>
       </View>
       <RecommendationText recommendation={recommendation} />
       {state === 'pending' && <PendingReasons recommendation={recommendation} />}
       {recommendation.waitingFor?.includes('account') && <VerifyPhone />}
-      {state === 'rejected' && <Text variant="secondary">{t('rejected')}</Text>}
+      {state === 'rejected' && <Text variant="secondary">{t(outcome)}</Text>}
       {isActive && (
         <View className="flex-row flex-wrap gap-2">
           {onReplace && (

@@ -52,7 +52,7 @@ function ReportForm({ target, onClose }) {
   );
 }
 
-/** `target` is `{ kind: 'message' | 'recommendation', id }`. Without one, nothing shows. */
+/** `target` is `{ kind, id }`, with one of `reportKinds`. Without one, nothing shows. */
 export function ReportSheet({ target, onClose }) {
   return target ? <ReportForm key={target.id} target={target} onClose={onClose} /> : null;
 }

@@ -59,7 +59,10 @@ export function ProfileSheet({ onClose }) {
       />
       <PlaceField
         label={t('profile.home')}
-        hint={t('profile.homeHint', { count: limits.homeChangesPerDay })}
+        hint={t('profile.homeHint', {
+          perDay: limits.homeChangesPerDay,
+          perMonth: limits.homeChangesIn30Days,
+        })}
         value={newHome ?? home}
         onChange={setNewHome}
       />

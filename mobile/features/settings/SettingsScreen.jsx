@@ -12,9 +12,12 @@ import {
   Text,
 } from '#mobile/components';
 import { LanguageSheet } from '#mobile/features/language/LanguageSheet';
+import { useCanVerifyPhone } from '#mobile/hooks/useConfig';
 import { signOut, useMe } from '#mobile/platform/session';
+import { AccountSwitch } from './AccountSwitch';
 import { PhoneSheet } from './PhoneSheet';
 import { ProfileSheet } from './ProfileSheet';
+import { SignOutEverywhere } from './SignOutEverywhere';
 
 const sheets = { profile: ProfileSheet, phone: PhoneSheet, language: LanguageSheet };
 
@@ -46,6 +49,7 @@ export function SettingsScreen() {
   const { t } = useTranslation('settings');
   const me = useMe();
   const [sheet, setSheet] = useState(null);
+  const canVerifyPhone = useCanVerifyPhone();
   const OpenSheet = sheets[sheet];
 
   return (
@@ -60,12 +64,14 @@ export function SettingsScreen() {
       />
 
       <SectionLabel>{t('sections.account')}</SectionLabel>
-      <SettingsRow
-        icon="call"
-        title={t('phone.title')}
-        text={t(me.phoneVerified ? 'phone.verified' : 'phone.missing')}
-        onPress={() => setSheet('phone')}
-      />
+      {canVerifyPhone && (
+        <SettingsRow
+          icon="call"
+          title={t('phone.title')}
+          text={t(me.phoneVerified ? 'phone.verified' : 'phone.missing')}
+          onPress={() => setSheet('phone')}
+        />
+      )}
       <LinkRow to="/settings/notifications" icon="notifications" title={t('notifications.title')} />
       <SettingsRow
         icon="language"
@@ -75,6 +81,17 @@ export function SettingsScreen() {
       />
 
       <SectionLabel>{t('sections.privacy')}</SectionLabel>
+      {me.phoneVerified && (
+        <Card>
+          <AccountSwitch
+            icon="search"
+            title={t('findable.title')}
+            text={t('findable.text')}
+            saved={me.findableByPhone ?? true}
+            changes={(findableByPhone) => ({ findableByPhone })}
+          />
+        </Card>
+      )}
       <LinkRow to="/settings/blocked" icon="ban" title={t('safety:blocked.title')} />
       <LinkRow to="/settings/data" icon="shield-checkmark" title={t('data.title')} />
       <LinkRow to="/settings/delete" icon="trash" title={t('delete.action')} />
@@ -82,6 +99,7 @@ export function SettingsScreen() {
       <SectionLabel>{t('sections.app')}</SectionLabel>
       <LinkRow to="/settings/credits" icon="heart" title={t('credits.title')} />
       <SettingsRow danger icon="log-out" title={t('signOut')} onPress={() => signOut()} />
+      <SignOutEverywhere />
       {OpenSheet && <OpenSheet onClose={() => setSheet(null)} />}
     </Screen>
   );

@@ -5,7 +5,7 @@ import { formatIdentifier } from '#rules/identifier.js';
 import { codeInput } from '#rules/input/account.js';
 import { Button, Notice, Text } from '#mobile/components';
 import { FormError, FormField } from '#mobile/components/TextField';
-import { useConfig } from '#mobile/hooks/useConfig';
+import { useConfig, useSignInWays } from '#mobile/hooks/useConfig';
 import { useZodForm } from '#mobile/hooks/useZodForm';
 import { errorMessage } from '#mobile/platform/api-error';
 
@@ -15,6 +15,7 @@ const digits = { textAlign: 'center', fontSize: 22, fontWeight: '600', letterSpa
 export function CodeForm({ sentTo, onVerify, onResend, onBack }) {
   const { t } = useTranslation('sign-in');
   const sample = useConfig().data?.sample;
+  const { onConsole } = useSignInWays();
   const { control, formState, reset, submit } = useZodForm(codeInput, {
     defaultValues: { code: '' },
     reValidateMode: 'onSubmit',
@@ -30,11 +31,12 @@ export function CodeForm({ sentTo, onVerify, onResend, onBack }) {
   return (
     <View className="gap-3">
       <Text>
-        {t('code.sentTo')}{' '}
+        {t(onConsole ? 'code.printedFor' : 'code.sentTo')}{' '}
         <Text weight="semibold" tone="heading">
           {formatIdentifier(sentTo)}
         </Text>
       </Text>
+      {onConsole && <Notice text={t('code.onConsole')} />}
       {sample && <Notice text={t(sample.code ? 'code.demo' : 'code.demoPrinted', sample)} />}
       <FormField
         autoFocus
@@ -49,7 +51,9 @@ export function CodeForm({ sentTo, onVerify, onResend, onBack }) {
         onSubmitEditing={verify}
       />
       <FormError control={control} />
-      {resend.isSuccess && <Notice tone="success" text={t('code.resent')} />}
+      {resend.isSuccess && (
+        <Notice tone="success" text={t(onConsole ? 'code.reprinted' : 'code.resent')} />
+      )}
       {resend.error && <Notice tone="danger" text={errorMessage(resend.error)} />}
       <Button title={t('code.verify')} loading={formState.isSubmitting} onPress={verify} />
       <View className="flex-row flex-wrap justify-center">

@@ -4,7 +4,7 @@ import { FormError, FormField } from '#mobile/components/TextField';
 import { useZodForm } from '#mobile/hooks/useZodForm';
 import { deviceRegion } from '#mobile/platform/i18n';
 
-const keyboards = {
+export const keyboards = {
   identifier: { inputMode: 'email' },
   phone: { inputMode: 'tel', autoComplete: 'tel' },
 };

@@ -3,17 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { formatIdentifier } from '#rules/identifier.js';
 import { requestCodeInput } from '#rules/input/account.js';
 import { Card, Notice, Text } from '#mobile/components';
-import { useConfig } from '#mobile/hooks/useConfig';
+import { useConfig, useSignInWays } from '#mobile/hooks/useConfig';
 import { useSession } from '#mobile/platform/session';
 import { requestCode, signInWithCode } from './calls';
 import { CodeForm } from './CodeForm';
-import { IdentifierForm } from './IdentifierForm';
+import { IdentifierForm, keyboards } from './IdentifierForm';
 import { SampleAccounts } from './SampleAccounts';
 
 /** Asks for a phone number or address, then for the code that went to `sentTo`. */
 export function SignInCards({ sentTo, onSentToChange }) {
   const { t } = useTranslation('sign-in');
   const sample = useConfig().data?.sample;
+  const { kinds } = useSignInWays();
+  const onlyKind = kinds.length === 1 ? kinds[0] : null;
   const expired = useSession((session) => session.expired);
   const [lastTried, setLastTried] = useState('');
 
@@ -50,9 +52,9 @@ export function SignInCards({ sentTo, onSentToChange }) {
         <IdentifierForm
           schema={requestCodeInput}
           initial={lastTried}
-          label={t('identifier.label')}
+          label={t(`identifier.${onlyKind ?? 'label'}`)}
           hint={t('identifier.hint')}
-          autoComplete="username"
+          {...(onlyKind === 'phone' ? keyboards.phone : { autoComplete: 'username' })}
           action={t('identifier.send')}
           onSubmit={sendCode}
         />

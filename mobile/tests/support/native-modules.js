@@ -81,7 +81,7 @@ jest.mock('expo-contacts', () => ({
     canAskAgain: false,
   })),
   Contact: { getAllDetails: jest.fn(async () => []) },
-  ContactField: { PHONES: 'phones' },
+  ContactField: { FULL_NAME: 'fullName', PHONES: 'phones' },
 }));
 
 jest.mock('react-native-maps', () => {

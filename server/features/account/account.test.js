@@ -7,7 +7,7 @@ import { startTestServer } from '#server/testing/server.js';
 const server = await startTestServer();
 after(() => server.close());
 
-test('a home is kept as an area, and moves three times a day', async () => {
+test('a home is kept as an area, and moves three times a day and six times in 30 days', async () => {
   const user = await server.signUp({ home: { lat: 0, lng: 0 } });
   assert.equal(user.onboarded, true);
   const moveTo = (homeLat) => user.request('PATCH', '/me', { homeLat, homeLng: -9.13749 });
@@ -17,7 +17,11 @@ test('a home is kept as an area, and moves three times a day', async () => {
   for (const lat of [38.731, 39, 40, 41]) statuses.push((await moveTo(lat)).status);
   assert.deepEqual(statuses, [200, 200, 200, 429]);
   server.clock.advance(DAY);
-  assert.equal((await moveTo(41)).status, 200);
+  for (const lat of [41, 42, 43]) assert.equal((await moveTo(lat)).status, 200);
+  server.clock.advance(28 * DAY);
+  assert.match((await moveTo(44)).body.message, /6 times in 30 days/);
+  server.clock.advance(DAY);
+  assert.equal((await moveTo(44)).status, 200);
 });
 
 test('a refusal names the field, in the caller’s language, and changes nothing', async () => {

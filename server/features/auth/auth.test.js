@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '#rules/time.js';
+import { sha256 } from '#server/core/hashes.js';
+import { openSocket } from '#server/testing/chat.js';
 import { apiClient } from '#server/testing/client.js';
 import { newEmail } from '#server/testing/people.js';
 import { startTestServer } from '#server/testing/server.js';
@@ -89,6 +93,53 @@ test('a rotated refresh token works until its successor is used', async () => {
   assert.equal(await statusOfMe(second), 200);
   assert.equal((await refresh(second)).status, 200);
   assert.equal((await refresh(first)).status, 401);
+});
+
+test('reuse of a replaced refresh token ends that chain, and no other', async () => {
+  const identifier = newEmail();
+  const [copied, otherDevice] = [await signIn(identifier), await signIn(identifier)];
+  let thief = copied;
+  for (let turn = 0; turn < 3; turn += 1) thief = (await refresh(thief)).body;
+  assert.equal((await refresh({ refreshToken: 'made.up' })).status, 401);
+  assert.equal(await statusOfMe(thief), 200);
+
+  assert.equal((await refresh(copied)).status, 401);
+  assert.deepEqual([await statusOfMe(thief), (await refresh(thief)).status], [401, 401]);
+  assert.equal((await refresh(otherDevice)).status, 200);
+});
+
+test('a refresh token from before there were chains works, and starts one', async () => {
+  const { user } = await signIn();
+  const old = { refreshToken: randomBytes(32).toString('base64url') };
+  await server.context.pool.query(
+    `with session as (update sessions set chain_hash = null where user_id = $1 returning id)
+     update refresh_tokens set token_hash = $2 from session where session_id = id`,
+    [user.id, sha256(old.refreshToken)],
+  );
+  const { body: latest } = await refresh((await refresh(old)).body);
+  assert.equal(await statusOfMe(latest), 200);
+  await refresh(old);
+  assert.equal(await statusOfMe(latest), 401);
+});
+
+test("signing out everywhere ends each of a user's sessions and sockets", async (t) => {
+  const identifier = newEmail();
+  const [here, there, stranger] = [
+    await signIn(identifier),
+    await signIn(identifier),
+    await signIn(),
+  ];
+  const socket = openSocket(server.url, { token: () => there.accessToken });
+  t.after(() => socket.close());
+  await once(socket, 'connect');
+  await Promise.all([
+    once(socket, 'disconnect'),
+    apiClient(server.url, () => here.accessToken).post('/auth/sign-out-everywhere'),
+  ]);
+  for (const session of [here, there]) {
+    assert.deepEqual([await statusOfMe(session), (await refresh(session)).status], [401, 401]);
+  }
+  assert.equal(await statusOfMe(stranger), 200);
 });
 
 test('a session outlives a restart, and ends at sign-out', async () => {
