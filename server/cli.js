@@ -91,6 +91,11 @@ accounts
   .action(lazily('accounts', 'restoreProfile'));
 
 accounts
+  .command('delete <user-id>')
+  .description('erase a suspended account, as if its owner had asked; this cannot be undone')
+  .action(lazily('accounts', 'remove'));
+
+accounts
   .command('suspicious')
   .description('list professionals whose recommenders look made up, with the evidence')
   .option('--json', 'print JSON')

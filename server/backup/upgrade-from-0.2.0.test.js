@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import { listReports } from '#server/features/reports/review.js';
 import { readSettings } from '#server/settings.js';
 import { say } from '#server/testing/chat.js';
 import { pdf } from '#server/testing/files.js';
@@ -59,4 +60,10 @@ test('its feed, search, circle, Saved, chats and files are whole', async () => {
   assert.deepEqual(await owner.get(media.url), pdf());
   assert.equal(quote.amount, 120);
   assert.equal((await say(owner, conversation, 'After the upgrade')).seq, 3);
+});
+
+test('its report is still open, with what it is about', async () => {
+  const [report, ...more] = await listReports(server.context, {});
+  assert.deepEqual([report.kind, report.details, more], ['recommendation', 'A sample report', []]);
+  assert.ok(report.text && report.author && report.professional);
 });

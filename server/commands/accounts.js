@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { limits } from '#rules/limits.js';
 import { OperatorError } from '#server/operator-error.js';
 import { runTask } from '#server/operator/control.js';
 import { readSettings } from '#server/settings.js';
@@ -23,6 +24,11 @@ export async function suspend(typed) {
 export async function restore(typed) {
   const { displayName } = await runOn(typed, 'restoreAccount');
   console.log(`Restored, and can sign in again: ${displayName || typed}`);
+}
+
+export async function remove(typed) {
+  const { displayName } = await runOn(typed, 'deleteSuspendedAccount');
+  console.log(`To be erased within ${limits.erasureDays} days: ${displayName || typed}`);
 }
 
 export async function takeDownProfile(typed) {

@@ -1,6 +1,7 @@
 import { dismissReport, listReports, takeDownReported } from '#server/features/reports/review.js';
 import { listMadeUp } from '#server/features/reports/made-up.js';
 import {
+  deleteSuspendedAccount,
   restoreAccount,
   restoreProfileOf,
   suspendAccount,
@@ -15,6 +16,7 @@ export const tasks = {
   takeDownReported,
   suspendAccount,
   restoreAccount,
+  deleteSuspendedAccount,
   takeDownProfileOf,
   restoreProfileOf,
   listMadeUp,

@@ -2,6 +2,7 @@ import { announceDeparture } from '#server/core/departures.js';
 import { endSessionsOf } from '#server/core/sessions.js';
 import { lockUser } from '#server/core/users.js';
 import { inTransaction } from '#server/database/transaction.js';
+import { requestDeletion } from '#server/features/deletion/request.js';
 import { OperatorError } from '#server/operator-error.js';
 
 async function requireAccount(context, userId) {
@@ -32,6 +33,18 @@ export const restoreAccount = (outer, { userId }) =>
     await setStatus(context, userId, 'active');
     await announceDeparture(context, userId);
     return { displayName };
+  });
+
+/** A suspended person cannot sign in to ask for this themselves. */
+export const deleteSuspendedAccount = (outer, { userId }) =>
+  inTransaction(outer, async (context) => {
+    const user = await requireAccount(context, userId);
+    if (user.status !== 'suspended') {
+      throw new OperatorError('Only a suspended account can be deleted here.');
+    }
+    await setStatus(context, userId, 'active');
+    await requestDeletion(context, user);
+    return { displayName: user.displayName };
   });
 
 async function changeProfile(context, match, columns) {

@@ -12,7 +12,12 @@ import { runCommand } from '#server/testing/process.js';
 import { startTestServer } from '#server/testing/server.js';
 import { listMadeUp } from './made-up.js';
 import { listReports, takeDownReported } from './review.js';
-import { restoreAccount, restoreProfileOf } from './sanctions.js';
+import {
+  deleteSuspendedAccount,
+  restoreAccount,
+  restoreProfileOf,
+  suspendAccount,
+} from './sanctions.js';
 
 const server = await startTestServer({
   mode: 'real',
@@ -69,10 +74,13 @@ test('a suspension hides an account everywhere and signs it out, until it is res
   assert.equal((await server.signUp(pro)).id, pro.id);
 });
 
-test('restoring does not bring back an account that asked to be deleted', async () => {
-  const leaver = await server.signUp();
-  await leaver.delete('/me');
-  await assert.rejects(restoreAccount(context, { userId: leaver.id }), /asked to be deleted/);
+test('only a suspended account can be deleted, and restoring does not undo that', async () => {
+  const { id: userId, identifier } = await server.signUp();
+  await assert.rejects(deleteSuspendedAccount(context, { userId }), /Only a suspended/);
+  await suspendAccount(context, { userId });
+  assert.match(await goodword('accounts', 'delete', userId), /To be erased/);
+  await assert.rejects(restoreAccount(context, { userId }), /asked to be deleted/);
+  assert.equal((await server.signUp({ identifier, name: null })).status, 'deleting');
 });
 
 test('a reported person, photo and profile can each be taken down', async () => {
