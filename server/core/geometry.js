@@ -13,12 +13,6 @@ export function distanceMm(point) {
   return sql`round(${sql.lit(2 * EARTH_RADIUS_MM)}::float8 * asin(least(1, ${chord} / 2)))`;
 }
 
-/** SQL for "the professional `p` is within `km` of `point`", quicker than measuring how far. */
-export function liesWithin(km, point) {
-  const { x, y, z } = unitVector(point);
-  return sql`(p.x * ${x} + p.y * ${y} + p.z * ${z} >= ${Math.cos(km / EARTH_RADIUS_KM)})`;
-}
-
 /** SQL for "the professional `p` is inside a map's view", which may span longitude 180. */
 export function insideBounds([west, south, east, north]) {
   const width = east >= west ? east - west : east - west + 360;

@@ -15,10 +15,7 @@ export function viewerOf(user, lookingNear = {}) {
   const home = homeOf(user);
   const localHomes = home ? homesWithin(LOCAL_KM, home) : [];
   // A home is in a run if an odd number of the runs' edges come before it. Floats search fastest.
-  const edges = opaque(
-    localHomes.flatMap(([first, last]) => [first, last + 1]),
-    'float8[]',
-  );
+  const edges = opaque(`{${localHomes.flatMap(([first, last]) => [first, last + 1])}}`, 'float8[]');
   const isNearby = (someHome) => sql`(width_bucket(${someHome}::float8, ${edges}) % 2 = 1)`;
   const friendIds = sql`select friend_id from friends where user_id = ${user.id}`;
 

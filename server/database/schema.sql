@@ -193,7 +193,6 @@ CREATE TABLE professionals (
   words text not null default ''::text,
   author_homes integer[] not null default '{}'::integer[],
   author_squares bit(1024) not null default '0'::bit(1024),
-  distant_count integer not null default 0,
   nearest_author_id uuid,
   nearest_home integer,
   other_categories text[] not null default '{}'::text[],
@@ -212,10 +211,10 @@ CREATE TABLE professionals (
   CHECK (jsonb_array_length(social_links) <= 6),
   CHECK (NOT (taken_down AND published))
 ) WITH (autovacuum_vacuum_scale_factor=0.01);
-CREATE INDEX listed_by_id ON professionals USING btree (id) INCLUDE (user_id, radius_km, x, y, z, live_count, distant_count, category, other_categories, author_squares) WHERE listed;
+CREATE INDEX listed_by_id ON professionals USING btree (id) INCLUDE (user_id, radius_km, x, y, z, live_count, category, other_categories, author_squares) WHERE listed;
 CREATE INDEX most_recommended ON professionals USING btree (live_count DESC) INCLUDE (id) WHERE listed;
 CREATE INDEX professionals_by_name ON professionals USING gin (name_words) WHERE listed;
-CREATE INDEX professionals_by_popularity ON professionals USING btree (cell, live_count DESC) INCLUDE (id, user_id, radius_km, x, y, z, distant_count, nearest_home, nearest_author_id, category, other_categories, author_squares) WHERE listed AND live_count > 0;
+CREATE INDEX professionals_by_popularity ON professionals USING btree (cell, live_count DESC) INCLUDE (id, user_id, radius_km, x, y, z, nearest_home, nearest_author_id, category, other_categories, author_squares) WHERE listed AND live_count > 0;
 CREATE TRIGGER copy_owner BEFORE INSERT OR UPDATE OF published ON professionals FOR EACH ROW EXECUTE FUNCTION copy_owner();
 CREATE TRIGGER follow_professional AFTER UPDATE OF lat, lng ON professionals FOR EACH ROW WHEN (old.lat IS DISTINCT FROM new.lat OR old.lng IS DISTINCT FROM new.lng) EXECUTE FUNCTION follow_professional();
 CREATE TRIGGER index_profile AFTER INSERT OR UPDATE OF words, lat, lng ON professionals FOR EACH ROW EXECUTE FUNCTION index_profile();
@@ -660,16 +659,14 @@ begin
   -- Two statements: the second sees all that was committed while the first waited for the row.
   perform from professionals where id = professional for no key update;
   update professionals p
-  set (live_count, author_homes, author_squares, distant_count, nearest_author_id, nearest_home) = (
+  set (live_count, author_homes, author_squares, nearest_author_id, nearest_home) = (
     with authors as (
-      select author_id, home, closeness(home, p.x, p.y, p.z)
-      from recommendations where professional_id = professional and live
+      select author_id, home from recommendations where professional_id = professional and live
     ),
-    nearest as (select * from authors order by closeness desc limit 1)
+    nearest as (select * from authors order by closeness(home, p.x, p.y, p.z) desc limit 1)
     select count(*),
       coalesce(array_agg(home order by home), '{}'),
       coalesce(bit_or(square_bit(home)), B'0'::bit(1024)),
-      count(*) filter (where closeness < cos(50 / 6371::float8)),
       (select author_id from nearest), (select home from nearest)
     from authors
   )

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { opaque } from '#server/database/prepared.js';
 import { limits } from '#rules/limits.js';
 import { cellsWithin, distanceMm, insideBounds, MM_PER_KM } from '#server/core/geometry.js';
-import { hasLocal } from './local-count.js';
 
-// SQL for who could be in a feed. Ranking, counting and search all start from these pieces.
+// Stage 1 of the ranking: who could be in a feed. Counting and search start from here too.
+// A professional is always `p`.
 
 // A search is checked at most for everyone who covers the viewer: about so many in a large city.
 const MOST_LOOK_UPS = 12_000;
@@ -12,18 +12,10 @@ const MOST_LOOK_UPS = 12_000;
 export const allOf = (conditions) =>
   sql`(${sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `)})`;
 
-/** A `circle` table of the professionals whom the viewer's friends recommend. */
-const circleTable = (viewer) => sql`circle as materialized (
+/** `circle` has a row for each professional whom friends recommend: how many do, and who. */
+const circleTable = (viewer) => sql`circle as (
   select r.professional_id as id, count(*)::int as circle_count, array_agg(r.author_id) as friend_ids
   from recommendations r where ${viewer.seesFromCircle} group by 1)`;
-
-// OFFSET 0, here and below, keeps a subquery as one index probe for each row. Without it the
-// planner may turn it into a join over the whole city.
-export const professionalsIn = (circleRows) => sql`(
-  select * from ${circleRows} known, lateral (
-    select true as listed, user_id, category, other_categories, radius_km, x, y, z, live_count, distant_count, author_squares
-    from professionals where id = known.id and listed offset 0
-  ) p) p`;
 
 /** No professional beyond the largest service radius can cover the viewer. */
 export const nearbyCells = (viewer, radiusKm = Infinity) =>
@@ -39,7 +31,7 @@ const coversViewer = (viewer) =>
   sql`${distanceMm(viewer.point)} <= p.radius_km * ${sql.lit(MM_PER_KM)}`;
 
 /** The cheap conditions on a professional `p`. With a search, `matchesSearch` must follow. */
-export const passesFilters = (viewer, { mode, category, radiusKm, bounds, search }) =>
+const passesFilters = (viewer, { mode, category, radiusKm, bounds, search }) =>
   allOf([
     viewer.seesProfessional,
     category && inAnyCategory([category]),
@@ -53,7 +45,7 @@ export const matchesSearch = ({ mode, search }) =>
   (mode === 'local' ? search?.matchesNearby : search?.matches) ?? sql`true`;
 
 /**
- * The `with` list that a statement using `passesFilters` starts with. `lookUps` is about how many
+ * The `with` list that a statement over candidates starts with. `lookUps` is about how many
  * professionals it would check a search for, one by one, if not everyone.
  */
 export function sharedTables(viewer, { mode, search }, lookUps = Infinity) {
@@ -61,12 +53,25 @@ export function sharedTables(viewer, { mode, search }, lookUps = Infinity) {
   return sql.join([circleTable(viewer), ...lists]);
 }
 
-/** The `from` and `where` clauses for every professional `p` in a feed, unranked. */
+/** `from` and `where` for those in `circleRows`, a table like `circle`, who pass the filters. */
+export const recommendedByFriends = (viewer, filters, circleRows) => sql`
+  from ${sql.table(circleRows)} join professionals p using (id)
+  where ${passesFilters(viewer, filters)}`;
+
+/** `from` and `where` for those in `cell` who have any recommendation and pass the filters. */
+export const recommendedIn = (viewer, filters, cell) => sql`
+  from professionals p
+  where p.cell = ${cell} and p.live_count > 0 and ${passesFilters(viewer, filters)}`;
+
+// For most viewers, the author who lives nearest to the professional settles it.
+const hasLocalRecommendation = (viewer) => sql`(${viewer.seesNearestAsLocal} or exists (
+  select from recommendations r where r.professional_id = p.id and ${viewer.seesFromLocal}))`;
+
+/** `from` and `where` for every professional in a feed, unranked. CASE keeps the dear checks last. */
 export function everyoneListed(viewer, filters) {
-  const [wanted, matches] = [passesFilters(viewer, filters), matchesSearch(filters)];
+  const matches = matchesSearch(filters);
   return filters.mode === 'circle'
-    ? sql`from ${professionalsIn(sql`circle`)} where ${wanted} and ${matches}`
-    : sql`from professionals p
-        where p.cell = any(${nearbyCells(viewer)}) and p.live_count > 0 and ${wanted}
-          and case when ${matches} then ${hasLocal(viewer)} end`;
+    ? sql`${recommendedByFriends(viewer, filters, 'circle')} and ${matches}`
+    : sql`${recommendedIn(viewer, filters, sql`any(${nearbyCells(viewer)})`)}
+        and case when ${matches} then ${hasLocalRecommendation(viewer)} end`;
 }

@@ -6,6 +6,7 @@ import { loadWorld } from '../../../bench/world/load.js';
 import { bruteForceFeed, rankFacts } from '#server/testing/brute-force.js';
 import { apiClient } from '#server/testing/client.js';
 import { startTestServer } from '#server/testing/server.js';
+import { fullScansIn, statementsDuring } from '#server/testing/query-plans.js';
 import { startSession } from '#server/core/sessions.js';
 
 // Large enough that the query's short cuts leave most professionals unread.
@@ -63,4 +64,37 @@ test('a cursor that claims any number of earlier rows still gives a page', async
   const key = [1000, 0, professionals[0].id, 2 ** 31 - 1];
   const cursor = Buffer.from(JSON.stringify(key)).toString('base64url');
   assert.equal((await api.get(`/feed?mode=local&cursor=${cursor}`)).items.length, 20);
+});
+
+test('a forged cursor asks no more of the database than a real one for page 51', async (t) => {
+  const { api } = await viewerWith(viewers[1], []);
+  const statementsFor = async (seen) => {
+    const key = [1000, 0, professionals[0].id, seen];
+    const cursor = Buffer.from(JSON.stringify(key)).toString('base64url');
+    return statementsDuring(t, () => api.get(`/feed?mode=local&cursor=${cursor}`));
+  };
+  const [forged, real] = [await statementsFor(2 ** 31 - 1), await statementsFor(1000)];
+  const ranking = (statements) => statements.find(({ text }) => text.includes('first_batch'));
+  assert.ok(ranking(real));
+  assert.deepEqual(ranking(forged), ranking(real));
+});
+
+test('no statement behind the feed, its map or its chips reads a whole table or index', async (t) => {
+  const { api } = await viewerWith(viewers[2], []);
+  const filters = ['', 'category=plumbing&radiusKm=10', `q=${words[9]}`, 'q=plumber'];
+  const paths = ['circle', 'local'].flatMap((mode) => [
+    ...filters.map((filter) => `/feed?mode=${mode}&${filter}`),
+    `/feed/pins?mode=${mode}&bounds=-180,-90,180,90`,
+  ]);
+  for (const path of [...paths, '/feed/overview', `/feed/overview?q=${words[9]}`]) {
+    const statements = await statementsDuring(t, () => api.get(path));
+    assert.ok(statements.length > 0);
+    assert.deepEqual(await fullScansIn(server.context.pool, statements), [], path);
+  }
+
+  const unindexed = [
+    { text: 'select from professionals where bio = $1', values: [''] },
+    { text: 'select from connections where state = $1', values: [''] },
+  ];
+  assert.equal((await fullScansIn(server.context.pool, unindexed)).length, 2);
 });

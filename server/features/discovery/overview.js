@@ -4,15 +4,23 @@ import { feedModes, radiusChoicesKm } from '#rules/trust.js';
 import { everyoneListed, sharedTables } from './candidates.js';
 import { distanceMm, MM_PER_KM } from '#server/core/geometry.js';
 
+/** How many professionals a feed lists. */
+export async function countListed({ db }, viewer, filters) {
+  const { rows } = await sql`
+    ${prepared} with ${sharedTables(viewer, filters)}
+    select count(*)::int ${everyoneListed(viewer, filters)}`.execute(db);
+  return rows[0].count;
+}
+
 /**
  * Rows of `{ category, withinKm, count, asMain }`. A professional is counted under each of their
  * categories, and the least of `radii` that holds them. `asMain` counts each of them only once.
  */
-async function countListed({ db }, viewer, filters, radii) {
+async function countByCategory({ db }, viewer, filters, radii) {
   const firstBeyond = radii.map((km) => Math.floor(km * MM_PER_KM) + 1);
   const { rows } = await sql`
     ${prepared} with ${sharedTables(viewer, filters)},
-    listed as materialized (
+    listed as (
       select p.category, p.other_categories,
         width_bucket(${distanceMm(viewer.point)}, ${opaque(firstBeyond, 'float8[]')}) as band
       ${everyoneListed(viewer, filters)}
@@ -33,7 +41,9 @@ function total(rows, category, km) {
 export async function overview(context, viewer, { mode, category, radiusKm = Infinity, search }) {
   const radii = [...radiusChoicesKm, radiusKm].filter(Number.isFinite).sort((a, b) => a - b);
   const [circle, local] = await Promise.all(
-    feedModes.map((someMode) => countListed(context, viewer, { mode: someMode, search }, radii)),
+    feedModes.map((someMode) =>
+      countByCategory(context, viewer, { mode: someMode, search }, radii),
+    ),
   );
 
   const byRadius = (rows) => ({

@@ -4,46 +4,57 @@ import { person } from '#server/core/users.js';
 
 const FACES = 3;
 
-/** For each standing's id: a few recommenders, friends first, and a friend's latest words. */
-export async function recommendersOf({ db }, viewer, standings) {
-  const idsOf = (some) =>
-    opaque(
-      some.map(({ id }) => id),
-      'uuid[]',
-    );
+const idsOf = (standings) =>
+  opaque(
+    standings.map(({ id }) => id),
+    'uuid[]',
+  );
+
+/**
+ * The newest few recommendations of each professional by friends, and the text of the first.
+ * Only the friends named in the standings are read, since a circle may hold thousands.
+ */
+function byFriends(viewer, standings) {
   const friendIds = opaque([...new Set(standings.flatMap(({ friendIds }) => friendIds))], 'uuid[]');
-  const withRoomForLocals = standings.filter(
+  return sql`
+    select professional_id, author_id, created_at, true as in_circle, is_local, local_friends, (
+      select text from recommendations
+      where place = 1 and state = 'verified'
+        and author_id = ranked.author_id and professional_id = ranked.professional_id
+    ) as text
+    from (
+      select r.professional_id, r.author_id, r.created_at, ${viewer.isLocal} as is_local,
+        count(*) filter (where ${viewer.isLocal}) over (partition by r.professional_id) as local_friends,
+        row_number() over (partition by r.professional_id order by r.created_at desc, r.author_id desc) as place
+      from recommendations r
+      where ${viewer.seesFromFriends(friendIds)} and r.professional_id in (select unnest(${idsOf(standings)}))
+    ) ranked where place <= ${FACES}`;
+}
+
+/** Rows of the same shape by other locals, for the cards that friends don't fill. */
+function byOtherLocals(viewer, standings) {
+  const withRoom = standings.filter(
     ({ circleCount, localCount }) => circleCount < FACES && localCount > 0,
   );
+  return sql`
+    select p.id, r.author_id, r.created_at, false, true, 0, null
+    from unnest(${idsOf(withRoom)}) as p (id), lateral (
+      select r.author_id, r.created_at from recommendations r
+      where r.professional_id = p.id and ${viewer.seesFromLocal} and not ${viewer.inCircle}
+      order by r.created_at desc, r.author_id desc limit ${FACES}
+    ) r`;
+}
+
+/** For each standing's id: a few recommenders, friends first, and a friend's latest words. */
+export async function recommendersOf({ db }, viewer, standings) {
   const { rows } = await sql`
     ${prepared} select r.*, u.display_name, u.photo_id,
       r.professional_id in (
         select professional_id from recommendations where author_id = ${viewer.id} and live
       ) as recommended_by_viewer
-    from (
-      select professional_id, author_id, created_at, true as in_circle, is_local, local_friends,
-        (select text from recommendations own
-          where place = 1 and own.state = 'verified' and own.author_id = r.author_id
-            and own.professional_id = r.professional_id) as text
-      from (
-        select r.professional_id, r.author_id, r.created_at, ${viewer.isLocal} as is_local,
-          count(*) filter (where ${viewer.isLocal}) over (partition by r.professional_id) as local_friends,
-          row_number() over (partition by r.professional_id order by r.created_at desc, r.author_id desc) as place
-        from (
-          select professional_id, author_id, created_at, home from recommendations r
-          where ${viewer.seesFromFriends(friendIds)} offset 0
-        ) r
-        where r.professional_id in (select unnest(${idsOf(standings)}))
-      ) r where place <= ${FACES}
-      union all
-      select p.id, r.author_id, r.created_at, false, true, 0, null
-      from unnest(${idsOf(withRoomForLocals)}) as p (id), lateral (
-        select r.author_id, r.created_at from recommendations r
-        where r.professional_id = p.id and ${viewer.seesFromLocal} and not ${viewer.inCircle}
-        order by r.created_at desc, r.author_id desc limit ${FACES}
-      ) r
-    ) r, lateral (select display_name, photo_id from users where id = r.author_id offset 0) u
-    order by in_circle desc, created_at desc, author_id desc`.execute(db);
+    from (${byFriends(viewer, standings)} union all ${byOtherLocals(viewer, standings)}) r
+    join users u on u.id = r.author_id
+    order by in_circle desc, r.created_at desc, author_id desc`.execute(db);
 
   const describe = ({ id, circleCount, localCount }) => {
     const shown = rows.filter((row) => row.professionalId === id).slice(0, FACES);
