@@ -115,7 +115,7 @@ test('Plans says so when the server is connected to no store, and offers no purc
   await page.getByText('Plus isn’t on sale here').waitFor();
   for (const name of ['Buy Plus', 'Restore purchase'])
     assert.ok(await button(page, name).isDisabled(), name);
-  assert.equal(await page.getByText('This is a test purchase').count(), 0);
+  assert.equal(await page.getByText(/This is a test purchase|7\.99/).count(), 0);
 });
 
 // Last, since it moves the clock.

@@ -1,13 +1,17 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { getDocumentAsync } from 'expo-document-picker';
 import { disk, File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, useMediaLibraryPermissions } from 'expo-image-picker';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { endSession } from '#mobile/platform/session';
+import { currentAccount } from '#mobile/platform/session-state';
 import { launchApp, network, quitApp, server } from './support/app';
+import { cutOffOnce } from './support/cut-off';
 import { press } from './support/gestures';
 
 jest.mock('expo-file-system', () => require('./support/file-system'));
@@ -156,14 +160,44 @@ test('a cancelled file is not sent, even if its upload could not be stopped', as
   await serverHolds(['Wrong file, sorry']);
 });
 
-test('a received file opens although its name has brackets', async () => {
+test('a received file opens whole, in a viewer, although its name has brackets', async () => {
   const { pro, conversation } = await openChat();
   const file = await upload(pro, 'Invoice [2].pdf', pdf());
   await say(pro, conversation, '', { mediaId: file.id });
+  const copies = () => [...disk].filter(([uri]) => uri.endsWith('/Invoice (2).pdf'));
+
+  cutOffOnce(/\/media\//, 20);
   await press('Open Invoice [2].pdf');
+  await screen.findByText(/No connection/);
+  expect(copies()).toEqual([]);
+
+  await press('Open Invoice [2].pdf');
+  await waitFor(() => expect(copies().map(([, bytes]) => bytes.length)).toEqual([pdf().length]));
+  if (Platform.OS === 'android') {
+    await waitFor(() =>
+      expect(startActivityAsync).toHaveBeenCalledWith('android.intent.action.VIEW', {
+        data: expect.stringMatching(/^content:.*Invoice \(2\)\.pdf$/),
+        type: 'application/pdf',
+        flags: 1,
+      }),
+    );
+    expect(shareAsync).not.toHaveBeenCalled();
+    await press('Share Invoice [2].pdf');
+  }
   await waitFor(() =>
     expect(shareAsync.mock.lastCall?.[0]).toEqual(expect.stringContaining('/Invoice (2).pdf')),
   );
+});
+
+test("a message arrives after a switch of network, though the old one's socket is dead", async () => {
+  const { pro, conversation } = await openChat();
+  const moveTo = (type) => act(() => NetInfo.announce({ isConnected: true, type, details: {} }));
+  moveTo('wifi');
+  await waitFor(() => expect(currentAccount().socket.connected).toBe(true));
+  globalThis.networkSwitch.abandonConnections(/socket\.io/);
+  moveTo('cellular');
+  await say(pro, conversation, 'On my way');
+  await screen.findByText('On my way');
 });
 
 test('a denied permission disables its option and says why', async () => {

@@ -1,10 +1,14 @@
 // What only the phones' own rules decide: links, modals, screen readers and Hermes.
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { AccessibilityInfo, Linking, Modal, Platform } from 'react-native';
+import { api } from '#mobile/platform/api';
 import { i18n } from '#mobile/platform/i18n';
-import { signIn } from '#mobile/platform/session';
-import { currentPath, launchApp, server } from './support/app';
+import { signIn, useSession } from '#mobile/platform/session';
+import { currentAccount } from '#mobile/platform/session-state';
+import { currentPath, launchApp, quitApp, server } from './support/app';
+import { cutOffOnce } from './support/cut-off';
 import { press } from './support/gestures';
 
 /** A cold start in which the system hands over the link, each platform in its own way. */
@@ -59,4 +63,34 @@ test('plurals need no Intl.PluralRules', () => {
   expect(Intl.PluralRules).toBeUndefined();
   const days = (count) => i18n.t('age.days', { count });
   expect([days(1), days(2)]).toEqual(['1 day ago', '2 days ago']);
+});
+
+test('an answer that broke off before its body is an error, not null', async () => {
+  await launchApp({ user: await server.signUp() });
+  cutOffOnce(/\/me\/invite$/, 0);
+  await expect(api.get('/me/invite')).rejects.toMatchObject({ name: 'ApiError', status: 0 });
+});
+
+test('a reinstall is signed out, though the keychain outlives it; an update is not', async () => {
+  await launchApp({ user: await server.signUp() });
+  await waitFor(() => expect(useSession.getState().user).toBeTruthy());
+  await quitApp();
+  await AsyncStorage.removeItem('installed');
+  await launchApp();
+  expect(useSession.getState().account).toBeTruthy();
+
+  await quitApp();
+  await AsyncStorage.clear();
+  await launchApp();
+  await screen.findByLabelText('Phone number or e-mail');
+});
+
+test('an app that is too old for the server says so', async () => {
+  const config = await server.visitor.get('/config');
+  await launchApp({ user: await server.signUp() });
+  await waitFor(() => expect(currentAccount().queryClient.getQueryData(['config'])).toBeTruthy());
+  act(() =>
+    currentAccount().queryClient.setQueryData(['config'], { ...config, oldestApp: '0.10.0' }),
+  );
+  await screen.findByText('Update Goodword');
 });

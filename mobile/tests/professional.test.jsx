@@ -49,6 +49,7 @@ test("Plans sells Plus, and restores it for the buyer's account alone", async ()
   const [buyer, other] = [await server.signUp(), await server.signUp()];
   await launchApp({ user: buyer, url: '/plans' });
   await screen.findByText('€7.99');
+  expect(screen.getByText(/^Plus costs €7.99 a month.*renews each month unless/)).toBeTruthy();
   await press('Restore purchase');
   await screen.findByText('No running subscription was found.');
 

@@ -53,6 +53,11 @@ function PurchaseButtons({ plan }) {
         loading={redeem.isPending && restoring}
         onPress={restore}
       />
+      {plan.purchasesAvailable && (
+        <Text variant="caption" className="text-center">
+          {t('renewal', { price: plan.product.price })}
+        </Text>
+      )}
       {plan.purchasesAvailable && plan.product.isTest && (
         <Text variant="caption" className="text-center">
           {t('testPurchase')}
@@ -74,7 +79,7 @@ export function PlansScreen() {
             <PlanCard
               highlighted
               name={t('plus')}
-              price={plan.product.price}
+              price={plan.purchasesAvailable && plan.product.price}
               period={t('perMonth')}
               current={plan.tier === 'plus'}
               benefits={[

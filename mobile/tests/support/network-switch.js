@@ -4,6 +4,7 @@ const net = require('node:net');
 async function openNetworkSwitch(serverUrl) {
   const { port, hostname } = new URL(serverUrl);
   const connections = new Set();
+  const links = new Set();
   let state = 'up';
 
   const relay = net.createServer((client) => {
@@ -14,6 +15,7 @@ async function openNetworkSwitch(serverUrl) {
     const server = net.connect(port, hostname);
     server.on('error', () => client.destroy());
     client.on('close', () => server.destroy());
+    client.once('data', (request) => links.add({ client, server, request: String(request) }));
     client.pipe(server).pipe(client);
   });
   await new Promise((resolve) => relay.listen(0, '127.0.0.1', resolve));
@@ -27,6 +29,14 @@ async function openNetworkSwitch(serverUrl) {
   return {
     url: `http://127.0.0.1:${relay.address().port}`,
     switchTo,
+    /** Those whose request matches carry nothing more, and neither end is told. */
+    abandonConnections(pattern) {
+      for (const { client, server, request } of links) {
+        if (!pattern.test(request)) continue;
+        client.unpipe(server);
+        server.unpipe(client);
+      }
+    },
     close() {
       switchTo('down');
       relay.close();
