@@ -47,9 +47,12 @@ export const notice = ({ icon, heading, hint, href, action }) =>
   </section>`;
 
 /** Answers with a whole page around `body`. */
-export function sendPage(reply, { status = 200, title, head, body }) {
+export function sendPage(
+  reply,
+  { status = 200, title, head, body, language = reply.request.language },
+) {
   const page = html`<!doctype html>
-    <html lang="${reply.request.language}">
+    <html lang="${language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

@@ -73,6 +73,10 @@ export const style = `
   .tick { display: flex; gap: 12px; align-items: center; min-height: ${layout.touchTarget}px; font-weight: 500 }
   .tick input { flex: none; width: 24px; min-height: 24px; accent-color: var(--brand) }
   summary { padding: 10px 0; color: var(--brand); font-weight: 600 }
+  .prose > * + * { margin-top: 8px }
+  .prose h2 { margin-top: 24px }
+  .prose ul, .prose ol { padding-left: 24px; list-style: revert }
+  .prose a { text-decoration: underline }
   .danger { color: var(--danger); border-color: var(--danger) }
 `
   .replace(/\s+/g, ' ')
