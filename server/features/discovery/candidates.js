@@ -6,8 +6,9 @@ import { cellsWithin, distanceMm, insideBounds, MM_PER_KM } from '#server/core/g
 // Stage 1 of the ranking: who could be in a feed. Counting and search start from here too.
 // A professional is always `p`.
 
-// A search is checked at most for everyone who covers the viewer: about so many in a large city.
-const MOST_LOOK_UPS = 12_000;
+// A search lists a word's mentions to save look-ups. A longer list than so many justify is not
+// worth reading: the word is then so common that its first part has named most who match.
+const MOST_LOOK_UPS = 6000;
 
 export const allOf = (conditions) =>
   sql`(${sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `)})`;
