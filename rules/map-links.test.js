@@ -20,6 +20,10 @@ test('coordinates are read as people paste them', () => {
     '52,5° N 13,4° O': [52.5, 13.4],
     '40°41′21″N 74°02′42″W': [40.68917, -74.045],
     "N 52° 31.2' E 13° 24.3'": [52.52, 13.405],
+    'N 48° 12.000 E 011° 42.000': [48.2, 11.7],
+    'N48 12.000 E11 42.000': [48.2, 11.7],
+    '48 12 30 N 11 42 0 E': [48.20833, 11.7],
+    '\u200e48.2, \u202a11.7\u202c': [48.2, 11.7],
     '74.045W 40.689N': [40.689, -74.045],
     "-0°30', 10°": [-0.5, 10],
   };
@@ -40,6 +44,15 @@ test('map links give their marked spot, or else the middle of their view', () =>
     'https://www.bing.com/maps?cp=47.6%7E-122.33&lvl=11': [47.6, -122.33],
     'https://yandex.com/maps/?ll=37.6173%2C55.7558&z=10': [55.7558, 37.6173],
     'geo:0,0?q=34.99,-106.61(Treasure)': [34.99, -106.61],
+    'google.com/maps/dir//48.20,11.70/@48.15,11.60,12z': [48.2, 11.7],
+    'https://www.google.com/maps/dir/48.1,11.5/48.2,+11.7/@48.15,11.6,12z': [48.2, 11.7],
+    'https://www.google.com/maps/dir/A/B/@48.15,11.6,12z/data=!1d11.5!2d48.1!1d11.7!2d48.2': [
+      48.2, 11.7,
+    ],
+    'https://maps.apple.com/?saddr=48.1,11.5&daddr=48.2,11.7&ll=48.15,11.6': [48.2, 11.7],
+    'https://www.openstreetmap.org/directions?route=48.1%2C11.5%3B48.2%2C11.7#map=9/48.15/11.6': [
+      48.2, 11.7,
+    ],
     'geo:78.22,15.65;u=35': [78.22, 15.65],
   };
   for (const [link, point] of Object.entries(links)) near(parsePoint(link), point, link);
@@ -53,6 +66,7 @@ test('names, addresses and links without coordinates hold no point', () => {
     '1100-053',
     '110 00',
     '10115',
+    'https://www.google.com/maps/dir/48.1,11.5/Ismaning/@48.15,11.6,12z',
     'https://maps.app.goo.gl/x1',
     'geo:0,0?q=Berlin',
   ]) {

@@ -5,19 +5,22 @@ import { parentPort, Worker } from 'node:worker_threads';
 const resourceLimits = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 128 };
 
 /**
- * Returns a function that gives what a worker script builds, starting it on first use. The build
- * neither holds up requests nor leaves its garbage in the server's heap.
+ * What a worker script builds from `workerData`. The build neither holds up requests nor leaves
+ * its garbage in the server's heap.
  */
+export async function buildInBackground(script, workerData, limits = resourceLimits) {
+  const worker = new Worker(script, { workerData, resourceLimits: limits, execArgv: [] });
+  return (await once(worker, 'message'))[0];
+}
+
+/** Returns a function that gives what a worker script builds, starting it on first use. */
 export function builtInBackground(script, prepare = (built) => built) {
   let loading;
   return () => {
-    loading ??= once(new Worker(script, { resourceLimits, execArgv: [] }), 'message').then(
-      ([built]) => prepare(built),
-      (error) => {
-        loading = undefined;
-        throw error;
-      },
-    );
+    loading ??= buildInBackground(script).then(prepare, (error) => {
+      loading = undefined;
+      throw error;
+    });
     return loading;
   };
 }

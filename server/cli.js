@@ -101,4 +101,12 @@ accounts
   .option('--json', 'print JSON')
   .action(lazily('accounts', 'suspicious'));
 
+program
+  .command('places')
+  .description('manage the data behind place search')
+  .command('import')
+  .description('load postcodes, in place of what their countries had; the server may be running')
+  .argument('<file...>', 'GeoNames postal-code files, .txt or .zip')
+  .action(lazily('places', 'importFiles'));
+
 await program.parseAsync().catch(reportFailure);

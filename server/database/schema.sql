@@ -169,6 +169,14 @@ CREATE TABLE one_time_codes (
   PRIMARY KEY (identifier_hash, purpose, asker_hash)
 );
 
+CREATE TABLE postcodes (
+  country text not null,
+  lines text not null,
+  digest text not null generated always as (md5(lines)) stored,
+  PRIMARY KEY (country),
+  CHECK (country ~ '^[A-Z]{2}$'::text)
+);
+
 CREATE TABLE professionals (
   id uuid not null default gen_random_uuid(),
   user_id uuid not null,

@@ -18,7 +18,8 @@ const addressFile = (settings) => join(settings.dataDir, 'control-address');
  */
 export async function acceptTasks(context) {
   const secret = randomBytes(32).toString('hex');
-  const control = Fastify();
+  // An import of the whole world's postcodes is about 100 MB.
+  const control = Fastify({ bodyLimit: 256 * 2 ** 20 });
   control.post(`/${secret}/:name`, ({ params, body }) =>
     tasks[params.name](context, body).then(
       (result) => ({ result }),

@@ -7,6 +7,7 @@ import {
   suspendAccount,
   takeDownProfileOf,
 } from '#server/features/reports/sanctions.js';
+import { importPostcodes } from '#server/features/places/postcodes/store.js';
 import { createBackup } from '#server/backup/create.js';
 
 /** What an operator's commands can ask for: `name: async (context, options) => JSON`. */
@@ -20,5 +21,6 @@ export const tasks = {
   takeDownProfileOf,
   restoreProfileOf,
   listMadeUp,
+  importPostcodes,
   backup: createBackup,
 };

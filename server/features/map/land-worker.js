@@ -1,8 +1,8 @@
 // Turns Natural Earth's coastlines into flat rings of longitude, latitude pairs, at several scales.
 import { createRequire } from 'node:module';
+import simplify from 'simplify-js';
 import { feature } from 'topojson-client';
 import { sendBuilt } from '#server/background-build.js';
-import { stepBetween } from './step.js';
 
 // In degrees. A wide view reads a coarse copy, so that no crop visits many more points than it keeps.
 const TOLERANCES = [0.64, 0.16, 0.04, 0.01, 0];
@@ -11,47 +11,41 @@ const topology = createRequire(import.meta.url)('world-atlas/land-10m.json');
 
 // On the globe a ring may step from 180 to -180; on a flat map it must carry on past 180.
 function flatten(ring) {
-  const points = [];
-  let previous = ring[0][0];
-  for (const [lng, lat] of ring) {
+  const [[start]] = ring;
+  let previous = start;
+  const points = ring.map(([lng, y]) => {
     previous = lng + 360 * Math.round((previous - lng) / 360);
-    points.push(previous, lat);
-  }
+    return { x: previous, y };
+  });
   // Only Antarctica's coast goes all the way round, and is closed over the pole.
-  if (Math.abs(previous - ring[0][0]) > 180) points.push(previous, -90, ring[0][0], -90);
+  if (Math.abs(previous - start) > 180) points.push({ x: previous, y: -90 }, { x: start, y: -90 });
   return points;
 }
 
-function boxOf(points) {
-  const box = [Infinity, Infinity, -Infinity, -Infinity];
-  points.forEach((value, at) => {
-    box[at % 2] = Math.min(box[at % 2], value);
-    box[2 + (at % 2)] = Math.max(box[2 + (at % 2)], value);
-  });
-  return box;
-}
+const boxOf = (points) =>
+  points.reduce(
+    ([west, south, east, north], { x, y }) => [
+      Math.min(west, x),
+      Math.min(south, y),
+      Math.max(east, x),
+      Math.max(north, y),
+    ],
+    [Infinity, Infinity, -Infinity, -Infinity],
+  );
 
 function centreOnMap(points) {
   const [west, , east] = boxOf(points);
   const shift = 360 * Math.round((west + east) / 2 / 360);
-  return points.map((value, at) => (at % 2 === 0 ? value - shift : value));
-}
-
-function thinned(points, tolerance) {
-  const kept = points.slice(0, 2);
-  for (let last = 0, at = 2; at < points.length; at += 2) {
-    if (stepBetween(points, last, at) < tolerance) continue;
-    kept.push(points[at], points[at + 1]);
-    last = at;
-  }
-  return kept;
+  return shift === 0 ? points : points.map(({ x, y }) => ({ x: x - shift, y }));
 }
 
 function packed(rings) {
   const starts = [0];
-  for (const ring of rings) starts.push(starts.at(-1) + ring.length);
+  for (const ring of rings) starts.push(starts.at(-1) + 2 * ring.length);
   const points = new Float32Array(starts.at(-1));
-  rings.forEach((ring, at) => points.set(ring, starts[at]));
+  rings.forEach((ring, at) =>
+    ring.forEach(({ x, y }, step) => points.set([x, y], starts[at] + 2 * step)),
+  );
   return {
     points,
     starts: Uint32Array.from(starts),
@@ -66,6 +60,6 @@ const rings = topology.objects.land.geometries
 sendBuilt(
   TOLERANCES.map((tolerance) => ({
     tolerance,
-    ...packed(rings.map((ring) => thinned(ring, tolerance)).filter(({ length }) => length > 4)),
+    ...packed(rings.map((ring) => simplify(ring, tolerance)).filter(({ length }) => length > 3)),
   })),
 );

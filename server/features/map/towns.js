@@ -1,4 +1,5 @@
 import { townName } from '#server/features/places/labels.js';
+import { placeAt } from '#server/features/places/place.js';
 import { worldShifts } from './world-shifts.js';
 
 const GRID = 20;
@@ -28,7 +29,7 @@ export function cropTowns(index, bounds, language) {
   return [...largest.values()]
     .sort((a, b) => index.weights[b.id] - index.weights[a.id])
     .map(({ id, shift }) => ({
-      name: townName(index, id, language),
+      name: townName(placeAt(index, id), language),
       lat: index.lats[id],
       lng: index.lngs[id] + shift,
       isCity: index.weights[id] >= Math.log10(250_000),

@@ -1,103 +1,155 @@
-// Finds the town in "Springfield, IL" or "12 London Road, Brighton". Any few words in a row may be
-// its name; the best reading is the one that explains the most words, and none of the street's.
-import { SHORTEST_WITH_TYPO } from '#rules/fold.js';
+// Finds the town in "Springfield, IL", "Köln-Ehrenfeld" or "12 London Road, Brighton BN1 4JA".
+// Each place that some of the words name is a reading, and gains for what else it explains: its
+// county or country, the town that it is part of, a postcode. Unknown words cost nothing.
+import { distanceKm } from '#rules/distance.js';
 import { addressWords } from './address-words.js';
-import { nameKeys, nameKinds } from './name-keys.js';
-import { startingOneSlipFrom, startingWith, wholeTexts } from './prefix-ranges.js';
+import { readAreas } from './areas.js';
+import { nameKinds } from './name-keys.js';
+import { exactSpans, isNameIn, mistypedSpans, overlap } from './name-spans.js';
+import { builtUpKm, isWithin, surroundingsKm } from './place.js';
 import { nameKindPoints } from './ranking.js';
-import { keyOf } from './regions.js';
-import { textAt } from './text-list.js';
+import { isContradicted, isGuess, withRivals, worthOffering } from './rival-readings.js';
 
-const LONGEST_NAME = 5;
-const MOST_AREA_WORDS = 8;
-const points = { word: 4, edge: 2, unfinishedArea: -2, beforeHouseNumber: -5, typo: -5 };
+const points = { town: 4, townPerKm: -0.1, postcode: 8, postcodeAlone: 1, fullPostcodeAlone: 5 };
+const SMALLEST_TOWN = 3.7;
+const LARGE_TOWN = 4.7;
+// Neuss is as close to Düsseldorf as a district, but too large to be one.
+const DISTRICT_SMALLER_BY = 1.2;
+const NEAR_KM = 50;
+const WHOLE_CITY_KINDS = [nameKinds.main, nameKinds.short, nameKinds.other];
 
-const plain = (words) => words.map(({ word }) => word);
+const positionsOf = ({ start, end }) => Array.from({ length: end - start }, (_, at) => start + at);
+const mayBeTown = ({ place, kind }, least) =>
+  place.weight >= least && WHOLE_CITY_KINDS.includes(kind);
 
-// How many of the words, from the first on, name one of the keys. The last may be cut short.
-function readArea(words, keys) {
-  for (let count = Math.min(words.length, LONGEST_NAME); count > 0; count -= 1) {
-    const typed = plain(words.slice(0, count)).join('');
-    if (keys.includes(typed)) return { count, points: count * points.word };
-    if (words[count - 1].closes && keys.some((key) => key.startsWith(typed))) {
-      return { count, points: count * points.word + points.unfinishedArea };
-    }
-  }
-  return null;
+// "Frankfurt-Griesheim" lies in the town, "Otley, Leeds" around it, "Ilkley near Leeds" further out.
+function reachKm(words, span, townSpan, { weight }) {
+  if (townSpan.start < span.start || span.isFiller) return builtUpKm(weight);
+  return words[townSpan.start - 1].saysNear ? NEAR_KM : surroundingsKm(weight);
 }
 
-// What the words after a name say of the place's district, region and country.
-function readAreas(index, id, words) {
-  const reading = { count: 0, points: 0, follows: false };
-  if (words.length === 0) return reading;
-  const region = index.regions[index.regionOf[id]];
-  const district = keyOf(textAt(index.districts, index.districtOf[id]));
-  const unread = new Set([region.keys, region.country.keys, [district]]);
-  for (let at = 0; at < words.length;) {
-    const [area] = [...unread]
-      .map((keys) => ({ keys, ...readArea(words.slice(at), keys) }))
-      .filter(({ count }) => count)
-      .sort((a, b) => b.points - a.points);
-    if (area) {
-      unread.delete(area.keys);
-      reading.count += area.count;
-      reading.points += area.points;
-      reading.follows ||= at === 0;
-    }
-    at += area?.count ?? 1;
-  }
-  return reading;
-}
-
-function rangesNamed(keys, name) {
-  const whole = (ranges) =>
-    ranges.map((range) => wholeTexts(keys, range)).filter(({ from, to }) => from < to);
-  const spellings = nameKeys(plain(name));
-  const exact = whole(spellings.map((key) => startingWith(keys, key)));
-  if (exact.length > 0 || !name[0].opens || spellings[0].length <= SHORTEST_WITH_TYPO) {
-    return { ranges: exact, isMistyped: false };
-  }
-  return { ranges: whole(startingOneSlipFrom(keys, spellings[0])), isMistyped: true };
-}
-
-function readingsOfName(index, words, start, end) {
-  const name = words.slice(start, end);
-  const outsideStreet = name.filter(({ inStreet }) => !inStreet).length;
-  if (outsideStreet === 0) return [];
-  const { ranges, isMistyped } = rangesNamed(index.keys, name);
-  const wording =
-    outsideStreet * points.word +
-    (name[0].opens ? points.edge : 0) +
-    (name[0].beforeHouseNumber ? points.beforeHouseNumber : 0) +
-    (isMistyped ? points.typo : 0);
-  const readings = [];
-  for (const { from, to } of ranges) {
-    for (let at = from; at < to; at += 1) {
-      const [id, kind] = [index.keyPlaces[at], index.keyKinds[at]];
-      if (kind === nameKinds.ending) continue;
-      const areas = readAreas(index, id, words.slice(end, end + MOST_AREA_WORDS));
-      if (!name.at(-1).closes && !areas.follows) continue;
-      readings.push({
-        id,
-        points: wording + areas.points + nameKindPoints[kind],
-        explainsAll: name.length + areas.count === words.length,
-      });
+/** The larger town, named elsewhere in the text, that a place lies in or by. */
+function townAround(words, spans, span, place) {
+  let best = null;
+  for (const other of spans) {
+    if (overlap(other, span) || other.isFiller || other.isStreet) continue;
+    for (const { place: town, kind } of other.towns) {
+      if (town.weight <= place.weight || !isWithin(place, town, reachKm(words, span, other, town)))
+        continue;
+      const km = distanceKm(place, town);
+      const gain =
+        points.town +
+        km * points.townPerKm +
+        town.weight -
+        place.weight +
+        nameKindPoints[kind] +
+        (other.isMistyped ? other.doubts : 0);
+      if (gain > (best?.gain ?? 0))
+        best = { town, span: other, gain, isPart: km <= builtUpKm(town.weight) };
     }
   }
-  return readings;
+  return best;
 }
 
-/** Each place that the text may mean, with its points and whether any word is left over. */
-export function readAddress(index, text) {
-  const words = addressWords(text);
-  const readings = [];
-  for (let start = 0; start < words.length; start += 1) {
-    for (let end = start + 1; end <= Math.min(words.length, start + LONGEST_NAME); end += 1) {
-      readings.push(...readingsOfName(index, words, start, end));
-      if (words[end - 1].closes) break;
+function readingOf({ words, spans, postcodes }, span, named) {
+  const { place, kind } = named;
+  const around =
+    !span.isMistyped &&
+    !span.isStreet &&
+    kind !== nameKinds.district &&
+    townAround(words, spans, span, place);
+  if (kind === nameKinds.ending && !around?.isPart) return [];
+  const taken = around ? positionsOf(around.span) : [];
+  const rest = around
+    ? words.map((word, at) => (taken.includes(at) ? { ...word, inStreet: true } : word))
+    : words;
+  const areas = readAreas(rest, span, named);
+  const [postcode] = postcodes
+    .filter((code) => isWithin(place, code.point, surroundingsKm(place.weight)))
+    .sort((a, b) => distanceKm(place, a.point) - distanceKm(place, b.point));
+  const own = around && span.isFiller ? span.doubts : span.points;
+  // "Mallow, Cork" may name the county, which says more than the city nearby.
+  const inCounty = around ? readAreas(words, span, named).points - areas.points : 0;
+  return {
+    span,
+    place,
+    kind,
+    town:
+      around?.isPart && around.town.weight - place.weight > DISTRICT_SMALLER_BY
+        ? around.town
+        : undefined,
+    // In a city the postcode says where; in the country the village does.
+    point: postcode && place.weight >= LARGE_TOWN ? postcode.point : undefined,
+    hasPostcode: Boolean(postcode),
+    explained: [...positionsOf(span), ...taken, ...areas.explained],
+    isCutShort: areas.isCutShort,
+    points:
+      own +
+      nameKindPoints[kind] +
+      areas.points +
+      Math.max(around?.gain ?? 0, inCounty) +
+      (postcode ? points.postcode : 0),
+  };
+}
+
+function readingOfPostcode(words, { place, point, isFull, isImported }) {
+  const span = { start: 0, end: 0 };
+  const areas = readAreas(words, span, { place });
+  const alone = isFull ? points.fullPostcodeAlone : points.postcodeAlone;
+  // A code is as likely to be a village's as a city's, and an operator imports what their users type.
+  const size = 4 - 0.9 * place.weight + (isImported ? 0.5 : 0);
+  return {
+    span,
+    place,
+    point,
+    hasPostcode: true,
+    isPostcode: true,
+    explained: areas.explained,
+    points: alone + areas.points + size,
+  };
+}
+
+const explainsAll = (words, reading) =>
+  words.every((word, at) => word.isFiller || word.inStreet || reading.explained.includes(at));
+
+function readSpans(words, found, postcodes) {
+  const spans = found.map((span) => ({
+    ...span,
+    towns: span.named.filter((named) => mayBeTown(named, SMALLEST_TOWN)),
+  }));
+  const text = { words, spans, postcodes };
+  return spans.flatMap((span) => span.named.flatMap((named) => readingOf(text, span, named)));
+}
+
+/**
+ * Each place that the text may mean, with its `points`. It `isUnsure` if it rests on a typo or a
+ * street's name, or goes against another part of the text.
+ */
+export function readAddress({ indexes, ranking }, text, { postcodes, mayHaveTypo }) {
+  const words = addressWords(text, (name) => isNameIn(indexes, name));
+  const exact = exactSpans(indexes, words);
+  for (const { name, named, doubts } of exact) {
+    if (doubts === 0 && named.some((one) => mayBeTown(one, LARGE_TOWN))) {
+      for (const word of name) word.namesLargeTown = true;
     }
   }
-  const most = readings.reduce((best, reading) => Math.max(best, reading.points), -Infinity);
-  // "Springfield, IL" narrows: a reading that explains a whole word less is no longer offered.
-  return readings.filter((reading) => reading.points > most - points.word);
+  let readings = readSpans(words, exact, postcodes);
+  const isSettled = (reading) =>
+    explainsAll(words, reading) && (reading.place.weight >= SMALLEST_TOWN || reading.points > 0);
+  if (mayHaveTypo && !readings.some(isSettled)) {
+    readings = readSpans(words, [...exact, ...mistypedSpans(indexes[0], words, exact)], postcodes);
+  }
+  // The town that was typed is the better name for its own postcode.
+  if (
+    !readings.some(({ hasPostcode, span }) => hasPostcode && span.doubts === 0 && !span.isFiller)
+  ) {
+    readings.push(...postcodes.map((postcode) => readingOfPostcode(words, postcode)));
+  }
+  return worthOffering(withRivals(readings, ranking)).map((reading) => ({
+    ...reading,
+    explainsAll: explainsAll(words, reading),
+    isWholeText: reading.explained.length === words.length && reading.kind !== nameKinds.district,
+    isUnsure:
+      isGuess(reading) || (!reading.hasPostcode && isContradicted(reading, words, postcodes)),
+  }));
 }

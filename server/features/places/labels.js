@@ -1,43 +1,43 @@
-import { around } from 'geokdbush';
-import { distanceKm } from '#rules/distance.js';
-import { formatPoint } from '#rules/map-links.js';
 import { germanTowns } from './german-names.js';
-import { pointOf } from './place-index.js';
-import { textAt } from './text-list.js';
+import { districtAt, nameOf, placeAt } from './place.js';
 
-// Further out than this, a town's name would mislead.
-const NAMED_WITHIN_KM = 100;
-
-export function townName(index, id, language) {
-  const name = textAt(index.names, id);
-  const { country } = index.regions[index.regionOf[id]];
-  return (language === 'de' && germanTowns[country.code]?.[name]) || name;
+export function townName(place, language) {
+  const name = nameOf(place);
+  const { code } = place.region.country;
+  return (language === 'de' && germanTowns[code]?.[name]) || name;
 }
 
-function describe(index, id, language, district) {
-  const region = index.regions[index.regionOf[id]];
-  const name = townName(index, id, language);
-  const parts = new Set([name, district, region.name[language], region.country.name[language]]);
+function cityAround({ index, id, region }) {
+  const city = index.cities?.[id] >= 0 && placeAt(index.towns, index.cities[id]);
+  return city && city.region === region ? city : undefined;
+}
+
+function describe({ place, town = cityAround(place), point = place }, language, withDistrict) {
+  const { region, index, id } = place;
+  const name = townName(place, language);
+  const wider = town ? townName(town, language) : withDistrict ? districtAt(index, id) : '';
+  // "City and Borough of Leeds" says nothing of Leeds, nor "Hamburg" of Hamburg Eppendorf.
+  const within = !wider.includes(nameOf(place)) && !name.startsWith(wider) && wider;
+  const parts = new Set([name, within, region.name[language], region.country.name[language]]);
   const [, ...area] = [...parts].filter(Boolean);
-  return { label: [name, ...area].join(', '), name, area: area.join(', '), ...pointOf(index, id) };
+  return {
+    label: [name, ...area].join(', '),
+    name,
+    area: area.join(', '),
+    lat: point.lat,
+    lng: point.lng,
+  };
 }
 
-/** Places with their region and country, and their district too where two would read alike. */
-export function describePlaces(index, ids, language) {
-  const places = ids.map((id) => describe(index, id, language));
-  return places.map((place, at) =>
-    places.some((other) => other !== place && other.label === place.label)
-      ? describe(index, ids[at], language, textAt(index.districts, index.districtOf[ids[at]]))
-      : place,
-  );
-}
-
-/** The point itself, under the name of the nearest place. */
-export function namePoint(index, point, language) {
-  const [id] = around(index.tree, point.lng, point.lat, 1);
-  if (distanceKm(point, pointOf(index, id)) <= NAMED_WITHIN_KM) {
-    return { ...describe(index, id, language), ...point };
-  }
-  const label = formatPoint(point, 2);
-  return { label, name: label, area: '', ...point };
+/**
+ * Each `{ place, town?, point? }` with its region and country. Its county is added where two would
+ * read alike, and for the small places that only postcodes name. A label never holds the postcode,
+ * since it is stored as a home's name.
+ */
+export function describePlaces(found, language) {
+  const labels = found.map((one) => describe(one, language).label);
+  return found.map((one, at) => {
+    const hasNamesake = labels.some((label, other) => other !== at && label === labels[at]);
+    return describe(one, language, hasNamesake || Boolean(one.place.index.twins));
+  });
 }

@@ -22,4 +22,9 @@ export class NumberListBuilder {
     this.#numbers.buffer.resize(0);
     return fixed;
   }
+
+  /** The same, with the number that was at `order[at]` in each position. */
+  finishInOrder(order) {
+    return this.finish().map((_, at, numbers) => numbers[order[at]]);
+  }
 }

@@ -8,7 +8,8 @@ const unitAt = ({ units, starts }, position, depth) =>
   starts[position] + depth < starts[position + 1] ? units[starts[position] + depth] : END;
 
 function firstAbove(list, from, to, depth, unit) {
-  let [low, high] = [from, to];
+  let low = from;
+  let high = to;
   while (low < high) {
     const middle = (low + high) >>> 1;
     if (unitAt(list, middle, depth) > unit) high = middle;
@@ -17,13 +18,31 @@ function firstAbove(list, from, to, depth, unit) {
   return low;
 }
 
-function follow(list, range, text) {
-  let { from, to, depth } = range;
-  for (let at = 0; at < text.length && from < to; at += 1, depth += 1) {
-    from = firstAbove(list, from, to, depth, text.charCodeAt(at) - 1);
-    to = firstAbove(list, from, to, depth, text.charCodeAt(at));
+// Below, at or above zero as the list's text goes on from `depth` before, with or after `text`.
+function compareAt(list, position, depth, text) {
+  for (let at = 0; at < text.length; at += 1) {
+    const difference = unitAt(list, position, depth + at) - text.charCodeAt(at);
+    if (difference !== 0) return difference;
   }
-  return { from, to, depth };
+  return 0;
+}
+
+function firstReaching(list, { from, to, depth }, text, least) {
+  let low = from;
+  let high = to;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (compareAt(list, middle, depth, text) >= least) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+function follow(list, range, text) {
+  const from = firstReaching(list, range, text, 0);
+  const isFound = from < range.to && compareAt(list, from, range.depth, text) === 0;
+  const to = isFound ? firstReaching(list, { ...range, from }, text, 1) : from;
+  return { from, to, depth: range.depth + text.length };
 }
 
 const everything = (list) => ({ from: 0, to: textCount(list), depth: 0 });
@@ -36,6 +55,8 @@ export const wholeTexts = (list, { from, to, depth }) => ({
   to: firstAbove(list, from, to, depth, END),
   depth,
 });
+
+export const equalTo = (list, text) => wholeTexts(list, startingWith(list, text));
 
 /** The ranges that start with the text but for one letter dropped, added, changed or swapped. */
 export function startingOneSlipFrom(list, text) {

@@ -1,9 +1,18 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { after, before, describe, test } from 'node:test';
+import { strToU8, zipSync } from 'fflate';
+import { acceptTasks } from '#server/operator/control.js';
+import { samplePostcodes } from '#server/testing/postcodes.js';
+import { runCommand } from '#server/testing/process.js';
+import { removeFolder, scratchFolder } from '#server/testing/scratch.js';
 import { startTestServer } from '#server/testing/server.js';
 import { cropLand, loadLand } from '#server/features/map/land.js';
 import { cropTowns } from '#server/features/map/towns.js';
 import { loadPlaceIndex } from './place-index.js';
+import { readPostcodeFiles } from './postcodes/read-files.js';
+import { importPostcodes } from './postcodes/store.js';
 
 let server;
 let user;
@@ -25,6 +34,7 @@ test('a place comes with its label and point, in the language asked for', async 
     lat: 38.71667,
     lng: -9.13333,
     match: 'name',
+    warning: null,
   });
   assert.equal(
     (await firstPlace({ q: 'wien' }, { 'accept-language': 'de' })).label,
@@ -44,6 +54,9 @@ test('pasted coordinates and map links keep their point and get a name', async (
     ['https://maps.apple.com/?ll=27.7017,85.3206', 'Kathmandu', 27.7017, 85.3206],
     ['42.8794° S, 147.3294° E', 'Hobart', -42.8794, 147.3294],
     ['geo:-12.0432,-77.0282', 'Lima', -12.0432, -77.0282],
+    ['N 48° 12.000 E 011° 42.000', 'Aschheim', 48.2, 11.7],
+    ['\u200e69.6489, 18.9551', 'Tromsø', 69.6489, 18.9551],
+    ['google.com/maps/dir//48.20,11.70/@48.15,11.60,12z', 'Aschheim', 48.2, 11.7],
     ['0, 0', '0.00, 0.00', 0, 0],
   ];
   for (const [q, ...expected] of pasted) {
@@ -52,9 +65,25 @@ test('pasted coordinates and map links keep their point and get a name', async (
   }
 });
 
+test('a plus code gives its point, and a short one needs its town', async () => {
+  for (const q of ['8FWH6P22+22', '8fwh6p22+222', '6P22+22 München']) {
+    const { lat, lng, match } = await firstPlace({ q });
+    assert.deepEqual([lat.toFixed(3), lng.toFixed(3), match], ['48.200', '11.700', 'coordinates']);
+  }
+});
+
+test('the region is preferred, and a postcode that is not loaded asks for the town', async () => {
+  assert.match((await firstPlace({ q: 'Perth', region: 'gb' })).label, /Scotland/);
+  assert.equal((await firstPlace({ q: '94103', region: 'US' })).name, 'San Francisco');
+  const { body } = await ask('/places', { q: '1070', region: 'AT' });
+  assert.deepEqual(body.items, []);
+  assert.match(body.notice, /type the town/);
+});
+
 test("a device's position gets the nearest place's name", async () => {
   const { body } = await ask('/places/nearest', { lat: 52.5, lng: 13.4 });
   assert.deepEqual([body.label, body.lat, body.lng], ['Kreuzberg, Berlin, Germany', 52.5, 13.4]);
+  assert.equal(body.largeTown.name, 'Berlin');
 });
 
 test('odd text is only text', async () => {
@@ -69,6 +98,7 @@ test('bad input is refused, naming the field and the cause', async () => {
     ['/places', { q: 'x'.repeat(201) }, 'q', /at most 200/],
     ['/places', { q: '151.2, -33.9' }, 'q', /latitude first/],
     ['/places', { q: 'https://maps.app.goo.gl/abc' }, 'q', /no coordinates/],
+    ['/places', { q: '6P22+22' }, 'q', /Type the town after it/],
     ['/places', { q: 'Lima', lat: 12 }, 'lng', /together/],
     ['/places/nearest', { lat: 91, lng: 0 }, 'lat', /90 or less/],
     ['/places/nearest', { lat: 0, lng: -181 }, 'lng', /-180 or more/],
@@ -81,6 +111,58 @@ test('bad input is refused, naming the field and the cause', async () => {
     assert.deepEqual([status, body.field], [400, field]);
     assert.match(body.message, cause);
   }
+});
+
+describe('goodword places import', () => {
+  const [britain, germany] = samplePostcodes.map(({ lines }) => lines);
+  const nameOf = async (q) => (await firstPlace({ q, region: 'GB' }))?.name;
+  let folder;
+  let stopTasks;
+  before(async () => {
+    folder = await scratchFolder();
+    stopTasks = await acceptTasks(server.context);
+  });
+  after(() => Promise.all([stopTasks(), removeFolder(folder)]));
+
+  async function saved(name, content) {
+    await writeFile(join(folder, name), content);
+    return join(folder, name);
+  }
+
+  test('loads text and zip files into a running server, and can be repeated', async () => {
+    assert.equal(await nameOf('LS6'), undefined);
+    const zip = zipSync({ 'readme.txt': strToU8('About'), 'DE.txt': strToU8(germany) });
+    const files = [await saved('GB.txt', britain), await saved('DE.zip', zip)];
+    const { code, stdout } = await runCommand(['places', 'import', ...files], server.env);
+    assert.equal(code, 0);
+    assert.match(stdout, /^GB: 4 postcodes\nDE: 2 postcodes\n/);
+    assert.deepEqual([await nameOf('LS6'), await nameOf('D-50823')], ['Leeds', 'Köln']);
+
+    const fewer = britain.replace(/.*LS6.*\n/, '');
+    await importPostcodes(server.context, { countries: [{ country: 'GB', lines: fewer }] });
+    const names = [await nameOf('LS6'), await nameOf('SW4'), await nameOf('D-50823')];
+    assert.deepEqual(names, [undefined, 'Clapham', 'Köln']);
+  });
+
+  test('keeps only the first part of a full postcode', async () => {
+    const line = (code, lat) => `GB\t${code}\tLeeds\tEngland\tENG\t\t\t\t\t${lat}\t-1.5\t6`;
+    const text = `\ufeff${line('LS6 1AB', 53.8)}\r\n${line('LS6 2CD', 53.9)}\r\n`;
+    const { countries } = await readPostcodeFiles([await saved('GB_full.txt', text)]);
+    assert.equal(countries[0].lines, 'GB\tLS6\tLeeds\tEngland\tENG\t\t\t\t\t53.8500\t-1.5000');
+  });
+
+  test('refuses a faulty file, naming the line and the cause', async () => {
+    const faults = [
+      [germany.replace('50823', '1099'), /Line 2: "1099" is not a code of 5 digits/],
+      [germany.replace('52.53', 'north'), /Line 1: "north" is not a latitude/],
+      [germany.slice(0, -30), /Line 2: it has \d tab-separated columns/],
+      [germany.replaceAll('\t', ';'), /no line of 12 tab-separated columns/],
+      [Buffer.from(germany, 'latin1'), /neither UTF-8 text nor a whole zip/],
+    ];
+    for (const [content, cause] of faults) {
+      await assert.rejects(readPostcodeFiles([await saved('DE.txt', content)]), cause);
+    }
+  });
 });
 
 // The map's towns come from the place index, which this file has built already.

@@ -2,17 +2,23 @@ import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 import fc from 'fast-check';
 import { distanceKm } from '#rules/distance.js';
-import { namePoint } from './labels.js';
-import { loadPlaceIndex, pointOf } from './place-index.js';
+import { samplePostcodes } from '#server/testing/postcodes.js';
+import { largeTownNear, namePoint } from './nearest.js';
+import { pointOf } from './place.js';
+import { loadPlaceIndex } from './place-index.js';
+import { buildPostalIndex } from './postcodes/postal-index.js';
 import { searchPlaces } from './search.js';
 import { townNamed } from './town-named.js';
 
 let index;
+let postal;
 before(async () => {
   index = await loadPlaceIndex();
+  postal = await buildPostalIndex(index, samplePostcodes);
 });
 
-const labels = (text, options) => searchPlaces(index, text, options).map(({ label }) => label);
+const search = (text, options) => searchPlaces({ towns: index, postal }, text, options);
+const labels = (text, options) => search(text, options).items.map(({ label }) => label);
 
 const LISBON = 'Lisbon, Portugal';
 const MUNICH = 'Munich, Bavaria, Germany';
@@ -108,7 +114,7 @@ const addresses = {
 
 function findsFirst(cases, match) {
   for (const [text, label] of Object.entries(cases)) {
-    const [first] = searchPlaces(index, text);
+    const [first] = search(text).items;
     assert.deepEqual([text, first?.label, first?.match], [text, label, match]);
   }
 }
@@ -154,7 +160,130 @@ describe('place search', () => {
   });
 });
 
+const LONDON = 'London, England, United Kingdom';
+const LEEDS = 'Leeds, England, United Kingdom';
+const COLOGNE = 'Köln, North Rhine-Westphalia, Germany';
+const SAN_FRANCISCO = 'San Francisco, California, United States';
+
+describe('as people type it', () => {
+  const typedIn = {
+    DE: {
+      'München-Schwabing': MUNICH,
+      'München Leopoldstraße 50': MUNICH,
+      'Venloer Str. 200, 50823 Köln-Ehrenfeld': COLOGNE,
+      'Köln Venloer Str. 200': COLOGNE,
+      'Rothenburg o.d. Tauber': 'Rothenburg ob der Tauber, Bavaria, Germany',
+      'Pfaffenhofen a.d. Ilm': 'Pfaffenhofen an der Ilm, Bavaria, Germany',
+      'Frankfurt-Sachsenhausen': 'Frankfurt am Main, Hesse, Germany',
+      'frankfurt/o.': 'Frankfurt (Oder), Brandenburg, Germany',
+      'Dresden-Neustadt': 'Äußere Neustadt, Dresden, Saxony, Germany',
+    },
+    GB: {
+      'Manchester city centre': 'Manchester, England, United Kingdom',
+      'London Camden': `Camden Town, ${LONDON}`,
+      'Hackney, London': `Hackney, ${LONDON}`,
+      'Leeds West Yorkshire': LEEDS,
+      Clapham: `Clapham, ${LONDON}`,
+      Headingley: LEEDS,
+      'Boston, Lincs': 'Boston, England, United Kingdom',
+      '45 Manchester Road Bolton': 'Bolton, England, United Kingdom',
+    },
+    IE: { 'Salthill, Galway': 'Galway, Connacht, Ireland' },
+    US: { 'Albany New York': 'Albany, New York, United States', nyc: NEW_YORK },
+  };
+
+  test("the town comes first, or its district, with or without the device's region", () => {
+    for (const [region, cases] of Object.entries(typedIn)) {
+      for (const [text, label] of Object.entries(cases)) {
+        const [first] = search(text, { region }).items;
+        assert.deepEqual([text, first?.label, first?.warning], [text, label, null]);
+        assert.deepEqual([text, labels(text)[0]], [text, label]);
+      }
+    }
+  });
+
+  test('a village near the user does not beat the city that was typed with it', () => {
+    const sachsenhausen = { lat: 51.24, lng: 9.01 };
+    assert.match(labels('Frankfurt-Sachsenhausen', { near: sachsenhausen })[0], /^Frankfurt am/);
+  });
+
+  test('unknown words never lose a town, in any order and with any separator', () => {
+    const town = fc.constantFrom('Leeds', 'Köln', 'Milton Keynes', 'Cork', 'San Francisco', 'Graz');
+    const unknown = fc.stringMatching(/^zq[a-z]{3,7}$/);
+    const separator = fc.constantFrom(' ', ', ', '-', ' - ', '/', ' (', '; ', ' 12 ');
+    fc.assert(
+      fc.property(town, unknown, unknown, separator, fc.nat(2), (name, one, two, between, at) => {
+        const text = [one, two].toSpliced(at, 0, name).join(between);
+        assert.equal(search(text).items[0]?.name, name);
+      }),
+      { seed: 4 },
+    );
+  });
+
+  test("the device's region decides between namesakes", () => {
+    assert.match(labels('Perth', { region: 'GB' })[0], /Scotland/);
+    assert.match(labels('Perth', { region: 'AU' })[0], /Australia/);
+  });
+
+  test('a place that is abroad, far away or a guess carries a warning', () => {
+    const inLeeds = { region: 'US', near: { lat: 53.8, lng: -1.55 } };
+    const warningOf = (text, options = inLeeds) => search(text, options).items[0].warning;
+    assert.deepEqual(
+      ['Otley', 'Winnipeg', 'Truro', 'Harogatte'].map((text) => warningOf(text)),
+      [null, 'abroad', 'far', 'unsure'],
+    );
+    assert.equal(warningOf('Kalamazoo, Texas', { region: 'US' }), 'unsure');
+  });
+});
+
+describe('postcodes', () => {
+  const typedIn = {
+    DE: { 'Berlin, Germany': ['10115', 'D-10115', 'd 10115', 'DE 10115', '10115 Berlin'] },
+    GB: {
+      [`Westminster Abbey, ${LONDON}`]: ['SW1A 1AA', 'sw1a1aa', 'SW1A', 'GB-SW1A 1AA', 'SW1A 1'],
+      [LEEDS]: ['LS6', 'ls6 1ab', 'Leeds LS61AB'],
+    },
+    IE: { 'Dublin 8, Leinster, Ireland': ['D08 XY45', 'd08xy45', 'D8'] },
+    US: {
+      [SAN_FRANCISCO]: ['94103', '94103-1234', '941031234', 'CA 94103', 'US-94103'],
+      [NEW_YORK]: ['10115'],
+    },
+  };
+
+  test('are taken as typed, and never become part of the label', () => {
+    for (const [region, cases] of Object.entries(typedIn)) {
+      for (const [label, texts] of Object.entries(cases)) {
+        for (const text of texts) {
+          const [first] = search(text, { region }).items;
+          assert.deepEqual([text, first?.label, first?.match], [text, label, 'postcode']);
+        }
+      }
+    }
+  });
+
+  test('give the point within a city, and a house number is not one', () => {
+    const [ehrenfeld] = search('Venloer Str. 200, 50823 Köln').items;
+    assert.deepEqual([ehrenfeld.lat, ehrenfeld.lng], [50.95, 6.92]);
+    assert.deepEqual(labels('10250 Santa Monica Blvd', { region: 'US' }), []);
+  });
+
+  test('ask for the town where the country is not loaded', () => {
+    assert.deepEqual(search('1070', { region: 'AT' }), { items: [], isUnknownPostcode: true });
+    const { items, isUnknownPostcode } = search('75001', { region: 'FR' });
+    assert.deepEqual([items[0].warning, isUnknownPostcode], ['abroad', true]);
+    assert.equal(search('1070 Wien', { region: 'AT' }).isUnknownPostcode, false);
+  });
+});
+
 describe('naming a point', () => {
+  test('the nearest large town is the city, not one of its boroughs', () => {
+    const nameNear = (lat, lng) => largeTownNear(index, { lat, lng }, 'en')?.name;
+    assert.deepEqual(
+      [nameNear(51.54, -0.1), nameNear(51.24, 9.01), nameNear(0, -140)],
+      ['London', 'Kassel', undefined],
+    );
+  });
+
   test('gives the place that a scan of all places finds nearest', () => {
     const points = [
       [52.5, 13.41],

@@ -21,7 +21,7 @@ export class TextListBuilder {
 
 export const textCount = ({ starts }) => starts.length - 1;
 
-const textLength = ({ starts }, position) => starts[position + 1] - starts[position];
+export const textLength = ({ starts }, position) => starts[position + 1] - starts[position];
 
 export function textAt({ units, starts }, position) {
   let text = '';
