@@ -28,6 +28,15 @@ test('in Saved a double tap removes one row, and each removal has its own Undo',
   await serverHolds(ana, { 'Eli Sparks': 'Quick', 'Pat Plumber': 'Knows our boiler' });
 });
 
+test('a bookmark tapped off and on has its note again', async () => {
+  const { ana } = await anaWithSaved(server);
+  const page = await open({ user: ana });
+  await doubleTap(button(page, 'Remove Pat Plumber from Saved'));
+  await serverHolds(ana, {});
+  await doubleTap(button(page, 'Save Pat Plumber'));
+  await serverHolds(ana, { 'Pat Plumber': 'Knows our boiler' });
+});
+
 test('in the editor a double tap removes one service, and on Done it publishes nothing', async () => {
   const services = ['Taps', 'Drains', 'Boilers'].map((name) => service(name, 50));
   const pro = await server.signUpProfessional({ services, published: false });

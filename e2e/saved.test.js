@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { plumberProfile } from '#server/testing/people.js';
 import { anaWithSaved, notesOnServer } from '#server/testing/saved.js';
 import { eventually, startApp } from './support/app.js';
-import { button } from './support/controls.js';
+import { button, doubleTap } from './support/controls.js';
 import { openTab, savedRow, writeNote } from './support/saved-screen.js';
 
 const { server, open } = await startApp();
@@ -113,7 +113,7 @@ test('a swipe removes a row, and Undo brings it back with its note and its place
   assert.equal((await savedRow(page, 'Pat Plumber').boundingBox()).x, 16);
 });
 
-test('of two devices editing one note, the last to reach the server wins', async () => {
+test('of two devices editing one note, the last wins and shows the text that lost', async () => {
   const { ana } = await anaWithSaved(server);
   const phone = await open({ user: ana, route: '/saved' });
   const laptop = await open({ user: ana, route: '/saved', viewport: 'wide' });
@@ -127,4 +127,10 @@ test('of two devices editing one note, the last to reach the server wins', async
   await phone.context().setOffline(false);
   await serverHolds(ana, { 'Pat Plumber': 'Written first' });
   await savedRow(laptop, 'Pat Plumber').getByText('Written first').waitFor();
+
+  await phone.reload();
+  await phone.getByRole('status').getByText('Written second').waitFor();
+  await doubleTap(button(phone, 'Use this'));
+  await serverHolds(ana, { 'Pat Plumber': 'Written second' });
+  await button(phone, 'Use this').waitFor({ state: 'detached' });
 });

@@ -33,3 +33,19 @@ export async function isKept(page, text) {
   const small = await page.evaluate(() => Object.values(localStorage));
   return [...small, ...(await cachedTexts(page))].some((kept) => kept.includes(text));
 }
+
+/** Puts `[key, value]` pairs into local storage and the cache, as an earlier start would have. */
+export const leaveOnDevice = (page, { stored = [], cached = [] }) =>
+  page.evaluate(
+    async ([small, large]) => {
+      small.forEach(([key, value]) => localStorage.setItem(key, JSON.stringify(value)));
+      const opening = indexedDB.open('goodword-cache');
+      opening.onupgradeneeded = () => {
+        const store = opening.result.createObjectStore('queries');
+        large.forEach(([key, value]) => store.put(JSON.stringify(value), key));
+      };
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      opening.result.close();
+    },
+    [stored, cached],
+  );

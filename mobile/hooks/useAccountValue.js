@@ -1,22 +1,21 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
-
-const keyOf = (name) => ['account-value', name];
+import { useCallback, useSyncExternalStore } from 'react';
+import { useAccount } from '#mobile/platform/session-state';
 
 /**
- * State shared by all screens of one account, and with `persist` kept on the device. It lives in
- * the query cache, which is restored before the first render and cleared on signing out.
+ * State shared by all screens of one account, and with `persist` kept on the device until it signs
+ * out. The setter takes a value or a function of the latest one; null goes back to `initial`.
  */
 export function useAccountValue(name, initial, { persist = false } = {}) {
-  const queryClient = useQueryClient();
-  const { data } = useQuery({
-    queryKey: keyOf(name),
-    queryFn: skipToken,
-    meta: { persist: persist && 'always' },
-  });
+  const values = useAccount()?.values;
+  const subscribe = useCallback((listener) => values?.subscribe(listener) ?? (() => {}), [values]);
+  const value = useSyncExternalStore(subscribe, () => values?.get(name));
   const set = useCallback(
-    (value) => queryClient.setQueryData(keyOf(name), value),
-    [queryClient, name],
+    (next) => {
+      const given = typeof next === 'function' ? next(values.get(name)) : next;
+      // The value is still on screen, so a full device is no reason to interrupt.
+      values?.set(name, given, { persist }).catch(() => {});
+    },
+    [values, name, persist],
   );
-  return [data ?? initial, set];
+  return [value ?? initial, set];
 }

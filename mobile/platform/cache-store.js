@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { keysUnder, removeKeys } from './storage';
 
 export {
@@ -7,6 +8,14 @@ export {
 } from './chunked-storage';
 
 /** In characters. The outbox shares this storage, and must always fit. */
-export const CACHE_ROOM = 20_000_000;
+export const cacheRoom = { queries: 6_000_000, entries: 14_000_000 };
+
+// Entries are many and small, so they go in batches and need no chunks.
+export const readEntries = async (prefix) =>
+  AsyncStorage.multiGet(await keysUnder(prefix)).catch(() => []);
+
+export const writeEntries = (pairs) => AsyncStorage.multiSet(pairs);
+
+export const removeEntries = removeKeys;
 
 export const clearCache = async (prefix) => removeKeys(await keysUnder(prefix));

@@ -1,25 +1,33 @@
-import { createStore, del, delMany, getMany, keys, set } from 'idb-keyval';
+import { createStore, del, delMany, getMany, promisifyRequest, set, setMany } from 'idb-keyval';
 
 // Local storage ends at five million characters, which a long Saved list outgrows.
-const queries = createStore('goodword-cache', 'queries');
+const cache = createStore('goodword-cache', 'queries');
 
 /** In characters. */
-export const CACHE_ROOM = 100_000_000;
+export const cacheRoom = { queries: 30_000_000, entries: 70_000_000 };
 
 const namesUnder = async (prefix) =>
-  (await keys(queries)).filter((name) => name.startsWith(prefix));
+  cache('readonly', (store) =>
+    promisifyRequest(store.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`))),
+  );
 
 async function readDatabase(prefix) {
   const names = await namesUnder(prefix);
-  const texts = await getMany(names, queries);
+  const texts = await getMany(names, cache);
   return names.map((name, at) => [name, texts[at]]);
 }
-
-export const writeCached = async (name, text) => set(name, text, queries);
-
-export const removeCached = async (name) => del(name, queries);
 
 /** Every text under the prefix as `[name, text]`. A browser that denies its database has none. */
 export const readCache = (prefix) => readDatabase(prefix).catch(() => []);
 
-export const clearCache = async (prefix) => delMany(await namesUnder(prefix), queries);
+export const writeCached = async (name, text) => set(name, text, cache);
+
+export const removeCached = async (name) => del(name, cache);
+
+export const readEntries = readCache;
+
+export const writeEntries = async (pairs) => setMany(pairs, cache);
+
+export const removeEntries = async (names) => delMany(names, cache);
+
+export const clearCache = async (prefix) => removeEntries(await namesUnder(prefix));

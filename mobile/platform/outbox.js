@@ -20,14 +20,18 @@ const deviceStorage = (prefix, entries) => ({
 /**
  * `handlers` has one for each kind of entry. Its `send(payload, account)` resolves once the server
  * has the entry, and may be called twice for it. `onRefused(entry, account)` is optional; a refused
- * entry stays until retried or discarded.
+ * entry stays until retried or discarded. `upgrade(payload)` reads one that an earlier version stored.
  */
 export async function openOutbox(account, handlers) {
   const prefix = outboxPrefix(account.id);
   const stored = (await Promise.all((await keysUnder(prefix)).map(readJson))).filter(Boolean);
   const isKnown = ({ kind }) => Object.hasOwn(handlers, kind);
+  const upgraded = (entry) => ({
+    ...entry,
+    payload: handlers[entry.kind].upgrade?.(entry.payload) ?? entry.payload,
+  });
   const outbox = await createOutbox({
-    storage: deviceStorage(prefix, stored.filter(isKnown)),
+    storage: deviceStorage(prefix, stored.filter(isKnown).map(upgraded)),
     // Browser tabs share what is stored, so they take turns, and skip what another has sent.
     send: ({ id, kind, payload }) =>
       inTurnWithOtherTabs(prefix, async () => {

@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { SECOND } from '#rules/time.js';
 import { isRefusal } from './api-error';
-import { CACHE_ROOM, clearCache, readCache, removeCached, writeCached } from './cache-store';
+import { cacheRoom, clearCache, readCache, removeCached, writeCached } from './cache-store';
 import { accountPrefix } from './storage';
 
 // Raise this when the shape of stored data changes: older copies are then dropped.
@@ -10,9 +10,10 @@ const VERSION = 1;
 const MAX_QUERIES = 80;
 const MAX_PAGES = 3;
 
-const cachePrefix = (accountId) => `${accountPrefix(accountId)}cache:`;
+/** What the server could send again starts with this. Signing out clears it. */
+export const cachePrefix = (accountId) => `${accountPrefix(accountId)}cache`;
 
-export const eraseQueries = (accountId) => clearCache(cachePrefix(accountId)).catch(() => {});
+export const eraseCache = (accountId) => clearCache(cachePrefix(accountId)).catch(() => {});
 
 export const createQueryClient = () =>
   new QueryClient({
@@ -34,13 +35,9 @@ export const firstPages = (data) =>
     ? { pages: data.pages.slice(0, MAX_PAGES), pageParams: data.pageParams.slice(0, MAX_PAGES) }
     : data;
 
-function serialize({ queryKey, state, meta }) {
-  const { dataUpdatedAt: updatedAt } = state;
-  const text = (data) =>
-    JSON.stringify({ version: VERSION, queryKey, persist: meta.persist, updatedAt, data });
-  const whole = text(firstPages(state.data));
-  const room = CACHE_ROOM * 0.7;
-  return whole.length > room && meta.shrink ? text(meta.shrink(state.data, room)) : whole;
+function serialize({ queryKey, state, meta: { persist } }) {
+  const { dataUpdatedAt: updatedAt, data } = state;
+  return JSON.stringify({ version: VERSION, queryKey, persist, updatedAt, data: firstPages(data) });
 }
 
 function deserialize(text) {
@@ -58,7 +55,7 @@ function deserialize(text) {
  * go first, and those with `persist: 'always'` last.
  */
 export async function persistQueries(queryClient, accountId) {
-  const prefix = cachePrefix(accountId);
+  const prefix = `${cachePrefix(accountId)}:`;
   const stored = new Map();
   const changed = new Map();
   const inTurn = pLimit(1);
@@ -78,7 +75,7 @@ export async function persistQueries(queryClient, accountId) {
     let count = 0;
     let length = 0;
     for (const [name, entry] of byWorth) {
-      if (count < MAX_QUERIES && length + entry.length <= CACHE_ROOM) {
+      if (count < MAX_QUERIES && length + entry.length <= cacheRoom.queries) {
         count += 1;
         length += entry.length;
       } else await forget(name);

@@ -5,7 +5,7 @@ import { eraseFiles } from './files';
 import { send } from './http';
 import { i18n } from './i18n';
 import { outboxPrefix } from './outbox';
-import { eraseQueries } from './query-cache';
+import { eraseCache } from './query-cache';
 import { onForeground, onReconnect } from './reachability';
 import { currentAccount, signedOutState, useSession } from './session-state';
 import { accountPrefix, keysUnder, readJson, removeKeys, writeJson } from './storage';
@@ -17,7 +17,7 @@ const userKey = (accountId) => `${accountPrefix(accountId)}user`;
 
 // Signing in and out take turns, so that one account's clean-up never hits the next one's data.
 const inTurn = pLimit(1);
-let outboxHandlers;
+let accountParts;
 
 /** Call this with every User that the server returns. */
 export function setMe(user) {
@@ -46,7 +46,7 @@ async function erase(accountId, { keepOutbox = false } = {}) {
   await clearTokens();
   const keys = await keysUnder(accountPrefix(accountId));
   await removeKeys(keys.filter((key) => !(keepOutbox && key.startsWith(outboxPrefix(accountId)))));
-  await eraseQueries(accountId);
+  await eraseCache(accountId);
   await eraseFiles(accountId, { keepOutbox }).catch(() => {});
 }
 
@@ -58,7 +58,7 @@ const forceSignOut = (accountId) =>
   });
 
 async function enter(tokens, user) {
-  const account = await openAccount(tokens, outboxHandlers, () => forceSignOut(tokens.userId));
+  const account = await openAccount(tokens, accountParts, () => forceSignOut(tokens.userId));
   useSession.setState({ ...signedOutState, account, user, phase: user ? 'ready' : 'starting' });
   account.outbox.flush();
 }
@@ -70,15 +70,15 @@ const followStoredTokens = () =>
     if (tokens?.userId && tokens.userId === leavingId) return;
     await leave(tokens?.userId ? { phase: 'starting' } : {});
     // This tab may have written to the cache after the one that signed out had cleared it.
-    if (leavingId) await eraseQueries(leavingId);
+    if (leavingId) await eraseCache(leavingId);
     if (!tokens?.userId) return;
     await enter(tokens, await readJson(userKey(tokens.userId)));
     refreshMe();
   });
 
 /** Resumes the stored session without waiting for the network. Returns the way to stop. */
-export function startSession(handlers) {
-  outboxHandlers = handlers;
+export function startSession(parts) {
+  accountParts = parts;
   followStoredTokens();
   const subscriptions = [
     watchTokens(followStoredTokens),

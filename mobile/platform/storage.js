@@ -3,14 +3,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 /** Everything kept for one account has this prefix, so that it can be cleared together. */
 export const accountPrefix = (accountId) => `account:${accountId}:`;
 
-/** The stored value, or null if it is missing or unreadable. */
-export async function readJson(key) {
+export function parseJson(text) {
   try {
-    return JSON.parse(await AsyncStorage.getItem(key));
+    return JSON.parse(text);
   } catch {
     return null;
   }
 }
+
+/** The stored value, or null if it is missing or unreadable. */
+export const readJson = (key) => AsyncStorage.getItem(key).then(parseJson, () => null);
 
 export const isStored = async (key) => (await AsyncStorage.getItem(key)) !== null;
 

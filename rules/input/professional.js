@@ -75,18 +75,35 @@ export const socialLinkInput = z
     return { kind, url: link };
   });
 
+const fields = {
+  category: z.enum(categoryIds),
+  otherCategories: z.array(z.enum(categoryIds)).max(limits.otherCategories),
+  bio: text({ max: limits.bio }),
+  services: z.array(serviceInput).max(limits.services),
+  socialLinks: z.array(socialLinkInput).max(limits.socialLinks),
+  lat: latitude,
+  lng: longitude,
+  areaLabel: line({ max: limits.placeLabel }),
+  radiusKm: z.number().min(limits.serviceRadiusKm.min).max(limits.serviceRadiusKm.max),
+  published: z.boolean(),
+};
+
+export const professionalChanges = z
+  .object({
+    ...fields,
+    was: z
+      .partialRecord(z.enum(Object.keys(fields)), z.unknown())
+      .describe('Fields as you last saw them. If one has changed: 409 changed_meanwhile.'),
+  })
+  .partial();
+
 export const professionalInput = z
   .object({
-    category: z.enum(categoryIds),
-    otherCategories: z.array(z.enum(categoryIds)).max(limits.otherCategories).default([]),
-    bio: text({ max: limits.bio }).default(''),
-    services: z.array(serviceInput).max(limits.services),
-    socialLinks: z.array(socialLinkInput).max(limits.socialLinks).default([]),
-    lat: latitude,
-    lng: longitude,
-    areaLabel: line({ max: limits.placeLabel }),
-    radiusKm: z.number().min(limits.serviceRadiusKm.min).max(limits.serviceRadiusKm.max),
-    published: z.boolean().default(false),
+    ...fields,
+    otherCategories: fields.otherCategories.default([]),
+    bio: fields.bio.default(''),
+    socialLinks: fields.socialLinks.default([]),
+    published: fields.published.default(false),
   })
   .overwrite((profile) => ({
     ...profile,

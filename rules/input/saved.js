@@ -8,6 +8,7 @@ export const savedNoteInput = z.object({ note });
 
 export const saveInput = z.object({
   note: note.nullish().describe('Left out, an existing note is kept.'),
+  onlyIfNew: z.boolean().optional().describe('If true, an entry that exists keeps its note.'),
   savedAt: z.iso
     .datetime()
     .optional()
@@ -16,3 +17,12 @@ export const saveInput = z.object({
     .optional()
     .describe('The name that the device had. Without it, an unpublished profile stays nameless.'),
 });
+
+const was = z
+  .object({ note: z.string().optional() })
+  .optional()
+  .describe('What you last saw. If it has changed since, the answer is 409 changed_meanwhile.');
+
+export const savedEditInput = z.object({ note, was });
+
+export const savedRemovalInput = z.object({ was });

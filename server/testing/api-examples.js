@@ -87,8 +87,14 @@ const examples = {
     params: { professionalId: pro.professionalId },
     body: { note: 'Boiler', savedAt: new Date().toISOString() },
   }),
+  'GET /saved/{professionalId}': ({ pro }) => ({ params: { professionalId: pro.professionalId } }),
+  'PATCH /saved/{professionalId}': ({ pro }) => ({
+    params: { professionalId: pro.professionalId },
+    body: { note: 'Boiler', was: {} },
+  }),
   'DELETE /saved/{professionalId}': ({ pro }) => ({
     params: { professionalId: pro.professionalId },
+    body: { was: {} },
   }),
 
   'GET /referrals/{id}': byId('referral'),
@@ -125,6 +131,7 @@ const examples = {
   'GET /links/recommend/{code}': ({ pro }) => ({ params: { code: pro.profile.slug } }),
 
   'GET /me/professional': asPro,
+  'PATCH /me/professional': () => ({ as: 'pro', body: { radiusKm: 30, was: {} } }),
   'PUT /me/professional': () => ({
     as: 'pro',
     body: { ...plumberProfile, socialLinks: [{ kind: 'website', url: 'https://pat.example' }] },

@@ -1,52 +1,27 @@
-// A Saved row is { professionalId, note, savedAt, available, professional }. A change is one of
-//   { type: 'save', professionalId, savedAt, note?, available, professional }
-//   { type: 'note', professionalId, savedAt, note }
-//   { type: 'remove', professionalId }
+import { savedKinds } from './kinds.js';
 
-function applyChange(rows, { type, professionalId, note, ...saved }) {
-  const isTarget = (row) => row.professionalId === professionalId;
-  if (type === 'remove') return rows.filter((row) => !isTarget(row));
-  if (rows.some(isTarget)) {
-    return rows.map((row) => (isTarget(row) ? { ...row, note: note ?? row.note } : row));
-  }
-  return type === 'save' ? [{ professionalId, note: note ?? '', ...saved }, ...rows] : rows;
+// A change holds the row as the user saw it, and is one of
+//   { type: 'save', row, undoes }       where `undoes` marks the Undo of an unsent removal
+//   { type: 'edit', row, fields, was }  where `was` holds those fields before the edit
+//   { type: 'remove', row, was }
+
+/** The outbox's name for these changes. */
+export const SAVED_CHANGE = 'saved';
+
+/** The row after a change. Undefined is an entry that is not saved. */
+export function applyChange(row, change) {
+  if (change.type === 'remove') return undefined;
+  if (change.type === 'save') return row ?? change.row;
+  return row && { ...row, ...change.fields };
 }
 
-export const applyChanges = (rows, changes) => changes.reduce(applyChange, rows);
-
-function withoutDetails(row) {
-  if (!row.available) return row;
-  const { socialLinks = [], services = [], ...profile } = row.professional;
-  const { bio: _bio, gallery: _gallery, myRecommendation: _own, ...card } = profile;
-  return {
-    ...row,
-    professional: {
-      ...card,
-      excerpt: null,
-      recommenders: card.recommenders.slice(0, 1),
-      services: services.slice(0, 3).map(({ name }) => ({ name })),
-      socialLinks: socialLinks.filter(({ kind }) => kind === 'phone'),
-    },
-  };
-}
-
-/** Whether the row holds enough to show the professional's profile without the server. */
-export const hasProfile = (row) => row.available && row.professional.gallery !== undefined;
-
-/** Fits rows into `room` characters of JSON. The oldest lose their details before any is lost. */
-export function fitRows(rows, room) {
-  const size = (row) => JSON.stringify(row).length + 1;
-  const fitted = [];
-  let left = room;
-  for (const row of rows.map(withoutDetails)) {
-    if (size(row) > left) break;
-    left -= size(row);
-    fitted.push(row);
-  }
-  return fitted.map((brief, at) => {
-    const extra = size(rows[at]) - size(brief);
-    if (extra > left) return brief;
-    left -= extra;
-    return rows[at];
-  });
+/** Reads a change that version 0.2 left unsent. It doesn't say what it replaces. */
+export function upgradeChange(change) {
+  if (change.row) return change;
+  const { type, ...item } = change;
+  const blank = { note: '', available: false, professional: null };
+  const row = savedKinds.professional.toRow({ ...blank, ...item });
+  return type === 'note'
+    ? { type: 'edit', row, fields: { note: item.note } }
+    : { type, row, undoes: true };
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { applyChanges, fitRows, hasProfile } from './saved-changes.js';
+import { fitRows, hasProfile } from './fit-rows.js';
+import { applyChange, upgradeChange } from './saved-changes.js';
 
 const row = (professionalId, note = '') => ({
   professionalId,
@@ -18,17 +19,17 @@ const row = (professionalId, note = '') => ({
 });
 
 test('saving again keeps the note, and Undo restores the whole row', () => {
-  const rows = [row('a', 'Good')];
-  const { note: _, ...again } = rows[0];
-  assert.deepEqual(applyChanges(rows, [{ type: 'save', ...again }]), rows);
-  const remove = { type: 'remove', professionalId: 'a' };
-  assert.deepEqual(applyChanges(rows, [remove]), []);
-  assert.deepEqual(applyChanges(rows, [remove, { type: 'save', ...rows[0] }]), rows);
+  const saved = row('a', 'Good');
+  assert.deepEqual(applyChange(saved, { type: 'save', row: row('a') }), saved);
+  const remove = { type: 'remove', row: saved };
+  assert.equal(applyChange(saved, remove), undefined);
+  assert.deepEqual([remove, { type: 'save', row: saved }].reduce(applyChange, saved), saved);
 });
 
-test('the last edit of a note counts, an empty one too', () => {
-  const edit = (note) => ({ type: 'note', professionalId: 'a', note });
-  assert.equal(applyChanges([row('a', 'Old')], [edit('New'), edit('')])[0].note, '');
+test('the last edit of a note counts, an empty one too, and none brings a row back', () => {
+  const edit = (note) => upgradeChange({ type: 'note', professionalId: 'a', note });
+  assert.equal([edit('New'), edit('')].reduce(applyChange, row('a', 'Old')).note, '');
+  assert.equal(applyChange(undefined, edit('New')), undefined);
 });
 
 test('short of room, the oldest rows lose their profile but keep name, note and phone', () => {

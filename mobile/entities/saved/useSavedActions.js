@@ -3,39 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { haptics } from '#mobile/platform/haptics';
 import { useAccount } from '#mobile/platform/session';
 import { toast, toastError } from '#mobile/platform/toast';
-import { SAVED_CHANGE } from './queries';
+import { nameOf } from './kinds.js';
 
+/** `save(row)` and `remove(row)` for any kind of entry, with their feedback, and `edit`. */
 export function useSavedActions() {
   const { t } = useTranslation('saved');
-  const { outbox } = useAccount();
+  const { saved } = useAccount();
 
   return useMemo(() => {
-    const change = (payload) => outbox.add({ kind: SAVED_CHANGE, payload });
-
-    function save(professional) {
+    function save(row) {
       haptics.success();
-      const savedAt = new Date().toISOString();
-      change({
-        type: 'save',
-        professionalId: professional.id,
-        savedAt,
-        available: true,
-        professional,
-      }).catch(toastError);
+      saved.save(row).catch(toastError);
     }
 
     function remove(row) {
       haptics.tap();
-      const name = row.professional?.displayName;
+      const name = nameOf(row);
       toast(name ? t('removed', { name }) : t('removedUnnamed'), {
-        onUndo: () => change({ ...row, type: 'save' }).catch(toastError),
+        onUndo: () => saved.save(row).catch(toastError),
       });
-      change({ type: 'remove', professionalId: row.professionalId }).catch(toastError);
+      saved.remove(row).catch(toastError);
     }
 
-    const setNote = ({ professionalId, savedAt }, note) =>
-      change({ type: 'note', professionalId, savedAt, note });
-
-    return { save, remove, setNote };
-  }, [outbox, t]);
+    return { save, remove, edit: saved.edit };
+  }, [saved, t]);
 }

@@ -16,6 +16,7 @@ import { hasUsableData } from '#mobile/components/QueryState';
 import { formatDate } from '#mobile/platform/dates';
 import { AboutCard } from './AboutCard';
 import { AreaCard } from './AreaCard';
+import { ConflictSheet } from './ConflictSheet';
 import { GalleryCard } from './GalleryCard';
 import { LinksCard } from './LinksCard';
 import { PublishCard } from './PublishCard';
@@ -91,6 +92,7 @@ function Editor({ query }) {
       {profile && <PlanRow profile={profile} />}
       <LinksCard form={form} />
       <AreaCard form={form} />
+      {form.conflicts.length > 0 && <ConflictSheet form={form} />}
     </Screen>
   );
 }

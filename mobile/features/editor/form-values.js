@@ -1,10 +1,10 @@
-import { hashKey } from '@tanstack/react-query';
 import { roundToArea } from '#rules/distance.js';
 
 const USUAL_RADIUS_KM = 25;
 
 const blankValues = (me) => ({
   category: '',
+  otherCategories: [],
   bio: '',
   services: [],
   socialLinks: [],
@@ -24,30 +24,11 @@ export function isExact(point) {
 /** What the form starts from: the saved profile, or the user's home area. */
 export function valuesOf(profile, me) {
   if (!profile) return blankValues(me);
-  const { category, bio, services, socialLinks, lat, lng, areaLabel, radiusKm, published } =
-    profile;
-  return {
-    category,
-    bio,
-    services,
-    socialLinks,
-    lat,
-    lng,
-    areaLabel,
-    radiusKm,
-    published,
-    exactAddress: isExact(profile),
-  };
+  const blank = blankValues(me);
+  const values = Object.keys(blank).map((name) => [name, profile[name] ?? blank[name]]);
+  return { ...Object.fromEntries(values), exactAddress: isExact(profile) };
 }
 
 /** The point is public, so the exact one leaves the device only when the user chose to show it. */
 export const withPublicPoint = (profile, exactAddress) =>
   exactAddress ? profile : { ...profile, ...roundToArea(profile) };
-
-/** The edits that change something in `values`, or null if none does. */
-export function differences(edits, values) {
-  const changed = Object.entries(edits ?? {}).filter(
-    ([name, value]) => hashKey([value]) !== hashKey([values[name]]),
-  );
-  return changed.length > 0 ? Object.fromEntries(changed) : null;
-}

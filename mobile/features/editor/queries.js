@@ -2,39 +2,57 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { refreshTrust } from '#mobile/entities/trust/refresh';
 import { api } from '#mobile/platform/api';
 import { refreshMe } from '#mobile/platform/session';
+import { PROFILE_PATH as PATH, saveDraft } from './saving.js';
 
-const PATH = '/me/professional';
 const ownProfileKey = ['own-profile'];
 
+const ownProfileQuery = {
+  queryKey: ownProfileKey,
+  staleTime: 0,
+  meta: { persist: true, followsTrust: true },
+  queryFn: ({ signal }) =>
+    api.get(PATH, undefined, { signal }).catch((error) => {
+      if (error.code === 'no_profile_yet') return null;
+      throw error;
+    }),
+};
+
 /** The user's professional profile, or null before its first save. */
-export const useOwnProfile = () =>
-  useQuery({
-    queryKey: ownProfileKey,
-    staleTime: 0,
-    meta: { persist: true },
-    queryFn: ({ signal }) =>
-      api.get(PATH, undefined, { signal }).catch((error) => {
-        if (error.code === 'no_profile_yet') return null;
-        throw error;
-      }),
-  });
+export const useOwnProfile = () => useQuery(ownProfileQuery);
+
+async function storeProfile(queryClient, changed) {
+  await queryClient.cancelQueries({ queryKey: ownProfileKey });
+  // The first save gives the account its professionalId.
+  if (!queryClient.getQueryData(ownProfileKey)) refreshMe();
+  queryClient.setQueryData(ownProfileKey, (profile) => ({ ...profile, ...changed }));
+  refreshTrust(queryClient);
+}
 
 /** A mutation whose answer is the profile, or the part of it that changed. */
 function useProfileChange(mutationFn) {
   const queryClient = useQueryClient();
+  return useMutation({ mutationFn, onSuccess: (changed) => storeProfile(queryClient, changed) });
+}
+
+/** Takes the attempt of `saveDraft`, and hands `onSaved` what was sent. */
+export function useSaveDraft(onSaved) {
+  const queryClient = useQueryClient();
+  // A fetch that is under way may have begun before the change that this one is to find.
+  async function reload() {
+    await queryClient.cancelQueries({ queryKey: ownProfileKey });
+    return queryClient.fetchQuery(ownProfileQuery);
+  }
   return useMutation({
-    mutationFn,
-    async onSuccess(changed) {
-      await queryClient.cancelQueries({ queryKey: ownProfileKey });
-      // The first save gives the account its professionalId.
-      if (!queryClient.getQueryData(ownProfileKey)) refreshMe();
-      queryClient.setQueryData(ownProfileKey, (profile) => ({ ...profile, ...changed }));
-      refreshTrust(queryClient);
+    mutationFn: (attempt) => saveDraft({ api, reload }, attempt),
+    async onSuccess(result) {
+      if (!result) return;
+      await storeProfile(queryClient, result.profile);
+      onSaved(result.sent);
     },
   });
 }
 
-export const useSaveProfile = () => useProfileChange((profile) => api.put(PATH, profile));
+export const useUnpublish = () => useProfileChange(() => api.patch(PATH, { published: false }));
 
 export const useAddImage = () =>
   useProfileChange((mediaId) => api.post(`${PATH}/gallery`, { mediaId }));

@@ -1,9 +1,14 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { feedQueryKey } from '#mobile/entities/feed/queries';
-import { useAccountValue } from '#mobile/hooks/useAccountValue';
 import { firstPages } from '#mobile/platform/query-cache';
 import { useOffline } from '#mobile/platform/reachability';
+
+const lastFeed = {
+  queryKey: ['account-value', 'last-feed'],
+  queryFn: skipToken,
+  meta: { persist: 'always' },
+};
 
 const loadedData = (query) => (query.isPlaceholderData ? undefined : query.data);
 
@@ -21,7 +26,7 @@ function putBack(queryClient, { filters, results, updatedAt }) {
  */
 export function useLastFeed({ filters, radii, near, restore }, feedQuery, overviewQuery) {
   const queryClient = useQueryClient();
-  const [last, setLast] = useAccountValue('last-feed', null, { persist: true });
+  const { data: last } = useQuery(lastFeed);
   const offline = useOffline();
   const hasAnswer = feedQuery.isFetchedAfterMount && feedQuery.isSuccess;
   const startingFilters = useRef(filters);
@@ -39,6 +44,7 @@ export function useLastFeed({ filters, radii, near, restore }, feedQuery, overvi
   const updatedAt = feedQuery.dataUpdatedAt;
   useEffect(() => {
     if (!list || startingFilters.current) return;
-    setLast({ filters, radii, near, updatedAt, results: { list: firstPages(list), overview } });
-  }, [setLast, filters, radii, near, updatedAt, list, overview]);
+    const results = { list: firstPages(list), overview };
+    queryClient.setQueryData(lastFeed.queryKey, { filters, radii, near, updatedAt, results });
+  }, [queryClient, filters, radii, near, updatedAt, list, overview]);
 }

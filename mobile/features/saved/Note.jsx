@@ -1,19 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { savedNoteInput } from '#rules/input/saved.js';
 import { limits } from '#rules/limits.js';
 import { Button, Icon, Tappable, Text } from '#mobile/components';
 import { FormError, FormField } from '#mobile/components/TextField';
+import { noteDraftName } from '#mobile/entities/saved/lost-texts.js';
 import { useSavedActions } from '#mobile/entities/saved/useSavedActions';
+import { useAccountValue } from '#mobile/hooks/useAccountValue';
 import { useZodForm } from '#mobile/hooks/useZodForm';
 
 function NoteForm({ row, draft, onDraft, onClose }) {
   const { t } = useTranslation('saved');
-  const { setNote } = useSavedActions();
-  const form = useZodForm(savedNoteInput, { defaultValues: { note: draft }, mode: 'onChange' });
+  const { edit } = useSavedActions();
+  const form = useZodForm(savedNoteInput, {
+    defaultValues: { note: draft.text },
+    mode: 'onChange',
+  });
   const save = form.submit(async ({ note }) => {
-    if (note !== row.note) await setNote(row, note);
+    await edit({ ...row, note: draft.was }, { note });
     onClose();
   });
   return (
@@ -26,8 +30,8 @@ function NoteForm({ row, draft, onDraft, onClose }) {
         placeholder={t('note.placeholder')}
         max={limits.savedNote}
         multiline
-        autoFocus={draft === row.note}
-        onEdited={onDraft}
+        autoFocus={draft.text === draft.was}
+        onEdited={(text) => onDraft({ ...draft, text })}
       />
       <FormError control={form.control} />
       <View className="flex-row flex-wrap justify-end gap-2">
@@ -38,21 +42,23 @@ function NoteForm({ row, draft, onDraft, onClose }) {
   );
 }
 
-/** A row's note, edited in place. `drafts` outlives the row, which the list reuses as it scrolls. */
-export function Note({ row, name, drafts, onEdit }) {
-  const { t } = useTranslation('saved');
-  const { professionalId, note } = row;
-  const draft = useStore(drafts, (all) => all[professionalId]);
-  const setDraft = (text) => drafts.setState({ [professionalId]: text });
+/** The note being typed. It outlives the row, which the list reuses as it scrolls, and the app. */
+export const useNoteDraft = (id) => useAccountValue(noteDraftName(id), null, { persist: true });
 
-  if (draft !== undefined) {
+/** A row's note, edited in place. */
+export function Note({ row, name, onEdit }) {
+  const { t } = useTranslation('saved');
+  const { id, note } = row;
+  const [draft, setDraft] = useNoteDraft(id);
+
+  if (draft) {
     return (
       <NoteForm
-        key={professionalId}
+        key={id}
         row={row}
         draft={draft}
         onDraft={setDraft}
-        onClose={() => setDraft(undefined)}
+        onClose={() => setDraft(null)}
       />
     );
   }
@@ -60,7 +66,7 @@ export function Note({ row, name, drafts, onEdit }) {
     <Tappable
       label={t(note ? 'note.editFor' : 'note.addFor', { name, note })}
       onPress={() => {
-        setDraft(note);
+        setDraft({ text: note, was: note });
         onEdit();
       }}
       className="min-h-touch flex-row items-center gap-2 rounded-control bg-fill px-3 py-2"

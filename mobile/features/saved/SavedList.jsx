@@ -3,26 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { PagedList, SectionLabel } from '#mobile/components';
 import { categoryName } from '#mobile/entities/category/category';
+import { LostTexts } from './LostTexts';
 import { groupSaved } from './saved-search.js';
 import { PickableRow, SavedRow } from './SavedRow';
+import { useLostTexts } from './useLostTexts';
 
-const isHeading = (item) => item.professionalId === undefined;
-const keyOf = (item) => item.professionalId ?? `category:${item.category}`;
+const isHeading = (item) => item.id === undefined;
+const keyOf = (item) => item.id ?? `category:${item.category}`;
 const withHeadings = (rows) => groupSaved(rows).flatMap((section) => [section, ...section.rows]);
 
 /** With `picking` ({ ids, toggle }), rows are tick boxes. `arrangement` names the current view. */
-export function SavedList({
-  query,
-  rows,
-  grouped,
-  arrangement,
-  unsentIds,
-  drafts,
-  picking,
-  empty,
-}) {
+export function SavedList({ query, rows, grouped, arrangement, picking, empty }) {
   const { t } = useTranslation('saved');
   const list = useRef(null);
+  const lost = useLostTexts();
   const [swiping, setSwiping] = useState(false);
   const items = useMemo(() => (grouped ? withHeadings(rows) : rows), [rows, grouped]);
 
@@ -40,17 +34,11 @@ export function SavedList({
       const name = item.category ? categoryName(item.category) : t('otherGroup');
       return <SectionLabel>{`${name} · ${item.rows.length}`}</SectionLabel>;
     }
-    const id = item.professionalId;
+    const id = item.id;
     return picking ? (
       <PickableRow row={item} picked={picking.ids.includes(id)} onToggle={picking.toggle} />
     ) : (
-      <SavedRow
-        row={item}
-        unsent={unsentIds.has(id)}
-        drafts={drafts}
-        onEditNote={bringToTop}
-        onSwiping={setSwiping}
-      />
+      <SavedRow item={item} onEditNote={bringToTop} onSwiping={setSwiping} />
     );
   }
 
@@ -59,6 +47,7 @@ export function SavedList({
       ref={list}
       query={query}
       items={items}
+      header={lost.texts.length > 0 && <LostTexts {...lost} />}
       keyExtractor={keyOf}
       getItemType={(item) => (isHeading(item) ? 'heading' : 'row')}
       renderItem={renderItem}

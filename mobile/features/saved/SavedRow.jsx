@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Avatar, Badge, Card, Icon, IconButton, Tappable, Text } from '#mobile/components';
 import { categoryName } from '#mobile/entities/category/category';
 import { useDistanceText } from '#mobile/entities/place/useDistanceText';
 import { useOpenProfile } from '#mobile/entities/professional/queries';
 import { TrustLine } from '#mobile/entities/professional/TrustLine';
+import { useSavedRow } from '#mobile/entities/saved/queries';
 import { useSavedActions } from '#mobile/entities/saved/useSavedActions';
-import { Note } from './Note';
+import { Note, useNoteDraft } from './Note';
 import { RowActions } from './RowActions';
 import { SwipeToRemove } from './SwipeToRemove';
 
@@ -37,13 +37,14 @@ function Summary({ row: { professional, available }, name }) {
   );
 }
 
-export const SavedRow = memo(function SavedRow({ row, unsent, drafts, onEditNote, onSwiping }) {
+export const SavedRow = memo(function SavedRow({ item, onEditNote, onSwiping }) {
   const { t } = useTranslation('saved');
   const openProfile = useOpenProfile();
   const { remove } = useSavedActions();
-  const { professionalId: id, professional, available } = row;
+  const row = useSavedRow(item.id) ?? item;
+  const { id, professional, available, unsent } = row;
   const name = professional?.displayName ?? t('unnamed');
-  const editing = useStore(drafts, (all) => all[id] !== undefined);
+  const editing = useNoteDraft(id)[0] !== null;
   const summary = <Summary row={row} name={name} />;
   const summaryStyle = 'flex-1 flex-row items-center gap-3';
 
@@ -67,7 +68,7 @@ export const SavedRow = memo(function SavedRow({ row, unsent, drafts, onEditNote
           />
         </View>
         {available && <TrustLine professional={professional} />}
-        <Note row={row} name={name} drafts={drafts} onEdit={() => onEditNote(row)} />
+        <Note row={row} name={name} onEdit={() => onEditNote(item)} />
         {unsent && (
           <View className="flex-row items-center gap-1">
             <Icon name="time-outline" size={14} />

@@ -1,9 +1,7 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createStore } from 'zustand';
 import {
   Button,
   Chip,
@@ -15,6 +13,7 @@ import {
   SearchBox,
 } from '#mobile/components';
 import { savedQuery, useSaved } from '#mobile/entities/saved/queries';
+import { useAccount } from '#mobile/platform/session';
 import { toast } from '#mobile/platform/toast';
 import { prepareSearch, savedOrders, searchSaved, sortSaved } from './saved-search.js';
 import { SavedList } from './SavedList';
@@ -75,16 +74,17 @@ function Empty({ searchText }) {
 
 export function SavedScreen() {
   const { t } = useTranslation('saved');
-  const queryClient = useQueryClient();
-  const { query, rows, unsentIds } = useSaved();
+  const { queryClient, saved } = useAccount();
   const [searchText, setSearchText] = useSearchText();
+  const { query, rows } = useSaved({ followsNotes: searchText !== '' });
   const [order, setOrder] = useState('recent');
   const [grouped, setGrouped] = useState(false);
   const [mapWanted, setMapWanted] = useState(false);
-  const [drafts] = useState(() => createStore(() => ({})));
   const { picking, start: startPicking } = usePicking(rows);
 
-  useFocusEffect(useCallback(() => void queryClient.prefetchQuery(savedQuery), [queryClient]));
+  useFocusEffect(
+    useCallback(() => void queryClient.prefetchQuery(savedQuery(saved)), [queryClient, saved]),
+  );
 
   const found = useMemo(
     () => sortSaved(searchSaved(rows, searchText), order),
@@ -158,8 +158,6 @@ export function SavedScreen() {
           rows={picking ? reachable : found}
           grouped={grouped}
           arrangement={[searchText, order, grouped].join()}
-          unsentIds={unsentIds}
-          drafts={drafts}
           picking={picking}
           empty={<Empty searchText={rows.length > 0 && searchText.trim()} />}
         />

@@ -1,3 +1,4 @@
+import { openSaved } from '#mobile/entities/saved/open-saved';
 import '../../global.css';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
@@ -68,7 +69,7 @@ export function AppFrame() {
     loadDeferred();
   }, []);
   useEffect(watchReachability, []);
-  useEffect(() => startSession(outboxHandlers), []);
+  useEffect(() => startSession({ outboxHandlers, openSaved }), []);
   useEffect(() => {
     if (phase !== 'starting') SplashScreen.hide();
   }, [phase]);

@@ -1,4 +1,4 @@
-import { SAVED_CHANGE } from '#mobile/entities/saved/queries';
+import { SAVED_CHANGE } from '#mobile/entities/saved/saved-changes.js';
 import { MESSAGE, messageHandler } from '#mobile/features/chat/sending';
 import { savedHandler } from '#mobile/features/saved/sync';
 

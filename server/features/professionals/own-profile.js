@@ -1,6 +1,9 @@
+import { professionalInput } from '#rules/input/professional.js';
 import { toMinorUnits } from '#rules/money.js';
 import { nameWords, storedWords } from '#server/core/words.js';
 import { profileRecord, refuse, withOwner } from '#server/core/professionals.js';
+import { invalidInput } from '#server/http/errors.js';
+import { requireUnchanged } from '#server/http/unchanged.js';
 import { newSlug } from './slug.js';
 
 const searchColumns = ({ displayName }, { bio, services }) => ({
@@ -42,6 +45,16 @@ export async function saveProfile(context, user, input) {
       throw error.constraint === 'taken_down_stays_unpublished' ? refuse.profileTakenDown() : error;
     });
   return ownProfile(context, user);
+}
+
+/** Changes the given fields and no others. With no profile yet, they must make a whole one. */
+export async function changeProfile(context, user, { was, ...changes }) {
+  const row = await findOwn(context.db, user);
+  const current = row && profileRecord(context, row);
+  if (current) requireUnchanged(current, was, changes);
+  const { data, error } = professionalInput.safeParse({ ...current, ...changes });
+  if (error) throw invalidInput(error);
+  return saveProfile(context, user, data);
 }
 
 /** Makes a professional findable under a changed name. */

@@ -1,18 +1,18 @@
 import { z } from 'zod';
-import { professionalInput } from '#rules/input/professional.js';
+import { professionalChanges, professionalInput } from '#rules/input/professional.js';
 import { line } from '#rules/input/text.js';
 import { limits } from '#rules/limits.js';
 import { inTransaction } from '#server/database/transaction.js';
 import { listOf, page, paging } from '#server/http/paging.js';
 import { id } from '#server/http/shapes.js';
-import { requireOnboarded } from '#server/core/users.js';
+import { lockUser, requireOnboarded } from '#server/core/users.js';
 import { loadCards } from '#server/features/discovery/cards.js';
 import { lookingNear } from '#server/http/query.js';
 import { cardShape } from '#server/features/discovery/shapes.js';
 import { viewerOf } from '#server/core/viewer.js';
 import { ownGallery, ownGalleryFields } from '#server/features/gallery/gallery.js';
 import { findByName } from './by-name.js';
-import { ownProfile, saveProfile } from './own-profile.js';
+import { changeProfile, ownProfile, saveProfile } from './own-profile.js';
 import { loadProfiles, profileShape } from './profiles.js';
 import { refuse } from '#server/core/professionals.js';
 import { profileFields } from '#server/core/professional-shapes.js';
@@ -34,6 +34,14 @@ const ownProfileShape = cardShape
 export default async function professionalRoutes(app) {
   const { context } = app;
   const withGallery = async (profile) => ({ ...profile, ...(await ownGallery(context, profile)) });
+
+  async function write(save, { user, body }) {
+    requireOnboarded(user);
+    const profile = await inTransaction(context, async (inner) =>
+      save(inner, await lockUser(inner, user.id), body),
+    );
+    return withGallery(profile);
+  }
 
   async function idOf(idOrSlug) {
     const { data } = id.safeParse(idOrSlug);
@@ -62,10 +70,19 @@ export default async function professionalRoutes(app) {
         response: { 200: ownProfileShape },
       },
     },
-    async ({ user, body }) => {
-      requireOnboarded(user);
-      return withGallery(await inTransaction(context, (inner) => saveProfile(inner, user, body)));
+    (request) => write(saveProfile, request),
+  );
+
+  app.patch(
+    '/me/professional',
+    {
+      schema: {
+        summary: 'Change some fields of your professional profile',
+        body: professionalChanges,
+        response: { 200: ownProfileShape },
+      },
     },
+    (request) => write(changeProfile, request),
   );
 
   app.get(

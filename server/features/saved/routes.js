@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import { saveInput } from '#rules/input/saved.js';
+import { savedEditInput, savedRemovalInput, saveInput } from '#rules/input/saved.js';
 import { cursorTime, listOf, page, paging, rowsFor } from '#server/http/paging.js';
 import { done, id } from '#server/http/shapes.js';
 import {
   announceSaved,
+  editSaved,
   removeSaved,
+  requireSaved,
   savedRows,
   tellDevices,
   saveProfessional,
@@ -44,10 +46,41 @@ export default async function savedRoutes(app) {
         response: { 200: savedShape },
       },
     },
-    async ({ user, params, body }) => {
-      const row = await saveProfessional(context, user, params.professionalId, body);
-      return announceSaved(context, user, row);
+    async ({ user, params, body }) =>
+      announceSaved(
+        context,
+        user,
+        await saveProfessional(context, user, params.professionalId, body),
+      ),
+  );
+
+  app.get(
+    '/saved/:professionalId',
+    {
+      schema: {
+        summary: 'One of your saved professionals',
+        params: savedParams,
+        response: { 200: savedShape },
+      },
     },
+    async ({ user, params }) => {
+      const row = await requireSaved(context, user, params.professionalId);
+      return (await withProfessionals(context, user, [row]))[0];
+    },
+  );
+
+  app.patch(
+    '/saved/:professionalId',
+    {
+      schema: {
+        summary: 'Change your private note, if the professional is still saved',
+        params: savedParams,
+        body: savedEditInput,
+        response: { 200: savedShape },
+      },
+    },
+    async ({ user, params, body }) =>
+      announceSaved(context, user, await editSaved(context, user, params.professionalId, body)),
   );
 
   app.delete(
@@ -56,11 +89,12 @@ export default async function savedRoutes(app) {
       schema: {
         summary: 'Remove a professional from Saved; harmless if repeated',
         params: savedParams,
+        body: savedRemovalInput.nullish(),
         response: { 200: done },
       },
     },
-    async ({ user, params }) => {
-      await removeSaved(context, user, params.professionalId);
+    async ({ user, params, body }) => {
+      await removeSaved(context, user, params.professionalId, body ?? {});
       await tellDevices(context, user, { professionalId: params.professionalId, row: null });
       return { ok: true };
     },

@@ -9,9 +9,15 @@ import { reachableBy } from '#server/core/blocks.js';
 import { viewerOf } from '#server/core/viewer.js';
 import { loadProfiles } from '#server/features/professionals/profiles.js';
 import { refuse as refuseProfile, withOwner } from '#server/core/professionals.js';
+import { requireUnchanged } from '#server/http/unchanged.js';
 import { savedShape } from './shapes.js';
 
 const refuse = defineRefusals({
+  notSaved: {
+    status: 404,
+    en: 'This professional is no longer in Saved.',
+    de: 'Diesen Profi hast du dir nicht mehr gemerkt.',
+  },
   savedFull: {
     status: 409,
     en: `You can save up to ${limits.saved.toLocaleString('en')} professionals. Remove one first.`,
@@ -94,27 +100,47 @@ export async function announceSaved(context, user, row) {
   return saved;
 }
 
-/** Saves a professional, or changes the note. The last write to arrive wins. */
-export const saveProfessional = (outer, user, professionalId, { note, savedAt, knownAs }) =>
-  inTransaction(outer, async (context) => {
-    const { db } = context;
-    const key = { userId: user.id, professionalId };
-    // One save at a time for each user, so that the limit holds.
-    await lockUser(context, user.id);
+const isEntry = (user, professionalId) => (where) => where.and({ userId: user.id, professionalId });
 
-    const existing = await db
-      .updateTable('savedPros')
-      .set({ note: note === undefined ? sql`note` : (note ?? '') })
-      .where((where) => where.and(key))
-      .returningAll()
-      .executeTakeFirst();
-    if (existing) return existing;
+const findSaved = ({ db }, user, professionalId) =>
+  db.selectFrom('savedPros').selectAll().where(isEntry(user, professionalId)).executeTakeFirst();
+
+export async function requireSaved(context, user, professionalId) {
+  const row = await findSaved(context, user, professionalId);
+  if (!row) throw refuse.notSaved();
+  return row;
+}
+
+const setNote = ({ db }, user, professionalId, note) =>
+  db
+    .updateTable('savedPros')
+    .set({ note })
+    .where(isEntry(user, professionalId))
+    .returningAll()
+    .executeTakeFirst();
+
+// One write at a time for each user, so that the limit holds and no edit is overwritten unchecked.
+const inTurn = (outer, user, write) =>
+  inTransaction(outer, async (context) => {
+    await lockUser(context, user.id);
+    return write(context);
+  });
+
+/** Saves a professional, or replaces the note whatever it was. */
+export const saveProfessional = (outer, user, professionalId, input) =>
+  inTurn(outer, user, async (context) => {
+    const { db } = context;
+    const { note, onlyIfNew, savedAt, knownAs } = input;
+    const existing = await findSaved(context, user, professionalId);
+    if (existing && (onlyIfNew || note === undefined)) return existing;
+    if (existing) return setNote(context, user, professionalId, note ?? '');
 
     const { knowsName } = await requireSavable(context, user, professionalId, { savedAt, knownAs });
     return db
       .insertInto('savedPros')
       .values({
-        ...key,
+        userId: user.id,
+        professionalId,
         knowsName,
         note: note ?? '',
         savedAt: savedTime(context, user, savedAt),
@@ -123,8 +149,17 @@ export const saveProfessional = (outer, user, professionalId, { note, savedAt, k
       .executeTakeFirst();
   });
 
-export const removeSaved = ({ db }, user, professionalId) =>
-  db
-    .deleteFrom('savedPros')
-    .where((where) => where.and({ userId: user.id, professionalId }))
-    .execute();
+/** Never brings back an entry that was removed. */
+export const editSaved = (outer, user, professionalId, { note, was }) =>
+  inTurn(outer, user, async (context) => {
+    requireUnchanged(await requireSaved(context, user, professionalId), was, { note });
+    return setNote(context, user, professionalId, note);
+  });
+
+export const removeSaved = (outer, user, professionalId, { was }) =>
+  inTurn(outer, user, async (context) => {
+    const row = await findSaved(context, user, professionalId);
+    if (!row) return;
+    requireUnchanged(row, was);
+    await context.db.deleteFrom('savedPros').where(isEntry(user, professionalId)).execute();
+  });

@@ -45,6 +45,26 @@ test('the last note wins, and saving again keeps the note and the date', async (
   assert.deepEqual(await savedOf(ana), []);
 });
 
+test('a write on an old copy is refused, and an edit never brings an entry back', async () => {
+  const [ana, pat] = await pair();
+  const path = pathTo(pat);
+  const refusalOf = async (...call) => (await ana.request(...call)).body.code;
+  await ana.put(path, { note: 'First' });
+  const edit = { note: 'Second', was: { note: 'First' } };
+  await ana.patch(path, edit);
+  assert.equal((await ana.patch(path, edit)).note, 'Second');
+
+  assert.equal(await refusalOf('PATCH', path, { ...edit, note: 'Third' }), 'changed_meanwhile');
+  assert.equal(await refusalOf('DELETE', path, { was: edit.was }), 'changed_meanwhile');
+  await ana.put(path, { note: 'First', onlyIfNew: true });
+  assert.equal((await ana.get(path)).note, 'Second');
+  assert.equal((await pat.request('GET', path)).status, 404);
+
+  await ana.delete(path, { was: { note: 'Second' } });
+  assert.equal(await refusalOf('PATCH', path, { note: 'Third' }), 'not_saved');
+  assert.deepEqual(await savedOf(ana), []);
+});
+
 test('a note takes 200 characters, emoji counting once', async () => {
   const [ana, pat] = await pair();
   await ana.put(pathTo(pat), { note: '🔧'.repeat(200) });

@@ -1,0 +1,22 @@
+/**
+ * What Saved can hold. A row is flat, with a `kind`, an `id` and a `savedAt`. Under `path` the
+ * server lists a kind, and for each id offers GET, PUT with `onlyIfNew`, and PATCH and DELETE with
+ * `was`. `texts` are the fields that the user types, which are shown if they lose to another edit.
+ */
+export const savedKinds = {
+  professional: {
+    path: '/saved',
+    texts: ['note'],
+    toRow: (item) => ({ ...item, kind: 'professional', id: item.professionalId }),
+    toBody: ({ note, savedAt, professional }) => ({
+      note,
+      savedAt,
+      knownAs: professional?.displayName,
+    }),
+    nameOf: (row) => row.professional?.displayName,
+  },
+};
+
+export const nameOf = (row) => savedKinds[row.kind].nameOf(row);
+
+export const pick = (row, fields) => Object.fromEntries(fields.map((name) => [name, row[name]]));
