@@ -11,10 +11,13 @@ const LONGEST_SIDE = { photo: 4096, thumbnail: 640 };
 // Uploads are read once, so a cache would only hold deleted files open.
 sharp.cache(false);
 
+// Optimised coding would save 7% of a file, but holds the whole image in memory to do so.
+const jpegOptions = { quality: 85, optimiseCoding: false };
+
 const encode = (image, type, side) => {
   const fitted = image.resize(side, side, { fit: 'inside', withoutEnlargement: true });
   const encoded =
-    type === fileTypes.png ? fitted.png({ adaptiveFiltering: true }) : fitted.jpeg({ quality: 85 });
+    type === fileTypes.png ? fitted.png({ adaptiveFiltering: true }) : fitted.jpeg(jpegOptions);
   return encoded.toBuffer({ resolveWithObject: true });
 };
 
