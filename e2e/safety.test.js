@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listReports, takeDownReported } from '#server/features/reports/review.js';
+import { uploadPhoto } from '#server/testing/files.js';
 import { fillGallery } from '#server/testing/gallery.js';
 import { startApp, visit } from './support/app.js';
 import { button, doubleTap, field } from './support/controls.js';
@@ -17,6 +18,8 @@ test("a profile, its photo and a friend's page can be reported, and their people
   const [ana, ben] = [await server.signUp(), await server.signUp({ name: 'Ben' })];
   const pro = await server.signUpProfessional();
   const [photo] = await fillGallery(pro, 1);
+  const portrait = await uploadPhoto(ben);
+  await ben.patch('/me', { photoId: portrait.id });
   await server.connect(ana, ben);
   const page = await open({ user: ana, route: `/pro/${pro.professionalId}` });
 
@@ -35,7 +38,10 @@ test("a profile, its photo and a friend's page can be reported, and their people
 
   await visit(page, `/person/${ben.id}`);
   await button(page, 'Options for Ben').click();
-  await button(page, 'Report Ben').click();
+  await button(page, 'Report profile photo').click();
+  await sendReport(page);
+  await button(page, 'Options for Ben').click();
+  await button(page, /^Report Ben/).click();
   await sendReport(page);
   await button(page, 'Options for Ben').click();
   await button(page, 'Block Ben').click();
@@ -47,6 +53,7 @@ test("a profile, its photo and a friend's page can be reported, and their people
     [
       ['photo', photo.id],
       ['profile', pro.professionalId],
+      ['photo', portrait.id],
       ['person', ben.id],
     ],
   );

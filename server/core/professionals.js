@@ -5,7 +5,6 @@ export const refuse = defineRefusals({
   profileUnavailable: { status: 404, en: 'Profile not available', de: 'Profil nicht verfügbar' },
   profileTakenDown: {
     status: 403,
-    field: 'published',
     en: 'The operator has taken this profile down, so it cannot be published.',
     de: 'Der Betreiber hat dieses Profil gesperrt, daher kann es nicht veröffentlicht werden.',
   },

@@ -120,7 +120,7 @@ export function ProfileScreen() {
       {!isOwn && <SaveButton labelled professional={professional} />}
       {!isOwn && (
         <SafetyButton
-          person={{ id: professional.userId, displayName: professional.displayName }}
+          person={{ ...professional, id: professional.userId }}
           content={{ kind: 'profile', id: professional.id }}
         />
       )}

@@ -6,7 +6,7 @@ import { ReportSheet } from './ReportSheet';
 import { useBlock } from './useBlock';
 
 /**
- * Reports `person` or their `content`, which is `{ kind, id }`, or blocks them.
+ * Reports `person`, their photo or their `content`, which is `{ kind, id }`, or blocks them.
  * `children` are further rows, above these.
  */
 export function SafetyMenu({ person, content, title, onBlocked, onClose, children }) {
@@ -14,7 +14,16 @@ export function SafetyMenu({ person, content, title, onBlocked, onClose, childre
   const { block } = useBlock();
   const [reporting, setReporting] = useState(null);
   const name = person.displayName;
-  const targets = [content, { kind: 'person', id: person.id }].filter(Boolean);
+  const photoId = person.photoUrl?.match(/\/media\/([^/]+)/)[1];
+  const choices = [
+    content && { target: content, title: t(`report.title.${content.kind}`) },
+    photoId && { target: { kind: 'photo', id: photoId }, title: t('report.theirPhoto') },
+    {
+      target: { kind: 'person', id: person.id },
+      title: t('report.person', { name }),
+      text: t('report.personText'),
+    },
+  ].filter(Boolean);
 
   async function blockAndClose() {
     if (!(await block(person))) return;
@@ -26,15 +35,13 @@ export function SafetyMenu({ person, content, title, onBlocked, onClose, childre
     <Sheet title={title ?? name} onClose={onClose}>
       <View>
         {children}
-        {targets.map((target) => (
+        {choices.map(({ target, ...wording }) => (
           <SettingsRow
             key={target.kind}
             flat
             icon="flag"
-            title={t(target === content ? `report.title.${target.kind}` : 'report.person', {
-              name,
-            })}
             onPress={() => setReporting(target)}
+            {...wording}
           />
         ))}
         <SettingsRow

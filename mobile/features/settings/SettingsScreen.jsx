@@ -82,7 +82,7 @@ export function SettingsScreen() {
 
       <SectionLabel>{t('sections.privacy')}</SectionLabel>
       {me.phoneVerified && (
-        <Card>
+        <Card padded={false} className="px-4 py-1.5">
           <AccountSwitch
             icon="search"
             title={t('findable.title')}
