@@ -11,6 +11,7 @@ export const limits = {
   pageSize: 100,
   mapPins: 500,
 
+  codeMinutes: 10,
   displayName: 80,
   placeLabel: 200,
   searchText: 200,

@@ -10,6 +10,7 @@ import { onForeground, onReconnect } from './reachability';
 import { currentAccount, signedOutState, useSession } from './session-state';
 import { accountPrefix, keysUnder, readJson, removeKeys, writeJson } from './storage';
 import { clearTokens, readTokens, watchTokens, writeTokens } from './token-store';
+import { handWantedLinkTo } from './wanted-link';
 
 export { useAccount, useMe, useSession } from './session-state';
 
@@ -59,6 +60,7 @@ const forceSignOut = (accountId) =>
 
 async function enter(tokens, user) {
   const account = await openAccount(tokens, accountParts, () => forceSignOut(tokens.userId));
+  await handWantedLinkTo(account);
   useSession.setState({ ...signedOutState, account, user, phase: user ? 'ready' : 'starting' });
   account.outbox.flush();
 }

@@ -18,6 +18,17 @@ export const isStored = async (key) => (await AsyncStorage.getItem(key)) !== nul
 
 export const writeJson = (key, value) => AsyncStorage.setItem(key, JSON.stringify(value));
 
+/** Stores a value that `readFresh` gives for so many milliseconds. */
+export const writeFor = (duration, key, value) =>
+  writeJson(key, { value, until: Date.now() + duration });
+
+export async function readFresh(key) {
+  const stored = await readJson(key);
+  if (stored?.until > Date.now()) return stored.value;
+  if (stored) await removeKeys([key]).catch(() => {});
+  return null;
+}
+
 export async function keysUnder(prefix) {
   const keys = await AsyncStorage.getAllKeys().catch(() => []);
   return keys.filter((key) => key.startsWith(prefix));

@@ -1,10 +1,7 @@
 import { router, useIsFocused, useUnstableGlobalHref } from 'expo-router';
 import { Fragment, useEffect, useState } from 'react';
 import { useSession } from '#mobile/platform/session';
-import { readJson, removeKeys, writeJson } from '#mobile/platform/storage';
-
-// Stored, because fetching the sign-in code from another app may cost this one its process.
-const WANTED_LINK_KEY = 'wanted-link';
+import { rememberWantedLink, takeWantedLink } from '#mobile/platform/wanted-link';
 
 const gates = ['welcome', 'onboarding', 'deletion-status'];
 
@@ -15,9 +12,11 @@ export function gateFor({ user, deletion }) {
   return user.onboarded ? null : 'onboarding';
 }
 
-async function openWantedLink(navigation) {
-  const link = await readJson(WANTED_LINK_KEY);
-  await removeKeys([WANTED_LINK_KEY]);
+// The app's own starting points are no links, and must not replace the one that is waiting.
+const isLink = (href) => !['', ...gates].includes(href.slice(1).split('?')[0]);
+
+function openWantedLink(navigation) {
+  const link = takeWantedLink();
   navigation.reset({ index: 0, routes: [{ name: '(tabs)' }] });
   if (link) router.navigate(link);
 }
@@ -32,14 +31,14 @@ export function RouteGuard({ route, navigation, children }) {
   const allowed = gate ? route.name === gate : !isGate;
   // A screen left by signing out is no link to return to, least of all for the next account.
   const [arrivedLocked] = useState(!allowed);
-  const wanted = arrivedLocked && !isGate && href !== '/' ? href : null;
+  const wanted = arrivedLocked && !isGate && isLink(href) ? href : null;
 
   useEffect(() => {
     if (allowed || !focused) return;
     // The navigator takes no action until it has finished mounting.
     const timer = setTimeout(() => {
       if (!gate) return openWantedLink(navigation);
-      if (wanted) writeJson(WANTED_LINK_KEY, wanted).catch(() => {});
+      if (wanted) rememberWantedLink(wanted);
       navigation.reset({ index: 0, routes: [{ name: gate }] });
     });
     return () => clearTimeout(timer);

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Facts, Screen, Text, Wordmark } from '#mobile/components';
@@ -6,6 +5,7 @@ import { LanguageButton } from '#mobile/features/language/LanguageSheet';
 import { useWide } from '#mobile/hooks/useWide';
 import { CirclePicture } from './CirclePicture';
 import { SignInCards } from './SignInCards';
+import { useSentTo } from './useSentTo';
 
 const SHORT_SCREEN = 700;
 const promises = { circle: 'people', verified: 'shield-checkmark', chat: 'chatbubbles' };
@@ -36,7 +36,7 @@ function Poster() {
 export function WelcomeScreen() {
   const wide = useWide();
   const roomy = useWindowDimensions().height > SHORT_SCREEN;
-  const [sentTo, setSentTo] = useState(null);
+  const [sentTo, setSentTo] = useSentTo();
   return (
     <Screen scroll fullWidth={wide} title={<Wordmark />} actions={<LanguageButton />}>
       <View className={wide ? 'grow flex-row items-center justify-center gap-10 pb-12' : ''}>

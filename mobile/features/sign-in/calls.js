@@ -1,7 +1,14 @@
 import { api } from '#mobile/platform/api';
 import { signIn } from '#mobile/platform/session';
+import { forgetSentTo, rememberSentTo } from './useSentTo';
 
-export const requestCode = (identifier) => api.post('/auth/request-code', { identifier });
+export async function requestCode(identifier) {
+  await api.post('/auth/request-code', { identifier });
+  await rememberSentTo(identifier);
+}
 
-export const signInWithCode = async (identifier, code) =>
-  signIn(await api.post('/auth/verify', { identifier, code }));
+export async function signInWithCode(identifier, code) {
+  const session = await api.post('/auth/verify', { identifier, code });
+  await forgetSentTo();
+  await signIn(session);
+}

@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import pTimeout from 'p-timeout';
+import { limits } from '#rules/limits.js';
 import { DAY, HOUR, later, MINUTE } from '#rules/time.js';
 import { refundQuota, spendQuota } from '#server/core/quotas.js';
 import { inTransaction } from '#server/database/transaction.js';
@@ -8,7 +9,7 @@ import { randomCode } from '#server/settings.js';
 import { codeHash, codeKey, SIGN_IN, subjectsOf } from './code-keys.js';
 import { refuse } from './refusals.js';
 
-const CODE_LIFE = 10 * MINUTE;
+const CODE_LIFE = limits.codeMinutes * MINUTE;
 
 // One address gets only a share of each quota that others depend on.
 function chargesFor({ settings }, request, isText) {
