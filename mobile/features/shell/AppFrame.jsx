@@ -21,6 +21,7 @@ import { loadDeferred } from './deferred';
 import { outboxHandlers } from './outbox-handlers';
 import { gateFor, RouteGuard } from './RouteGuard';
 import { SignedInServices } from './SignedInServices';
+import { UpdateGate } from './UpdateGate';
 import { useTabCounts } from './useTabCounts';
 import { WhileFocused } from './WhileFocused';
 
@@ -79,7 +80,11 @@ export function AppFrame() {
       <QueryClientProvider client={account?.queryClient ?? visitorQueries}>
         <StatusBar style="auto" />
         <View className="flex-1 bg-page">
-          {phase === 'ready' && <Navigation />}
+          {phase === 'ready' && (
+            <UpdateGate>
+              <Navigation />
+            </UpdateGate>
+          )}
           {phase === 'unreachable' && (
             <Screen>
               <ErrorState error={localError('offline')} onRetry={refreshMe} />
