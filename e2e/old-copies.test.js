@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { SECOND } from '#rules/time.js';
 import { plumberProfile } from '#server/testing/people.js';
 import { anaWithSaved } from '#server/testing/saved.js';
 import { eventually, startApp, visit } from './support/app.js';
 import { button, field } from './support/controls.js';
 import { cutOff, isKept } from './support/device.js';
-import { service } from './support/discovery.js';
+import { card, listedNames, newTown, service } from './support/discovery.js';
 import { savedRow } from './support/saved-screen.js';
 
 const { server, open } = await startApp();
@@ -83,4 +84,53 @@ test('offline, a saved professional opens as Saved last loaded them', async () =
   await savedRow(page, 'Pat Plumber').getByText('Pat Plumber').click();
   await page.getByText('€95').first().waitFor();
   await page.getByText(/912 ?000 ?111/).waitFor();
+});
+
+// Well short of the feed's own timer, which would hide the fault.
+const beforeTheTimer = { state: 'detached', timeout: 30 * SECOND };
+
+test('in a scrolled Home, withdrawn words go at once, and the order holds still', async () => {
+  const town = newTown(server);
+  const vera = await town.resident('Vera');
+  const [ana, ben] = [await town.friendOf(vera, 'Ana'), await town.friendOf(vera, 'Ben')];
+  const top = await town.recommended([ben], 'Top Plumber', town.north(9));
+  await server.recommend(ana, top, { text: 'Words that Ana takes back.' });
+  for (let km = 1; km <= 5; km += 1) await town.recommended([ben], `Plumber ${km}`, town.north(km));
+  const page = await open({ user: vera });
+  await card(page, 'Top Plumber').getByText('Words that Ana takes back.').waitFor();
+  const { y } = await card(page, 'Top Plumber').boundingBox();
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 120);
+  await eventually(async () => assert.ok((await card(page, 'Top Plumber').boundingBox()).y < y));
+
+  await ana.delete(`/recommendations/${(await ana.get('/me/recommendations')).items[0].id}`);
+  await card(page, 'Top Plumber').getByText(/Ana/).first().waitFor(beforeTheTimer);
+  assert.equal((await listedNames(page))[0], 'Top Plumber');
+});
+
+test('a professional who deletes their account leaves a stranger’s Local', async () => {
+  const town = newTown(server);
+  const pro = await town.recommended([await town.resident('Nora')], 'Leo Leaving');
+  const page = await open({ user: await town.resident('Vera') });
+  await page.getByRole('radio', { name: 'Local' }).click();
+  await card(page, 'Leo Leaving').waitFor();
+  await pro.delete('/me');
+  await card(page, 'Leo Leaving').waitFor(beforeTheTimer);
+});
+
+test('recommending again starts from nothing after a withdrawal, with today’s services', async () => {
+  const ana = await server.signUp();
+  const pat = await server.signUpProfessional();
+  const { id } = await server.recommend(ana, pat, { text: 'Words that Ana takes back.' });
+  const page = await open({ user: ana, route: `/pro/${pat.professionalId}` });
+  await eventually(async () => assert.ok(await isKept(page, 'Words that Ana takes back.')));
+  await page.goto('/health');
+  await ana.delete(`/recommendations/${id}`);
+  await pat.patch('/me/professional', { services: [service('Renamed', 60)] });
+
+  await visit(page, `/pro/${pat.professionalId}?recommend=1`);
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('radio', { name: 'Renamed', checked: true }).waitFor();
+  assert.equal(await sheet.getByRole('textbox').inputValue(), '');
+  assert.equal(await sheet.getByText('This replaces').count(), 0);
 });

@@ -8,6 +8,7 @@ export const events = {
   notification: 'notification',
   circleChanged: 'circle:changed',
   feedChanged: 'feed:changed',
+  personHidden: 'person:hidden',
   savedChanged: 'saved:changed',
   referralChanged: 'referral:changed',
 };

@@ -33,6 +33,7 @@ export async function createRealtime({ log, databaseUrl }) {
       // To Socket.IO, no rooms means everybody.
       if (userIds.length > 0) io.to(userIds).emit(event, payload);
     },
+    emitToAll: (event, payload) => io.emit(event, payload),
     disconnect: (userOrSessionId) => io.in(userOrSessionId).disconnectSockets(true),
     async close() {
       io.of('/').adapter.close();

@@ -30,6 +30,12 @@ export const createQueryClient = () =>
     },
   });
 
+/** Cancels first, because react-query would settle for a first load that is already under way. */
+export async function reloadQueries(queryClient, filters) {
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
 export const firstPages = (data) =>
   data?.pageParams
     ? { pages: data.pages.slice(0, MAX_PAGES), pageParams: data.pageParams.slice(0, MAX_PAGES) }

@@ -1,13 +1,10 @@
 import { events } from '#rules/events.js';
+import { reloadQueries } from '#mobile/platform/query-cache';
 import { withMessages, withQuote } from './transcript.js';
 import { chatKeys } from './keys';
 import { changeCached } from './queries';
 
-/** Cancels first, because react-query would settle for a first load that is already under way. */
-async function refresh(queryClient, queryKey) {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}
+const refresh = (queryClient, queryKey) => reloadQueries(queryClient, { queryKey });
 
 export function receiveMessage({ queryClient }, message) {
   changeCached(queryClient, chatKeys.transcript(message.conversationId), (transcript) =>

@@ -4,6 +4,7 @@ import { limits } from '#rules/limits.js';
 import { refreshTrust } from '#mobile/entities/trust/refresh';
 import { itemsOf, usePagedQuery } from '#mobile/hooks/usePagedQuery';
 import { api } from '#mobile/platform/api';
+import { reloadQueries } from '#mobile/platform/query-cache';
 import { useSocketEvent } from '#mobile/platform/socket';
 import { toastError } from '#mobile/platform/toast';
 
@@ -11,8 +12,7 @@ export const circleKey = ['circle'];
 const friendsKey = [...circleKey, 'friends'];
 const ownInviteKey = ['own-invite'];
 
-export const refreshCircle = (queryClient) =>
-  queryClient.invalidateQueries({ queryKey: circleKey });
+export const refreshCircle = (queryClient) => reloadQueries(queryClient, { queryKey: circleKey });
 
 export const useFriends = (q) =>
   usePagedQuery({

@@ -1,29 +1,28 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { refreshTrust } from '#mobile/entities/trust/refresh';
 import { api } from '#mobile/platform/api';
-import { refreshMe } from '#mobile/platform/session';
+import { refreshMe, useSession } from '#mobile/platform/session';
 import { PROFILE_PATH as PATH, saveDraft } from './saving.js';
 
 const ownProfileKey = ['own-profile'];
 
-const ownProfileQuery = {
-  queryKey: ownProfileKey,
-  staleTime: 0,
-  meta: { persist: true, followsTrust: true },
-  queryFn: ({ signal }) =>
-    api.get(PATH, undefined, { signal }).catch((error) => {
-      if (error.code === 'no_profile_yet') return null;
-      throw error;
-    }),
-};
-
 /** The user's professional profile, or null before its first save. */
-export const useOwnProfile = () => useQuery(ownProfileQuery);
+export const useOwnProfile = () =>
+  useQuery({
+    queryKey: ownProfileKey,
+    staleTime: 0,
+    meta: { persist: true, followsTrust: true },
+    queryFn: ({ signal }) =>
+      api.get(PATH, undefined, { signal }).catch((error) => {
+        if (error.code === 'no_profile_yet') return null;
+        throw error;
+      }),
+  });
 
 async function storeProfile(queryClient, changed) {
   await queryClient.cancelQueries({ queryKey: ownProfileKey });
   // The first save gives the account its professionalId.
-  if (!queryClient.getQueryData(ownProfileKey)) refreshMe();
+  if (!useSession.getState().user?.professionalId) refreshMe();
   queryClient.setQueryData(ownProfileKey, (profile) => ({ ...profile, ...changed }));
   refreshTrust(queryClient);
 }
@@ -37,10 +36,10 @@ function useProfileChange(mutationFn) {
 /** Takes the attempt of `saveDraft`, and hands `onSaved` what was sent. */
 export function useSaveDraft(onSaved) {
   const queryClient = useQueryClient();
-  // A fetch that is under way may have begun before the change that this one is to find.
   async function reload() {
+    const latest = await api.get(PATH);
     await queryClient.cancelQueries({ queryKey: ownProfileKey });
-    return queryClient.fetchQuery(ownProfileQuery);
+    return queryClient.setQueryData(ownProfileKey, latest);
   }
   return useMutation({
     mutationFn: (attempt) => saveDraft({ api, reload }, attempt),

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -41,7 +40,6 @@ export function FeedList({ choices, feed, overview, onOpen, SavedMatches }) {
   const { rows, hasNews } = useSteadyRows(fresh, {
     listKey: feed.isPlaceholderData ? null : filters,
     inUse,
-    isVisible: useIsFocused(),
   });
   const search = feed.data?.pages[0].search;
 

@@ -10,6 +10,7 @@ import {
   QueryState,
   Screen,
   SectionLabel,
+  Sheet,
   Skeleton,
 } from '#mobile/components';
 import { useProfile, useProfilePreview } from '#mobile/entities/professional/queries';
@@ -73,6 +74,17 @@ function ProfileBody({ query, professional, isOwn, onRecommend, onMenu }) {
   );
 }
 
+/** The sheet starts from the profile, so it waits for the server's word rather than an old copy. */
+function FreshRecommendSheet({ query, onClose }) {
+  const { t } = useTranslation('recommendations');
+  if (query.isFetchedAfterMount) return <RecommendSheet profile={query.data} onClose={onClose} />;
+  return (
+    <Sheet title={t('sheet.title', { name: query.data.displayName })} onClose={onClose}>
+      <Skeleton rows={2} />
+    </Sheet>
+  );
+}
+
 export function ProfileScreen() {
   const { t } = useTranslation('profile');
   const { id, recommend } = useLocalSearchParams();
@@ -104,8 +116,11 @@ export function ProfileScreen() {
   }
 
   // The sheet lists the services, which a card alone does not hold.
-  const openRecommendSheet = () =>
-    query.error && !query.data ? toastError(query.error) : router.setParams({ recommend: '1' });
+  function openRecommendSheet() {
+    if (query.error && !query.data) return toastError(query.error);
+    router.setParams({ recommend: '1' });
+    query.refetch({ cancelRefetch: false });
+  }
 
   const isOwn = professional.userId === me.id;
   const actions = (
@@ -136,8 +151,8 @@ export function ProfileScreen() {
         onMenu={setMenuFor}
       />
       {recommend === '1' && query.data && !isOwn && (
-        <RecommendSheet
-          profile={query.data}
+        <FreshRecommendSheet
+          query={query}
           onClose={() => router.setParams({ recommend: undefined })}
         />
       )}

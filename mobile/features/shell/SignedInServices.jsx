@@ -7,6 +7,7 @@ import { useSavedSync } from '#mobile/features/saved/sync';
 import { i18n } from '#mobile/platform/i18n';
 import { useAccount } from '#mobile/platform/session';
 import { toast } from '#mobile/platform/toast';
+import { useLivePeople } from './useLivePeople';
 
 function useUnknownChangesNotice() {
   const { length: count } = useAccount().outbox.unknown;
@@ -20,6 +21,7 @@ export function SignedInServices() {
   useUnknownChangesNotice();
   useSavedSync();
   useLiveTrust();
+  useLivePeople();
   useLiveCircle();
   useLiveChat();
   return <Banners />;

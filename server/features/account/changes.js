@@ -3,6 +3,8 @@ import { limits } from '#rules/limits.js';
 import { DAY } from '#rules/time.js';
 import { inTransaction } from '#server/database/transaction.js';
 import { defineRefusals } from '#server/http/refusals.js';
+import { announceRequestChange } from '#server/core/announce.js';
+import { announceToAcquaintances } from '#server/core/departures.js';
 import { identifierHash } from '#server/core/hashes.js';
 import { spendQuota } from '#server/core/quotas.js';
 import { holdOwnUpload } from '#server/core/uploads.js';
@@ -70,6 +72,9 @@ export const changeAccount = (outer, { id }, { homeLat, homeLng, notifications, 
         (await homeColumns(context, user, { lat: homeLat, lng: homeLng }))),
       notifications: { ...user.notifications, ...notifications },
     });
+    if (changed.displayName !== user.displayName || changed.photoId !== user.photoId) {
+      await announceToAcquaintances(context, id);
+    }
     if (changed.displayName !== user.displayName) await reindexProfile(context, changed);
     return changed;
   });
@@ -91,6 +96,8 @@ export const addPhone = (outer, user, phone) =>
     const changed = await update(context, user.id, { phoneHash }).catch((error) => {
       throw error.code === UNIQUE_VIOLATION ? refuse.phoneInUse() : error;
     });
+    // A request may have been waiting for this number.
+    await announceRequestChange(context, [user.id]);
     await recheckPending(context, user.id);
     await recheckReferrals(context, user.id);
     return changed;

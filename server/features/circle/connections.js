@@ -128,12 +128,19 @@ export const declineRequest = (outer, user, id) =>
 /** Removes a friend, or takes back a request or look-up that the user sent. */
 export const removeConnection = (outer, user, id) =>
   inTransaction(outer, async (context) => {
+    const asked = await context.db
+      .selectFrom('openLookups')
+      .select('recipientId')
+      .where((where) => where.and({ id, senderId: user.id }))
+      .execute();
     const lookup = await context.db
       .deleteFrom('lookups')
       .where((where) => where.and({ id, senderId: user.id }))
       .returning('id')
       .executeTakeFirst();
-    if (lookup) return announceRequestChange(context, [user.id]);
+    if (lookup) {
+      return announceRequestChange(context, [user.id, ...asked.map((row) => row.recipientId)]);
+    }
     const { pair, otherId } = await lockPairOf(context, user, id);
     const removed = await endConnection(context, pair, 'removed');
     await announceCircleChange(context, removed ? [user.id, otherId] : [user.id]);

@@ -11,6 +11,7 @@ import { lookingNear } from '#server/http/query.js';
 import { cardShape } from '#server/features/discovery/shapes.js';
 import { viewerOf } from '#server/core/viewer.js';
 import { ownGallery, ownGalleryFields } from '#server/features/gallery/gallery.js';
+import { announcing } from './announce.js';
 import { findByName } from './by-name.js';
 import { changeProfile, ownProfile, saveProfile } from './own-profile.js';
 import { loadProfiles, profileShape } from './profiles.js';
@@ -37,9 +38,10 @@ export default async function professionalRoutes(app) {
 
   async function write(save, { user, body }) {
     requireOnboarded(user);
-    const profile = await inTransaction(context, async (inner) =>
-      save(inner, await lockUser(inner, user.id), body),
-    );
+    const profile = await inTransaction(context, async (inner) => {
+      const owner = await lockUser(inner, user.id);
+      return announcing(inner, owner, () => save(inner, owner, body));
+    });
     return withGallery(profile);
   }
 

@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { events } from '#rules/events.js';
+import { listenAs } from '#server/testing/chat.js';
+import { startTestServer } from '#server/testing/server.js';
+
+const server = await startTestServer();
+after(() => server.close());
+
+/** What the person's open app hears while `action` runs. */
+async function heardDuring(t, person, event, action) {
+  const { heard } = await listenAs(t, server, person);
+  await action();
+  return heard(event);
+}
+
+const circleReloads = async (t, person, action) =>
+  (await heardDuring(t, person, events.circleChanged, action)).length > 0;
+
+test('a request by address leaves the open app when it is cancelled, or its sender goes', async (t) => {
+  const identifier = 'asked@example.com';
+  const [ana, bea] = [await server.signUp(), await server.signUp({ identifier })];
+  const ask = () => ana.post('/connections/look-up', { identifier });
+  const { id } = await ask();
+  assert.ok(await circleReloads(t, bea, () => ana.delete(`/connections/${id}`)));
+  await ask();
+  assert.ok(await circleReloads(t, bea, () => ana.delete('/me')));
+});
+
+test('a request that waited for a number shows when that number is added', async (t) => {
+  const phone = '+351912777888';
+  const [ana, bea] = [await server.signUp(), await server.signUp({ identifier: 'b@example.com' })];
+  await ana.post('/connections/look-up', { identifier: phone });
+  await bea.post('/me/phone/request-code', { phone });
+  assert.ok(
+    await circleReloads(t, bea, () => bea.post('/me/phone/verify', { phone, code: '000000' })),
+  );
+  assert.equal((await bea.get('/connections/incoming')).items.length, 1);
+});
+
+test('a new name reaches friends and chats, and no stranger', async (t) => {
+  const [friend, seeker, stranger] = await Promise.all([1, 2, 3].map(() => server.signUp()));
+  const pat = await server.signUpProfessional();
+  await server.connect(friend, pat);
+  await seeker.post('/conversations', { professionalId: pat.professionalId });
+  const reloads = [];
+  for (const person of [friend, seeker, stranger]) {
+    const rename = () => pat.patch('/me', { displayName: `Pat ${reloads.length}` });
+    reloads.push(await circleReloads(t, person, rename));
+  }
+  assert.deepEqual(reloads, [true, true, false]);
+});
+
+test('strangers hear that a profile was hidden or deleted, but not of other edits', async (t) => {
+  const [stranger, pat] = [await server.signUp(), await server.signUpProfessional()];
+  const during = (action) => heardDuring(t, stranger, events.personHidden, action);
+  const change = (fields) => () => pat.patch('/me/professional', fields);
+  assert.deepEqual(await during(change({ bio: 'New' })), []);
+  assert.deepEqual(await during(change({ published: false })), [{ userId: pat.id }]);
+  assert.deepEqual(await during(change({ published: false })), []);
+  assert.deepEqual(await during(() => pat.delete('/me')), [{ userId: pat.id }]);
+});
