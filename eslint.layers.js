@@ -7,7 +7,8 @@ import { readdirSync } from 'node:fs';
  */
 const featureRows = {
   server: [
-    ['circle', 'discovery', 'places', 'plans'],
+    ['circle', 'places', 'plans'],
+    ['discovery'],
     ['gallery', 'recommendations'],
     ['auth', 'chat', 'professionals'],
     ['media', 'saved'],

@@ -11,18 +11,29 @@ const plainLetters = {
   ħ: 'h',
   ı: 'i',
   ς: 'σ',
+  // Persian and Arabic keyboards give different forms of one letter.
+  ی: 'ي',
+  ى: 'ي',
+  ے: 'ي',
+  ک: 'ك',
+  ة: 'ه',
+  ە: 'ه',
+  ہ: 'ه',
+  ٱ: 'ا',
 };
 const unsplitLetter = new RegExp(`[${Object.keys(plainLetters).join('')}]`, 'g');
-const accent = /[\u0300-\u036f\u064b-\u065f\ufe00-\ufe0f]/g;
+const accent = /[\u0300-\u036f\u064b-\u065f\u0670\ufe00-\ufe0f]|\u0640/g;
 
-/** Text as search compares it: "MÜNCHEN", "Muenchen" and "munchen" all fold alike. */
-export const fold = (text) =>
+/** Text in lower case and without accents. */
+export const foldLetters = (text) =>
   text
     .normalize('NFKD')
     .toLowerCase()
     .replace(accent, '')
-    .replace(unsplitLetter, (letter) => plainLetters[letter])
-    .replace(/([aou])e+/g, '$1');
+    .replace(unsplitLetter, (letter) => plainLetters[letter]);
+
+/** Text as search compares it: "MÜNCHEN", "Muenchen" and "munchen" all fold alike. */
+export const fold = (text) => foldLetters(text).replace(/([aou])e+/g, '$1');
 
 // Chinese and Japanese are written without spaces, so each ideograph is a word.
 const ideograph = /[\u3400-\u9fff]/g;

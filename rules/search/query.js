@@ -1,107 +1,178 @@
-import { foldedWords } from '../fold.js';
-import { fillerWords, stopWords, troubleWords } from './common-words.js';
-import { phrasesByFirstWord, wordSenses } from './lexicon.js';
-import { readWord } from './readings.js';
+import { oneEditAway, SHORTEST_WITH_TYPO } from '../fold.js';
+import { isPadding, noWordList, stopWords, troubleWords } from './common-words.js';
+import { tradeWords } from './entry-words.js';
 
-// Below this score the categories are a guess, offered only when no text matches.
-const CONFIDENT_SCORE = 5;
-// Below this one there is not even a guess.
-const LOWEST_SCORE = 1.5;
-// Categories this close to the best one are searched too.
-const CLOSE_SHARE = 0.85;
-// How many other words may stand between those of a phrase.
-const PHRASE_SLACK = 4;
-const MAX_TERMS = 12;
-const SHORT_WORD = 3;
+import { lexicon } from './lexicon.js';
+import { all, any, fields, holding, needlesOf, spelledAs } from './matcher.js';
 
-export const indexWords = (text) => [
-  ...new Set(foldedWords(text).filter((word) => !stopWords.has(word))),
-];
+import { findTrades } from './trades.js';
 
-const isPadding = (word) => stopWords.has(word) || fillerWords.has(word);
+// How a search is read: the trade decides the list, and a stray word hides nobody.
 
-function findPhrases(readings) {
-  const found = new Set();
-  readings.forEach(({ forms }, at) => {
-    for (const phrase of forms.flatMap((form) => phrasesByFirstWord.get(form) ?? [])) {
-      const reach = phrase.words.length - 1 + PHRASE_SLACK;
-      const nearby = readings.slice(Math.max(0, at - reach), at + reach + 1);
-      const isThere = (word) => nearby.some((reading) => reading.forms.includes(word));
-      if (phrase.words.every(isThere)) found.add(phrase);
-    }
+const MOST_WORDS = 12;
+// More words than this are a sentence, not somebody's name.
+const MOST_IN_NAME = 3;
+const MOST_NARROWING = 2;
+// "car" is not the start of "careful".
+const isShort = (word) => word.length <= 4;
+
+const isTelling = ({ parts, joined }) => Boolean(joined) || !parts.every(isPadding);
+const withoutStopWords = (source) =>
+  source.joined
+    ? { ...source, parts: source.parts.filter((part) => !stopWords.has(part)) }
+    : source;
+const holdingAll = (sources, options) =>
+  all(sources.slice(0, MOST_WORDS).map((source) => holding(source, options)));
+const reading = (condition, more) => ({
+  condition,
+  categories: [],
+  narrowedBy: [],
+  sought: needlesOf(condition),
+  ...more,
+});
+
+/** Every spelling one slip away. Beside another word, even "Ror" may be "Rohr". */
+export const slipsOf = (word, wordCount) =>
+  word.length >= SHORTEST_WITH_TYPO - (wordCount > 1 ? 1 : 0) ? oneEditAway(word) : [];
+
+/** No trade is named: every word must be in some text, as typed or else with a typo forgiven. */
+function textReadings(sources, mayBeTypo) {
+  const telling = sources
+    .filter(isTelling)
+    .map(withoutStopWords)
+    .filter(({ parts }) => parts.length > 0);
+  if (telling.length === 0) {
+    // A common word alone may be the start of a name.
+    const inName = holdingAll(sources, { field: fields.name });
+    return [reading(sources.length > 0 ? any([inName, holdingAll(sources)]) : any([]))];
+  }
+  const typosOf = (word) => (mayBeTypo(word) ? slipsOf(word, telling.length) : []);
+  const isForgivable = telling.some(({ parts }) => parts.some(mayBeTypo));
+  return [
+    reading(holdingAll(telling)),
+    ...(isForgivable ? [reading(holdingAll(telling, { typosOf }))] : []),
+  ];
+}
+
+/** Not every music teacher teaches piano, so a speciality must be in the professional's texts. */
+function specialitiesIn({ tokens, categories }) {
+  return tokens
+    .flatMap((token) => token.members ?? [token])
+    .flatMap(({ entry, source, compound }) => {
+      const groups = lexicon().specialitiesByWord.get(entry) ?? [];
+      const group = groups.find(({ category }) => categories.includes(category));
+      if (!group) return [];
+      const label = compound ? source.typed.slice(0, entry.length) : source.typed;
+      return { label, condition: any(group.words.map((word) => holding({ parts: [word] }))) };
+    })
+    .slice(0, MOST_NARROWING);
+}
+
+/** The stretches that say nothing about any trade. */
+function leftoversIn({ sources, tokens, evidence }) {
+  const understood = new Set(
+    [
+      ...tokens.filter(({ senses, isGuess }) => senses.length > 0 && !isGuess),
+      ...evidence.flatMap((one) => one.tokens),
+    ]
+      .flatMap((token) => token.members ?? [token])
+      .map(({ source }) => source),
+  );
+  const isStray = (word) => troubleWords.has(word) || /^\d+$/.test(word);
+  return sources.filter(
+    (one) => isTelling(one) && !understood.has(one) && !one.parts.every(isStray),
+  );
+}
+
+/** A word or two more narrow a trade only to those whose name or services hold them all. */
+const titleWordsIn = ({ leftovers, language }, isOrdinary) =>
+  (leftovers.length <= MOST_NARROWING ? leftovers : []).map((source) => {
+    const isWhole = source.parts.every((part) => isOrdinary(part, language));
+    const inEither = [fields.name, fields.service].map((field) =>
+      holding(source, { field, isWhole }),
+    );
+    return { label: source.typed, condition: any(inEither), sought: holding(source, { isWhole }) };
   });
-  return [...found];
+
+/** The readings that narrow `whole`, the narrowest first. */
+function narrowedReadings(found, isOrdinary, whole, categories) {
+  const [specialities, inTitles] = [specialitiesIn(found), titleWordsIn(found, isOrdinary)];
+  const ways = [inTitles.length > 0 ? [...specialities, ...inTitles] : [], specialities];
+  return ways
+    .filter((by) => by.length > 0)
+    .map((by) =>
+      reading(all([whole, ...by.map(({ condition }) => condition)]), {
+        categories,
+        narrowedBy: by.map(({ label }) => label),
+        sought: needlesOf(any(by.map(({ sought, condition }) => sought ?? condition))),
+        wholeTrade: categories.length > 0 ? whole : undefined,
+      }),
+    );
 }
 
-function strongestSenses(entries) {
-  const strongest = new Map();
-  for (const [category, sense] of entries.flatMap((entry) => [...wordSenses.get(entry)])) {
-    if (sense.weight > (strongest.get(category)?.weight ?? 0)) strongest.set(category, sense);
-  }
-  return strongest;
+function tradeReadings(found, isOrdinary) {
+  const { categories, evidence, sources, leftovers, isGuess, isConfident } = found;
+  const offered = [...categories.map((id) => fields.trade + id), ...tradeWords(evidence)];
+  const inTrade = any([{ trades: categories }, spelledAs([...new Set(offered)])]);
+  // A card shows a service that holds the problem's words. The trade's name would be no news.
+  const problemWords = evidence
+    .filter(({ isName, tokens }) => !isName && tokens.length === 1)
+    .flatMap(({ tokens: [token] }) => token.members ?? [token])
+    .map(({ entry }) => holding({ parts: [entry] }, { isWhole: isShort(entry) }));
+
+  // "Paul Rohr" may be a name and "Schneider" is one, whatever their trade.
+  const telling = sources.filter(isTelling);
+  const mayBeName = telling.length > 0 && telling.length <= MOST_IN_NAME;
+  const isNameFirst = mayBeName && (isGuess || leftovers.length > 0);
+  const byName = holdingAll(telling, { field: fields.name, isWhole: !isNameFirst });
+  const inTexts = holdingAll(telling);
+  const inServices = all(
+    telling.map((source) =>
+      holding(source, { field: fields.service, isWhole: isShort(source.parts[0]) }),
+    ),
+  );
+  const besides = !mayBeName ? [] : isGuess ? [inTexts] : [byName, inServices];
+  return [
+    ...(isNameFirst ? [reading(byName, { sought: needlesOf(inTexts) })] : []),
+    ...(mayBeName && !isConfident ? [reading(inTexts)] : []),
+    ...narrowedReadings(found, isOrdinary, inTrade, categories),
+    reading(any([inTrade, ...besides]), {
+      categories,
+      sought: needlesOf(any([...problemWords, ...(isGuess ? besides : [])])),
+      relaxed: !isConfident || specialitiesIn(found).length > 0,
+    }),
+  ];
 }
 
-function rankCategories(readings, phrases) {
-  const scores = new Map();
-  const count = (senses, certainty) =>
-    senses.forEach(({ weight }, id) => scores.set(id, (scores.get(id) ?? 0) + weight * certainty));
-  phrases.forEach(({ senses }) => count(senses, 1));
-  for (const { meanings, certainty } of readings) {
-    meanings.forEach((entries) => count(strongestSenses(entries), certainty));
-  }
-  const ranked = [...scores]
-    .filter(([, score]) => score >= LOWEST_SCORE)
-    .sort(([, a], [, b]) => b - a);
-  const topScore = ranked[0]?.[1] ?? 0;
-  return {
-    categories: ranked.filter(([, score]) => score >= topScore * CLOSE_SHARE).map(([id]) => id),
-    isConfident: topScore >= CONFIDENT_SCORE,
-  };
+/** The trades of a text, unless one faint hint among unknown words is all there is to go by. */
+export function readTrades(text, isOrdinary = noWordList) {
+  const found = findTrades(text, isOrdinary);
+  const leftovers = leftoversIn(found);
+  const hints = found.evidence.filter(({ category }) => category === found.categories[0]);
+  const isTooFaint = !found.isConfident && hints.length < 2 && leftovers.length > 0;
+  return { ...found, leftovers, categories: isTooFaint ? [] : found.categories };
 }
 
 /**
- * Reads a search as `terms`, which must all match, and the `categories` that it is most likely
- * about, best first. A term matches by one of its categories, or by its words in a text:
- * by their start, unless it `isWhole`. The words of one that `isVague` say little by themselves.
+ * The ways to read a search. The first that finds anyone counts, or else the last. Each has a
+ * `condition` for the matcher, the `categories` that it lists, and the words that these are
+ * `narrowedBy`, with the condition for the `wholeTrade`. It is `relaxed` if it left a word out.
+ * `sought` are the needles worth marking in a text.
+ *
+ * `isOrdinary(word, language)` says what is no typo. `ignore` may hold "trade" and "words".
  */
-export function parseQuery(query) {
-  const words = foldedWords(query);
-  const readings = words.map((word, at) => ({
-    word,
-    ...readWord(word, { isLast: at === words.length - 1, isCommon: isPadding(word) }),
-  }));
-  const phrases = findPhrases(readings);
-  const { categories, isConfident } = rankCategories(readings, phrases);
-  const phraseWords = new Set(phrases.flatMap((phrase) => phrase.words));
-
-  // Not every music teacher teaches piano, so a speciality must be in the professional's own texts.
-  const isSpeciality = ({ meanings }) =>
-    meanings.length === 1 &&
-    strongestSenses(meanings[0]).get(categories[0])?.kind === 'specialities';
-  const describesJob = (reading) =>
-    isConfident &&
-    !isSpeciality(reading) &&
-    (reading.meanings.length > 0 || reading.forms.some((form) => phraseWords.has(form)));
-
-  const telling = readings.filter(
-    ({ word }) => !isPadding(word) && !(isConfident && troubleWords.has(word)),
+export function readQuery(text, { isOrdinary = noWordList, ignore = [] } = {}) {
+  const found = readTrades(text, isOrdinary);
+  const { sources, tokens, categories, language } = found;
+  const understood = new Set(
+    tokens.filter(({ senses, isGuess }) => senses.length > 0 && !isGuess).map(({ word }) => word),
   );
-  // All that is left of "bad back" is "back", which texts about any trade hold ("came back").
-  const isPhraseRemnant = (reading) =>
-    telling.length === 1 && describesJob(reading) && !rankCategories([reading], []).isConfident;
-  // Neither is "car" the start of "careful", nor "back pain" that of "back painting".
-  const isWhole = (reading) =>
-    describesJob(reading) && (reading.word.length <= SHORT_WORD || phraseWords.has(reading.word));
-  const terms = new Map(
-    (telling.length > 0 ? telling : readings).map((reading) => [
-      reading.word,
-      {
-        words: [reading.word],
-        categories: describesJob(reading) ? categories : [],
-        ...(isWhole(reading) && { isWhole: true }),
-        ...(isPhraseRemnant(reading) && { isVague: true }),
-      },
-    ]),
-  );
-  return { terms: [...terms.values()].slice(0, MAX_TERMS), categories };
+  const mayBeTypo = (word) => !understood.has(word) && !isOrdinary(word, language);
+  if (categories.length === 0) return textReadings(sources, mayBeTypo);
+
+  const everyone = all([]);
+  const readings = ignore.includes('trade')
+    ? [...narrowedReadings(found, isOrdinary, everyone, []), reading(everyone)]
+    : tradeReadings(found, isOrdinary);
+  return ignore.includes('words') ? [{ ...readings.at(-1), relaxed: false }] : readings;
 }

@@ -54,7 +54,7 @@ test('the next start migrates it, with its feed, search, chats and files whole',
     const { categories } = await owner.get(`/feed/overview?mode=${mode}`);
     assert.deepEqual(categories, { electrical: 1, plumbing: 1 });
   }
-  assert.deepEqual(await scores('mode=circle&q=boiler'), [pat]);
+  assert.deepEqual(await scores('mode=circle&q=sunday'), [pat]);
   assert.equal((await owner.get('/saved')).items[0].note, 'Confidential note');
 
   const [conversation] = (await owner.get('/conversations')).items;

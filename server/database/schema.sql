@@ -197,7 +197,6 @@ CREATE TABLE professionals (
   cell integer generated always as (((((floor(lat))::integer + 90) * 360) + (((floor(lng))::integer + 180) % 360))) stored,
   listed boolean not null default false,
   live_count integer not null default 0,
-  name_words tsvector not null default ''::tsvector,
   words text not null default ''::text,
   author_homes integer[] not null default '{}'::integer[],
   author_squares bit(1024) not null default '0'::bit(1024),
@@ -221,7 +220,6 @@ CREATE TABLE professionals (
 ) WITH (autovacuum_vacuum_scale_factor=0.01);
 CREATE INDEX listed_by_id ON professionals USING btree (id) INCLUDE (user_id, radius_km, x, y, z, live_count, category, other_categories, author_squares) WHERE listed;
 CREATE INDEX most_recommended ON professionals USING btree (live_count DESC) INCLUDE (id) WHERE listed;
-CREATE INDEX professionals_by_name ON professionals USING gin (name_words) WHERE listed;
 CREATE INDEX professionals_by_popularity ON professionals USING btree (cell, live_count DESC) INCLUDE (id, user_id, radius_km, x, y, z, nearest_home, nearest_author_id, category, other_categories, author_squares) WHERE listed AND live_count > 0;
 CREATE TRIGGER copy_owner BEFORE INSERT OR UPDATE OF published ON professionals FOR EACH ROW EXECUTE FUNCTION copy_owner();
 CREATE TRIGGER follow_professional AFTER UPDATE OF lat, lng ON professionals FOR EACH ROW WHEN (old.lat IS DISTINCT FROM new.lat OR old.lng IS DISTINCT FROM new.lng) EXECUTE FUNCTION follow_professional();
@@ -282,8 +280,9 @@ CREATE INDEX recommendations_by_professional ON recommendations USING btree (pro
 CREATE INDEX recommendations_pending ON recommendations USING btree (created_at) WHERE state = 'pending'::text;
 CREATE UNIQUE INDEX one_active_recommendation ON recommendations USING btree (author_id, professional_id) WHERE state = ANY (ARRAY['pending'::text, 'verified'::text]);
 CREATE TRIGGER copy_author BEFORE INSERT OR UPDATE OF state ON recommendations FOR EACH ROW EXECUTE FUNCTION copy_author();
-CREATE TRIGGER count_live AFTER INSERT OR DELETE OR UPDATE ON recommendations FOR EACH ROW EXECUTE FUNCTION count_live();
+CREATE TRIGGER count_live AFTER INSERT OR DELETE ON recommendations FOR EACH ROW EXECUTE FUNCTION count_live();
 CREATE TRIGGER index_recommendation AFTER INSERT OR DELETE OR UPDATE ON recommendations FOR EACH ROW EXECUTE FUNCTION index_recommendation();
+CREATE TRIGGER recount_live AFTER UPDATE ON recommendations FOR EACH ROW WHEN (old.words = new.words OR old.live IS DISTINCT FROM new.live OR old.home IS DISTINCT FROM new.home) EXECUTE FUNCTION count_live();
 
 CREATE TABLE referral_bars (
   key text not null,
@@ -452,6 +451,15 @@ CREATE INDEX users_by_photo ON users USING btree (photo_id) WHERE photo_id IS NO
 CREATE INDEX users_deleting ON users USING btree (deletion_requested_at) WHERE status = 'deleting'::text;
 CREATE TRIGGER refresh_copies AFTER UPDATE ON users FOR EACH ROW WHEN (old.status IS DISTINCT FROM new.status OR old.home_lat IS DISTINCT FROM new.home_lat OR old.home_lng IS DISTINCT FROM new.home_lng) EXECUTE FUNCTION refresh_copies();
 CREATE TRIGGER refresh_referrals AFTER UPDATE ON users FOR EACH ROW WHEN (old.status <> new.status) EXECUTE FUNCTION refresh_referrals();
+
+CREATE TABLE word_index (
+  only_row boolean not null default true,
+  version text not null,
+  tables_left text[] not null,
+  after_id uuid,
+  PRIMARY KEY (only_row),
+  CHECK (only_row)
+);
 
 CREATE VIEW barred AS
  SELECT blocks.blocker_id AS user_id,

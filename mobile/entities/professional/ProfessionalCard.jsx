@@ -24,10 +24,10 @@ function ScoreButton({ professional, onPress }) {
 }
 
 /**
- * A professional in a list. `children` take the place of the friend's words, and `onExplain` adds
- * the score. The buttons lie outside the main one, because controls must not nest.
+ * A professional in a list. `children` follow the friend's words, which `markedWords` may set out,
+ * and `onExplain` adds the score. The buttons lie outside the main one: controls must not nest.
  */
-export function ProfessionalCard({ professional, onOpen, onExplain, children }) {
+export function ProfessionalCard({ professional, onOpen, onExplain, markedWords, children }) {
   const openProfile = useOpenProfile();
   const { excerpt, recommenders } = professional;
   // The trust line names the first friend already.
@@ -42,7 +42,8 @@ export function ProfessionalCard({ professional, onOpen, onExplain, children }) 
     <Card padded={false} testID="professional-card">
       <Tappable onPress={open} className="gap-2.5 p-3 pb-1">
         <ProfessionalSummary professional={professional} />
-        {children ?? (excerpt && <Excerpt caption={quoted}>{excerpt.text}</Excerpt>)}
+        {excerpt && <Excerpt caption={quoted}>{markedWords ?? excerpt.text}</Excerpt>}
+        {children}
       </Tappable>
       <View className={`flex-row items-center pb-1.5 pl-3 ${onExplain ? 'pr-1' : 'pr-3'}`}>
         <TrustLine

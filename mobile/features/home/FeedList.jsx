@@ -10,7 +10,7 @@ import { RankSheet } from '#mobile/features/profile/RankSheet';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { EmptyFeed } from './EmptyFeed';
 import { FeedControls } from './FeedControls';
-import { needsShowing, SearchMatch } from './SearchMatch';
+import { isInExcerpt, MarkedText, SearchMatch } from './SearchMatch';
 import { useListInUse } from './useListInUse';
 import { useSteadyRows } from './useSteadyRows';
 
@@ -72,10 +72,13 @@ export function FeedList({ choices, feed, overview, onOpen, SavedMatches }) {
         keyboardDismissMode={keyboardDismissMode}
         renderItem={({ item }) => (
           <View className={feed.isPlaceholderData ? 'opacity-60' : 'opacity-100'}>
-            <ProfessionalCard professional={item} onOpen={onOpen} onExplain={setExplained}>
-              {filters.q && needsShowing(item.match) ? (
-                <SearchMatch match={item.match} query={filters.q} />
-              ) : null}
+            <ProfessionalCard
+              professional={item}
+              onOpen={onOpen}
+              onExplain={setExplained}
+              markedWords={isInExcerpt(item) ? <MarkedText match={item.match} /> : null}
+            >
+              <SearchMatch professional={item} />
             </ProfessionalCard>
           </View>
         )}

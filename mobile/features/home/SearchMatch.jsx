@@ -1,34 +1,44 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '#mobile/components';
-import { Excerpt } from '#mobile/entities/professional/Excerpt';
-import { markMatches } from './mark-matches';
 
-function Marked({ text, query }) {
-  return markMatches(text, query).map((part, position) =>
-    part.isMatch ? (
-      <Text key={position} variant="label" tone="brand">
-        {part.text}
-      </Text>
-    ) : (
-      part.text
-    ),
-  );
+// A match has two lines, so a late one needs the text before it cut short.
+const LETTERS_BEFORE = 30;
+
+const icons = {
+  service: 'pricetag-outline',
+  bio: 'person-outline',
+  recommendation: 'chatbubble-ellipses-outline',
+};
+
+/** A match's text from shortly before its first mark, with the marked words picked out. */
+export function MarkedText({ match: { text, marks = [] } }) {
+  const firstAt = marks[0]?.[0] ?? 0;
+  const from = firstAt > LETTERS_BEFORE ? text.lastIndexOf(' ', firstAt - LETTERS_BEFORE) + 1 : 0;
+  const marked = marks.flatMap(([start, end], at) => [
+    text.slice(marks[at - 1]?.[1] ?? from, start),
+    <Text key={start} variant="label" tone="brand">
+      {text.slice(start, end)}
+    </Text>,
+  ]);
+  return [from > 0 && '…', ...marked, text.slice(marks.at(-1)?.[1] ?? 0)];
 }
 
-/** A name or category is on the card already, so only the other sources need showing. */
-export const needsShowing = (match) => ['service', 'bio', 'recommendation'].includes(match?.source);
+/** Whether the search found its words in the friend's words that the card quotes anyway. */
+export const isInExcerpt = ({ match, excerpt }) =>
+  match?.source === 'recommendation' && match.text === excerpt?.text;
 
-/** Where on a professional's profile the search found its words. */
-export function SearchMatch({ match: { source, text, authorName }, query }) {
+/** Where the search found its words. A name or category is on the card already. */
+export function SearchMatch({ professional }) {
   const { t } = useTranslation('home');
-  const marked = <Marked text={text} query={query} />;
-  if (source === 'recommendation') return <Excerpt caption={authorName}>{marked}</Excerpt>;
+  const { match } = professional;
+  if (!icons[match?.source] || isInExcerpt(professional)) return null;
   return (
     <View className="flex-row items-center gap-2 rounded-control bg-fill px-3 py-2">
-      <Icon name={source === 'service' ? 'pricetag-outline' : 'person-outline'} size={16} />
+      <Icon name={icons[match.source]} size={16} />
       <Text variant="secondary" tone="body" numberOfLines={2} className="flex-1">
-        {t(`search.source.${source}`)} {marked}
+        {match.authorName ? `${match.authorName}:` : t(`search.source.${match.source}`)}{' '}
+        <MarkedText match={match} />
       </Text>
     </View>
   );

@@ -1,49 +1,41 @@
-import { categoryById, categoryIds } from '#rules/categories.js';
-import { foldedWords, oneEditAway, SHORTEST_WITH_TYPO } from '#rules/fold.js';
-import { parseQuery } from '#rules/search/query.js';
+import { categoryIds } from '#rules/categories.js';
+import { searchAmong, searchEntry } from '#rules/search/among.js';
+import { splitWords } from '#rules/search/words.js';
 
-// Folding costs far more than matching, so each row is folded once.
-const foldedRows = new WeakMap();
+// Reading a row's words costs far more than matching them, so each row is read once.
+const entries = new WeakMap();
 
-function wordsOf(row) {
-  if (!foldedRows.has(row)) {
-    const { displayName, category, services = [] } = row.professional ?? {};
-    const categoryNames = Object.values(categoryById[category]?.name ?? {});
-    const texts = [displayName, row.note, ...categoryNames, ...services.map(({ name }) => name)];
-    foldedRows.set(row, foldedWords(texts.join(' ')));
+function entryOf(row) {
+  if (!entries.has(row)) {
+    const {
+      displayName,
+      name,
+      category,
+      otherCategories = [],
+      areaLabel,
+      services = [],
+    } = row.professional ?? row.referral ?? {};
+    // The note and the town are how the user knows them, so they count as much as the name.
+    const entry = searchEntry({
+      categories: [category, ...otherCategories],
+      name: [displayName ?? name, row.note, areaLabel].join(' '),
+      services: services.map((service) => service.name),
+    });
+    entries.set(row, entry);
   }
-  return foldedRows.get(row);
+  return entries.get(row);
 }
 
-/** Folds rows ahead of the first keystroke. */
-export const prepareSearch = (rows) => rows.forEach(wordsOf);
+/** Reads rows ahead of the first keystroke. */
+export const prepareSearch = (rows) => rows.forEach(entryOf);
 
-const startsAWord = (typed) => (words) => words.some((word) => word.startsWith(typed));
-
-function allowingTypos(typed) {
-  const spellings = new Set(typed.length < SHORTEST_WITH_TYPO ? [] : oneEditAway(typed));
-  return (words) => words.some((word) => word.startsWith(typed) || spellings.has(word));
-}
-
-function matching(rows, terms, matcherFor) {
-  const tests = terms.map(({ words, categories }) => {
-    const matchers = words.map(matcherFor);
-    return (row) =>
-      categories.includes(row.professional?.category) ||
-      matchers.every((matches) => matches(wordsOf(row)));
-  });
-  return rows.filter((row) => tests.every((test) => test(row)));
-}
-
-/** Rows whose name, services, note or trade match. Typos count only if nothing else does. */
+/** Rows whose trade, name, town, services or note match. Typos count only if nothing else does. */
 export function searchSaved(rows, query) {
   const typed = query.trim();
   if (!typed) return rows;
-  const { terms } = parseQuery(typed);
   // Emoji and punctuation are not words, but notes hold them.
-  if (terms.length === 0) return rows.filter(({ note }) => note.includes(typed));
-  const exact = matching(rows, terms, startsAWord);
-  return exact.length > 0 ? exact : matching(rows, terms, allowingTypos);
+  if (splitWords(typed).length === 0) return rows.filter(({ note }) => note.includes(typed));
+  return searchAmong(rows, typed, entryOf);
 }
 
 const ascending = (a, b) => (a < b ? -1 : Number(a > b));

@@ -9,6 +9,7 @@ const row = (day, note, displayName, category, service, trustScore, distanceKm) 
   professional: displayName && {
     displayName,
     category,
+    areaLabel: category === 'plumbing' ? 'Cork' : 'Dublin',
     services: [{ name: service }],
     trustScore,
     distanceKm,
@@ -16,9 +17,9 @@ const row = (day, note, displayName, category, service, trustScore, distanceKm) 
 });
 
 const rows = [
-  row(1, 'Ask for Søren 👍', 'Jörg Müller', 'heating', 'Annual service', 4, 9),
+  row(1, 'Ask for Søren 👍', 'Jörg Müller', 'heating', 'Heizungswartung', 4, 9),
   row(2, '', 'Ana Łukasik', 'plumbing', 'Drain camera', 4, 2),
-  row(3, '10% off in March', 'Will Best', 'massage', 'Deep tissue', 1, 0),
+  row(3, '10% off in March, and careful', 'Will Best', 'massage', 'Deep tissue', 1, 0),
   row(4, 'Still has our key', null),
 ];
 
@@ -38,6 +39,11 @@ for (const [query, expected] of [
   ['boiler broken', ['Jörg Müller']],
   ['bad back', ['Will Best']],
   ['our key', ['gone']],
+  ['the boiler guy', ['Jörg Müller']],
+  ['plumber in Cork', ['Ana Łukasik']],
+  ['cork', ['Ana Łukasik']],
+  ['wartung', ['Jörg Müller']],
+  ['car', []],
   ['👍', ['Jörg Müller']],
   ['%', ['Will Best']],
   ['\\', []],

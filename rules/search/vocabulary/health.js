@@ -1,84 +1,125 @@
-const physiotherapy = {
+import { de, en } from './choices.js';
+
+const doctor = {
   en: {
-    trade: `physiotherapy, physiotherapist, physio, physical therapy|therapist, osteopath,
-      osteopathy, chiropractor`,
-    clear: `rehab, rehabilitation, injury, injured, sprain, sciatica, whiplash, tendon, tendonitis,
-      tendinitis, ligament, acl, meniscus, arthritis, knee, ankle, hip, elbow, wrist, spine,
-      posture, hamstring, achilles, fasciitis, scoliosis, lumbago, backache, dislocated, fracture,
-      limp, pain, mobility, bad|lower|sore|stiff back, slipped|herniated|bulging disc|disk,
-      frozen shoulder, back|neck|shoulder|joint|heel|foot|leg|arm pain|hurt|ache|injury|problem,
-      threw|pulled back, tennis elbow, pulled|torn|strained muscle|calf|groin,
-      pinched|trapped nerve, pelvic floor,
-      after|post|recover|recovery surgery|operation|stroke|accident|op, rotator cuff, shin splints,
-      carpal tunnel, hip|knee replacement, stiff neck, vertigo, bursitis, sprained,
-      cant bend|walk|lift|straighten, hurt walk|run|bend|stairs|lift|sit, twist ankle|knee,
-      back out|went|killing|spasm, knee|hip stairs`,
-    hints: `back, neck, shoulder, joint, hurt, ache, painful, stiff, muscle, recovery, twist,
-      swollen, heel, leg, nerve, therapy, strain, surgery, numb, headache, migraine`,
+    sure: `fever, flu, antibiotics, tonsillitis, bronchitis, pneumonia, asthma, thyroid, shingles, chickenpox,
+      measles, uti, palpitations, smear, contraception, hrt, covid, blood_pressure, blood_test, sick_note,
+      sore_throat, chest_pain, chest_infection, high_temperature, repeat_prescription, earache, family_doctor,
+      ear|sinus|urine|bladder|throat|kidney infection, mole check|changed|itchy|skin|suspicious|looked|back|arm,
+      stomach|tummy|abdominal|belly|chest|ear ${en.hurts}|cramp|bug, short breath, travel|flu vaccine|vaccination|jab|shot,
+      medical|health check|checkup|certificate|exam, ${en.child} temperature|sick|ill|vomit|rash|cough`,
+    clear: `doctor, cough, rash, prescription, vaccine, vaccination, vaccinate, jab, infection, dizzy, dizziness,
+      nausea, vomit, diarrhoea, diarrhea, migraine, eczema, psoriasis, lump, unwell, medical, referral,
+      diabetes, menopause, hay_fever, breathless, faint, symptom, bloods, prostate, heartburn, wheeze, ent,
+      tonsils, diagnosis, headache, checkup, fatigue, feel sick|ill|tired|exhausted`,
+    hints: `sick, ill, blood, throat, stomach, allergy, cholesterol, clinic, heart, chest, tired, health,
+      medication, temperature, itchy, swollen, patient`,
   },
   de: {
-    trade: `physiotherapie, physiotherapeut, krankengymnastik, krankengymnast, osteopathie,
-      chiropraktiker, manuelle therapie`,
-    clear: `reha, rücken, rückenschmerzen, rückenweh, kreuzschmerzen, bandscheibe,
-      bandscheibenvorfall, hexenschuss, ischias, knie, hüfte, gelenk, sprunggelenk, knöchel,
-      ellbogen, ellenbogen, wirbelsäule, wirbel, verletzung, verletzt, verstaucht, umgeknickt,
-      zerrung, gezerrt, bänderriss, kreuzband, kreuzbandriss, meniskus, sehne, arthrose, tennisarm,
-      fersensporn, skoliose, schleudertrauma, muskelfaserriss, beckenboden, rückbildung,
-      lymphdrainage, schmerzen, verrenkt, schlaganfall, fehlhaltung,
-      rücken|schulter|nacken|kreuz|fuß|bein|hals weh|schmerzen|schmerzt, nach op|operation,
-      eingeklemmter|eingeklemmt nerv, steifer nacken|hals, treppensteigen, bücken, achillessehne,
-      prellung, gebrochen, schwindel, kiefer, lws, hws, rezept, wehtun, tut weh`,
-    hints: `schulter, nacken, kreuz, weh, steif, haltung, muskel, bein, ferse, nerv, therapie,
-      beweglichkeit, operation, blockade, migräne`,
+    sure: `fieber, grippe, erkältung, erkältet, antibiotika, antibiotikum, krankschreibung, krankschreiben,
+      krankgeschrieben, krankmeldung, attest, blutdruck, bluthochdruck, blutbild, blutabnahme, blutwerte,
+      halsschmerzen, ohrenschmerzen, bauchschmerzen, magenschmerzen, brustschmerzen, halsweh, bauchweh, mandelentzündung,
+      mittelohrentzündung, blasenentzündung, bronchitis, schilddrüse, muttermal, leberfleck, hautkrebs,
+      herzrasen, herzstolpern, atemnot, windpocken, gürtelrose, asthma, krebsvorsorge, darmspiegelung, ekg,
+      vorsorgeuntersuchung, gesundheitscheck, grippeimpfung, blut abnehmen, hals|ohr|bauch|magen|brust ${de.hurts}`,
+    clear: `arzt, ärztin, doktor, husten, schnupfen, ausschlag, hautausschlag, impfung, impfen, infekt, rezept,
+      schwindel, schwindelig, übelkeit, durchfall, erbrechen, migräne, kopfschmerzen, neurodermitis, diabetes,
+      wechseljahre, heuschnupfen, krank, überweisung, sodbrennen, ärztlich, prostata, untersuchung`,
+    hints: `blut, hals, magen, allergie, praxis, herz, müde, entzündung, vorsorge, untersuchen, patient, übel`,
   },
 };
 
-const massage = {
+const dentist = {
   en: {
-    trade: `massage, masseur, masseuse, massage therapist`,
-    clear: `tension, tense, knot, relax, relaxation, unwind, spa, pamper, bodywork, deep tissue,
-      bad back, hot stone, back|foot|shoulder rub, trigger point, stressed,
-      sore|tight|tense|aching|tired|knot muscle|shoulder|legs, tight|tense|knot|tension back|neck,
-      stiff shoulder|muscle, destress, prenatal|pregnancy|sports massage, loosen up|muscle`,
-    specialities: `shiatsu, reflexology, aromatherapy, acupressure, ayurveda, reiki, cupping`,
-    hints: `stress, sore, tight, stiff, back, neck, shoulder, muscle, thai, swedish, wellness,
-      ache, tired, headache`,
+    sure: `tooth, teeth, toothache, molar, gums, gum, braces, invisalign, denture, root_canal, orthodontic,
+      overbite, underbite, tartar, veneers, aligners, gingivitis, scale_and_polish, bad_breath,
+      teeth|tooth clean|whiten|straighten|grind|chip|crack|broke|crooked|pull|${en.hurts}|wisdom|checkup,
+      filling|crown fell|fallen|lost|came|loose|out`,
+    clear: `filling, cavity, cavities, implant, crown, plaque, abscess, whitening, retainer, enamel, jaw`,
+    hints: `mouth, smile, bite, chew, bridge`,
   },
   de: {
-    trade: `massage, masseur, massieren, massagepraxis`,
-    clear: `verspannung, verspannt, entspannung, entspannen, durchkneten, muskelkater, verhärtung,
-      triggerpunkt, gestresst, faszien, verspannt|verspannung nacken|rücken|schulter,
-      verspannungen lösen, verwöhnen, stress abbauen, muskeln lockern`,
-    specialities: `akupressur, reflexzonen, schröpfen`,
-    hints: `nacken, schulter, rücken, muskel, verhärtet, wohlfühlen, erholung, abschalten`,
+    sure: `zahn, zahnschmerzen, zahnweh, zahnfleisch, karies, plombe, zahnspange, weisheitszahn, backenzahn,
+      schneidezahn, wurzelbehandlung, zahnreinigung, zahnstein, zahnersatz, gebiss, parodontose, parodontitis,
+      bleaching, mundgeruch, überbiss, knirschschiene, zähneknirschen, inlay,
+      zahn ${de.hurts}|abgebrochen|loch|ziehen|reinigen|aufhellen|schief|putzen|wackelt, füllung|krone rausgefallen|herausgefallen|locker|verloren|raus`,
+    clear: `füllung, krone, implantat, spange, prophylaxe, prothese, knirschen, kiefer, dicke backe`,
+    hints: `mund, kauen, brücke, backe`,
   },
 };
 
-const personalTraining = {
+const midwife = {
   en: {
-    trade: `personal trainer|training, fitness coach|instructor|trainer, pt`,
-    clear: `fitness, trainer, workout, gym, exercise, cardio, hiit, bootcamp, weightlifting,
-      strength, bodybuilding, abs, stamina, endurance, marathon, triathlon, 5k, 10k, kettlebell,
-      overweight, unfit, fitter, slim, deadlift, squat, nutrition,
-      lose|losing|loss|shed|drop weight|pounds|kilos|kg|fat|belly,
-      get|getting|keep|stay fit|stronger|toned|active, in|into shape, build|gain muscle, tone up,
-      work|working out, lift weights, six pack, running coach|plan, belly fat, slimming, toning,
-      weights, baby weight, bulk up, start running|exercising, beer belly, couch 5k`,
-    specialities: `yoga, pilates, boxing, crossfit, calisthenics`,
-    hints: `training, train, coach, weight, muscle, fit, run, jog, diet, sport, core, strong,
-      stretch`,
+    sure: `breastfeed, breast_feeding, antenatal, postnatal, postpartum, hypnobirthing, childbirth, mastitis,
+      lactation, home_birth, water_birth, birth_plan, tongue_tie, giving_birth, give_birth, milk_supply, weeks_pregnant,
+      baby|newborn latch|feed|nursing|milk|due|weigh|colic|bottle, birth prepare|preparation|class|support|partner|after,
+      pregnant|pregnancy care|support|check|first|class|birth`,
+    clear: `pregnant, pregnancy, birth, prenatal, trimester, contractions, maternity, due_date, nipple, expecting,
+      caesarean, c-section, weaning, labour`,
+    hints: `baby, newborn, latch, bump, milk`,
   },
   de: {
-    trade: `personaltrainer, personaltraining, fitnesstrainer, fitnesscoach`,
-    clear: `abnehmen, trainieren, muskelaufbau, krafttraining, kraftsport, ausdauer, kondition,
-      trainingsplan, fitnessstudio, übergewicht, bauchfett, sixpack, lauftraining, halbmarathon,
-      joggen, abspecken, ernährungsberatung, sportlich,
-      gewicht|kilo|pfunde verlieren|runter|reduzieren|loswerden, fit werden|bleiben|machen,
-      in form, muskeln aufbauen, sport machen|anfangen|treiben, bauch weg|beine, bierbauch,
-      schlank, schlanker, muckibude, hantel, liegestütz, zunehmen,
-      fett verbrennen|verlieren|abbauen`,
-    hints: `gewicht, kraft, figur, bauch, ernährung, diät, laufen, bewegung, kilo, straffen`,
+    sure: `stillen, wochenbett, wochenbettbetreuung, geburtsvorbereitung, geburtsvorbereitungskurs, hausgeburt,
+      entbindung, nachsorge, milchstau, rückbildung, rückbildungskurs, wehen, schwangerschaftswoche, ssw,
+      stillprobleme, abstillen, beikost, milcheinschuss, geburtstermin, muttermilch, brustwarze,
+      baby|neugeborenes brust|trinkt|anlegen|nabel|milch, geburt begleiten|vorbereiten|vorbereitung|betreuung|begleitung,
+      schwanger|schwangerschaft betreuung|begleitung|vorsorge|betreuen`,
+    clear: `schwanger, schwangerschaft, geburt, kaiserschnitt, neugeborenes, entbinden`,
+    hints: `baby, säugling, brust`,
   },
 };
 
-export const health = { physiotherapy, massage, 'personal-training': personalTraining };
+const optician = {
+  en: {
+    sure: `glasses, spectacles, eyeglasses, varifocal, bifocal, contact_lens, contact_lenses, eyesight, eye_test,
+      eye_exam, astigmatism, short-sighted, shortsighted, nearsighted, farsighted, long-sighted, hearing_test,
+      hard_of_hearing, earwax, ear_wax, sunglasses, eye|sight|vision|hearing test|check|worse|blurry|blurred|exam|loss|going|strain,
+      read|see small_print|distance|board|signs|menu|blurry, hear cant|cannot|struggle|trouble|hardly|barely`,
+    clear: `lens, lenses, vision, blurry, blurred, squint, deaf, hearing, specs, tinnitus, eye, contacts`,
+    hints: `frames, sight, ear, hear`,
+  },
+  de: {
+    sure: `brille, lesebrille, gleitsichtbrille, sonnenbrille, brillengläser, kontaktlinse, sehtest, sehstärke,
+      kurzsichtig, weitsichtig, dioptrien, hörgerät, hörtest, schwerhörig, sehhilfe, hornhautverkrümmung, gehörschutz,
+      sehe|sieht|sehen unscharf|verschwommen|schlecht|schlechter|ferne|scharf, höre|hört|hören schlecht|schlechter|schwer|kaum,
+      augen messen|testen|prüfen|schlechter|vermessen, kleingedruckte lesen`,
+    clear: `linse, unscharf, verschwommen, gehör, auge, tinnitus, sehkraft, gläser`,
+    hints: `gestell, fassung, ohr`,
+  },
+};
+
+const podiatry = {
+  en: {
+    sure: `ingrown, ingrowing, verruca, verrucae, bunion, callus, calluses, corns, orthotics, insole, athletes_foot,
+      hammer_toe, flat_feet, fallen_arches, cracked_heels, hard_skin, fungal|fungus|thick|yellow|infected nail|toenail,
+      foot|feet|toe|heel|sole|arch ${en.hurts}|wart|corn|diabetic|diabetes|blister|fungus|skin, toenail cut|trim|${en.hurts}`,
+    clear: `toenail, toe, feet, foot, plantar, fasciitis, corn, wart`,
+    hints: `heel, arch, blister`,
+  },
+  de: {
+    sure: `hühnerauge, hornhaut, nagelpilz, fußpilz, eingewachsen, dornwarze, hallux, schrunden, nagelspange,
+      fußnagel|zehennagel|nagel eingewachsen|verdickt|pilz|entzündet, fußnagel|zehennagel schneiden,
+      fuß|zeh|ferse|fußsohle ${de.hurts}|warze|diabetes|diabetiker|diabetisch|rissig|druckstelle`,
+    clear: `fußnagel, zehennagel, zeh, fuß, einlagen, warze, fersensporn, plattfüße, fußsohle`,
+    hints: `ferse, blase`,
+  },
+};
+
+const nutrition = {
+  en: {
+    sure: `meal_plan, meal_planning, eating_plan, fodmap, coeliac, celiac, intolerance, intolerant, ibs, macros,
+      nutritional, eating_habits, what_to_eat, eat|eating|food healthy|healthier|healthily|better|properly|bloated|cholesterol|diabetes|allergy|avoid|fussy|picky|weight|balanced,
+      diet plan|advice|change|diabetes|cholesterol|vegan|weight|balanced|improve|pressure`,
+    clear: `diet, dietary, bloating, bloated, gluten, lactose, calories, cholesterol, supplements, underweight, keto, gut`,
+    hints: `eat, food, protein, sugar, vitamin, weight, vegan, meal`,
+  },
+  de: {
+    sure: `ernährung, ernähren, ernährungsplan, ernährungsumstellung, essensplan, diät, unverträglichkeit,
+      intoleranz, laktoseintoleranz, zöliakie, reizdarm, essgewohnheiten, essverhalten, speiseplan,
+      essen gesund|gesünder|cholesterin|diabetes|abnehmen|blähungen|ausgewogen|darf, ernährung umstellen|abnehmen|diabetes`,
+    clear: `cholesterin, gluten, laktose, fruktose, histamin, kalorien, blähbauch, blähungen, untergewicht, nährstoffe, heißhunger`,
+    hints: `essen, zucker, vitamin, eiweiß, abnehmen, vegan, lebensmittel`,
+  },
+};
+
+export const health = { doctor, dentist, midwife, optician, podiatry, nutrition };

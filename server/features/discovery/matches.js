@@ -1,21 +1,34 @@
 import { sql } from 'kysely';
 import { cardPrice } from '#rules/prices.js';
+import { tradesOfService } from '#rules/search/entry-words.js';
+import { marksIn } from '#rules/search/matcher.js';
+import { mentionsOf, withKnownSpellings } from '#server/core/words.js';
 import { opaque, prepared } from '#server/database/prepared.js';
-import { mentionsOf, textHolds } from '#server/core/words.js';
 
-function matchInProfile(card, needles) {
-  const texts = [
-    { source: 'name', text: card.displayName },
-    ...card.services.map(({ name }) => ({ source: 'service', text: name })),
-    { source: 'bio', text: card.bio },
-  ];
-  const hits = ({ text }) => needles.filter((needle) => textHolds(text, needle)).length;
-  const [best] = texts.sort((a, b) => hits(b) - hits(a));
-  return hits(best) > 0 ? best : null;
+function bestText(texts, needles) {
+  const marked = texts.map((one) => ({ ...one, marks: marksIn(one.text, needles) }));
+  const [best] = marked.sort((a, b) => b.marks.length - a.marks.length);
+  return best?.marks.length > 0 ? best : null;
+}
+
+/** What on a card's own profile answers the search. Null leaves it to the recommendations. */
+function matchInProfile(card, { categories, narrowedBy }, needles) {
+  const services = card.services.map(({ name }) => ({ source: 'service', text: name }));
+  const titles = [{ source: 'name', text: card.displayName }, ...services];
+  const trade = [card.category, ...card.otherCategories].find((id) => categories.includes(id));
+  // That a plumber's bio speaks of taps is no news.
+  if (trade && narrowedBy.length === 0) {
+    return bestText(services, needles) ?? { source: 'category', text: trade };
+  }
+  const isOfTrade = ({ text }) =>
+    tradesOfService(text).some((found) => found.categories.some((id) => categories.includes(id)));
+  const offered = !trade && categories.length > 0 ? services.filter(isOfTrade) : [];
+  if (offered.length > 0) return bestText(offered, needles) ?? { ...offered[0], marks: [] };
+  return bestText([...titles, { source: 'bio', text: card.bio }], needles);
 }
 
 async function matchesInRecommendations({ db }, viewer, ids, needles) {
-  if (ids.length === 0) return new Map();
+  if (ids.length === 0 || needles.length === 0) return new Map();
   const authors = needles.map(
     (found) => sql`
       select author_id, ${viewer.inCircle} as in_circle from ${mentionsOf(found, sql`professional_id = p.id`)}
@@ -33,7 +46,7 @@ async function matchesInRecommendations({ db }, viewer, ids, needles) {
   return new Map(
     rows.map(({ id, text, displayName }) => [
       id,
-      { source: 'recommendation', text, authorName: displayName },
+      { source: 'recommendation', text, authorName: displayName, marks: marksIn(text, needles) },
     ]),
   );
 }
@@ -41,17 +54,9 @@ async function matchesInRecommendations({ db }, viewer, ids, needles) {
 /** Says on each card what the search found there. */
 export async function withMatches(context, viewer, cards, search) {
   if (!search) return cards.map((card) => ({ ...card, match: null }));
-  const needles = search.terms.flatMap((term) => term.needles);
-  const byCategory = ({ category }) =>
-    search.terms.every((term) => term.categories.includes(category))
-      ? { source: 'category', text: category }
-      : null;
-
-  // That a plumber's bio says "plumber" is no news, and would take the place of a friend's words.
+  const { any: needles } = await withKnownSpellings(context, { any: search.sought });
   const matched = cards.map((card) => {
-    const inProfile = matchInProfile(card, needles);
-    const isTelling = inProfile && inProfile.source !== 'bio';
-    const match = isTelling ? inProfile : (byCategory(card) ?? inProfile);
+    const match = matchInProfile(card, search, needles);
     const matchedService = match?.source === 'service' ? match.text : null;
     return { ...card, match, lowestPrice: cardPrice(card.services, matchedService) };
   });

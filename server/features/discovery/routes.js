@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { categoryIds } from '#rules/categories.js';
 import { longitude } from '#rules/input/point.js';
-import { line } from '#rules/input/text.js';
 import { limits } from '#rules/limits.js';
-import { feedModes } from '#rules/trust.js';
+import { feedModes, LOCAL_KM } from '#rules/trust.js';
 import { listOf, page, paging } from '#server/http/paging.js';
 import { id } from '#server/http/shapes.js';
 import { requireOnboarded } from '#server/core/users.js';
@@ -11,9 +10,10 @@ import { cardsFor, pinsFor } from './cards.js';
 import { withMatches } from './matches.js';
 import { overview } from './overview.js';
 import { rank } from './ranking.js';
-import { readSearch } from './search.js';
+import { countLeftOut, readSearch } from './search.js';
+import { placeAndWords, searchFields } from './search-input.js';
 import { boundsText, lookingNear, numeric, optional } from '#server/http/query.js';
-import { cardShape, matchShape, pinShape } from './shapes.js';
+import { cardShape, matchShape, pinShape, searchShape } from './shapes.js';
 import { viewerOf } from '#server/core/viewer.js';
 
 const FARTHEST_KM = 20_016;
@@ -21,7 +21,7 @@ const FARTHEST_KM = 20_016;
 const filterFields = {
   mode: z.enum(feedModes).default('circle'),
   category: optional(z.enum(categoryIds)),
-  q: optional(line({ max: limits.searchText })),
+  ...searchFields,
   radiusKm: z
     .preprocess(
       (text) => (text === 'any' ? '' : text),
@@ -38,10 +38,21 @@ const counts = z.record(z.string(), z.int());
 export default async function discoveryRoutes(app) {
   const { context } = app;
 
-  async function readRequest({ user, query }) {
-    const viewer = viewerOf(user, query);
+  async function readRequest(request) {
+    const { user, query } = request;
+    const { place, words } = await placeAndWords(request);
+    const viewer = viewerOf(user, place ?? query);
     if (!viewer.point) requireOnboarded(user);
-    return { viewer, filters: { ...query, search: await readSearch(context, viewer, query.q) } };
+    const search = await readSearch(context, viewer, words, query.ignore);
+    const radiusKm = query.radiusKm ?? (place ? LOCAL_KM : undefined);
+    return { viewer, place, filters: { ...query, radiusKm, search } };
+  }
+
+  async function describeSearch({ viewer, place, filters }) {
+    if (!filters.q) return null;
+    const { categories = [], narrowedBy = [], relaxed = false } = filters.search ?? {};
+    const more = filters.cursor ? null : await countLeftOut(context, viewer, filters);
+    return { categories, narrowedBy, more, place, relaxed };
   }
 
   app.get(
@@ -52,13 +63,14 @@ export default async function discoveryRoutes(app) {
         querystring: lookingNear({ ...filterFields, ...paging(count, z.int(), id, count) }),
         response: {
           200: listOf(cardShape.extend({ match: matchShape.nullable() })).extend({
-            search: z.object({ categories: z.array(z.string()), relaxed: z.boolean() }).nullable(),
+            search: searchShape.nullable(),
           }),
         },
       },
     },
     async (request) => {
-      const { viewer, filters } = await readRequest(request);
+      const read = await readRequest(request);
+      const { viewer, filters } = read;
       const { limit, cursor, search } = filters;
       const [trustScore, distanceMm, lastId, seen = 0] = cursor ?? [];
       const after = cursor && { trustScore, distanceMm, id: lastId, seen };
@@ -73,7 +85,7 @@ export default async function discoveryRoutes(app) {
       return {
         items: await withMatches(context, viewer, cards, search),
         nextCursor,
-        search: search ?? null,
+        search: await describeSearch(read),
       };
     },
   );

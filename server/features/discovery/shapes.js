@@ -35,4 +35,16 @@ export const matchShape = z.object({
   source: z.enum(['name', 'category', 'service', 'bio', 'recommendation']),
   text: z.string(),
   authorName: z.string().optional(),
+  marks: z
+    .array(z.array(z.int()))
+    .optional()
+    .describe('The start and end of each word found in the text, in UTF-16 units'),
+});
+
+export const searchShape = z.object({
+  categories: z.array(z.string()).describe('The trades that it lists, best first'),
+  narrowedBy: z.array(z.string()).describe('Words that leave out some of the trade'),
+  more: z.int().nullable().describe('How many those leave out. Null after the first page.'),
+  place: z.object({ label: z.string(), lat: z.number(), lng: z.number() }).nullable(),
+  relaxed: z.boolean().describe('Nobody had the words, so the whole trade is listed'),
 });

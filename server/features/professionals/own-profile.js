@@ -1,15 +1,10 @@
 import { professionalInput } from '#rules/input/professional.js';
 import { toMinorUnits } from '#rules/money.js';
-import { nameWords, storedWords } from '#server/core/words.js';
+import { profileWords } from '#server/core/words.js';
 import { profileRecord, refuse, withOwner } from '#server/core/professionals.js';
 import { invalidInput } from '#server/http/errors.js';
 import { requireUnchanged } from '#server/http/unchanged.js';
 import { newSlug } from './slug.js';
-
-const searchColumns = ({ displayName }, { bio, services }) => ({
-  nameWords: nameWords(displayName).join(' '),
-  words: storedWords(displayName, bio, ...services.map(({ name }) => name)),
-});
 
 const findOwn = (db, user) => withOwner(db).where('p.userId', '=', user.id).executeTakeFirst();
 
@@ -27,7 +22,7 @@ export async function saveProfile(context, user, input) {
   }));
   const columns = {
     ...input,
-    ...searchColumns(user, input),
+    words: profileWords({ ...input, displayName: user.displayName }),
     services: JSON.stringify(services),
     socialLinks: JSON.stringify(input.socialLinks),
   };
@@ -63,7 +58,7 @@ export async function reindexProfile({ db }, user) {
   if (row)
     await db
       .updateTable('professionals')
-      .set(searchColumns(user, row))
+      .set({ words: profileWords({ ...row, displayName: user.displayName }) })
       .where('id', '=', row.id)
       .execute();
 }

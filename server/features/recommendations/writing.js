@@ -4,7 +4,7 @@ import { refuse as refuseGenerally } from '#server/http/errors.js';
 import { defineRefusals } from '#server/http/refusals.js';
 import { lockUser, requireOnboarded } from '#server/core/users.js';
 import { viewerOf } from '#server/core/viewer.js';
-import { storedWords } from '#server/core/words.js';
+import { recommendationWords } from '#server/core/words.js';
 import { requireProfessional } from '#server/core/professionals.js';
 import { announceFeedChange } from '#server/core/announce.js';
 import { isActive, ownRecommendation } from './lists.js';
@@ -65,7 +65,7 @@ export const recommend = (outer, author, { professionalId, serviceName, text, hi
         text,
         hired,
         state: 'pending',
-        words: storedWords(text),
+        words: recommendationWords({ text }),
         createdAt: clock.now(),
         ...judgement,
       })

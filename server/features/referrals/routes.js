@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { categoryIds } from '#rules/categories.js';
 import { referralChanges } from '#rules/input/referral.js';
-import { line } from '#rules/input/text.js';
-import { limits } from '#rules/limits.js';
 import { cursorTime, listOf, page, paging, rowsFor } from '#server/http/paging.js';
 import { optional } from '#server/http/query.js';
 import { done, id, idParams } from '#server/http/shapes.js';
+import { searchFields } from '#server/features/discovery/search-input.js';
 import { circleReferrals, countByCategory } from './circle.js';
 import { ownReferrals, requireOwnReferral } from './own.js';
 import { referralFilter } from './search.js';
@@ -13,7 +12,6 @@ import { circleReferralShape, referralShape } from './shapes.js';
 import { removeReferral, saveReferral } from './writing.js';
 
 const one = { params: idParams, response: { 200: referralShape } };
-const q = optional(line({ max: limits.searchText }));
 const contactKey = z.string().regex(/^-?\d{1,18}$/);
 
 export default async function referralRoutes(app) {
@@ -86,15 +84,17 @@ export default async function referralRoutes(app) {
         summary: "Your circle's referrals, one for each number: more friends first, then newer",
         querystring: z.object({
           category: optional(z.enum(categoryIds)),
-          q,
+          ...searchFields,
           friendId: optional(id),
           ...paging(z.int32(), cursorTime, contactKey),
         }),
         response: { 200: listOf(circleReferralShape) },
       },
     },
-    async ({ user, query }) => {
-      const rows = await circleReferrals(context, user, referralFilter(query), rowsFor(query));
+    async (request) => {
+      const { user, query } = request;
+      const matches = await referralFilter(context, request);
+      const rows = await circleReferrals(context, user, matches, rowsFor(query));
       return page(rows, query.limit, (last) => [last.circleCount, last.sharedAt, last.contactKey]);
     },
   );
@@ -104,12 +104,16 @@ export default async function referralRoutes(app) {
     {
       schema: {
         summary: "How many of your circle's referrals each category would list",
-        querystring: z.object({ q }),
+        querystring: z.object(searchFields),
         response: { 200: z.object({ categories: z.record(z.string(), z.int()) }) },
       },
     },
-    async ({ user, query }) => ({
-      categories: await countByCategory(context, user, referralFilter(query)),
+    async (request) => ({
+      categories: await countByCategory(
+        context,
+        request.user,
+        await referralFilter(context, request),
+      ),
     }),
   );
 }

@@ -6,7 +6,7 @@ import { inTransaction } from '#server/database/transaction.js';
 import { invalidInput } from '#server/http/errors.js';
 import { identifierHash, keyedHash } from '#server/core/hashes.js';
 import { lockUser } from '#server/core/users.js';
-import { storedWords } from '#server/core/words.js';
+import { referralWords } from '#server/core/words.js';
 import { savedTime } from '#server/features/saved/saved.js';
 import { announceReferral } from './announce.js';
 import { whoBarred } from './bars.js';
@@ -50,7 +50,7 @@ async function changedColumns(context, author, id, before, changes) {
     phoneHashes: (phone ? spellingsOf(parsed) : []).map((value) =>
       identifierHash(context, { value }),
     ),
-    words: storedWords(name, text),
+    words: referralWords({ name, text }),
     barredBy: await whoBarred(context, identity),
   };
   const referral = { ...identity, ...columns, shared, isUnshared: changes.shared === false };

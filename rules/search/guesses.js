@@ -1,0 +1,77 @@
+import { oneEditAway } from '../fold.js';
+import { isPadding, noWordList, troubleWords } from './common-words.js';
+import { languages, lexicon, sensesOf } from './lexicon.js';
+import { tokenOf } from './tokens.js';
+
+// What a word that the vocabulary lacks may have been meant as.
+
+const SHORTEST = { start: 3, typo: 5, plainTypo: 7, word: 3 };
+const LONGEST_TYPO = 30;
+const ending = /(s|e[nrd]?|in|ing)$/;
+
+const isOneLetterChanged = (a, b) =>
+  a.length === b.length && [...a].filter((letter, at) => letter !== b[at]).length === 1;
+
+const heaviest = (entries, language) => {
+  const weightOf = (entry) => Math.max(...sensesOf(entry, language).map(({ weight }) => weight));
+  return entries
+    .filter((entry) => weightOf(entry) > 0)
+    .sort((a, b) => weightOf(b) - weightOf(a))[0];
+};
+
+// Slips rarely hit the first letter, and allowing them there turns "Peter" into "meter".
+function correction(word, language) {
+  const slipsOf = (typed) =>
+    oneEditAway(typed).filter(
+      (spelling) =>
+        spelling[0] === typed[0] &&
+        (typed.length > SHORTEST.word || spelling.length > typed.length),
+    );
+  const mayBeInflected = word.length > SHORTEST.plainTypo && ending.test(word);
+  return (
+    heaviest(slipsOf(word), language) ??
+    (mayBeInflected ? heaviest(slipsOf(word.replace(ending, '')), language) : undefined)
+  );
+}
+
+/** The senses of every trade's name that starts so. */
+const completions = (start) =>
+  languages
+    .flatMap((language) => [...lexicon().senses[language]])
+    .filter(([entry]) => entry.startsWith(start) && !entry.includes('_'))
+    .flatMap(([, senses]) => [...senses.values()])
+    .filter(({ isName }) => isName);
+
+/**
+ * The tokens, with a typo put right and a last word that is still being typed completed. A word
+ * that is understood or ordinary is never respelled, nor a short one once the trade `isKnown`.
+ */
+export function withGuesses(tokens, { language, isOrdinary, isKnown }) {
+  const telling = tokens.filter(({ word }) => !isPadding(word));
+  const hasTrouble = telling.some(({ word }) => troubleWords.has(word));
+  const shortest = isKnown ? SHORTEST.plainTypo : hasTrouble ? SHORTEST.word : SHORTEST.typo;
+
+  return tokens.map((token) => {
+    const word = token.compound ?? token.word;
+    const isUnderstood = token.compound
+      ? !token.isGuess
+      : token.senses.length > 0 || lexicon().spelled.has(word);
+    if (isUnderstood || isPadding(word) || troubleWords.has(word)) return token;
+
+    // Short words are so often words of the other language that only the text's own counts.
+    const mayBeTypo = !isOrdinary(word, word.length < SHORTEST.typo ? language : null);
+    if (!isKnown && token === tokens.at(-1) && (mayBeTypo || telling.length === 1)) {
+      const senses = word.length >= SHORTEST.start ? completions(word) : [];
+      if (senses.length > 0) return { ...token, senses, isGuess: true };
+    }
+    const meant =
+      mayBeTypo &&
+      word.length >= shortest &&
+      word.length <= LONGEST_TYPO &&
+      correction(word, language);
+    // One other letter often makes another word, such as "message" of "massage".
+    const isRisky =
+      meant && isOrdinary === noWordList && !hasTrouble && isOneLetterChanged(word, meant);
+    return meant && !isRisky ? { ...tokenOf(meant, token.source, language), isGuess: true } : token;
+  });
+}
