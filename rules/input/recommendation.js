@@ -4,8 +4,12 @@ import { serviceName } from './professional.js';
 import { text } from './text.js';
 
 export const recommendationInput = z.object({
+  // Made by the author, so that a retry after a lost answer posts no second one.
+  id: z.guid().toLowerCase().optional(),
   professionalId: z.guid().toLowerCase(),
   serviceName,
   text: text(limits.recommendationText),
   hired: z.boolean(),
 });
+
+export const textCheckInput = recommendationInput.pick({ professionalId: true, text: true });

@@ -1,9 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Button, Card, Text } from '#mobile/components';
-import { PhoneSheet } from '#mobile/features/settings/PhoneSheet';
-import { useCanVerifyPhone } from '#mobile/hooks/useConfig';
 import { confirm } from '#mobile/platform/dialog';
 import { toast, toastError } from '#mobile/platform/toast';
 import { PendingReasons } from './PendingReasons';
@@ -16,23 +13,6 @@ const states = {
   rejected: { tone: 'danger', icon: 'close-circle', isActive: false },
   withdrawn: { tone: 'secondary', icon: 'arrow-undo', isActive: false },
 };
-
-function VerifyPhone() {
-  const { t } = useTranslation('recommendations');
-  const [verifying, setVerifying] = useState(false);
-  if (!useCanVerifyPhone()) return null;
-  return (
-    <>
-      <Button
-        small
-        icon="call"
-        title={t('waiting.verifyPhone')}
-        onPress={() => setVerifying(true)}
-      />
-      {verifying && <PhoneSheet onClose={() => setVerifying(false)} />}
-    </>
-  );
-}
 
 /** The viewer's own recommendation, with its state. `heading` replaces "Your recommendation". */
 export function OwnRecommendation({ recommendation, heading, onReplace }) {
@@ -62,7 +42,6 @@ export function OwnRecommendation({ recommendation, heading, onReplace }) {
       </View>
       <RecommendationText recommendation={recommendation} />
       {state === 'pending' && <PendingReasons recommendation={recommendation} />}
-      {recommendation.waitingFor?.includes('account') && <VerifyPhone />}
       {state === 'rejected' && <Text variant="secondary">{t(outcome)}</Text>}
       {isActive && (
         <View className="flex-row flex-wrap gap-2">

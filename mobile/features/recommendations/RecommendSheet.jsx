@@ -9,10 +9,12 @@ import { spamReason } from '#rules/spam.js';
 import { Button, Chip, Notice, Sheet, SwitchRow, Text } from '#mobile/components';
 import { FieldError, FormError, FormField } from '#mobile/components/TextField';
 import { useZodForm } from '#mobile/hooks/useZodForm';
+import { confirm } from '#mobile/platform/dialog';
 import { haptics } from '#mobile/platform/haptics';
+import { i18n } from '#mobile/platform/i18n';
 import { toast } from '#mobile/platform/toast';
 import { PendingReasons } from './PendingReasons';
-import { useRecommend } from './queries';
+import { checkText, useRecommend } from './queries';
 
 // The API also takes a chat as evidence; the sheet insists on the confirmation.
 const confirmedInput = recommendationInput.extend({
@@ -68,6 +70,43 @@ function SpamWarning({ control }) {
   ) : null;
 }
 
+/** Only the server knows every reason to hold a text, so it is asked before anything is replaced. */
+async function confirmIfHeld(values, earlier) {
+  const reason = await checkText(values);
+  if (!reason) return true;
+  const t = i18n.getFixedT(null, 'recommendations');
+  const cost = earlier?.state === 'verified' && t('held.replaces');
+  return confirm({
+    title: t('held.title'),
+    message: [t(`waiting.text.${reason}`), cost].filter(Boolean).join(' '),
+    confirmLabel: t('held.post'),
+    cancelLabel: t('held.edit'),
+    destructive: Boolean(cost),
+  });
+}
+
+/** After posting one that has to wait. Its wait may end while this is open. */
+function WaitingSheet({ recommendation, onClose }) {
+  const { t } = useTranslation('recommendations');
+  const isPending = recommendation.state === 'pending';
+  return (
+    <Sheet
+      title={t(isPending ? 'sheet.pendingTitle' : `state.${recommendation.state}`)}
+      onClose={onClose}
+      footer={
+        <Button
+          variant={isPending ? 'grey' : 'filled'}
+          title={t('common:done')}
+          onPress={onClose}
+        />
+      }
+    >
+      {isPending && <PendingReasons recommendation={recommendation} />}
+      {recommendation.state === 'verified' && <Notice tone="success" text={t('sheet.posted')} />}
+    </Sheet>
+  );
+}
+
 export function RecommendSheet({ profile, onClose }) {
   const { t } = useTranslation('recommendations');
   const recommend = useRecommend();
@@ -84,6 +123,7 @@ export function RecommendSheet({ profile, onClose }) {
   });
 
   const post = submit(async (values) => {
+    if (!(await confirmIfHeld(values, earlier))) return;
     const { state } = await recommend.mutateAsync(values);
     haptics.success();
     if (state !== 'verified') return;
@@ -92,15 +132,9 @@ export function RecommendSheet({ profile, onClose }) {
   });
 
   if (recommend.data?.state === 'pending') {
-    return (
-      <Sheet
-        title={t('sheet.pendingTitle')}
-        onClose={onClose}
-        footer={<Button title={t('common:done')} onPress={onClose} />}
-      >
-        <PendingReasons recommendation={recommend.data} />
-      </Sheet>
-    );
+    const isLoaded = profile.myRecommendation?.id === recommend.data.id;
+    const posted = isLoaded ? profile.myRecommendation : recommend.data;
+    return <WaitingSheet recommendation={posted} onClose={onClose} />;
   }
 
   const footer = (

@@ -1,7 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { isSame } from '#rules/same.js';
 import { refreshTrust } from '#mobile/entities/trust/refresh';
 import { usePagedQuery } from '#mobile/hooks/usePagedQuery';
 import { api } from '#mobile/platform/api';
+import { newId } from '#mobile/platform/ids';
+import { againIfUnanswered } from '#mobile/platform/retry.js';
 
 const recommendationsKey = ['recommendations'];
 
@@ -31,10 +35,24 @@ export const useTrustedBy = (personId) =>
 
 function useTrustMutation(mutationFn) {
   const queryClient = useQueryClient();
-  return useMutation({ mutationFn, onSuccess: () => refreshTrust(queryClient) });
+  return useMutation({
+    mutationFn,
+    ...againIfUnanswered,
+    onSuccess: () => refreshTrust(queryClient),
+  });
 }
 
-export const useRecommend = () =>
-  useTrustMutation((values) => api.post('/recommendations', values));
+/** The same words go out under the same id, so that a second try posts nothing twice. */
+export function useRecommend() {
+  const last = useRef(null);
+  return useTrustMutation((values) => {
+    if (!isSame(last.current?.values, values)) last.current = { values, id: newId() };
+    return api.post('/recommendations', { ...values, id: last.current.id });
+  });
+}
+
+/** Resolves to the reason for which the spam filter would hold a text, or to null. */
+export const checkText = async ({ professionalId, text }) =>
+  (await api.post('/recommendations/check', { professionalId, text })).spamReason;
 
 export const useWithdraw = () => useTrustMutation((id) => api.delete(`/recommendations/${id}`));

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { categoryIds } from '#rules/categories.js';
-import { recommendationInput } from '#rules/input/recommendation.js';
+import { recommendationInput, textCheckInput } from '#rules/input/recommendation.js';
 import { cursorTime, listOf, page, paging, rowsFor } from '#server/http/paging.js';
 import { defineRefusals } from '#server/http/refusals.js';
 import { id, idParams } from '#server/http/shapes.js';
@@ -12,7 +12,7 @@ import { viewerOf } from '#server/core/viewer.js';
 import { requireProfessional } from '#server/core/professionals.js';
 import { ownRecommendations, recommendationsBy, recommendationsFor } from './lists.js';
 import { recommendationShape } from './shapes.js';
-import { recommend, withdraw } from './writing.js';
+import { judgeText, recommend, withdraw } from './writing.js';
 
 const refuse = defineRefusals({
   notInCircle: {
@@ -49,6 +49,21 @@ export default async function recommendationRoutes(app) {
       },
     },
     ({ user, body }) => recommend(context, user, body),
+  );
+
+  app.post(
+    '/recommendations/check',
+    {
+      schema: {
+        summary: 'Why the spam filter would hold this text, if it would. Nothing is posted.',
+        body: textCheckInput,
+        response: { 200: recommendationShape.pick({ spamReason: true }) },
+      },
+    },
+    async ({ user, body }) => {
+      await requireProfessional(context, viewerOf(user), body.professionalId);
+      return judgeText(context, user, body);
+    },
   );
 
   app.delete(

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fold } from '#rules/fold.js';
 import { inTransaction } from '#server/database/transaction.js';
 import { refuse as refuseGenerally } from '#server/http/errors.js';
@@ -16,6 +17,12 @@ const refuse = defineRefusals({
     status: 403,
     en: 'You cannot recommend your own profile.',
     de: 'Du kannst dein eigenes Profil nicht empfehlen.',
+  },
+  idTaken: {
+    status: 409,
+    field: 'id',
+    en: 'Another recommendation already has this id.',
+    de: 'Eine andere Empfehlung hat bereits diese ID.',
   },
   serviceUnknown: {
     status: 400,
@@ -36,9 +43,24 @@ async function withdrawWhere(context, author, match) {
   if (withdrawn.length > 0) await announceFeedChange(context, author.id);
 }
 
+/** What the spam filter makes of a text. The one that it would replace is no twin of it. */
+export async function judgeText(context, author, { professionalId, text }) {
+  const replaced = await context.db
+    .selectFrom('recommendations as r')
+    .select('id')
+    .where((where) => where.and({ authorId: author.id, professionalId }))
+    .where(isActive)
+    .executeTakeFirst();
+  return verification.judgeText(context, author.id, text, {
+    exceptId: replaced?.id,
+    wasTakenDown: await wasTakenDown(context, author.id, professionalId),
+  });
+}
+
 /** Replaces the author's recommendation for this professional, and verifies it if it can. */
-export const recommend = (outer, author, { professionalId, serviceName, text, hired }) =>
+export const recommend = (outer, author, { id = randomUUID(), ...input }) =>
   inTransaction(outer, async (context) => {
+    const { professionalId, serviceName, text, hired } = input;
     const { db, clock } = context;
     requireOnboarded(author);
     const viewer = viewerOf(author);
@@ -52,13 +74,14 @@ export const recommend = (outer, author, { professionalId, serviceName, text, hi
 
     // Two taps at once then replace each other in turn.
     await lockUser(context, author.id);
+    const repeated = await ownRecommendation(context, viewer, id);
+    if (repeated) return repeated;
+    const judgement = await judgeText(context, author, input);
     await withdrawWhere(context, author, { professionalId });
-    const judgement = await verification.judgeText(context, author.id, text, {
-      wasTakenDown: await wasTakenDown(context, author.id, professionalId),
-    });
-    const { id } = await db
+    const inserted = await db
       .insertInto('recommendations')
       .values({
+        id,
         authorId: author.id,
         professionalId,
         serviceName: service,
@@ -69,8 +92,10 @@ export const recommend = (outer, author, { professionalId, serviceName, text, hi
         createdAt: clock.now(),
         ...judgement,
       })
+      .onConflict((conflict) => conflict.column('id').doNothing())
       .returning('id')
       .executeTakeFirst();
+    if (!inserted) throw refuse.idTaken();
     await recheckPending(context, author.id, { justPostedId: id });
     return ownRecommendation(context, viewer, id);
   });
