@@ -51,11 +51,14 @@ async function erase(accountId, { keepOutbox = false } = {}) {
   await eraseFiles(accountId, { keepOutbox }).catch(() => {});
 }
 
+/** The reason may be a deletion: one from another device, or one whose reply was lost. */
 const forceSignOut = (accountId) =>
   inTurn(async () => {
     if (currentAccount()?.id !== accountId) return;
-    await leave({ expired: true });
-    await erase(accountId, { keepOutbox: true });
+    const body = { accessToken: currentAccount().credentials.current().accessToken };
+    const deletion = await send('POST', '/auth/deletion-status', { body }).catch(() => null);
+    await leave({ deletion, expired: !deletion });
+    await erase(accountId, { keepOutbox: !deletion });
   });
 
 async function enter(tokens, user) {

@@ -34,6 +34,7 @@ test('these routes, and no others, are public', () => {
       'GET /media/{id}/thumbnail',
       'GET /p/{*}',
       'GET /recommend/{*}',
+      'POST /auth/deletion-status',
       'POST /auth/refresh',
       'POST /auth/request-code',
       'POST /auth/sign-out',

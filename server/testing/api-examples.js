@@ -74,6 +74,10 @@ const examples = {
   'GET /professionals/{id}/recommendations': profile,
   'GET /people/{id}/trusted': byId('friend'),
   'GET /p/{*}': ({ pro }) => ({ params: { '*': pro.profile.slug } }),
+  'POST /recommendations/check': ({ pro }) => ({
+    body: { professionalId: pro.professionalId, text: 'Came the same day.' },
+  }),
+  'POST /auth/deletion-status': () => ({ body: { accessToken: 'unknown' } }),
   'POST /recommendations': ({ pro }) => ({
     body: {
       professionalId: pro.professionalId,
