@@ -4,25 +4,11 @@ import { test } from 'node:test';
 import { startChat } from '#server/testing/chat.js';
 import { heic, pdf, picture, zip } from '#server/testing/files.js';
 import { eventually, startApp, visit } from './support/app.js';
-import { mark, openChat, type } from './support/chat.js';
+import { attach, choose, mark, openChat, type } from './support/chat.js';
 import { button } from './support/controls.js';
 import { unsentKeys } from './support/device.js';
 
 const { server, open } = await startApp();
-
-async function choose(page, option, name, buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('dialog', { name: 'Attach' }).getByRole('button', { name: option }).click();
-  await (
-    await chooser
-  ).setFiles({ name, buffer, mimeType: name.endsWith('.jpg') ? 'image/jpeg' : '' });
-}
-
-async function attach(page, ...file) {
-  await button(page, 'Attach').click();
-  await choose(page, ...file);
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
-}
 
 test('Acceptance check 8: Oversized upload', async () => {
   const { seeker, pro, conversation } = await startChat(server);

@@ -45,7 +45,7 @@ const otherFigures = [
   /^[1-9]\d{0,2}(?:[. ]\d{3})+[. ]000$/,
 ];
 
-function hasPhoneNumber(text) {
+export function hasPhoneNumber(text) {
   const rest = [date, spacedDate, timeOrPrice, yearList].reduce(
     (left, figure) => left.replace(figure, '|'),
     text,

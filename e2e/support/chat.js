@@ -16,3 +16,17 @@ export async function openChat(open, user, conversation, options) {
   await composer(page).waitFor();
   return page;
 }
+
+export async function choose(page, option, name, buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('dialog', { name: 'Attach' }).getByRole('button', { name: option }).click();
+  await (
+    await chooser
+  ).setFiles({ name, buffer, mimeType: name.endsWith('.jpg') ? 'image/jpeg' : '' });
+}
+
+export async function attach(page, ...file) {
+  await button(page, 'Attach').click();
+  await choose(page, ...file);
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}

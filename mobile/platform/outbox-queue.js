@@ -5,19 +5,18 @@ import { isRefusal, retryDelay } from './retry.js';
 const CRASHES_BEFORE_GIVING_UP = 5;
 
 /**
- * Unsent changes: each is stored first, then sent, one at a time and in the order made.
- * `storage` has `load()`, `write(entry)` and `remove(id)`. `send(entry)` resolves once the server
- * has the entry, and may be called again for it. A refused entry stays, marked, and is skipped.
+ * Unsent changes: each is stored first, then sent. Those of one lane go one at a time and in the
+ * order made, and no lane waits for another. `storage` has `load()`, `write(entry)` and
+ * `remove(id)`. `send(entry)` resolves once the server has the entry, and may be called again for
+ * it. A refused entry stays, with its `refusal`, and is skipped. One that waits for another reason
+ * than being offline has that as its `delay`.
  */
-export async function createOutbox({ storage, send, onRefused }) {
+export async function createOutbox({ storage, send, onRefused, laneOf = () => '' }) {
   const listeners = new Set();
   let entries = (await storage.load()).sort((a, b) => a.order - b.order);
   const storing = pLimit(1);
-  let sending = false;
+  const lanes = new Map();
   let closed = false;
-  let failures = 0;
-  let crashes = 0;
-  let retryTimer;
   const unstored = new Set();
 
   function setEntries(next) {
@@ -27,6 +26,9 @@ export async function createOutbox({ storage, send, onRefused }) {
 
   const drop = (id) => setEntries(entries.filter((entry) => entry.id !== id));
 
+  const mark = (id, marks) =>
+    setEntries(entries.map((entry) => (entry.id === id ? { ...entry, ...marks } : entry)));
+
   const inTurn = (write) => storing(() => closed || write());
 
   async function discard(id) {
@@ -35,41 +37,51 @@ export async function createOutbox({ storage, send, onRefused }) {
   }
 
   async function setRefusal(id, refusal) {
-    setEntries(entries.map((entry) => (entry.id === id ? { ...entry, refusal } : entry)));
+    mark(id, { refusal, delay: undefined });
     const marked = entries.find((entry) => entry.id === id);
     // Should the mark not be stored, the entry is only tried once more after a restart.
     if (marked) await inTurn(() => storage.write(marked)).catch(() => {});
   }
 
   /** Whether the entry is dealt with, so that the next may go. */
-  async function deliver(entry) {
+  async function deliver(entry, lane) {
     try {
       await send(entry);
       await discard(entry.id);
     } catch (error) {
-      if (error.status === 500) crashes += 1;
-      if (closed || (!isRefusal(error) && crashes < CRASHES_BEFORE_GIVING_UP)) return false;
+      if (closed) return false;
+      if (error.status === 500) lane.crashes += 1;
+      const isFinal = isRefusal(error) || error.isFinal || lane.crashes >= CRASHES_BEFORE_GIVING_UP;
+      if (!isFinal) {
+        const delay = error.code && error.code !== 'offline' ? error.message : undefined;
+        if (delay !== entry.delay) mark(entry.id, { delay });
+        return false;
+      }
       const refusal = { code: error.code, message: error.message };
       await setRefusal(entry.id, refusal);
       onRefused?.({ ...entry, refusal });
     }
-    failures = crashes = 0;
+    lane.failures = lane.crashes = 0;
     return true;
   }
 
-  async function flush() {
-    if (sending) return;
-    sending = true;
-    clearTimeout(retryTimer);
+  async function flushLane(name) {
+    if (!lanes.has(name)) lanes.set(name, { sending: false, failures: 0, crashes: 0 });
+    const lane = lanes.get(name);
+    if (lane.sending) return;
+    lane.sending = true;
+    clearTimeout(lane.retryTimer);
     for (;;) {
-      const next = entries.find(({ refusal }) => !refusal);
+      const next = entries.find((entry) => !entry.refusal && laneOf(entry) === name);
       if (closed || !next || unstored.has(next.id)) break;
-      if (await deliver(next)) continue;
-      if (!closed) retryTimer = setTimeout(flush, retryDelay(failures++));
+      if (await deliver(next, lane)) continue;
+      if (!closed) lane.retryTimer = setTimeout(() => flushLane(name), retryDelay(lane.failures++));
       break;
     }
-    sending = false;
+    lane.sending = false;
   }
+
+  const flush = () => Promise.all([...new Set(entries.map(laneOf))].map(flushLane));
 
   /** Resolves once the entry is stored, and rejects if it can't be. */
   async function add({ id, kind, payload }) {
@@ -84,13 +96,13 @@ export async function createOutbox({ storage, send, onRefused }) {
       throw error;
     } finally {
       unstored.delete(id);
-      flush();
+      flushLane(laneOf(entry));
     }
   }
 
   async function close() {
     await inTurn(() => (closed = true));
-    clearTimeout(retryTimer);
+    lanes.forEach(({ retryTimer }) => clearTimeout(retryTimer));
   }
 
   function subscribe(listener) {

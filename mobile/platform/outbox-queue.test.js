@@ -23,7 +23,7 @@ function device(t) {
     self.delivered.push(id);
   }
   self.start = async () => {
-    self.outbox = await createOutbox({ storage, send });
+    self.outbox = await createOutbox({ storage, send, laneOf: ({ id }) => id.slice(1) });
     t.after(self.outbox.close);
     await self.outbox.flush();
   };
@@ -102,4 +102,17 @@ test('closing stops the sending after the entry under way', async (t) => {
   await phone.add('a', 'b');
   assert.deepEqual(phone.delivered, ['a']);
   assert.ok(phone.disk.has('b'));
+});
+
+test('an entry that hangs or keeps failing holds up only its own lane, and says why', async (t) => {
+  const phone = device(t);
+  const answers = { a1: () => new Promise(() => {}), a2: () => Promise.reject(failure(507)) };
+  phone.answer = (id) => answers[id]?.();
+  await phone.start();
+  await phone.add('a1', 'a2', 'a3', 'b1', 'b2', 'b3');
+  assert.deepEqual(phone.delivered, ['a3', 'b3']);
+  assert.deepEqual(
+    phone.outbox.entries().flatMap(({ id, delay }) => (delay ? [id, delay] : [])),
+    ['a2', 'Status 507'],
+  );
 });

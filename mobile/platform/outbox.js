@@ -21,6 +21,7 @@ const deviceStorage = (prefix, entries) => ({
  * `handlers` has one for each kind of entry. Its `send(payload, account)` resolves once the server
  * has the entry, and may be called twice for it. `onRefused(entry, account)` is optional; a refused
  * entry stays until retried or discarded. `upgrade(payload)` reads one that an earlier version stored.
+ * `laneOf(payload)` names a queue of its own; kinds without it share one, and keep their order.
  */
 export async function openOutbox(account, handlers) {
   const prefix = outboxPrefix(account.id);
@@ -30,11 +31,13 @@ export async function openOutbox(account, handlers) {
     ...entry,
     payload: handlers[entry.kind].upgrade?.(entry.payload) ?? entry.payload,
   });
+  const laneOf = ({ kind, payload }) => handlers[kind].laneOf?.(payload) ?? '';
   const outbox = await createOutbox({
+    laneOf,
     storage: deviceStorage(prefix, stored.filter(isKnown).map(upgraded)),
     // Browser tabs share what is stored, so they take turns, and skip what another has sent.
     send: ({ id, kind, payload }) =>
-      inTurnWithOtherTabs(prefix, async () => {
+      inTurnWithOtherTabs(prefix + laneOf({ kind, payload }), async () => {
         if (await isStored(prefix + id)) await handlers[kind].send(payload, account);
       }),
     onRefused: (entry) => handlers[entry.kind].onRefused?.(entry, account),

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon, Tappable, Text } from '#mobile/components';
 import { formatTime } from '#mobile/platform/dates';
 import { DocumentAttachment, PhotoAttachment } from './Attachments';
-import { summaryOf } from './wording';
+import { LinkedText } from './LinkedText';
 
 const marks = {
   pending: 'time-outline',
@@ -30,12 +30,12 @@ export function Stamp({ message, status, tone }) {
   );
 }
 
-export function Bubble({ message, status, onPress }) {
+/** `parts` is its text, from `linkedParts`. */
+export function Bubble({ message, parts, status, onPress }) {
   const own = status !== 'received';
   const tone = own ? 'onBrand' : 'heading';
   const Surface = onPress ? Tappable : View;
   const Attachment = message.kind === 'image' ? PhotoAttachment : DocumentAttachment;
-  const text = message.media ? message.text : summaryOf(message);
   return (
     <Surface
       {...(onPress && { onPress, onLongPress: onPress })}
@@ -43,15 +43,14 @@ export function Bubble({ message, status, onPress }) {
     >
       {message.media && <Attachment message={message} />}
       <View className="gap-0.5 px-2.5 py-1">
-        {text ? (
-          <Text
+        {parts.length > 0 && (
+          <LinkedText
+            parts={parts}
             tone={tone}
             selectable={!onPress}
             className={message.kind === 'erased' ? 'italic' : ''}
-          >
-            {text}
-          </Text>
-        ) : null}
+          />
+        )}
         <Stamp message={message} status={status} tone={own ? 'onBrand' : 'body'} />
       </View>
     </Surface>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
@@ -27,11 +26,11 @@ const inBrowser = (send) =>
     },
   };
 
-function MessageField({ conversationId, suggestion, onAttach }) {
+function MessageField({ conversation, onAttach }) {
   const { t } = useTranslation('chat');
   const account = useAccount();
   const colors = useColors();
-  const [text, setText] = useDraft(conversationId, suggestion);
+  const [text, setText] = useDraft(conversation.id);
   const [focused, setFocused] = useState(false);
   const length = textLength(text);
   const excess = length - limits.message;
@@ -40,9 +39,8 @@ function MessageField({ conversationId, suggestion, onAttach }) {
   async function send() {
     if (!sendable) return;
     setText('');
-    if (suggestion) router.setParams({ draft: undefined });
     try {
-      await queueText(account, conversationId, text.trim());
+      await queueText(account, conversation, text.trim());
     } catch (error) {
       setText(text);
       toastError(error);
@@ -80,13 +78,13 @@ function MessageField({ conversationId, suggestion, onAttach }) {
   );
 }
 
-export function Composer({ conversation, suggestion }) {
+export function Composer({ conversation }) {
   const { t } = useTranslation('chat');
   const account = useAccount();
   const bottom = useBottomInset();
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
-  const { id, closed, role } = conversation;
+  const { closed, role } = conversation;
 
   return (
     <View className="items-center border-t border-line bg-card" style={{ paddingBottom: bottom }}>
@@ -103,15 +101,14 @@ export function Composer({ conversation, suggestion }) {
         {closed ? (
           <Notice icon="lock-closed" text={t(`closed.${closed}`)} />
         ) : (
-          <MessageField
-            conversationId={id}
-            suggestion={suggestion}
-            onAttach={() => setSheet('attach')}
-          />
+          <MessageField conversation={conversation} onAttach={() => setSheet('attach')} />
         )}
       </View>
       {sheet === 'attach' && (
-        <AttachSheet onFile={(file) => queueFile(account, id, file)} onClose={closeSheet} />
+        <AttachSheet
+          onFile={(file) => queueFile(account, conversation, file)}
+          onClose={closeSheet}
+        />
       )}
       {sheet === 'quote' && <QuoteSheet conversation={conversation} onClose={closeSheet} />}
     </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Badge, Card, Icon, Text } from '#mobile/components';
 import { formatDay, formatTime, isSameDay } from '#mobile/platform/dates';
-import { unsentMessage } from './rows';
+import { unsentMessage } from './unsent.js';
 import { nameOf, summaryOf } from './wording';
 
 const stamp = (date) => (isSameDay(date, Date.now()) ? formatTime(date) : formatDay(date));

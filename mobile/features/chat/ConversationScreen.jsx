@@ -1,4 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Bone, ErrorState, Screen, Skeleton } from '#mobile/components';
@@ -7,6 +8,7 @@ import { Composer } from './Composer';
 import { ConversationHeader } from './ConversationHeader';
 import { MessageList } from './MessageList';
 import { useConversation, useTranscript } from './queries';
+import { isUnopened } from './unopened';
 
 const bubbles = (
   <View className="w-full max-w-content flex-1 self-center p-4">
@@ -18,12 +20,19 @@ const bubbles = (
   </View>
 );
 
-function Conversation({ id, suggestion }) {
+function Conversation({ id }) {
   const { t } = useTranslation();
   const details = useConversation(id);
   const transcript = useTranscript(id);
 
-  if (!hasUsableData(details)) {
+  const navigation = useNavigation();
+  const openedId = details.data?.id ?? id;
+  useEffect(() => {
+    if (openedId !== id) navigation.setParams({ id: openedId });
+  }, [navigation, id, openedId]);
+
+  // A stand-in stays through a refusal, so that what was written in it can be read and removed.
+  if (!(isUnopened(id) ? details.data : hasUsableData(details))) {
     return (
       <Screen back title={t('tabs.chats')}>
         {details.error ? <ErrorState error={details.error} onRetry={details.refetch} /> : bubbles}
@@ -39,12 +48,12 @@ function Conversation({ id, suggestion }) {
       <View className="flex-1 border-t border-line bg-conversation">
         {loading ? bubbles : <MessageList conversation={conversation} {...transcript} />}
       </View>
-      <Composer conversation={conversation} suggestion={suggestion} />
+      <Composer conversation={conversation} />
     </Screen>
   );
 }
 
 export function ConversationScreen() {
-  const { id, draft } = useLocalSearchParams();
-  return <Conversation key={id} id={id} suggestion={typeof draft === 'string' ? draft : ''} />;
+  const { id } = useLocalSearchParams();
+  return <Conversation key={id} id={id} />;
 }

@@ -1,11 +1,12 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { layout } from '#rules/tokens.js';
 import { Button, EmptyState, ErrorState, RefetchNotice } from '#mobile/components';
 import { keyboardDismissMode } from '#mobile/constants/scrolling';
 import { useOutboxEntries } from '#mobile/platform/outbox';
-import { hasOlder } from './transcript.js';
+import { emptyTranscript, hasOlder } from './transcript.js';
+import { JumpToLatest } from './JumpToLatest';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
 import { conversationRows } from './rows';
@@ -13,11 +14,11 @@ import { MESSAGE } from './sending';
 import { useReadMark } from './useReadMark';
 import { nameOf } from './wording';
 
-const notLoaded = { messages: [], clockOffset: 0 };
 const keyOf = ({ message }) => message.id;
 
 // New messages leave a reader where they are, unless they are at the end already.
-const holdPosition = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+const NEAR_THE_END = 120;
+const holdPosition = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_THE_END };
 
 const content = {
   flexGrow: 1,
@@ -48,18 +49,23 @@ export function MessageList({ conversation, query, older }) {
   const { t } = useTranslation('chat');
   const list = useRef(null);
   const [selected, setSelected] = useState(null);
-  const transcript = query.data ?? notLoaded;
+  const transcript = query.data ?? emptyTranscript;
   const entries = useOutboxEntries(MESSAGE);
   const rows = useMemo(
     () => conversationRows(conversation, transcript, entries),
     [conversation, transcript, entries],
   );
-  useReadMark(conversation, transcript);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const unreadCount = useReadMark(conversation, transcript, isAtEnd);
+  const showLatest = useCallback(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [],
+  );
 
   const justQueued = rows[0]?.status === 'pending' && rows[0].message.id;
   useEffect(() => {
-    if (justQueued) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [justQueued]);
+    if (justQueued) showLatest();
+  }, [justQueued, showLatest]);
 
   if (query.data && rows.length === 0) {
     const name = nameOf(conversation);
@@ -77,7 +83,7 @@ export function MessageList({ conversation, query, older }) {
   const renderItem = ({ item }) => (
     <MessageRow
       {...item}
-      mayDecide={conversation.role === 'seeker' && !conversation.closed}
+      actingAs={conversation.closed ? null : conversation.role}
       clockOffset={item.message.quote ? transcript.clockOffset : 0}
       onMenu={setSelected}
     />
@@ -93,6 +99,8 @@ export function MessageList({ conversation, query, older }) {
         keyExtractor={keyOf}
         renderItem={renderItem}
         initialNumToRender={20}
+        onScroll={({ nativeEvent }) => setIsAtEnd(nativeEvent.contentOffset.y <= NEAR_THE_END)}
+        scrollEventThrottle={50}
         onEndReached={loadOlder}
         onEndReachedThreshold={0.5}
         ListFooterComponent={<Beginning query={query} older={older} />}
@@ -101,6 +109,7 @@ export function MessageList({ conversation, query, older }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={content}
       />
+      {!isAtEnd && <JumpToLatest unreadCount={unreadCount} onPress={showLatest} />}
       {selected && <MessageMenu message={selected} onClose={() => setSelected(null)} />}
     </View>
   );

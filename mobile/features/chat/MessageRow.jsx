@@ -1,9 +1,11 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { quoteStanding } from '#rules/quotes.js';
 import { Badge, IconButton, Text } from '#mobile/components';
 import { formatDay } from '#mobile/platform/dates';
 import { Bubble } from './Bubble';
+import { linkedParts } from './LinkedText';
 import { QuoteCard, quoteBadges } from './QuoteCard';
 import { UnsentNote } from './UnsentNote';
 import { summaryOf } from './wording';
@@ -26,28 +28,32 @@ function DayPill({ date }) {
 
 function Entry({ message, status, onMenu, ...quoteProps }) {
   const { t } = useTranslation('chat');
+  const text = message.quote?.description ?? (message.media ? message.text : summaryOf(message));
+  const parts = useMemo(() => linkedParts(text), [text]);
   if (message.kind === 'decision') {
     return (
-      <Badge {...quoteBadges[message.quote.state]} className="my-1 max-w-full self-center">
+      <Badge {...quoteBadges[quoteStanding(message.quote)]} className="my-1 max-w-full self-center">
         {summaryOf(message)}
       </Badge>
     );
   }
   const received = status === 'received';
+  const hasControls = Boolean(message.media || message.quote) || parts.some(({ href }) => href);
   const openMenu = () => onMenu(message);
   return (
     <View className={`flex-row items-center ${received ? 'justify-start' : 'justify-end'}`}>
       {message.kind === 'quote' ? (
-        <QuoteCard message={message} status={status} {...quoteProps} />
+        <QuoteCard message={message} parts={parts} status={status} {...quoteProps} />
       ) : (
         <Bubble
           message={message}
+          parts={parts}
           status={status}
-          onPress={received && message.kind === 'text' ? openMenu : null}
+          onPress={received && message.kind === 'text' && !hasControls ? openMenu : null}
         />
       )}
-      {/* Files and quotes hold controls of their own, so their menu sits beside them. */}
-      {received && (message.media || message.quote) ? (
+      {/* Files, quotes and links are controls themselves, so their menu sits beside them. */}
+      {received && hasControls ? (
         <IconButton
           icon="ellipsis-horizontal"
           variant="plain"

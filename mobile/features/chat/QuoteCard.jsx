@@ -1,15 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { quoteState } from '#rules/quotes.js';
+import { quoteStanding } from '#rules/quotes.js';
 import { Badge, Button, Card, IconDisc, Text } from '#mobile/components';
 import { FieldError } from '#mobile/components/TextField';
 import { useNow } from '#mobile/hooks/useNow';
-import { errorMessage, isRefusal } from '#mobile/platform/api-error';
+import { errorMessage } from '#mobile/platform/api-error';
 import { formatDate, formatTime } from '#mobile/platform/dates';
+import { confirm } from '#mobile/platform/dialog';
 import { haptics } from '#mobile/platform/haptics';
 import { useAccount } from '#mobile/platform/session';
 import { Stamp } from './Bubble';
+import { LinkedText } from './LinkedText';
 import { receiveQuote } from './live';
 import { quoteAmount } from './wording';
 
@@ -18,6 +20,7 @@ export const quoteBadges = {
   accepted: { tone: 'success', icon: 'checkmark-circle' },
   declined: { tone: 'danger', icon: 'close-circle' },
   expired: { tone: 'warning', icon: 'time' },
+  withdrawn: { tone: 'secondary', icon: 'arrow-undo' },
 };
 
 function useDecision({ id }) {
@@ -28,10 +31,9 @@ function useDecision({ id }) {
       receiveQuote(account, quote);
       haptics.success();
     },
-    // It expired, or was decided on another device: show it as it now stands.
-    async onError(error) {
-      const current =
-        isRefusal(error) && (await account.api.get(`/quotes/${id}`).catch(() => null));
+    // It expired, was decided elsewhere, or only the reply was lost: show it as it now stands.
+    async onError() {
+      const current = await account.api.get(`/quotes/${id}`).catch(() => null);
       if (current) receiveQuote(account, current);
     },
   });
@@ -59,12 +61,39 @@ function Decision({ quote, expired }) {
   );
 }
 
+function Withdrawal({ quote }) {
+  const { t } = useTranslation('chat');
+  const decision = useDecision(quote);
+  async function withdraw() {
+    const isSure = await confirm({
+      title: t('quote.withdrawQuestion'),
+      message: t('quote.withdrawText'),
+      confirmLabel: t('quote.withdrawConfirm'),
+      destructive: true,
+    });
+    if (isSure) decision.mutate('withdraw');
+  }
+  return (
+    <>
+      <FieldError message={decision.error && errorMessage(decision.error)} />
+      <Button
+        small
+        variant="grey"
+        title={t('quote.withdraw')}
+        loading={decision.isPending}
+        onPress={withdraw}
+      />
+    </>
+  );
+}
+
 /** `clockOffset` turns this device's time into the server's, by which a quote expires. */
-export function QuoteCard({ message, status, mayDecide, clockOffset }) {
+export function QuoteCard({ message, parts, status, actingAs, clockOffset }) {
   const { t } = useTranslation('chat');
   const { quote } = message;
-  const state = quoteState(quote, new Date(useNow() + clockOffset));
+  const state = quoteStanding(quote, new Date(useNow() + clockOffset));
   const undecided = state === 'sent' || state === 'expired';
+  const isOver = state === 'expired' || state === 'withdrawn';
   const end = { date: formatDate(quote.expiresAt), time: formatTime(quote.expiresAt) };
   return (
     <Card
@@ -79,10 +108,10 @@ export function QuoteCard({ message, status, mayDecide, clockOffset }) {
         </Text>
         <Badge {...quoteBadges[state]}>{t(`quote.states.${state}`)}</Badge>
       </View>
-      <Text variant="title" aria-level={2} tone={state === 'expired' ? 'secondary' : 'heading'}>
+      <Text variant="title" aria-level={2} tone={isOver ? 'secondary' : 'heading'}>
         {quoteAmount(quote)}
       </Text>
-      <Text selectable>{quote.description}</Text>
+      <LinkedText selectable parts={parts} />
       {undecided && (
         <Text variant="secondary">
           {t(state === 'sent' ? 'quote.validUntil' : 'quote.wasValid', {
@@ -91,7 +120,8 @@ export function QuoteCard({ message, status, mayDecide, clockOffset }) {
           })}
         </Text>
       )}
-      {undecided && mayDecide && <Decision quote={quote} expired={state === 'expired'} />}
+      {undecided && actingAs === 'seeker' && <Decision quote={quote} expired={isOver} />}
+      {state === 'sent' && actingAs === 'professional' && <Withdrawal quote={quote} />}
       <Stamp message={message} status={status} tone="secondary" />
     </Card>
   );

@@ -27,8 +27,8 @@ function UploadProgress({ progress }) {
   );
 }
 
-/** Under a queued message: why it was refused, or how far its file has got. */
-export function UnsentNote({ payload, refusal }) {
+/** Under a queued message: why it was refused or waits, and how far its file has got. */
+export function UnsentNote({ payload, refusal, delay }) {
   const { t } = useTranslation();
   const account = useAccount();
   const upload = useUploads((uploads) => uploads[payload.id]);
@@ -51,11 +51,20 @@ export function UnsentNote({ payload, refusal }) {
     );
   }
   // Once its file is up, a message may have arrived already and can't be called back.
-  if (!payload.file || upload?.mediaId) return null;
+  const canCancel = payload.file && !upload?.mediaId;
   return (
-    <View className="flex-row items-center gap-2 self-end">
-      {upload && <UploadProgress progress={upload.progress} />}
-      <Button small variant="plain" title={t('cancel')} onPress={remove} />
+    <View className="max-w-[80%] items-end self-end">
+      {delay ? (
+        <Text role="status" variant="caption" tone="warning" className="pt-1">
+          {delay} {t('chat:retrying')}
+        </Text>
+      ) : null}
+      {canCancel ? (
+        <View className="flex-row items-center gap-2">
+          {upload && <UploadProgress progress={upload.progress} />}
+          <Button small variant="plain" title={t('cancel')} onPress={remove} />
+        </View>
+      ) : null}
     </View>
   );
 }

@@ -1,24 +1,25 @@
-import { useEffect, useState } from 'react';
-import { useAccount } from '#mobile/platform/session';
-import { accountPrefix, readJson, removeKeys, writeJson } from '#mobile/platform/storage';
+import { useAccountValue } from '#mobile/hooks/useAccountValue';
 
-const draftKey = (accountId, conversationId) =>
-  `${accountPrefix(accountId)}draft:${conversationId}`;
+const draftName = (conversationId) => `draft:${conversationId}`;
 
-/** What is typed but not sent. It outlives the screen and the app, and wins over `suggestion`. */
-export function useDraft(conversationId, suggestion = '') {
-  const key = draftKey(useAccount().id, conversationId);
-  const [typed, setTyped] = useState(null);
+/** What is typed but not sent. It outlives the screen and the app. */
+export function useDraft(conversationId) {
+  const [text, set] = useAccountValue(draftName(conversationId), '', { persist: true });
+  return [text, (typed) => set(typed || null)];
+}
 
-  useEffect(() => {
-    readJson(key).then((stored) => setTyped((now) => now ?? stored));
-  }, [key]);
+/** Puts a line under what is typed already, unless it is there. */
+export function addToDraft({ values }, conversationId, line) {
+  const typed = values.get(draftName(conversationId)) ?? '';
+  if (typed.includes(line.trim())) return;
+  const text = [typed.trimEnd(), line].filter(Boolean).join('\n');
+  // The text shows at once, so a full device is no reason to interrupt.
+  values.set(draftName(conversationId), text).catch(() => {});
+}
 
-  function change(text) {
-    setTyped(text);
-    // The text is still on screen, so a full device is no reason to interrupt typing.
-    (text ? writeJson(key, text) : removeKeys([key])).catch(() => {});
-  }
-
-  return [typed ?? suggestion, change];
+export function moveDraft(account, fromId, toId) {
+  const typed = account.values.get(draftName(fromId));
+  if (!typed) return;
+  addToDraft(account, toId, typed);
+  account.values.set(draftName(fromId), null).catch(() => {});
 }

@@ -2,27 +2,36 @@ import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { itemsOf, usePagedQuery } from '#mobile/hooks/usePagedQuery';
 import { useAccount } from '#mobile/platform/session';
-import { catchUp, hasGap, PAGE_SIZE, withMessages } from './transcript.js';
+import { catchUp, emptyTranscript, hasGap, PAGE_SIZE, withMessages } from './transcript.js';
 import { withOlderErasures } from './erasures';
 import { chatKeys } from './keys';
+import { isUnopened, openOnServer } from './unopened';
 
 const meta = { persist: true };
+const metaFor = (id) => (isUnopened(id) ? undefined : meta);
 
 const messagesPath = (id) => `/conversations/${id}/messages`;
 
 export const useConversations = () =>
   usePagedQuery({ queryKey: chatKeys.list, path: '/conversations', meta });
 
+/** For a stand-in's id this opens the conversation, whose own id is then in the data. */
 export function useConversation(id) {
-  const { api, queryClient } = useAccount();
-  const listed = () =>
-    itemsOf(queryClient.getQueryData(chatKeys.list)).find((conversation) => conversation.id === id);
+  const account = useAccount();
+  const { api, queryClient, outbox } = account;
+  const known = () => [
+    ...itemsOf(queryClient.getQueryData(chatKeys.list)),
+    ...outbox.entries().flatMap(({ payload }) => payload.standIn ?? []),
+  ];
   return useQuery({
     queryKey: chatKeys.conversation(id),
-    queryFn: ({ signal }) => api.get(`/conversations/${id}`, undefined, { signal }),
-    initialData: listed,
+    queryFn: ({ signal }) =>
+      isUnopened(id)
+        ? openOnServer(account, id)
+        : api.get(`/conversations/${id}`, undefined, { signal }),
+    initialData: () => known().find((conversation) => conversation.id === id),
     staleTime: 0,
-    meta,
+    meta: metaFor(id),
   });
 }
 
@@ -30,6 +39,7 @@ export const transcriptQuery = ({ api, queryClient }, id) =>
   queryOptions({
     queryKey: chatKeys.transcript(id),
     async queryFn({ queryKey, signal }) {
+      if (isUnopened(id)) return emptyTranscript;
       const fetchPage = (params) => api.get(messagesPath(id), params, { signal });
       const known = queryClient.getQueryData(queryKey);
       const transcript = await catchUp(fetchPage, known);
@@ -38,7 +48,7 @@ export const transcriptQuery = ({ api, queryClient }, id) =>
     staleTime: 0,
     // Long lists are merged by number already; comparing them again would only cost time.
     structuralSharing: false,
-    meta,
+    meta: metaFor(id),
   });
 
 /** Applies a repeatable change now, and again after a fetch in flight, which may predate it. */

@@ -1,14 +1,5 @@
 import { isSameDay } from '#mobile/platform/dates';
-
-/** An outbox entry in the shape of a message. */
-export const unsentMessage = ({ id, payload, createdAt, refusal }) => ({
-  id,
-  createdAt,
-  kind: payload.file?.kind ?? 'text',
-  text: payload.text ?? '',
-  media: payload.file ?? null,
-  unsent: { payload, refusal },
-});
+import { isFor, unsentMessage } from './unsent.js';
 
 function statusOf(message, { other, otherReadSeq }) {
   if (message.unsent) return message.unsent.refusal ? 'refused' : 'pending';
@@ -20,7 +11,7 @@ function statusOf(message, { other, otherReadSeq }) {
 export function conversationRows(conversation, { messages }, entries) {
   const stored = new Set(messages.map(({ id }) => id));
   const waiting = entries
-    .filter(({ id, payload }) => payload.conversationId === conversation.id && !stored.has(id))
+    .filter((entry) => isFor(conversation, entry) && !stored.has(entry.id))
     .map(unsentMessage);
   return [...messages, ...waiting]
     .map((message, index, all) => ({

@@ -5,24 +5,34 @@ import { i18n } from '#mobile/platform/i18n';
 import { newId } from '#mobile/platform/ids';
 import { uploadFile } from '#mobile/platform/transfers';
 import { deliverMessage } from './message-delivery.js';
+import { isFor } from './unsent.js';
 import { receiveMessage } from './live';
+import { isUnopened, openOnServer } from './unopened';
 
 export const MESSAGE = 'message';
 
 /** By message id: `{ progress, cancel }` while its file goes up, then `{ mediaId }`. */
 export const useUploads = create(() => ({}));
 
-export function queueText(account, conversationId, text) {
-  const id = newId();
-  return account.outbox.add({ id, kind: MESSAGE, payload: { id, conversationId, text } });
+/** Messages follow those that wait under a stand-in, so that they keep their order. */
+function queue(account, conversation, content) {
+  const waiting = account.outbox
+    .entries()
+    .find((entry) => entry.kind === MESSAGE && !entry.refusal && isFor(conversation, entry));
+  const standIn = isUnopened(conversation.id) ? conversation : waiting?.payload.standIn;
+  const payload = { ...content, conversationId: (standIn ?? conversation).id, standIn };
+  return account.outbox.add({ id: content.id, kind: MESSAGE, payload });
 }
 
-export async function queueFile(account, conversationId, { uri, ...file }) {
+export const queueText = (account, conversation, text) =>
+  queue(account, conversation, { id: newId(), text });
+
+export async function queueFile(account, conversation, { uri, ...file }) {
   const id = newId();
   await keepUnsent(account.id, id, uri).catch(() => {
     throw localError('storage');
   });
-  await account.outbox.add({ id, kind: MESSAGE, payload: { id, conversationId, file } });
+  await queue(account, conversation, { id, file });
 }
 
 /** The entry goes before its file: a crash in between must not leave an entry without one. */
@@ -50,14 +60,20 @@ async function uploadOnce(account, { id, file }) {
     onProgress(0);
     media = await uploadFile(account, { ...file, uri }, { onProgress, signal: controller.signal });
     return media.id;
+  } catch (error) {
+    // Sending a large file to a full server again and again would only use up the sender's data.
+    throw Object.assign(error, { isFinal: error.status === 507 });
   } finally {
     useUploads.setState({ [id]: media && { mediaId: media.id } });
   }
 }
 
 export const messageHandler = {
+  laneOf: ({ conversationId }) => conversationId,
+
   async send(payload, account) {
-    const { file, ...message } = payload;
+    const { file, standIn, ...message } = payload;
+    if (standIn) message.conversationId = (await openOnServer(account, standIn.id)).id;
     if (file) message.mediaId = await uploadOnce(account, payload);
     // Cancel may have been tapped too early or too late to stop the upload.
     if (!account.outbox.entries().some(({ id }) => id === message.id)) return;

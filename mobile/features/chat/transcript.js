@@ -5,10 +5,12 @@ import { limits } from '#rules/limits.js';
 
 export const PAGE_SIZE = 40;
 
+export const emptyTranscript = { messages: [], clockOffset: 0 };
+
 // Further behind than this, a fresh last page is quicker than catching up.
 const MAX_CATCH_UP = 5 * limits.pageSize;
 
-const isDecided = (quote) => quote.state === 'accepted' || quote.state === 'declined';
+const isDecided = (quote) => quote.withdrawn || ['accepted', 'declined'].includes(quote.state);
 
 /** A decision is final, so a late copy of the undecided quote changes nothing. */
 export const withQuote = (transcript, quote) => ({

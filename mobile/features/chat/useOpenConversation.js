@@ -1,29 +1,35 @@
-import { useMutation } from '@tanstack/react-query';
+import { onlineManager, useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
+import { isRefusal } from '#mobile/platform/api-error';
 import { useAccount } from '#mobile/platform/session';
 import { toastError } from '#mobile/platform/toast';
+import { addToDraft } from './drafts';
 import { chatKeys } from './keys';
+import { openOnServer, standInFor } from './unopened';
 
-/** `open({ professionalId, draft })` shows the user's conversation with a professional. */
+async function conversationWith(account, professional) {
+  const known = itemsOf(account.queryClient.getQueryData(chatKeys.list)).find(
+    ({ professionalId, role }) => professionalId === professional.id && role === 'seeker',
+  );
+  if (known) return known;
+  const standIn = standInFor(professional);
+  if (!onlineManager.isOnline()) return standIn;
+  return openOnServer(account, standIn.id).catch((error) => {
+    if (isRefusal(error)) throw error;
+    return standIn;
+  });
+}
+
+/** `open({ professional, draft })` shows the conversation with a card's professional, offline too. */
 export function useOpenConversation() {
-  const { api, id: myId, queryClient } = useAccount();
-
-  // One that exists already opens without the server, and so offline too.
-  const findKnown = (professionalId) =>
-    itemsOf(queryClient.getQueryData(chatKeys.list)).find(
-      (known) => known.professionalId === professionalId && known.seekerId === myId,
-    );
-
+  const account = useAccount();
   const { mutate, isPending } = useMutation({
-    mutationFn: async ({ professionalId }) =>
-      findKnown(professionalId) ?? api.post('/conversations', { professionalId }),
+    mutationFn: ({ professional }) => conversationWith(account, professional),
     onSuccess(conversation, { draft }) {
-      queryClient.setQueryData(chatKeys.conversation(conversation.id), conversation);
-      router.push({
-        pathname: '/chat/[id]',
-        params: { id: conversation.id, ...(draft && { draft }) },
-      });
+      account.queryClient.setQueryData(chatKeys.conversation(conversation.id), conversation);
+      if (draft) addToDraft(account, conversation.id, draft);
+      router.push(`/chat/${conversation.id}`);
     },
     onError: toastError,
   });

@@ -6,17 +6,18 @@ import { onForeground } from '#mobile/platform/reachability';
 import { useAccount } from '#mobile/platform/session';
 import { syncedSeq } from './transcript.js';
 
-/** Marks the transcript as read whenever the user has it in front of them. */
-export function useReadMark({ id: conversationId, readSeq }, transcript) {
+/** Marks the transcript as read while the user has its end in front of them. Counts the unread. */
+export function useReadMark({ id: conversationId, readSeq }, transcript, isAtEnd) {
   const { id: myId, socket } = useAccount();
   const focused = useIsFocused();
   const seq = syncedSeq(transcript);
-  const unread = transcript.messages.some(
+  const { length: unreadCount } = transcript.messages.filter(
     (message) => message.seq > readSeq && message.senderId !== myId,
   );
+  const isReading = unreadCount > 0 && focused && isAtEnd;
 
   useEffect(() => {
-    if (!unread || !focused) return;
+    if (!isReading) return;
     const report = () =>
       focusManager.isFocused() && socket.emit(events.read, { conversationId, seq });
     report();
@@ -26,5 +27,7 @@ export function useReadMark({ id: conversationId, readSeq }, transcript) {
       socket.off('connect', report);
       stopWatching();
     };
-  }, [socket, conversationId, seq, unread, focused]);
+  }, [socket, conversationId, seq, isReading]);
+
+  return unreadCount;
 }

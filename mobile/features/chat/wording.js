@@ -1,4 +1,5 @@
 import { formatMoney } from '#rules/money.js';
+import { quoteStanding } from '#rules/quotes.js';
 import { currentLocale, i18n } from '#mobile/platform/i18n';
 
 export const nameOf = ({ other, closed }) =>
@@ -10,7 +11,7 @@ export const quoteAmount = ({ amount, currency }) => formatMoney(amount, currenc
 export function summaryOf({ kind, text, media, quote }) {
   if (kind === 'quote') return i18n.t('chat:summary.quote', { amount: quoteAmount(quote) });
   if (kind === 'decision')
-    return i18n.t(`chat:summary.${quote.state}`, { amount: quoteAmount(quote) });
+    return i18n.t(`chat:summary.${quoteStanding(quote)}`, { amount: quoteAmount(quote) });
   if (kind === 'document' && media && !text) return media.name;
   return text || i18n.t(kind === 'image' ? 'chat:summary.photo' : 'chat:summary.erased');
 }

@@ -8,14 +8,15 @@ import { AskForRecommendation } from '#mobile/features/recommendations/AskForRec
 import { currentLocale } from '#mobile/platform/i18n';
 
 /** Message and Request quote. `services` is missing until the whole profile has loaded. */
-export function ContactActions({ professional: { id, services } }) {
+export function ContactActions({ professional }) {
+  const { services } = professional;
   const { t } = useTranslation('profile');
   const { open, opening } = useOpenConversation();
   const [choosing, setChoosing] = useState(false);
 
   function requestQuote({ name }) {
     setChoosing(false);
-    open({ professionalId: id, draft: t('quoteRequest.draft', { service: name }) });
+    open({ professional, draft: t('quoteRequest.draft', { service: name }) });
   }
 
   return (
@@ -25,7 +26,7 @@ export function ContactActions({ professional: { id, services } }) {
         title={t('message')}
         loading={opening}
         className="grow"
-        onPress={() => open({ professionalId: id })}
+        onPress={() => open({ professional })}
       />
       <Button
         variant="outlined"

@@ -10,7 +10,7 @@ import { shareProfessionals } from './share';
 export function RowActions({ professional }) {
   const { t } = useTranslation('saved');
   const { open } = useOpenConversation();
-  const { id, displayName: name, lat, lng, socialLinks = [], publicUrl, isOwn } = professional;
+  const { displayName: name, lat, lng, socialLinks = [], publicUrl, isOwn } = professional;
   const phone = socialLinks.find(({ kind }) => kind === 'phone')?.url;
   const call = () =>
     Linking.openURL(phone).catch(() =>
@@ -25,7 +25,7 @@ export function RowActions({ professional }) {
           icon="chatbubble"
           title={t('actions.message')}
           label={t('actions.messageName', { name })}
-          onPress={() => open({ professionalId: id })}
+          onPress={() => open({ professional })}
         />
       )}
       <View className="grow flex-row justify-end gap-2">
