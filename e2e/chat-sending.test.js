@@ -43,7 +43,8 @@ test('an upload that hangs or meets a full disk says why, and holds up no other 
   await held[1].fulfill({ status: 507, json: { code: 'disk_full', message: 'Out of storage' } });
   await page.getByRole('alert').getByText('Out of storage').waitFor();
   await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await button(page, 'Retry').click();
+  // The jump in time may also have timed out a reload, whose notice is above.
+  await button(page, 'Retry').last().click();
   await mark(page, 'Delivered').waitFor();
 });
 

@@ -15,6 +15,6 @@ export function cardPrice(services, matched) {
 
 /** "from €60 per hour". "Free" by itself would speak for all the work, so it names its service. */
 export function formatCardPrice({ name, hasDearer, ...service }, locale) {
-  if (service.price > 0) return formatPrice(service, locale, { isLowest: hasDearer });
-  return name ? `${name}: ${formatPrice(service, locale)}` : null;
+  const price = formatPrice(service, locale, { isLowest: hasDearer });
+  return service.price === 0 && name ? `${name}: ${price}` : price;
 }

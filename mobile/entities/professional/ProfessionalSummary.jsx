@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatPrice } from '#rules/money.js';
+import { formatCardPrice } from '#rules/prices.js';
 import { Avatar, Text } from '#mobile/components';
 import { categoryName } from '#mobile/entities/category/category';
 import { CoverageNote } from '#mobile/entities/place/CoverageNote';
@@ -27,7 +27,9 @@ export function ProfessionalSummary({ professional, showArea = false }) {
           {facts.filter(Boolean).join(' · ')}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-3 pt-0.5">
-          {lowestPrice && <Text variant="label">{formatPrice(lowestPrice, currentLocale())}</Text>}
+          {lowestPrice && (
+            <Text variant="label">{formatCardPrice(lowestPrice, currentLocale())}</Text>
+          )}
           <CoverageNote covers={covers} />
         </View>
       </View>

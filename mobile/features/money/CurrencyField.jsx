@@ -2,16 +2,17 @@ import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { currencyCodes } from '#rules/currencies.js';
+import { currencyCodes, currencyOfRegion } from '#rules/currencies.js';
 import { isCurrency } from '#rules/money.js';
 import { Chip, SearchBox, Sheet, Text } from '#mobile/components';
 import { SelectField } from '#mobile/components/SelectField';
 
 const COMMON = ['EUR', 'GBP', 'USD', 'CHF'];
 
+// A browser tells its region, and no currency.
 export const deviceCurrency = () =>
   getLocales()
-    .map(({ currencyCode }) => currencyCode)
+    .map(({ currencyCode, regionCode }) => currencyCode ?? currencyOfRegion(regionCode))
     .find(isCurrency) ?? COMMON[0];
 
 function CurrencySheet({ value, onPick, onClose }) {

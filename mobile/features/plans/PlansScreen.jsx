@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { limits } from '#rules/limits.js';
 import { Button, Notice, QueryState, Screen, Text } from '#mobile/components';
 import { errorMessage } from '#mobile/platform/api-error';
-import { Billing } from '#mobile/platform/billing';
 import { formatDate } from '#mobile/platform/dates';
+import { useOutboxEntries } from '#mobile/platform/outbox';
 import { useOffline } from '#mobile/platform/reachability';
+import { useAccount } from '#mobile/platform/session';
 import { toast } from '#mobile/platform/toast';
 import { PlanCard } from './PlanCard';
-import { usePlan, useRedeem } from './queries';
+import { useBuy, usePlan, useRestore } from './queries';
+import { RECEIPT } from './receipts';
 
 function PlanState({ plan }) {
   const { t } = useTranslation('plans');
@@ -23,34 +25,42 @@ function PlanState({ plan }) {
 function PurchaseButtons({ plan }) {
   const { t } = useTranslation('plans');
   const offline = useOffline();
-  const redeem = useRedeem();
-  const restoring = redeem.variables === Billing.restore;
-  const unable = offline || !plan.purchasesAvailable || redeem.isPending;
+  const { outbox } = useAccount();
+  const [buying, restoring] = [useBuy(), useRestore()];
+  const [receipt] = useOutboxEntries(RECEIPT);
+  const unable = offline || !plan.purchasesAvailable || buying.isPending || restoring.isPending;
+  const error = buying.error ?? restoring.error;
 
-  const buy = () =>
-    redeem.mutate(() => Billing.buy(plan.product.id), {
-      onSuccess: (entitlement) => entitlement && toast(t('bought')),
-    });
+  const buy = () => buying.mutate(plan.product.id);
   const restore = () =>
-    redeem.mutate(Billing.restore, {
+    restoring.mutate(undefined, {
       onSuccess: (entitlement) => toast(t(entitlement?.active ? 'restored' : 'nothingToRestore')),
     });
+  const retry = receipt?.refusal && (
+    <Button
+      small
+      variant="outlined"
+      title={t('common:retry')}
+      onPress={() => outbox.retry(receipt.id)}
+    />
+  );
 
   return (
     <>
       {!plan.purchasesAvailable && <Notice text={t('unavailable')} />}
-      {redeem.error && <Notice tone="danger" text={errorMessage(redeem.error)} />}
+      {error && <Notice tone="danger" text={errorMessage(error)} />}
+      {receipt && <Notice icon="time" text={t('confirming')} action={retry} />}
       <Button
         title={t('buy')}
-        disabled={unable || plan.tier === 'plus'}
-        loading={redeem.isPending && !restoring}
+        disabled={unable || Boolean(receipt) || plan.tier === 'plus'}
+        loading={buying.isPending}
         onPress={buy}
       />
       <Button
         variant="outlined"
         title={t('restore')}
         disabled={unable}
-        loading={redeem.isPending && restoring}
+        loading={restoring.isPending}
         onPress={restore}
       />
       {plan.purchasesAvailable && (

@@ -1,6 +1,8 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '#mobile/platform/api';
 import { Billing } from '#mobile/platform/billing';
+import { useAccount } from '#mobile/platform/session';
+import { RECEIPT, redeem } from './receipts';
 
 /** The account's plan, with the store's product. */
 export const usePlan = () =>
@@ -14,15 +16,24 @@ export const usePlan = () =>
     },
   });
 
-/** Takes a Billing call, and resolves to the entitlement that its purchase gave, or to null. */
-export function useRedeem() {
-  const queryClient = useQueryClient();
+/** Buys from the store, and leaves the receipt to the outbox. */
+export function useBuy() {
+  const { outbox } = useAccount();
   return useMutation({
-    async mutationFn(obtainPurchase) {
-      const purchase = await obtainPurchase();
-      return purchase && api.post('/entitlements/verify', purchase);
+    async mutationFn(productId) {
+      const purchase = await Billing.buy(productId);
+      if (purchase) await outbox.add({ kind: RECEIPT, payload: purchase });
     },
-    // The plan decides which pictures show, wherever the profile appears.
-    onSuccess: (entitlement) => entitlement && queryClient.invalidateQueries(),
+  });
+}
+
+/** Resolves to the entitlement that the store's latest purchase gives, or to null. */
+export function useRestore() {
+  const account = useAccount();
+  return useMutation({
+    async mutationFn() {
+      const purchase = await Billing.restore();
+      return purchase && redeem(account, purchase);
+    },
   });
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { distanceKm } from '#rules/distance.js';
-import { formatPrice } from '#rules/money.js';
+import { formatCardPrice } from '#rules/prices.js';
 import { Avatar, Card, IconDisc, Tappable, Text } from '#mobile/components';
 import { categoryIcon, categoryName } from '#mobile/entities/category/category';
 import { CoverageNote } from '#mobile/entities/place/CoverageNote';
@@ -64,7 +64,7 @@ export function ProfileHero({ professional, children }) {
           <View className="flex-1 gap-2.5">
             <Fact icon={categoryIcon(category)} text={categoryName(category)} />
             {lowestPrice && (
-              <Fact icon="pricetag" text={formatPrice(lowestPrice, currentLocale())} />
+              <Fact icon="pricetag" text={formatCardPrice(lowestPrice, currentLocale())} />
             )}
             <Fact
               icon="navigate"

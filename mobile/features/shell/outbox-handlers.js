@@ -1,9 +1,11 @@
 import { SAVED_CHANGE } from '#mobile/entities/saved/saved-changes.js';
 import { MESSAGE, messageHandler } from '#mobile/features/chat/sending';
+import { RECEIPT, receiptHandler } from '#mobile/features/plans/receipts';
 import { savedHandler } from '#mobile/features/saved/sync';
 
 /** Who sends each kind of outbox entry. Devices store these names, so they never change. */
 export const outboxHandlers = {
   [MESSAGE]: messageHandler,
+  [RECEIPT]: receiptHandler,
   [SAVED_CHANGE]: savedHandler,
 };

@@ -11,6 +11,11 @@ const refuse = defineRefusals({
     en: 'This server does not accept purchases: it is not connected to an app store.',
     de: 'Dieser Server nimmt keine Käufe an: Er ist mit keinem App-Store verbunden.',
   },
+  storeUnreachable: {
+    status: 503,
+    en: 'The store did not answer. Send the receipt again in a moment.',
+    de: 'Der Store hat nicht geantwortet. Sende den Beleg gleich noch einmal.',
+  },
   receiptInvalid: {
     status: 400,
     field: 'receipt',
@@ -45,10 +50,20 @@ async function endOfNextPeriod(context, userId) {
   return later(tier === 'plus' ? expiresAt : context.clock.now(), PLUS_PERIOD_DAYS * DAY);
 }
 
+async function askStore({ receipts, log }, purchase) {
+  try {
+    return await receipts.check(purchase);
+  } catch (error) {
+    // The store's own words may quote the receipt.
+    log.error({ code: error.code }, 'receipt check failed');
+    throw refuse.storeUnreachable();
+  }
+}
+
 /** Stores what a receipt proves. Sending it again adds no time, and no other account can use it. */
 export async function redeemReceipt(outer, user, { receipt, platform }) {
   if (!outer.receipts.available) throw refuse.purchasesUnavailable();
-  const purchase = await outer.receipts.check({ receipt, platform });
+  const purchase = await askStore(outer, { receipt, platform });
   if (purchase?.productId !== PLUS_PRODUCT_ID) throw refuse.receiptInvalid();
 
   return inTransaction(outer, async (context) => {

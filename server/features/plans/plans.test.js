@@ -118,3 +118,13 @@ test('a real server with no receipt checker refuses purchases, and says why', as
     purchasesAvailable: false,
   });
 });
+
+test('a store that does not answer is a passing fault, and not the database’s', async () => {
+  const check = () => Promise.reject(Object.assign(new Error('Down'), { code: 'ECONNRESET' }));
+  const context = { ...server.context, receipts: { available: true, check }, log: { error() {} } };
+  const purchase = { receipt: 'test-down', platform: 'ios' };
+  await assert.rejects(redeemReceipt(context, await server.signUp(), purchase), {
+    status: 503,
+    code: 'store_unreachable',
+  });
+});
