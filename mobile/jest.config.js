@@ -4,7 +4,7 @@ const path = require('node:path');
 // Packages that are published as ES modules or as JSX.
 const untranspiled = [
   '(@?react-native|@?expo|standard-navigation|nativewind|@shopify/flash-list)',
-  '(uuid|supercluster|kdbush|p-limit|yocto-queue)',
+  '(uuid|country-to-currency|supercluster|kdbush|p-limit|yocto-queue)',
 ].join('|');
 
 // Every file runs on iOS. One runs on Android too if it reads `Platform.OS` or says `@android`.

@@ -35,6 +35,7 @@ test("the first release's backup restores, and a new backup leaves it unmigrated
   await restoreBackup(settings, released);
   const again = await runTask(settings, 'backup', { folder: join(shelf, 'again') });
   assert.deepEqual(again, { ...manifest, createdAt: again.createdAt });
+  await assert.rejects(runTask(settings, 'listReports'), /Start the server once/);
 });
 
 test('the next start migrates it, with its feed, search, chats and files whole', async () => {

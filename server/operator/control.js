@@ -7,6 +7,7 @@ import Fastify from 'fastify';
 import { openContext } from '#server/context.js';
 import { FolderInUseError } from '#server/database/folder-lock.js';
 import { modeOfFolder } from '#server/database/installation.js';
+import { lastMigration, migrationNames } from '#server/database/migrate.js';
 import { OperatorError } from '#server/operator-error.js';
 import { tasks } from './tasks.js';
 
@@ -53,6 +54,13 @@ async function askServer(settings, name, options) {
   return result;
 }
 
+async function requireUpgraded({ db }) {
+  if ((await lastMigration(db)) >= (await migrationNames()).at(-1)) return;
+  throw new OperatorError(
+    'This data is from an older Goodword. Start the server once to upgrade it.',
+  );
+}
+
 /** Runs a task here, or in the server that holds the data folder. */
 export async function runTask(settings, name, options = {}) {
   // Opening a mistyped folder would make an empty database, and report on that.
@@ -68,6 +76,7 @@ export async function runTask(settings, name, options = {}) {
     throw error;
   }
   try {
+    if (name !== 'backup') await requireUpgraded(context);
     return await tasks[name](context, options);
   } finally {
     await context.close();
