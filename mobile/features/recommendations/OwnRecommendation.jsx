@@ -45,7 +45,7 @@ export function OwnRecommendation({ recommendation, heading, onReplace }) {
       {state === 'rejected' && <Text variant="secondary">{t(outcome)}</Text>}
       {isActive && (
         <View className="flex-row flex-wrap gap-2">
-          {onReplace && (
+          {onReplace && recommendation.spamReason !== 'taken-down' && (
             <Button
               small
               variant="tinted"
