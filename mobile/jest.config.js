@@ -1,4 +1,3 @@
-const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 
 // Packages that are published as ES modules or as JSX.
@@ -7,20 +6,14 @@ const untranspiled = [
   '(uuid|country-to-currency|supercluster|kdbush|p-limit|yocto-queue)',
 ].join('|');
 
-// Every file runs on iOS. One runs on Android too if it reads `Platform.OS` or says `@android`.
-const tests = path.join(__dirname, 'tests');
-const files = readdirSync(tests).filter((file) => /\.test\.jsx?$/.test(file));
-const concernsAndroid = (file) =>
-  /Platform\.OS|@android/.test(readFileSync(path.join(tests, file), 'utf8'));
-
-function project(platform, chosen) {
+function project(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const scripts = '\\.[jt]sx?$';
   const [transformer, options] = preset.transform[scripts];
   return {
     ...preset,
     displayName: platform,
-    testMatch: chosen.map((file) => `<rootDir>/tests/${file}`),
+    testMatch: ['<rootDir>/tests/**/*.test.{js,jsx}'],
     testEnvironment: '<rootDir>/tests/support/environment.js',
     setupFilesAfterEnv: [
       '<rootDir>/tests/support/native-modules.js',
@@ -49,7 +42,8 @@ function project(platform, chosen) {
 }
 
 module.exports = {
-  projects: [project('ios', files), project('android', files.filter(concernsAndroid))],
+  projects: [project('ios'), project('android')],
+  testSequencer: '<rootDir>/tests/support/sequencer.js',
   globalSetup: '<rootDir>/tests/support/start-server.js',
   globalTeardown: '<rootDir>/tests/support/stop-server.js',
   testTimeout: 300_000,
