@@ -45,6 +45,7 @@ test('a new professional fills in a profile as people type, and no exact address
     geolocation: { latitude: 38.71234, longitude: -9.13678 },
   });
   await button(page, /^Category/).click();
+  await page.getByRole('dialog').getByRole('searchbox').fill('masseuse');
   await page.getByRole('radio', { name: 'Massage' }).click();
   await page.getByRole('switch', { name: 'Publish' }).click();
   await alert(page, 'Add a service before you publish').waitFor();

@@ -130,6 +130,7 @@ export const categories = groups.flatMap(([group, , , rows]) =>
 
 export const categoryIds = categories.map(({ id }) => id);
 
-export const categoryById = Object.fromEntries(categories.map((entry) => [entry.id, entry]));
+/** An installed app adds those that its server has gained since, so that its forms take them. */
+export const knownCategoryIds = new Set(categoryIds);
 
-export const categoriesIn = ({ id }) => categories.filter(({ group }) => group === id);
+export const categoryById = Object.fromEntries(categories.map((entry) => [entry.id, entry]));

@@ -12,6 +12,7 @@ export { Notice } from './Notice';
 export { PagedList } from './PagedList';
 export { ErrorState, QueryState, RefetchNotice } from './QueryState';
 export { RadioList } from './RadioList';
+export { RemovableChip } from './RemovableChip';
 export { SectionLabel, SettingsRow, SwitchRow } from './Rows';
 export { Screen } from './Screen';
 export { SearchBox } from './SearchBox';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { categoryIds } from '../categories.js';
+import { categoryId } from './category.js';
 import { limits } from '../limits.js';
 import { linkKinds, networkName, normalizeLink } from '../links.js';
 import { isCurrency, priceUnits, toMinorUnits } from '../money.js';
@@ -76,8 +76,8 @@ export const socialLinkInput = z
   });
 
 const fields = {
-  category: z.enum(categoryIds),
-  otherCategories: z.array(z.enum(categoryIds)).max(limits.otherCategories),
+  category: categoryId,
+  otherCategories: z.array(categoryId).max(limits.otherCategories),
   bio: text({ max: limits.bio }),
   services: z.array(serviceInput).max(limits.services),
   socialLinks: z.array(socialLinkInput).max(limits.socialLinks),

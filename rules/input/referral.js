@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { categoryIds } from '../categories.js';
+import { categoryId } from './category.js';
 import { parseIdentifier } from '../identifier.js';
 import { limits } from '../limits.js';
 import { normalizeLink } from '../links.js';
@@ -37,7 +37,7 @@ const needsContact = (field) =>
 
 const fields = {
   name: line({ min: 1, max: limits.displayName }),
-  category: z.enum(categoryIds),
+  category: categoryId,
   note: text({ max: limits.savedNote }),
   shared: z.boolean(),
   text: text({ max: limits.recommendationText.max }),

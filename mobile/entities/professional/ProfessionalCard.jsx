@@ -23,15 +23,20 @@ function ScoreButton({ professional, onPress }) {
   );
 }
 
-/**
- * A professional in a list. `children` follow the friend's words, which `markedWords` may set out,
- * and `onExplain` adds the score. The buttons lie outside the main one: controls must not nest.
- */
-export function ProfessionalCard({ professional, onOpen, onExplain, markedWords, children }) {
-  const openProfile = useOpenProfile();
-  const { excerpt, recommenders } = professional;
+/** The friend's words that a card quotes. `children` may set them out differently. */
+export function FriendsWords({ professional: { excerpt, recommenders }, children }) {
+  if (!excerpt) return null;
   // The trust line names the first friend already.
-  const quoted = excerpt?.authorId === recommenders[0]?.id ? null : excerpt?.authorName;
+  const quoted = excerpt.authorId === recommenders[0]?.id ? null : excerpt.authorName;
+  return <Excerpt caption={quoted}>{children ?? excerpt.text}</Excerpt>;
+}
+
+/**
+ * A professional in a list. `children` take the place of the friend's words, and `onExplain` adds
+ * the score. The buttons lie outside the main one, because controls must not nest.
+ */
+export function ProfessionalCard({ professional, onOpen, onExplain, children }) {
+  const openProfile = useOpenProfile();
 
   function open() {
     onOpen?.(professional);
@@ -42,8 +47,7 @@ export function ProfessionalCard({ professional, onOpen, onExplain, markedWords,
     <Card padded={false} testID="professional-card">
       <Tappable onPress={open} className="gap-2.5 p-3 pb-1">
         <ProfessionalSummary professional={professional} />
-        {excerpt && <Excerpt caption={quoted}>{markedWords ?? excerpt.text}</Excerpt>}
-        {children}
+        {children ?? <FriendsWords professional={professional} />}
       </Tappable>
       <View className={`flex-row items-center pb-1.5 pl-3 ${onExplain ? 'pr-1' : 'pr-3'}`}>
         <TrustLine

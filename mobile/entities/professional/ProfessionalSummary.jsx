@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatCardPrice } from '#rules/prices.js';
 import { Avatar, Text } from '#mobile/components';
-import { categoryName } from '#mobile/entities/category/category';
+import { useCatalogue } from '#mobile/entities/category/catalogue';
+import { categoriesOf, categoryNames } from '#mobile/entities/category/category';
 import { CoverageNote } from '#mobile/entities/place/CoverageNote';
 import { shortName } from '#mobile/entities/place/short-name';
 import { useDistanceText } from '#mobile/entities/place/useDistanceText';
@@ -11,11 +12,11 @@ import { currentLocale } from '#mobile/platform/i18n';
 /** The top of a card: photo, name, category, distance, lowest price and coverage. */
 export function ProfessionalSummary({ professional, showArea = false }) {
   useTranslation();
+  useCatalogue();
   const distanceText = useDistanceText();
-  const { displayName, photoUrl, category, areaLabel, distanceKm, lowestPrice, covers } =
-    professional;
+  const { displayName, photoUrl, areaLabel, distanceKm, lowestPrice, covers } = professional;
   const area = showArea && shortName({ label: areaLabel });
-  const facts = [categoryName(category), area, distanceText(distanceKm)];
+  const facts = [categoryNames(categoriesOf(professional)), area, distanceText(distanceKm)];
   return (
     <View className="flex-row gap-3">
       <Avatar square size={60} name={displayName} photoUrl={photoUrl} />

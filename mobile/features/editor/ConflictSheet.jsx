@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Sheet, Text } from '#mobile/components';
 import { LostText } from '#mobile/components/LostText';
-import { categoryName } from '#mobile/entities/category/category';
+import { categoryName, categoryNames } from '#mobile/entities/category/category';
 import { useDistanceText } from '#mobile/entities/place/useDistanceText';
 
 /** Before a save replaces what another device wrote, shows that and lets the user choose. */
@@ -9,7 +9,7 @@ export function ConflictSheet({ form }) {
   const { t } = useTranslation('editor');
   const wordings = {
     category: categoryName,
-    otherCategories: (ids) => ids.map(categoryName).join(', '),
+    otherCategories: categoryNames,
     radiusKm: useDistanceText(),
   };
   const theirs = (name) => (wordings[name] ?? String)(form.saved[name]) || t('conflict.empty');

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { categoryIds } from '#rules/categories.js';
+
 import { Chip, ChipRow } from '#mobile/components';
+import { useCatalogue } from '#mobile/entities/category/catalogue';
 import { categoryIcon, categoryName } from '#mobile/entities/category/category';
 import { CategoryGrid } from './CategoryGrid';
 
@@ -12,8 +13,9 @@ export function CategoryChips({ counts, selected, onSelect }) {
   // A choice from the grid moves to the front, where it can be seen.
   const [leading, setLeading] = useState(selected);
 
-  const stocked = categoryIds.filter((id) => counts?.[id] > 0 || id === selected);
-  const offered = stocked.length > 0 ? stocked : categoryIds;
+  const { items } = useCatalogue();
+  const ids = new Set([...items.map(({ id }) => id), ...Object.keys(counts ?? {})]);
+  const offered = [...ids].filter((id) => counts?.[id] > 0 || id === selected);
   const ordered = [
     ...offered.filter((id) => id === leading),
     ...offered.filter((id) => id !== leading),

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { categoriesIn, categoryGroups } from '#rules/categories.js';
-import { Button, IconDisc, SectionLabel, Sheet, Tappable, Text } from '#mobile/components';
+import { Button, IconDisc, Tappable, Text } from '#mobile/components';
 import { categoryName } from '#mobile/entities/category/category';
+import { CategorySheet } from '#mobile/entities/category/CategorySheet';
 
 function Tile({ category: { id, icon }, count, selected, onPress }) {
   const { t } = useTranslation('home');
@@ -35,28 +35,29 @@ function Tile({ category: { id, icon }, count, selected, onPress }) {
 }
 
 export function CategoryGrid({ countOf, selected, onPick, onClose }) {
-  const { t, i18n } = useTranslation('home');
+  const { t } = useTranslation('home');
   const clear = (
     <Button small variant="plain" title={t('categories.clear')} onPress={() => onPick(selected)} />
   );
-  return (
-    <Sheet tall title={t('categories.title')} action={selected && clear} onClose={onClose}>
-      {categoryGroups.map((group) => (
-        <View key={group.id} className="-mx-1 gap-1">
-          <SectionLabel>{group.name[i18n.language]}</SectionLabel>
-          <View className="flex-row flex-wrap">
-            {categoriesIn(group).map((category) => (
-              <Tile
-                key={category.id}
-                category={category}
-                count={countOf(category.id)}
-                selected={category.id === selected}
-                onPress={() => onPick(category.id)}
-              />
-            ))}
-          </View>
-        </View>
+  const renderGroup = (items) => (
+    <View className="-mx-1 flex-row flex-wrap">
+      {items.map((category) => (
+        <Tile
+          key={category.id}
+          category={category}
+          count={countOf(category.id)}
+          selected={category.id === selected}
+          onPress={() => onPick(category.id)}
+        />
       ))}
-    </Sheet>
+    </View>
+  );
+  return (
+    <CategorySheet
+      title={t('categories.title')}
+      action={selected && clear}
+      renderGroup={renderGroup}
+      onClose={onClose}
+    />
   );
 }

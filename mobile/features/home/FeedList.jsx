@@ -10,7 +10,7 @@ import { RankSheet } from '#mobile/features/profile/RankSheet';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { EmptyFeed } from './EmptyFeed';
 import { FeedControls } from './FeedControls';
-import { isInExcerpt, MarkedText, SearchMatch } from './SearchMatch';
+import { SearchMatch } from './SearchMatch';
 import { useListInUse } from './useListInUse';
 import { useSteadyRows } from './useSteadyRows';
 
@@ -72,12 +72,7 @@ export function FeedList({ choices, feed, overview, onOpen, SavedMatches }) {
         keyboardDismissMode={keyboardDismissMode}
         renderItem={({ item }) => (
           <View className={feed.isPlaceholderData ? 'opacity-60' : 'opacity-100'}>
-            <ProfessionalCard
-              professional={item}
-              onOpen={onOpen}
-              onExplain={setExplained}
-              markedWords={isInExcerpt(item) ? <MarkedText match={item.match} /> : null}
-            >
+            <ProfessionalCard professional={item} onOpen={onOpen} onExplain={setExplained}>
               <SearchMatch professional={item} />
             </ProfessionalCard>
           </View>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '#mobile/components';
+import { FriendsWords } from '#mobile/entities/professional/ProfessionalCard';
 
 // A match has two lines, so a late one needs the text before it cut short.
 const LETTERS_BEFORE = 30;
@@ -12,7 +13,7 @@ const icons = {
 };
 
 /** A match's text from shortly before its first mark, with the marked words picked out. */
-export function MarkedText({ match: { text, marks = [] } }) {
+function MarkedText({ match: { text, marks = [] } }) {
   const firstAt = marks[0]?.[0] ?? 0;
   const from = firstAt > LETTERS_BEFORE ? text.lastIndexOf(' ', firstAt - LETTERS_BEFORE) + 1 : 0;
   const marked = marks.flatMap(([start, end], at) => [
@@ -24,15 +25,8 @@ export function MarkedText({ match: { text, marks = [] } }) {
   return [from > 0 && '…', ...marked, text.slice(marks.at(-1)?.[1] ?? 0)];
 }
 
-/** Whether the search found its words in the friend's words that the card quotes anyway. */
-export const isInExcerpt = ({ match, excerpt }) =>
-  match?.source === 'recommendation' && match.text === excerpt?.text;
-
-/** Where the search found its words. A name or category is on the card already. */
-export function SearchMatch({ professional }) {
+function MatchLine({ match }) {
   const { t } = useTranslation('home');
-  const { match } = professional;
-  if (!icons[match?.source] || isInExcerpt(professional)) return null;
   return (
     <View className="flex-row items-center gap-2 rounded-control bg-fill px-3 py-2">
       <Icon name={icons[match.source]} size={16} />
@@ -41,5 +35,19 @@ export function SearchMatch({ professional }) {
         <MarkedText match={match} />
       </Text>
     </View>
+  );
+}
+
+/** The friend's words, and where the search found its own. A name or category shows already. */
+export function SearchMatch({ professional }) {
+  const { match, excerpt } = professional;
+  const isInExcerpt = match?.source === 'recommendation' && match.text === excerpt?.text;
+  return (
+    <>
+      <FriendsWords professional={professional}>
+        {isInExcerpt ? <MarkedText match={match} /> : null}
+      </FriendsWords>
+      {icons[match?.source] && !isInExcerpt && <MatchLine match={match} />}
+    </>
   );
 }

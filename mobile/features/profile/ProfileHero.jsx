@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { distanceKm } from '#rules/distance.js';
 import { formatCardPrice } from '#rules/prices.js';
 import { Avatar, Card, IconDisc, Tappable, Text } from '#mobile/components';
-import { categoryIcon, categoryName } from '#mobile/entities/category/category';
+import { categoriesOf, categoryIcon, categoryNames } from '#mobile/entities/category/category';
 import { CoverageNote } from '#mobile/entities/place/CoverageNote';
 import { useLookingNear } from '#mobile/entities/place/looking-near';
 import { shortName } from '#mobile/entities/place/short-name';
@@ -62,7 +62,7 @@ export function ProfileHero({ professional, children }) {
         </Text>
         <View className="flex-row items-start gap-3">
           <View className="flex-1 gap-2.5">
-            <Fact icon={categoryIcon(category)} text={categoryName(category)} />
+            <Fact icon={categoryIcon(category)} text={categoryNames(categoriesOf(professional))} />
             {lowestPrice && (
               <Fact icon="pricetag" text={formatCardPrice(lowestPrice, currentLocale())} />
             )}

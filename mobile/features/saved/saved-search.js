@@ -1,4 +1,4 @@
-import { categoryIds } from '#rules/categories.js';
+import { knownCategoryIds } from '#rules/categories.js';
 import { searchAmong, searchEntry } from '#rules/search/among.js';
 import { splitWords } from '#rules/search/words.js';
 
@@ -14,7 +14,7 @@ function entryOf(row) {
       otherCategories = [],
       areaLabel,
       services = [],
-    } = row.professional ?? row.referral ?? {};
+    } = row.professional ?? row;
     // The note and the town are how the user knows them, so they count as much as the name.
     const entry = searchEntry({
       categories: [category, ...otherCategories],
@@ -53,7 +53,7 @@ export const sortSaved = (rows, order) => [...rows].sort(comparators[order]);
 
 /** Sections in the usual order of categories. Rows that have none come last, under null. */
 export function groupSaved(rows) {
-  const sections = new Map([...categoryIds, null].map((category) => [category, []]));
+  const sections = new Map([...knownCategoryIds, null].map((category) => [category, []]));
   for (const row of rows)
     (sections.get(row.professional?.category) ?? sections.get(null)).push(row);
   return [...sections]

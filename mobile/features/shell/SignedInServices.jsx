@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useCatalogueSync } from '#mobile/entities/category/catalogue';
 import { useLiveChat } from '#mobile/features/chat/useLiveChat';
 import { useLiveCircle } from '#mobile/features/circle/queries';
 import { useLiveTrust } from '#mobile/features/home/useLiveTrust';
@@ -19,6 +20,7 @@ function useUnknownChangesNotice() {
 /** What runs on every screen while somebody is signed in. */
 export function SignedInServices() {
   useUnknownChangesNotice();
+  useCatalogueSync();
   useSavedSync();
   useLiveTrust();
   useLivePeople();

@@ -1,3 +1,6 @@
+import { categorySearch } from '#mobile/entities/category/category-search';
+import { provideCategorySearch } from '#mobile/entities/category/useSuggestedCategories';
+
 // Every screen but Home. In a browser they arrive together, as one script: with a script for each
 // route, all that two of them share would have to load before Home.
 export { ChatsScreen } from '#mobile/features/chat/ChatsScreen';
@@ -23,3 +26,4 @@ export { WelcomeScreen } from '#mobile/features/sign-in/WelcomeScreen';
 
 // Part of Home, but it brings the search vocabulary, which only a search needs.
 export { SavedMatches } from '#mobile/features/saved/SavedMatches';
+provideCategorySearch(categorySearch);
