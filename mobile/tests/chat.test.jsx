@@ -6,11 +6,12 @@ import { disk, File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, useMediaLibraryPermissions } from 'expo-image-picker';
 import { startActivityAsync } from 'expo-intent-launcher';
+import { openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { endSession } from '#mobile/platform/session';
 import { currentAccount } from '#mobile/platform/session-state';
-import { launchApp, network, quitApp, server } from './support/app';
+import { currentPath, launchApp, network, quitApp, server } from './support/app';
 import { cutOffOnce } from './support/cut-off';
 import { press } from './support/gestures';
 
@@ -216,4 +217,27 @@ test('a denied permission disables its option and says why', async () => {
     expect(gallery).toBeDisabled();
     expect(screen.getByText(/Allow photo access/)).toBeTruthy();
   }
+});
+
+test('a first message waits offline, a scrolled-up reader is told of the reply, and its link opens', async () => {
+  const [seeker, pro] = [await server.signUp(), await server.signUpProfessional()];
+  await launchApp({ user: seeker, url: `/pro/${pro.professionalId}` });
+  await screen.findByText('Leak repair');
+  network.cut();
+  await press('Message');
+  await type('Are you free?');
+  await screen.findByLabelText('Pending');
+  network.restore();
+  await screen.findByLabelText('Delivered');
+
+  const [conversation] = (await pro.get('/conversations')).items;
+  await waitFor(() => expect(currentPath()).toBe(`/chat/${conversation.id}`));
+  const size = { width: 390, height: 2000 };
+  fireEvent.scroll(await screen.findByText('Are you free?'), {
+    nativeEvent: { contentOffset: { x: 0, y: 600 }, contentSize: size, layoutMeasurement: size },
+  });
+  await say(pro, conversation, 'Call +44 7400 123456');
+  await screen.findByRole('button', { name: '1 new message' });
+  await press('+44 7400 123456', 'link');
+  expect(openURL).toHaveBeenCalledWith('tel:+447400123456');
 });

@@ -171,7 +171,7 @@ const examples = {
   'GET /quotes/{id}': byId('quote'),
   'POST /quotes/{id}/accept': byId('quote'),
   'POST /quotes/{id}/decline': byId('quote'),
-  'POST /quotes/{id}/withdraw': byId('quote'),
+  'POST /quotes/{id}/withdraw': ({ quote }) => ({ as: 'pro', params: { id: quote.id } }),
 };
 
 /** The operations of the server's own OpenAPI document, each with `send(person, call)`. */

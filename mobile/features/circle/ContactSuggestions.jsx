@@ -13,8 +13,8 @@ function SuggestionRow({ item: { name, number } }) {
   const { t } = useTranslation('circle');
   const shownNumber = formatIdentifier(number);
   const request = useCircleChange(async () => {
-    await api.post('/connections/look-up', { identifier: number });
-    toast(t('add.sent', { name }));
+    const { connected } = await api.post('/connections/look-up', { identifier: number });
+    toast(t(connected ? 'add.connected' : 'add.sent', { name }));
   });
   return (
     <PersonRow

@@ -15,11 +15,11 @@ export function LookupForm({ onSent, ...props }) {
   const [sentCount, setSentCount] = useState(0);
 
   async function lookUp(identifier) {
-    await api.post('/connections/look-up', { identifier });
+    const { connected } = await api.post('/connections/look-up', { identifier });
     refreshCircle(queryClient);
     setSentCount(sentCount + 1);
     onSent?.();
-    toast(t('add.sent', { name: formatIdentifier(identifier) }));
+    toast(t(connected ? 'add.connected' : 'add.sent', { name: formatIdentifier(identifier) }));
   }
 
   return (

@@ -34,7 +34,7 @@ async function reachRecipient(context, sender, column, hash) {
   });
 }
 
-/** Asks whoever has this phone number or e-mail address. The answer holds only what was typed. */
+/** Asks whoever has this number or address. The answer holds what was typed, and if it is a friend's. */
 export const sendLookup = (outer, user, identifier) =>
   inTransaction(outer, async (context) => {
     const column = hashColumn[identifier.kind];
@@ -52,7 +52,13 @@ export const sendLookup = (outer, user, identifier) =>
       .returning(['id', 'typed', 'createdAt'])
       .executeTakeFirst();
     await reachRecipient(context, user, column, hash);
-    return { ...lookup, person: null };
+    // Asked either way, so that the time taken tells nothing.
+    const connection = await connectionOf(context, pairOf(user.id, (holder ?? user).id));
+    return {
+      ...lookup,
+      person: null,
+      ...(connection?.state === 'accepted' && { connected: true }),
+    };
   });
 
 /** A look-up holds the address of someone who may never have joined, so it is not kept long. */

@@ -63,7 +63,7 @@ export default async function circleRoutes(app) {
       schema: {
         summary: 'Ask by exact phone number or e-mail address, without learning who has an account',
         body: lookupInput,
-        response: { 200: requestShape },
+        response: { 200: requestShape.extend({ connected: z.literal(true).optional() }) },
       },
     },
     ({ user, body }) => sendLookup(context, user, body.identifier),

@@ -14,7 +14,7 @@ const nobody = { friends: [], incoming: [], sent: [] };
 test('asking a friend’s number leaves nothing waiting, then or after they part', async () => {
   const [ana, ben] = await signUpAll(server, 'Ana', 'Ben');
   const { id } = await server.connect(ana, ben);
-  await lookUp(ana, ben);
+  assert.equal((await lookUp(ana, ben)).connected, true);
   assert.deepEqual((await circleOf(ana)).sent, []);
   await ben.delete(`/connections/${id}`);
   assert.deepEqual([await circleOf(ana), await circleOf(ben)], [nobody, nobody]);
