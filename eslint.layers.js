@@ -28,7 +28,7 @@ const featureRows = {
 };
 
 /** The app's entities, under the same rule. */
-const entityRows = [['category', 'feed', 'person', 'place', 'trust'], ['saved'], ['professional']];
+const entityRows = [['category', 'person', 'place', 'trust'], ['feed', 'saved'], ['professional']];
 
 /** The layers from the bottom up. One may import from its own row and from those before it. */
 const layerRows = {

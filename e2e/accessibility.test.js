@@ -76,7 +76,6 @@ test('tabs, choices and sheets work by keyboard, and a tab that was left takes n
   await page.getByRole('button', { name: 'Back' }).press('Enter');
   await eventually(async () => assert.match(await focusedName(), /^Pat Plumber/));
 
-  // This sheet takes the focus for its search field as it opens.
   await page.getByRole('tab', { name: 'Home' }).press('Enter');
   await page.getByRole('button', { name: /^Near home/ }).press('Enter');
   await page.getByRole('dialog').waitFor();

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { distanceKm } from '#rules/distance.js';
 import { LISBON } from '#server/testing/people.js';
-import { eventually, startApp } from './support/app.js';
+import { eventually, startApp, visit } from './support/app.js';
+import { cutOff, isKept } from './support/device.js';
+import { openTab, savedRow } from './support/saved-screen.js';
 
 const { server, open } = await startApp();
 
@@ -75,6 +77,11 @@ describe('radius and looking near', () => {
     const mover = await seekerWhoseFriendTrusts([trusted[1], trusted[3]]);
     const page = await open({ user: mover, locale: 'en-US' });
     await card(page, 'Marta Middle').getByText('11 mi').waitFor();
+    const radii = (await openPicker(page)).getByRole('radio');
+    await radii.filter({ hasText: /Within 15 mi\s*1 professional/ }).waitFor();
+    const miles = (await radii.allTextContents()).flatMap((text) => text.match(/\d+(?= mi)/) ?? []);
+    assert.deepEqual(miles, ['3', '5', '15', '30', '60']);
+    await page.keyboard.press('Escape');
 
     await button(page, 'Settings').click();
     await button(page, /Edit profile/).click();
@@ -112,7 +119,8 @@ describe('radius and looking near', () => {
     const page = await open({ user: ana });
     await lookNear(page, 'Rua de Santa Catarina 112, 4000-442 Porto', /^Porto, Portugal/);
     const picker = page.getByRole('dialog');
-    await picker.getByText(/the pin is at the centre of Porto/).waitFor();
+    await picker.getByText(/only roughly placed in Porto/).waitFor();
+    await picker.getByText('Nearest large town: Porto, under 1 km away').waitFor();
 
     const pin = picker.getByRole('button', { name: 'Pin', exact: true });
     await pin.hover();
@@ -125,6 +133,22 @@ describe('radius and looking near', () => {
       button(picker, 'Use this spot').click(),
     ]);
     assert.ok(point.lat > PORTO.lat + 0.02 && distanceKm(point, PORTO) < 5, JSON.stringify(point));
+  });
+
+  test('a row says when it is abroad or needs the town, and Enter takes the first at once', async () => {
+    const page = await open({ user: ana, locale: 'pt-PT' });
+    const picker = await openPicker(page);
+    const search = picker.getByRole('searchbox');
+    await search.fill('Winnipeg');
+    await button(picker, /^Winnipeg/)
+      .first()
+      .getByText('In another country.')
+      .waitFor();
+    await search.fill('1070');
+    await picker.getByText(/Please type the town/).waitFor();
+    await search.fill('Sintra');
+    await search.press('Enter');
+    await button(page, /^Near Sintra/).waitFor();
   });
 
   test('a long map link works, and what does not says why', async () => {
@@ -165,6 +189,74 @@ describe('radius and looking near', () => {
   });
 });
 
+describe('a distance is from the place that the screen names', () => {
+  const [nuno, marta, , paula] = trusted;
+
+  async function openWithSaved(fields) {
+    const user = await seekerWhoseFriendTrusts([fields, paula]);
+    const { id } = (await user.get('/feed')).items.find((item) => item.displayName === fields.name);
+    await user.put(`/saved/${id}`, {});
+    const page = await open({ user });
+    await lookNear(page, 'oporto', /^Porto, Portugal/);
+    await card(page, 'Paula Porto').getByText('under 1 km').waitFor();
+    await eventually(async () => assert.ok(await isKept(page, '"savedAt"')));
+    return page;
+  }
+
+  test("while looking elsewhere, Saved's list and map both measure from home", async () => {
+    const page = await openWithSaved(marta);
+    await openTab(page, 'Saved');
+    await savedRow(page, 'Marta Middle').getByText('18 km').waitFor();
+    await button(page, 'Show on the map').click();
+    await button(map(page), /^Marta Middle/).click();
+    const miniCard = page.getByRole('group', { name: 'Selected professional' });
+    await miniCard.getByTestId('professional-card').getByText('18 km').waitFor();
+    await miniCard.getByText('Covers this area').waitFor();
+  });
+
+  test('offline and looking elsewhere, a new save and a saved profile are measured anew', async () => {
+    const page = await openWithSaved(nuno);
+    await page.context().setOffline(true);
+    await button(page, 'Save Paula Porto').click();
+    await openTab(page, 'Saved');
+    await savedRow(page, 'Paula Porto').getByText('270 km').waitFor();
+    await page.getByRole('radio', { name: /distance|nearest/i }).click();
+    const top = async (name) => (await savedRow(page, name).boundingBox()).y;
+    await eventually(async () => assert.ok((await top('Nuno Near')) < (await top('Paula Porto'))));
+
+    await savedRow(page, 'Nuno Near').getByText('Nuno Near').click();
+    await page.getByText('270 km from Porto').waitFor();
+    await page.getByText(/^Doesn’t cover this area · travels/).waitFor();
+  });
+
+  test("after a move on another device the map follows, and the old home's feeds are gone", async () => {
+    const mover = await seekerWhoseFriendTrusts([nuno, paula]);
+    const page = await open({ user: mover, viewport: 'wide' });
+    async function chooseRadius(name) {
+      await (await openPicker(page)).getByRole('radio', { name }).click();
+    }
+    await chooseRadius(/^Within 5 km/);
+    await listsOnly(page, ['Nuno Near']);
+    await chooseRadius(/^Within 10 km/);
+    await button(map(page), /^Nuno Near/).waitFor();
+
+    await mover.patch('/me', { homeLat: PORTO.lat, homeLng: PORTO.lng, homeLabel: 'Porto' });
+    await listsOnly(page, ['Paula Porto']);
+    const boxOf = (locator) => locator.boundingBox();
+    await eventually(async () => {
+      const home = await boxOf(map(page).getByRole('img', { name: 'Distances start here' }));
+      const pin = await boxOf(button(map(page), /^Paula Porto/));
+      assert.ok(Math.hypot(home.x - pin.x, home.y - pin.y) < 3);
+    });
+
+    await cutOff(page);
+    await visit(page);
+    await listsOnly(page, ['Paula Porto']);
+    await chooseRadius(/^Within 5 km/);
+    await listsOnly(page, []);
+  });
+});
+
 // The harness fails any test whose page asks another host for anything.
 describe('the map', () => {
   test('a cluster zooms in, and a pin opens a mini card and then the profile', async () => {
@@ -172,6 +264,10 @@ describe('the map', () => {
     await card(page, 'Nuno Near').waitFor();
     assert.equal(await page.evaluate(() => window.L), undefined, 'Leaflet waits for the first map');
     await button(page, 'Show map').click();
+    // It opens on the three around Lisbon, not on the whole way to Porto.
+    await map(page).getByText('Nuno Near', { exact: true }).waitFor();
+    await map(page).getByText('Home', { exact: true }).waitFor();
+    await button(page, '1 more outside this view. Show all').click();
     await map(page).getByText('Coimbra').waitFor();
     // Both lie under a marker, and are named beside it.
     await map(page).getByText('Lisbon', { exact: true }).waitFor();
@@ -186,13 +282,28 @@ describe('the map', () => {
     await page.goBack();
     await button(page, 'Close the card').click();
     await button(page, 'Recentre the map').click();
+    await button(page, /outside this view/).click();
     await button(map(page), /^Paula Porto/).press('Enter');
     await miniCard.getByText('Paula Porto').waitFor();
   });
 
+  test('on a small phone it fills the screen, and the chosen pin stays in view', async () => {
+    const page = await open({ user: ana, viewport: { width: 320, height: 568 } });
+    await button(page, 'Show map').click();
+    const pin = button(map(page), /^Nuno Near, /);
+    await pin.click();
+    const frame = await map(page).boundingBox();
+    assert.deepEqual([frame.width, frame.y + frame.height], [320, 568]);
+    const miniCard = page.getByTestId('professional-card');
+    await eventually(async () => {
+      const [{ y, height }, below] = [await pin.boundingBox(), await miniCard.boundingBox()];
+      assert.ok(y >= frame.y && y + height <= below.y, `${y} to ${y + height}`);
+    });
+  });
+
   test('on a wide screen it stands beside the list and follows its filters', async () => {
     const page = await open({ user: ana, viewport: 'wide' });
-    await button(map(page), /^Paula Porto/).waitFor();
+    await button(map(page), /^Nuno Near/).waitFor();
     await page.getByRole('searchbox').fill('electrician');
     await listsOnly(page, ['Marta Middle']);
     await button(map(page), /^Marta Middle, Electrical/).waitFor();

@@ -17,6 +17,13 @@ export function distanceKm(from, to) {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, chord / 2));
 }
 
+/** How far a professional is from a place, and whether their own radius covers it. */
+export function reachOf(professional, place) {
+  const km = distanceKm(professional, place);
+  // To the millimetre, as the server compares, so that both agree at the very edge.
+  return { km, covers: Math.round(km * 1e6) <= professional.radiusKm * 1e6 };
+}
+
 // About a kilometre: enough to rank by, too coarse to give away an address.
 export const roundToArea = ({ lat, lng }) => ({
   lat: Math.round(lat * 100) / 100,

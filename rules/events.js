@@ -7,6 +7,7 @@ export const events = {
   read: 'read',
   notification: 'notification',
   circleChanged: 'circle:changed',
+  accountChanged: 'account:changed',
   feedChanged: 'feed:changed',
   personHidden: 'person:hidden',
   savedChanged: 'saved:changed',

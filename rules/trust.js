@@ -4,7 +4,8 @@ export const LOCAL_KM = 25;
 
 export const feedModes = ['circle', 'local'];
 
-export const radiusChoicesKm = [5, 10, 25, 50, 100];
+export const radiusChoices = { km: [5, 10, 25, 50, 100], mi: [3, 5, 15, 30, 60] };
+export const radiusChoicesKm = radiusChoices.km;
 
 // A friend who lives nearby is in both counts, and so gives four points.
 export const trustScore = ({ circleCount, localCount }) =>

@@ -4,7 +4,17 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** A choice if `selected` is given, else a small button. The target is taller than the pill. */
-export function Chip({ title, label, icon, count, selected, role, lines = 1, ...props }) {
+export function Chip({
+  title,
+  label,
+  icon,
+  trailingIcon,
+  count,
+  selected,
+  role,
+  lines = 1,
+  ...props
+}) {
   const isChoice = selected !== undefined;
   return (
     <Tappable
@@ -26,6 +36,7 @@ export function Chip({ title, label, icon, count, selected, role, lines = 1, ...
         >
           {title}
         </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={14} />}
         {count !== undefined && (
           <Text variant="caption" tone={selected ? 'onBrand' : 'secondary'}>
             {count}

@@ -50,7 +50,7 @@ test('from sign-in to a feed, by way of a friend found in the contacts', async (
   await press('Continue');
   await press('Skip for now');
   await press('Home area: Choose a place');
-  await type('Town, address or map link', 'Hobart');
+  await type('Town, postcode or address', 'Hobart');
   await press(/^Hobart, Tasmania/);
   await press('Continue');
 

@@ -75,12 +75,15 @@ beforeAll(async () => {
   }
 });
 
-async function showMap({ hasGoogleMapsKey }) {
+async function showMap({ hasGoogleMapsKey, executionEnvironment = 'standalone' }) {
+  Constants.executionEnvironment = executionEnvironment;
   Constants.expoConfig.extra = { hasGoogleMapsKey };
   await launchApp({ user: ana });
   await press('Show map');
-  const layout = { width: 358, height: 420 };
-  fireEvent(await screen.findByLabelText('Map'), 'layout', { nativeEvent: { layout } });
+  const layOut = (view, height) =>
+    fireEvent(view, 'layout', { nativeEvent: { layout: { width: 390, height } } });
+  layOut(await screen.findByLabelText('Map'), 720);
+  layOut(screen.getByTestId('map-controls'), 100);
 }
 
 async function openNellFromMiniCard() {
@@ -113,6 +116,24 @@ test('on the native map a cluster zooms, and a pin leads to the profile and the 
 });
 
 if (Platform.OS === 'android') {
+  test('markers keep their order and new ones come last, as the native map needs', async () => {
+    await showMap({ hasGoogleMapsKey: true });
+    const map = screen.getByTestId('native-map');
+    const keys = () => map.props.children.map(({ key }) => key);
+    const before = keys();
+    fireEvent.press(screen.getByLabelText(PAIR));
+    screen.getByLabelText(NELL);
+    const kept = before.filter((key) => keys().includes(key));
+    expect(kept.length).toBeGreaterThan(0);
+    expect(keys().slice(0, kept.length)).toEqual(kept);
+  });
+
+  test('Expo Go gets the bundled map, with or without a key', async () => {
+    await showMap({ hasGoogleMapsKey: true, executionEnvironment: 'storeClient' });
+    await screen.findByTestId('web-view');
+    expect(screen.queryByTestId('native-map')).toBeNull();
+  });
+
   test('without a Google key, the bundled map takes its place', async () => {
     await showMap({ hasGoogleMapsKey: false });
     expect(screen.queryByTestId('native-map')).toBeNull();

@@ -1,9 +1,12 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { SECOND } from '#rules/time.js';
+import { countsByChoice } from '#mobile/entities/place/radius';
+import { localUnit } from '#mobile/entities/place/useDistanceText';
 import { usePagedQuery } from '#mobile/hooks/usePagedQuery';
 import { api } from '#mobile/platform/api';
+import { useMe } from '#mobile/platform/session';
 
 export const feedKey = ['feed'];
 
@@ -16,11 +19,27 @@ function persistence({ q, category, lat }) {
   return category ? true : 'always';
 }
 
+/** Who is local and what is near both follow from home, so a feed belongs to one. */
+export function useFeedHome() {
+  const { homeLat, homeLng } = useMe();
+  return `${homeLat},${homeLng}`;
+}
+
 // Each set of filters has its own key, so a slow reply can never replace a newer one.
-export const feedQueryKey = (name, filters) => [...feedKey, name, filters];
+export const feedQueryKey = (name, filters, home) => [...feedKey, name, filters, home];
+
+/** Drops what was kept for an earlier home. */
+export function useFeedsOfOneHome() {
+  const queryClient = useQueryClient();
+  const home = useFeedHome();
+  useEffect(() => {
+    const predicate = ({ queryKey }) => queryKey.at(-1) !== home;
+    queryClient.removeQueries({ queryKey: feedKey, type: 'inactive', predicate });
+  }, [queryClient, home]);
+}
 
 const useOptions = (name, filters) => ({
-  queryKey: feedQueryKey(name, filters),
+  queryKey: feedQueryKey(name, filters, useFeedHome()),
   placeholderData: keepPreviousData,
   refetchInterval: useIsFocused() && REFRESH_EVERY,
   meta: { persist: persistence(filters), followsTrust: true },
@@ -48,5 +67,12 @@ export function useFeedRefreshOnReturn() {
 export const useFeedOverview = (filters) =>
   useQuery({
     ...useOptions('overview', filters),
-    queryFn: ({ signal }) => api.get('/feed/overview', filters, { signal }),
+    async queryFn({ signal }) {
+      const counts = await api.get('/feed/overview', { ...filters, unit: localUnit() }, { signal });
+      return {
+        ...counts,
+        circle: countsByChoice(counts.circle),
+        local: countsByChoice(counts.local),
+      };
+    },
   });

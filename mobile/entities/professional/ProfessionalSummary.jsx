@@ -5,6 +5,7 @@ import { Avatar, Text } from '#mobile/components';
 import { useCatalogue } from '#mobile/entities/category/catalogue';
 import { categoriesOf, categoryNames } from '#mobile/entities/category/category';
 import { CoverageNote } from '#mobile/entities/place/CoverageNote';
+import { useReach } from '#mobile/entities/place/reach';
 import { shortName } from '#mobile/entities/place/short-name';
 import { useDistanceText } from '#mobile/entities/place/useDistanceText';
 import { currentLocale } from '#mobile/platform/i18n';
@@ -14,9 +15,10 @@ export function ProfessionalSummary({ professional, showArea = false }) {
   useTranslation();
   useCatalogue();
   const distanceText = useDistanceText();
-  const { displayName, photoUrl, areaLabel, distanceKm, lowestPrice, covers } = professional;
+  const { displayName, photoUrl, areaLabel, lowestPrice } = professional;
+  const reach = useReach(professional);
   const area = showArea && shortName({ label: areaLabel });
-  const facts = [categoryNames(categoriesOf(professional)), area, distanceText(distanceKm)];
+  const facts = [categoryNames(categoriesOf(professional)), area, reach && distanceText(reach.km)];
   return (
     <View className="flex-row gap-3">
       <Avatar square size={60} name={displayName} photoUrl={photoUrl} />
@@ -31,7 +33,7 @@ export function ProfessionalSummary({ professional, showArea = false }) {
           {lowestPrice && (
             <Text variant="label">{formatCardPrice(lowestPrice, currentLocale())}</Text>
           )}
-          <CoverageNote covers={covers} />
+          {reach && <CoverageNote covers={reach.covers} />}
         </View>
       </View>
     </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, EmptyState } from '#mobile/components';
 import { FarFromHome, useIsFarFromHome } from '#mobile/entities/place/FarFromHome';
+import { kmOfChoice } from '#mobile/entities/place/radius';
 import { useDistanceText } from '#mobile/entities/place/useDistanceText';
 import { useInviteProfessional } from '#mobile/features/recommendations/useInviteProfessional';
 import { useMe } from '#mobile/platform/session';
@@ -39,7 +40,7 @@ export function EmptyFeed({ choices, overview }) {
     if (change === 'mode')
       return { icon: modeIcons[target], title: t(`empty.in.${target}`, { count }), onPress };
     const title = radiusKm
-      ? t('empty.within', { count, distance: distanceText(radiusKm) })
+      ? t('empty.within', { count, distance: distanceText(kmOfChoice(radiusKm)) })
       : t('empty.anyDistance', { count });
     return { icon: 'expand', title, onPress };
   }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Segmented } from '#mobile/components';
-import { LocationBar } from '#mobile/features/places/LocationBar';
+import { PlaceChip } from '#mobile/features/places/PlaceChip';
 import { CategoryChips } from './CategoryChips';
 import { modeIcons } from './mode-icons';
 
@@ -14,9 +14,9 @@ export function FeedControls({ choices, overview }) {
     { value: 'local', icon: modeIcons.local, title: t('mode.local') },
   ];
   return (
-    <View>
+    <View pointerEvents="box-none">
       <Segmented label={t('mode.label')} options={modes} value={mode} onChange={show} />
-      <LocationBar
+      <PlaceChip
         near={near}
         onNearChange={setNear}
         radiusKm={radii[mode]}

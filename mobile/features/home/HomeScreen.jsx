@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Header, IconButton, Screen, SearchBox, Wordmark } from '#mobile/components';
 import { useFeed, useFeedOverview, useFeedRefreshOnReturn } from '#mobile/entities/feed/queries';
+import { MeasuredFrom } from '#mobile/entities/place/reach';
 import { FeedMap } from '#mobile/features/map/FeedMap';
-import { useBottomSpace } from '#mobile/hooks/useBottomSpace';
 import { useWide } from '#mobile/hooks/useWide';
 import { FeedControls } from './FeedControls';
 import { FeedList } from './FeedList';
@@ -28,7 +28,6 @@ export function HomeScreen({ SavedMatches }) {
   useLastFeed(choices, feed, overview);
   useFeedRefreshOnReturn();
   const recent = useRecentSearches();
-  const bottomSpace = useBottomSpace();
   const wide = useWide();
   const { width } = useWindowDimensions();
   const sideBySide = width >= SIDE_BY_SIDE_FROM;
@@ -78,40 +77,42 @@ export function HomeScreen({ SavedMatches }) {
       header={<Header title={title} actions={actions} />}
       updatedAt={feed.dataUpdatedAt}
     >
-      <View className="flex-1 flex-row">
-        <View className={sideBySide ? 'w-[460px]' : 'flex-1'}>
-          <View className="px-4 pb-1">
-            <SearchBox
-              value={typed}
-              label={t('search.label')}
-              placeholder={t('search.placeholder')}
-              onChangeText={setTyped}
-              onFocus={() => setSuggesting(true)}
-              onSubmitEditing={() => finishSearch(typed)}
-            />
-            {suggesting && !typed && <SearchSuggestions recent={recent} onPick={finishSearch} />}
+      <MeasuredFrom value={choices.near}>
+        <View className="flex-1 flex-row">
+          <View className={sideBySide ? 'w-[460px]' : 'flex-1'}>
+            <View className="px-4 pb-1">
+              <SearchBox
+                value={typed}
+                label={t('search.label')}
+                placeholder={t('search.placeholder')}
+                onChangeText={setTyped}
+                onFocus={() => setSuggesting(true)}
+                onSubmitEditing={() => finishSearch(typed)}
+              />
+              {suggesting && !typed && <SearchSuggestions recent={recent} onPick={finishSearch} />}
+            </View>
+            {showsList ? (
+              <FeedList
+                SavedMatches={SavedMatches}
+                choices={choices}
+                feed={feed}
+                overview={overview}
+                onOpen={() => finishSearch(typed)}
+              />
+            ) : (
+              <FeedMap
+                filters={filters}
+                controls={<FeedControls choices={choices} overview={overview.data} />}
+              />
+            )}
           </View>
-          {showsList ? (
-            <FeedList
-              SavedMatches={SavedMatches}
-              choices={choices}
-              feed={feed}
-              overview={overview}
-              onOpen={() => finishSearch(typed)}
-            />
-          ) : (
-            <View className="flex-1 gap-1 px-4 pt-1" style={{ paddingBottom: bottomSpace }}>
-              <FeedControls choices={choices} overview={overview.data} />
+          {sideBySide && (
+            <View className="flex-1 pb-4 pr-4">
               <FeedMap filters={filters} />
             </View>
           )}
         </View>
-        {sideBySide && (
-          <View className="flex-1 pb-4 pr-4">
-            <FeedMap filters={filters} />
-          </View>
-        )}
-      </View>
+      </MeasuredFrom>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { LOCAL_KM } from '#rules/trust.js';
 import { useLookingNear } from '#mobile/entities/place/looking-near';
+import { kmOfChoice } from '#mobile/entities/place/radius';
 import { useAccountValue } from '#mobile/hooks/useAccountValue';
 
 // Each mode keeps its own radius. Null is any distance.
@@ -22,7 +23,7 @@ export function useFeedFilters() {
       mode,
       category: category ?? undefined,
       q: q || undefined,
-      radiusKm: radiusKm ?? undefined,
+      radiusKm: radiusKm ? kmOfChoice(radiusKm) : undefined,
       lat: near?.lat,
       lng: near?.lng,
     }),

@@ -1,6 +1,6 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { feedQueryKey } from '#mobile/entities/feed/queries';
+import { feedQueryKey, useFeedHome, useFeedsOfOneHome } from '#mobile/entities/feed/queries';
 import { firstPages } from '#mobile/platform/query-cache';
 import { useOffline } from '#mobile/platform/reachability';
 
@@ -12,11 +12,15 @@ const lastFeed = {
 
 const loadedData = (query) => (query.isPlaceholderData ? undefined : query.data);
 
-function putBack(queryClient, { filters, results, updatedAt }) {
+function putBack(queryClient, { filters, results, updatedAt }, home) {
   for (const [name, data] of Object.entries(results)) {
-    queryClient.setQueryData(feedQueryKey(name, filters), (kept) => (kept ? undefined : data), {
-      updatedAt,
-    });
+    queryClient.setQueryData(
+      feedQueryKey(name, filters, home),
+      (kept) => (kept ? undefined : data),
+      {
+        updatedAt,
+      },
+    );
   }
 }
 
@@ -27,15 +31,17 @@ function putBack(queryClient, { filters, results, updatedAt }) {
 export function useLastFeed({ filters, radii, near, restore }, feedQuery, overviewQuery) {
   const queryClient = useQueryClient();
   const { data: last } = useQuery(lastFeed);
+  const home = useFeedHome();
+  useFeedsOfOneHome();
   const offline = useOffline();
   const hasAnswer = feedQuery.isFetchedAfterMount && feedQuery.isSuccess;
   const startingFilters = useRef(filters);
 
   useEffect(() => {
     if (hasAnswer || filters !== startingFilters.current) startingFilters.current = null;
-    if (!startingFilters.current || !offline || !last) return;
+    if (!startingFilters.current || !offline || !last || (last.home ?? home) !== home) return;
     startingFilters.current = null;
-    putBack(queryClient, last);
+    putBack(queryClient, last, home);
     restore(last);
   });
 
@@ -45,6 +51,6 @@ export function useLastFeed({ filters, radii, near, restore }, feedQuery, overvi
   useEffect(() => {
     if (!list || startingFilters.current) return;
     const results = { list: firstPages(list), overview };
-    queryClient.setQueryData(lastFeed.queryKey, { filters, radii, near, updatedAt, results });
-  }, [queryClient, filters, radii, near, updatedAt, list, overview]);
+    queryClient.setQueryData(lastFeed.queryKey, { home, filters, radii, near, updatedAt, results });
+  }, [queryClient, home, filters, radii, near, updatedAt, list, overview]);
 }

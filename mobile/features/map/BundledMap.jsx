@@ -44,6 +44,7 @@ export function BundledMap({ view, center, markers, onMarkerPress, onPointPress 
           dom={webView}
           target={view.target}
           size={view.size}
+          covered={view.covered}
           colors={colors}
           land={scenery.data?.land}
           towns={scenery.data?.towns}
@@ -59,7 +60,8 @@ export function BundledMap({ view, center, markers, onMarkerPress, onPointPress 
       </Suspense>
       <View
         pointerEvents="none"
-        className="absolute bottom-0 right-0 rounded-tl-input bg-card px-3"
+        className="absolute right-0 rounded-l-input bg-card px-3"
+        style={{ bottom: view.covered.bottom && view.covered.bottom + 2 }}
       >
         <Text variant="caption">{t(scenery.isError ? 'sceneryMissing' : 'credit')}</Text>
       </View>

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Bone, QueryState, Skeleton } from '#mobile/components';
+import { hasUsableData } from '#mobile/components/QueryState';
 import { useIsFarFromHome } from '#mobile/entities/place/FarFromHome';
-import { useHome } from '#mobile/entities/place/useHome';
+import { useMeasuredFrom } from '#mobile/entities/place/reach';
+import { shortName } from '#mobile/entities/place/short-name';
 import { usePins } from './queries';
 import { ResultsMap } from './ResultsMap';
 
@@ -13,36 +15,39 @@ const loading = (
   </Skeleton>
 );
 
-function LoadedMap({ all }) {
+function LoadedMap({ all, controls }) {
   const { t } = useTranslation('map');
-  const home = useHome();
   const { filters } = all;
   const filterKey = JSON.stringify(filters);
   const [bounds, setBounds] = useState(null);
   // Where the server had to leave pins out, each view asks for its own best.
   const { data: inView } = usePins(filters, { bounds, enabled: all.capped && bounds !== null });
   const shown = all.capped && JSON.stringify(inView?.filters) === filterKey ? inView : all;
-  const { lat, lng } = filters.lat == null ? home : filters;
+  const { lat, lng, label, isHome } = useMeasuredFrom();
   const isFar = useIsFarFromHome({ lat, lng });
   return (
     <ResultsMap
       pins={shown.items}
       capped={shown.capped}
       emptyText={t(isFar && filters.mode === 'local' ? 'farFromHome' : 'empty')}
-      center={{ lat, lng }}
+      center={{ lat, lng, name: isHome ? undefined : shortName({ label }) }}
       fitTo={all.items}
-      fitKey={`${filterKey} ${lat} ${lng}`}
+      fitKey={`${filterKey} ${all.home} ${lat} ${lng}`}
+      controls={controls}
       onBoundsChange={setBounds}
     />
   );
 }
 
-/** The professionals that the feed lists for the same `filters`, on a map. */
-export function FeedMap({ filters }) {
+/** The professionals that the feed lists for the same `filters`. See MapFrame for `controls`. */
+export function FeedMap({ filters, controls }) {
+  const query = usePins(filters);
+  const isWaiting = !hasUsableData(query);
   return (
-    <View className="flex-1 gap-2">
-      <QueryState query={usePins(filters)} skeleton={loading}>
-        {(all) => <LoadedMap all={all} />}
+    <View className={`flex-1 gap-2 ${controls && isWaiting ? 'px-4 pt-2' : ''}`}>
+      {isWaiting && controls}
+      <QueryState query={query} skeleton={loading}>
+        {(all) => <LoadedMap all={all} controls={controls} />}
       </QueryState>
     </View>
   );

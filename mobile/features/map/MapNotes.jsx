@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Text } from '#mobile/components';
+import { Card, Chip, Text } from '#mobile/components';
+
+const ROOM_FOR_LEGEND = 300;
 
 function Key({ swatch, children }) {
   return (
@@ -13,26 +15,60 @@ function Key({ swatch, children }) {
   );
 }
 
-/** What the pins' colours mean, and whether any are left out. */
-export function MapNotes({ count, capped, emptyText }) {
+/** What the pins' colours mean, and whether any are left out or lie `outside` the view. */
+export function MapNotes({
+  view: { size, covered },
+  count,
+  capped,
+  emptyText,
+  outside,
+  onShowAll,
+}) {
   const { t } = useTranslation('map');
   const note = capped ? t('capped', { count }) : count === 0 && emptyText;
-  if (count === 0 && !note) return null;
+  const hasRoom = size.height - covered.top - covered.bottom >= ROOM_FOR_LEGEND;
+  const hasLegend = count > 0 && hasRoom;
+  const chip = outside > 0 && (
+    <Chip
+      icon="expand"
+      title={t('outside', { count: outside })}
+      label={t('showOutside', { count: outside })}
+      onPress={onShowAll}
+    />
+  );
   return (
-    <View pointerEvents="none" className="absolute left-3 right-16 top-3 items-start">
-      <Card padded={false} className="gap-1 px-3 py-1.5">
-        {count > 0 && (
-          <View className="flex-row flex-wrap gap-x-3">
-            <Key swatch="border-brand bg-brand">{t('legend.circle')}</Key>
-            <Key swatch="border-input-border bg-card">{t('legend.local')}</Key>
-          </View>
+    <>
+      <View
+        pointerEvents="box-none"
+        className="absolute left-4 right-16 items-start"
+        style={{ top: covered.top + (hasRoom ? 12 : 0) }}
+      >
+        {!hasRoom && chip}
+        {(hasLegend || note) && (
+          <Card padded={false} className="gap-1 px-3 py-1.5">
+            {hasLegend && (
+              <View className="flex-row flex-wrap gap-x-3">
+                <Key swatch="border-brand bg-brand">{t('legend.circle')}</Key>
+                <Key swatch="border-input-border bg-card">{t('legend.local')}</Key>
+              </View>
+            )}
+            {note && (
+              <Text role="status" variant="caption" tone="body">
+                {note}
+              </Text>
+            )}
+          </Card>
         )}
-        {note && (
-          <Text role="status" variant="caption" tone="body">
-            {note}
-          </Text>
-        )}
-      </Card>
-    </View>
+      </View>
+      {hasRoom && (
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-x-3 items-center"
+          style={{ bottom: covered.bottom + 20 }}
+        >
+          {chip}
+        </View>
+      )}
+    </>
   );
 }

@@ -3,11 +3,12 @@ import { Platform } from 'react-native';
 import { BundledMap } from './BundledMap';
 import { NativeMap } from './NativeMap';
 
-// On Android react-native-maps crashes without a Google key. Expo Go brings its own.
+// On Android react-native-maps crashes without a Google key. Expo Go uses its own in place of ours,
+// and with that the map stays black (expo/expo#49323).
 const hasNativeMap = () =>
   Platform.OS === 'ios' ||
-  Constants.executionEnvironment === ExecutionEnvironment.StoreClient ||
-  Boolean(Constants.expoConfig?.extra?.hasGoogleMapsKey);
+  (Constants.executionEnvironment !== ExecutionEnvironment.StoreClient &&
+    Boolean(Constants.expoConfig?.extra?.hasGoogleMapsKey));
 
 /**
  * Draws `markers` for a MapFrame's `view`. `onPointPress` gets the point of a tap on the map, or

@@ -1,12 +1,8 @@
 // Also drawn inside the bundled map's web view, which has neither the app's classes nor its theme.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Text, View } from 'react-native';
-import { layout, shadows } from '#rules/tokens.js';
-
-export const MARKER_SIZE = layout.touchTarget + 4;
-
-/** The share of a marker's width and height that lies left of and above its point. */
-export const anchorOf = ({ kind }) => ({ x: 0.5, y: kind === 'drop' ? 0.92 : 0.5 });
+import { shadows } from '#rules/tokens.js';
+import { frameOf } from './marker-frames';
 
 const centred = { alignItems: 'center', justifyContent: 'center' };
 const disc = (size, backgroundColor, borderColor, borderWidth = 2) => ({
@@ -46,12 +42,37 @@ function Result({ marker: { icon, count, inCircle, selected }, colors }) {
   );
 }
 
-/** A marker's kind is 'result' (a pin or a cluster), 'centre', or 'drop' (a pin to move). */
-export function MarkerFace({ marker, colors }) {
+// The centre's is a word on green, so that no trade's icon can be taken for it.
+function Tag({ marker: { of, label }, colors }) {
+  const [fill, ink] =
+    of === 'centre' ? [colors.success, colors.card] : [colors.card, colors.heading];
+  const pill = {
+    maxWidth: '100%',
+    paddingHorizontal: 7,
+    borderRadius: 10,
+    backgroundColor: fill,
+    boxShadow: shadows.card,
+  };
   return (
-    <View aria-hidden style={[centred, { width: MARKER_SIZE, height: MARKER_SIZE }]}>
+    <View style={pill}>
+      <Text
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={{ color: ink, fontSize: 12, lineHeight: 20, fontWeight: '600' }}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function MarkerFace({ marker, colors }) {
+  const { width, height } = frameOf(marker);
+  return (
+    <View aria-hidden style={[centred, { width, height }]}>
       {marker.kind === 'result' && <Result marker={marker} colors={colors} />}
       {marker.kind === 'centre' && <View style={disc(18, colors.success, colors.card, 3)} />}
+      {marker.kind === 'tag' && <Tag marker={marker} colors={colors} />}
       {marker.kind === 'drop' && <Ionicons name="location-sharp" size={44} color={colors.brand} />}
     </View>
   );

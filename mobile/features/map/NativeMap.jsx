@@ -2,17 +2,21 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { useColors } from '#mobile/hooks/useColors';
+import { appendOnly } from './append-only';
 import { boundsOf, wrapLng, zoomShowing } from './camera';
-import { anchorOf, MARKER_SIZE, MarkerFace } from './MarkerFace';
+import { anchorOf, frameOf, stacking } from './marker-frames';
+import { MarkerFace } from './MarkerFace';
 
 const DRAWING_MS = 600;
-const stacking = { centre: 0, result: 1, drop: 2 };
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: wrapLng(lng) });
 const toPoint = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
 
-function regionOf(camera, size) {
-  const { west, south, east, north } = boundsOf(camera, size);
+// Padding keeps the map's own credit clear of the tab bar. Being even, it leaves the middle as it is.
+const paddingOf = ({ bottom }) => ({ top: bottom, bottom, left: 0, right: 0 });
+
+function regionOf(camera, { size, covered }) {
+  const { west, south, east, north } = boundsOf(camera, size, paddingOf(covered));
   return {
     ...toCoordinate(camera),
     latitudeDelta: north - south,
@@ -22,7 +26,7 @@ function regionOf(camera, size) {
 
 function NativeMarker({ marker, onPress, onDrop }) {
   const colors = useColors();
-  const anchor = anchorOf(marker);
+  const frame = frameOf(marker);
   // Android copies a marker's view into a bitmap on every frame for as long as it is tracked.
   const look = JSON.stringify([
     marker.icon,
@@ -41,8 +45,8 @@ function NativeMarker({ marker, onPress, onDrop }) {
     <Marker
       stopPropagation
       coordinate={toCoordinate(marker)}
-      anchor={anchor}
-      centerOffset={{ x: 0, y: (0.5 - anchor.y) * MARKER_SIZE }}
+      anchor={anchorOf(frame)}
+      centerOffset={{ x: frame.right, y: frame.down }}
       zIndex={stacking[marker.kind]}
       draggable={marker.kind === 'drop'}
       tracksViewChanges={look !== drawnLook}
@@ -56,18 +60,25 @@ function NativeMarker({ marker, onPress, onDrop }) {
   );
 }
 
+function useAppendOnly(markers) {
+  const [shown, setShown] = useState(() => ({ markers, ordered: appendOnly([], markers) }));
+  if (shown.markers !== markers) setShown({ markers, ordered: appendOnly(shown.ordered, markers) });
+  return shown.ordered;
+}
+
 export function NativeMap({ view, markers, onMarkerPress, onPointPress }) {
-  const { size, target, onCameraChange } = view;
+  const { size, covered, target, onCameraChange } = view;
   const map = useRef(null);
   const [isReady, setReady] = useState(false);
-  const [initialRegion] = useState(() => regionOf(target, size));
+  const [initialRegion] = useState(() => regionOf(target, { size, covered }));
   const shownTarget = useRef(target);
+  const ordered = useAppendOnly(markers);
 
   useEffect(() => {
     if (!isReady || shownTarget.current === target) return;
     shownTarget.current = target;
-    map.current.animateToRegion(regionOf(target, size), 300);
-  }, [isReady, target, size]);
+    map.current.animateToRegion(regionOf(target, { size, covered }), 300);
+  }, [isReady, target, size, covered]);
 
   function reportRegion(region) {
     // Android gives a negative width across longitude 180.
@@ -81,6 +92,8 @@ export function NativeMap({ view, markers, onMarkerPress, onPointPress }) {
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
       userInterfaceStyle={useColorScheme() === 'dark' ? 'dark' : 'light'}
+      // Android throws if it is padded before it is ready.
+      mapPadding={isReady ? paddingOf(covered) : undefined}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
@@ -92,9 +105,9 @@ export function NativeMap({ view, markers, onMarkerPress, onPointPress }) {
         if (nativeEvent.action !== 'marker-press') onPointPress(toPoint(nativeEvent.coordinate));
       }}
     >
-      {markers.map((marker) => (
+      {ordered.map((marker) => (
         <NativeMarker
-          key={marker.id}
+          key={marker.key}
           marker={marker}
           onPress={onMarkerPress}
           onDrop={onPointPress}

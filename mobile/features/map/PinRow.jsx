@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, IconDisc, Tappable, Text } from '#mobile/components';
 import { categoryIcon, categoryName } from '#mobile/entities/category/category';
+import { useReach } from '#mobile/entities/place/reach';
 import { useDistanceText } from '#mobile/entities/place/useDistanceText';
 
 /** What a pin itself knows of a professional, leading to their profile. */
 export function PinRow({ pin, onOpen }) {
   const { t } = useTranslation('map');
   const distanceText = useDistanceText();
+  const { km } = useReach(pin);
   const isFriendsPick = pin.circleCount > 0;
 
   function open() {
@@ -28,7 +30,7 @@ export function PinRow({ pin, onOpen }) {
           {pin.displayName}
         </Text>
         <Text variant="secondary">
-          {categoryName(pin.category)} · {distanceText(pin.distanceKm)}
+          {categoryName(pin.category)} · {distanceText(km)}
         </Text>
         {(isFriendsPick || pin.localCount > 0) && (
           <Text variant="caption" weight="medium" tone={isFriendsPick ? 'brand' : 'body'}>

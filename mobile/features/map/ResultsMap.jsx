@@ -1,72 +1,67 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { categoryIcon, categoryName } from '#mobile/entities/category/category';
-import { boundsOf, cameraFitting, cameraUncovering } from './camera';
+import { MeasuredFrom } from '#mobile/entities/place/reach';
+import { boundsOf, cameraFitting, cameraUncovering, isWithinBounds } from './camera';
 import { clusterPins, groupsInView, openCluster } from './clusters';
 import { MapFrame } from './MapFrame';
 import { MapNotes } from './MapNotes';
 import { MapSurface } from './MapSurface';
 import { MiniCard } from './MiniCard';
 import { OneSpotSheet } from './OneSpotSheet';
+import { mainPoints } from './opening-view';
+import { useLatest } from './useLatest';
+import { useMarkers } from './useMarkers';
 
 const CLOSEST_FIT = 12;
-const MINI_CARD_REACH = 220;
 
-function useMarkers(groups, center, selected) {
+function Results({
+  view,
+  pins,
+  allPins,
+  center,
+  selected,
+  onSelect,
+  onBoundsChange,
+  capped,
+  emptyText,
+}) {
   const { t } = useTranslation('map');
-
-  function markerOf({ id, lat, lng, count, inCircle, pin }) {
-    const label = pin
-      ? t(inCircle ? 'pinInCircle' : 'pin', {
-          name: pin.displayName,
-          category: categoryName(pin.category),
-        })
-      : t(inCircle ? 'clusterInCircle' : 'cluster', { count });
-    const icon = pin && categoryIcon(pin.category);
-    return {
-      kind: 'result',
-      id,
-      lat,
-      lng,
-      count,
-      inCircle,
-      icon,
-      label,
-      selected: id === selected?.id,
-    };
-  }
-
-  return [{ kind: 'centre', id: 'centre', ...center, label: t('centre') }, ...groups.map(markerOf)];
-}
-
-function Results({ view, pins, capped, emptyText, center, onBoundsChange }) {
-  const { camera, size } = view;
+  const { camera, size, covered } = view;
   const tree = useMemo(() => clusterPins(pins), [pins]);
   const groups = groupsInView(tree, camera, size);
-  const [selectedId, setSelectedId] = useState(null);
   const [oneSpot, setOneSpot] = useState(null);
-  const selected = pins.find(({ id }) => id === selectedId);
-  const markers = useMarkers(groups, center, selected);
+  const [cardHeight, setCardHeight] = useState(0);
+  const centerName = center.name ?? t('home');
+  const markers = useMarkers({ groups, pins, center, centerName, selected }, view);
+  const bounds = boundsOf(camera, size, covered);
+  const outside = allPins.filter((pin) => !isWithinBounds(pin, bounds)).length;
 
-  useEffect(() => onBoundsChange(boundsOf(camera, size)), [camera, size, onBoundsChange]);
+  useEffect(() => onBoundsChange?.(boundsOf(camera, size)), [camera, size, onBoundsChange]);
+
+  const keepSelectedInView = useLatest(() => {
+    const underCard = { ...covered, bottom: covered.bottom + cardHeight };
+    const next = selected && cameraUncovering(selected, camera, size, underCard);
+    if (next) view.moveTo(next);
+  });
+  // The card grows when its profile arrives.
+  useEffect(
+    () => keepSelectedInView.current(),
+    [keepSelectedInView, selected?.id, cardHeight, covered.top, size.height],
+  );
 
   function pressMarker(id) {
-    const group = groups.find((candidate) => candidate.id === id);
+    const groupId = markers.find((marker) => marker.id === id)?.of ?? id;
+    const group = groups.find((candidate) => candidate.id === groupId);
     if (!group) return;
-    setSelectedId(group.pin?.id);
-    const next = group.pin
-      ? {
-          camera: cameraUncovering(
-            group,
-            camera,
-            size,
-            Math.min(MINI_CARD_REACH, size.height - 30),
-          ),
-        }
-      : openCluster(tree, group, view);
+    onSelect(group.pin?.id);
+    if (group.pin) return;
+    const next = openCluster(tree, group, view);
     if (next.camera) view.moveTo(next.camera);
-    if (next.pins) setOneSpot(next.pins);
+    else setOneSpot(next.pins);
   }
+
+  const showAll = () =>
+    view.moveTo(cameraFitting([center, ...allPins], size, CLOSEST_FIT, covered));
 
   return (
     <>
@@ -75,21 +70,53 @@ function Results({ view, pins, capped, emptyText, center, onBoundsChange }) {
         center={center}
         markers={markers}
         onMarkerPress={pressMarker}
-        onPointPress={() => setSelectedId(null)}
+        onPointPress={() => onSelect(null)}
       />
-      <MapNotes count={pins.length} capped={capped} emptyText={emptyText} />
-      {selected && <MiniCard pin={selected} onClose={() => setSelectedId(null)} />}
+      {selected ? (
+        <MiniCard
+          pin={selected}
+          bottom={covered.bottom}
+          onHeight={setCardHeight}
+          onClose={() => onSelect(null)}
+        />
+      ) : (
+        <MapNotes
+          view={view}
+          count={pins.length}
+          outside={outside}
+          onShowAll={showAll}
+          capped={capped}
+          emptyText={emptyText}
+        />
+      )}
       {oneSpot && <OneSpotSheet pins={oneSpot} onClose={() => setOneSpot(null)} />}
     </>
   );
 }
 
-/** Clustered `pins` around `center`. It shows all of `fitTo`, and does so anew for a new `fitKey`. */
-export function ResultsMap({ fitTo, fitKey, ...props }) {
-  const fit = (size) => cameraFitting([props.center, ...fitTo], size, CLOSEST_FIT);
+/**
+ * Clustered `pins`, best first, around `center`, from which it measures: home, unless that has a
+ * `name`. It opens on most of `fitTo`, and does so anew for a new `fitKey`. See MapFrame for
+ * `controls`.
+ */
+export function ResultsMap({ fitTo, fitKey, controls, ...props }) {
+  const [selectedId, setSelectedId] = useState(null);
+  const selected = props.pins.find(({ id }) => id === selectedId);
+  const fit = (size, covered) =>
+    cameraFitting(mainPoints(fitTo, props.center), size, CLOSEST_FIT, covered);
   return (
-    <MapFrame fit={fit} fitKey={fitKey}>
-      {(view) => <Results view={view} {...props} />}
-    </MapFrame>
+    <MeasuredFrom value={props.center}>
+      <MapFrame fit={fit} fitKey={fitKey} controls={controls} needsRoom={Boolean(selected)}>
+        {(view) => (
+          <Results
+            view={view}
+            allPins={fitTo}
+            selected={selected}
+            onSelect={setSelectedId}
+            {...props}
+          />
+        )}
+      </MapFrame>
+    </MeasuredFrom>
   );
 }

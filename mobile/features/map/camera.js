@@ -7,7 +7,9 @@ export const MAX_ZOOM = 17;
 const EDGE_LATITUDE = 85;
 const EQUATOR_KM = 40_075;
 // Fitted points stay clear of the legend above them and the buttons to their right.
-const MARGIN = { left: 32, right: 84, vertical: 70 };
+const MARGIN = { left: 32, right: 84, vertical: 64 };
+const PIN_MARGIN = 36;
+const UNCOVERED = { top: 0, bottom: 0 };
 
 const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 const worldSize = (zoom) => 256 * 2 ** zoom;
@@ -33,21 +35,31 @@ export const drawnAt = ({ lat, lng }, zoom) => ({
   y: northing(lat) * worldSize(zoom),
 });
 
-export function boundsOf({ lat, lng, zoom }, { width, height }) {
+/** With `covered`, only what is not under the controls at the `top` and `bottom`. */
+export function boundsOf({ lat, lng, zoom }, { width, height }, covered = UNCOVERED) {
   const halfWidth = (180 * width) / worldSize(zoom);
-  const halfHeight = height / 2 / worldSize(zoom);
+  const above = (points) => latitudeAt(northing(lat) + points / worldSize(zoom));
   return {
     west: lng - halfWidth,
-    south: latitudeAt(northing(lat) - halfHeight),
+    south: above(covered.bottom - height / 2),
     east: lng + halfWidth,
-    north: latitudeAt(northing(lat) + halfHeight),
+    north: above(height / 2 - covered.top),
   };
+}
+
+export function isWithinBounds({ lat, lng }, { west, south, east, north }) {
+  const nearest = lngNear(lng, (west + east) / 2);
+  return lat >= south && lat <= north && nearest >= west && nearest <= east;
 }
 
 export const zoomShowing = (lngSpan, width) => Math.log2((360 * width) / 256 / lngSpan);
 
 /** The nearest camera that shows all the points, clear of the map's edges. */
-export function cameraFitting(points, { width, height }, closestZoom = MAX_ZOOM) {
+export function cameraFitting(points, size, closestZoom = MAX_ZOOM, covered = UNCOVERED) {
+  const [width, height] = [
+    size.width,
+    Math.max(size.height - covered.top - covered.bottom, size.height / 4),
+  ];
   const lngs = points.map(({ lng }) => lngNear(lng, points[0].lng));
   const norths = points.map(({ lat }) => northing(lat));
   const [west, east] = [Math.min(...lngs), Math.max(...lngs)];
@@ -58,14 +70,32 @@ export function cameraFitting(points, { width, height }, closestZoom = MAX_ZOOM)
   );
   const zoom = clamp(Math.floor(fitting * 4) / 4, MIN_ZOOM, closestZoom);
   const shift = (360 * (MARGIN.right - MARGIN.left)) / worldSize(zoom);
-  return { lat: latitudeAt((south + north) / 2), lng: wrapLng((west + east + shift) / 2), zoom };
+  const lift = (covered.top - covered.bottom) / worldSize(zoom);
+  return {
+    lat: latitudeAt((south + north + lift) / 2),
+    lng: wrapLng((west + east + shift) / 2),
+    zoom,
+  };
 }
 
-/** The camera that lifts a point above something `covered` high at the map's foot, if needed. */
-export function cameraUncovering({ lat }, camera, { height }, covered) {
-  const lowest = northing(camera.lat) - (height / 2 - covered) / worldSize(camera.zoom);
-  const lift = lowest - northing(lat);
-  return lift > 0 ? { ...camera, lat: latitudeAt(northing(camera.lat) - lift) } : null;
+/** The nearest camera that shows a point clear of the edges and of what is `covered`, if needed. */
+export function cameraUncovering(point, camera, { width, height }, covered) {
+  const [spot, middle] = [{ ...point, lng: lngNear(point.lng, camera.lng) }, camera].map((place) =>
+    drawnAt(place, camera.zoom),
+  );
+  // How far the offset lies outside its room; where there is none, from the room's middle.
+  const excess = (offset, least, most) =>
+    offset - (least <= most ? clamp(offset, least, most) : (least + most) / 2);
+  const [across, upward] = [width / 2 - PIN_MARGIN, height / 2 - PIN_MARGIN];
+  const east = excess(spot.x - middle.x, -across, across);
+  const north = excess(spot.y - middle.y, covered.bottom - upward, upward - covered.top);
+  if (Math.hypot(east, north) < 1) return null;
+  const world = worldSize(camera.zoom);
+  return {
+    ...camera,
+    lat: latitudeAt((middle.y + north) / world),
+    lng: camera.lng + (360 * east) / world,
+  };
 }
 
 /** Wider bounds on a coarse grid, so that small moves of the map ask the server nothing new. */

@@ -21,9 +21,10 @@ export function clusterPins(pins) {
     radius: CLUSTER_RADIUS,
     extent: 256,
     maxZoom: MAX_ZOOM,
-    map: ({ pin }) => ({ inCircle: pin.circleCount > 0 }),
+    map: ({ pin, rank }) => ({ rank, inCircle: pin.circleCount > 0 }),
     reduce: (cluster, member) => {
       cluster.inCircle ||= member.inCircle;
+      cluster.rank = Math.min(cluster.rank, member.rank);
     },
   });
   return tree.load(
@@ -36,9 +37,9 @@ export function clusterPins(pins) {
 }
 
 function groupOf({ geometry, properties }, camera) {
-  const { pin, cluster_id: clusterId, point_count: count, inCircle } = properties;
+  const { pin, cluster_id: clusterId, point_count: count, inCircle, rank } = properties;
   const [lng, lat] = geometry.coordinates;
-  const group = { lat, lng: lngNear(lng, camera.lng), parts: [properties] };
+  const group = { lat, lng: lngNear(lng, camera.lng), rank, parts: [properties] };
   return pin
     ? { ...group, id: pin.id, count: 1, inCircle: pin.circleCount > 0, pin }
     : { ...group, id: `cluster-${clusterId}`, count, inCircle };
@@ -48,6 +49,7 @@ const joined = (host, guest) => ({
   id: `${host.id}+${guest.id}`,
   lat: host.lat,
   lng: host.lng,
+  rank: Math.min(host.rank, guest.rank),
   count: host.count + guest.count,
   inCircle: host.inCircle || guest.inCircle,
   parts: [...host.parts, ...guest.parts],
@@ -65,7 +67,7 @@ function withoutOverlaps(groups, zoom) {
   return kept.map(({ group }) => group);
 }
 
-/** What to draw in and around the view: lone pins, and clusters with their count. */
+/** What to draw in and around the view: lone pins, and clusters with their count and best rank. */
 export function groupsInView(tree, camera, size) {
   const { west, south, east, north } = paddedBounds(boundsOf(camera, size));
   // Near the next whole zoom, its finer clusters already have room.
@@ -81,7 +83,7 @@ const membersOf = (tree, part) =>
   part.pin ? [part] : tree.getLeaves(part.cluster_id, Infinity).map((leaf) => leaf.properties);
 
 /** A tap on a cluster gives the camera that parts it or, where no zoom would, its pins. */
-export function openCluster(tree, { parts }, { camera, size }) {
+export function openCluster(tree, { parts }, { camera, size, covered }) {
   const pins = parts
     .flatMap((part) => membersOf(tree, part))
     .sort((a, b) => a.rank - b.rank)
@@ -91,6 +93,6 @@ export function openCluster(tree, { parts }, { camera, size }) {
   if (partsAt > MAX_ZOOM || pins.every((pin) => distanceKm(pin, pins[0]) < ONE_SPOT_KM)) {
     return { pins };
   }
-  const fitted = cameraFitting(pins, size, clampZoom(partsAt + 1));
+  const fitted = cameraFitting(pins, size, clampZoom(partsAt + 1), covered);
   return { camera: { ...fitted, zoom: Math.max(fitted.zoom, partsAt) } };
 }

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { feedKey } from '#mobile/entities/feed/queries';
+import { feedQueryKey, useFeedHome } from '#mobile/entities/feed/queries';
 import { LOOKUP_TIMEOUT } from '#mobile/entities/place/lookup-timeout';
 import { api } from '#mobile/platform/api';
 import { paddedBounds, wrappedBounds } from './camera';
@@ -22,11 +22,13 @@ export function useScenery(view) {
 /** The feed as pins: the best of all, or with `bounds` the best in there. */
 export function usePins(filters, { bounds, enabled = true } = {}) {
   const params = { ...filters, bounds: bounds && boundsText(wrappedBounds(paddedBounds(bounds))) };
+  const home = useFeedHome();
   return useQuery({
-    queryKey: [...feedKey, 'pins', params],
+    queryKey: feedQueryKey('pins', params, home),
     queryFn: async ({ signal }) => ({
       ...(await api.get('/feed/pins', params, { signal })),
       filters,
+      home,
     }),
     enabled,
     placeholderData: keepPreviousData,

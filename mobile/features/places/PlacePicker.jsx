@@ -7,20 +7,38 @@ import { useHome } from '#mobile/entities/place/useHome';
 import { PinStep } from './PinStep';
 import { PlaceResults } from './PlaceResults';
 import { PositionRow } from './PositionRow';
-import { usePlaceSearch } from './queries';
+import { useFirstPlace, usePlaceSearch } from './queries';
 
 const LONGEST_LINK = 2000;
 
-function SearchStep({ text, onChangeText, note, shortcuts, onPick, onAdjust }) {
+function SearchStep({
+  text,
+  onChangeText,
+  note,
+  shortcuts,
+  autoFocus = true,
+  onPick,
+  onAdjust,
+  children,
+}) {
   const { t } = useTranslation('places');
   const home = useHome();
   const [settledText] = useDebounce(text, 150);
   const query = usePlaceSearch(settledText, home);
   const choose = (place) => (place.match === 'address' ? onAdjust(place) : onPick(place));
 
+  const first = useFirstPlace(home);
+
   function chooseFirst() {
-    const [first] = query.data?.items ?? [];
-    if (first && text === settledText && !query.isPlaceholderData) choose(first);
+    if (text.trim() === '') return;
+    // The row's warning may never have been on screen, so the map shows where this is.
+    const take = (place) => (place.warning ? onAdjust(place) : choose(place));
+    first.mutate(text, { onSuccess: (place) => place && take(place) });
+  }
+
+  function type(next) {
+    first.reset();
+    onChangeText(next);
   }
 
   return (
@@ -28,9 +46,9 @@ function SearchStep({ text, onChangeText, note, shortcuts, onPick, onAdjust }) {
       <View className="px-4 pb-1 pt-3">
         <SearchBox
           onCard
-          autoFocus
+          autoFocus={autoFocus}
           value={text}
-          onChangeText={onChangeText}
+          onChangeText={type}
           onSubmitEditing={chooseFirst}
           placeholder={t('search')}
           maxLength={LONGEST_LINK}
@@ -41,8 +59,9 @@ function SearchStep({ text, onChangeText, note, shortcuts, onPick, onAdjust }) {
           <>
             {shortcuts}
             <PositionRow onPick={onPick} />
+            {children}
             <Text variant="secondary" className="pt-3">
-              {t('searchHelp')} {note}
+              {note ?? t('searchHelp')}
             </Text>
           </>
         ) : (
@@ -85,7 +104,7 @@ function OpenPicker({ title, onPick, onClose, ...searchProps }) {
 
 /**
  * A sheet that calls `onPick({ lat, lng, label })`, then `onClose`. Until something is typed it
- * shows the `shortcuts` rows and the `note`.
+ * shows the `shortcuts` rows, its children and the `note`.
  */
 export function PlacePicker({ visible = true, ...props }) {
   return visible ? <OpenPicker {...props} /> : null;

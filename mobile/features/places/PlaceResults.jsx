@@ -5,6 +5,7 @@ import { formatPoint } from '#rules/map-links.js';
 import {
   Bone,
   EmptyState,
+  Icon,
   IconButton,
   IconDisc,
   Notice,
@@ -22,9 +23,15 @@ function PlaceRow({ place, near, onChoose, onAdjust }) {
   const { t } = useTranslation('places');
   const distanceText = useDistanceText();
   const km = near ? distanceKm(near, place) : Infinity;
-  const away = km <= DISTANCE_TOLD_WITHIN_KM && t('away', { distance: distanceText(km) });
+  const warning =
+    place.warning && t(`warnings.${place.warning}`, { distance: near && distanceText(km) });
+  const away =
+    km <= DISTANCE_TOLD_WITHIN_KM &&
+    place.warning !== 'far' &&
+    t('away', { distance: distanceText(km) });
   const notes = {
     address: t('townOnly'),
+    postcode: t('postcodeArea'),
     coordinates: t('atPoint', { point: formatPoint(place, 4) }),
   };
   const details = [place.area, away].filter(Boolean).join(' · ');
@@ -32,7 +39,7 @@ function PlaceRow({ place, near, onChoose, onAdjust }) {
     <View className="flex-row items-center gap-1">
       <Tappable
         label={place.label}
-        accessibilityHint={notes[place.match]}
+        accessibilityHint={[warning, notes[place.match]].filter(Boolean).join(' ') || undefined}
         onPress={() => onChoose(place)}
         className="min-h-14 flex-1 flex-row items-center gap-3 py-2"
       >
@@ -40,6 +47,14 @@ function PlaceRow({ place, near, onChoose, onAdjust }) {
         <View className="flex-1">
           <Text variant="name">{place.name}</Text>
           {details ? <Text variant="secondary">{details}</Text> : null}
+          {warning && (
+            <View className="flex-row items-center gap-1">
+              <Icon name="alert-circle" size={14} tone="warning" />
+              <Text variant="caption" tone="warning" weight="medium" className="shrink">
+                {warning}
+              </Text>
+            </View>
+          )}
           {notes[place.match] && (
             <Text variant="caption" tone="brand">
               {notes[place.match]}
@@ -73,17 +88,20 @@ export function PlaceResults({ query, ...rowProps }) {
   if (isRefusal(query.error)) return <Notice tone="danger" text={errorMessage(query.error)} />;
   return (
     <QueryState query={query} skeleton={loading}>
-      {({ items }) =>
+      {({ items, notice }) =>
         items.length === 0 ? (
-          <EmptyState icon="search" title={t('nothingTitle')} text={t('nothingText')} />
+          <EmptyState icon="search" title={t('nothingTitle')} text={notice ?? t('nothingText')} />
         ) : (
-          items.map((place) => (
-            <PlaceRow
-              key={`${place.label} ${place.lat} ${place.lng}`}
-              place={place}
-              {...rowProps}
-            />
-          ))
+          <>
+            {notice && <Notice text={notice} />}
+            {items.map((place) => (
+              <PlaceRow
+                key={`${place.label} ${place.lat} ${place.lng}`}
+                place={place}
+                {...rowProps}
+              />
+            ))}
+          </>
         )
       }
     </QueryState>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { distanceKm } from '#rules/distance.js';
+import { reachOf } from '#rules/distance.js';
 import { formatCardPrice } from '#rules/prices.js';
 import { Avatar, Card, IconDisc, Tappable, Text } from '#mobile/components';
 import { categoriesOf, categoryIcon, categoryNames } from '#mobile/entities/category/category';
@@ -8,6 +8,7 @@ import { CoverageNote } from '#mobile/entities/place/CoverageNote';
 import { useLookingNear } from '#mobile/entities/place/looking-near';
 import { shortName } from '#mobile/entities/place/short-name';
 import { useDistanceText } from '#mobile/entities/place/useDistanceText';
+import { useHome } from '#mobile/entities/place/useHome';
 import { currentLocale } from '#mobile/platform/i18n';
 import { openMap } from '#mobile/platform/open-map';
 import { toastError } from '#mobile/platform/toast';
@@ -23,9 +24,9 @@ function Fact({ icon, text }) {
   );
 }
 
-function Area({ professional }) {
+function Area({ professional, covers }) {
   const { t } = useTranslation('profile');
-  const { lat, lng, areaLabel, covers, radiusKm } = professional;
+  const { lat, lng, areaLabel, radiusKm } = professional;
   return (
     <View className="flex-row items-center gap-2.5">
       <IconDisc name="location" size={32} />
@@ -52,8 +53,9 @@ export function ProfileHero({ professional, children }) {
   const distanceText = useDistanceText();
   const [near] = useLookingNear();
   const { displayName, photoUrl, category, lowestPrice } = professional;
-  // A copy from Saved was measured from home.
-  const distance = distanceText(near ? distanceKm(near, professional) : professional.distanceKm);
+  const home = useHome();
+  const { km, covers } = reachOf(professional, near ?? home);
+  const distance = distanceText(km);
   return (
     <Card padded={false}>
       <View className="gap-2.5 p-4">
@@ -77,7 +79,7 @@ export function ProfileHero({ professional, children }) {
           </View>
           <Avatar square size={116} name={displayName} photoUrl={photoUrl} />
         </View>
-        <Area professional={professional} />
+        <Area professional={professional} covers={covers} />
       </View>
       <View className="flex-row flex-wrap gap-2 rounded-b-card border-t border-line bg-conversation p-3">
         {children}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Avatar, Card, Icon, Tappable, Text } from '#mobile/components';
 import { categoryName } from '#mobile/entities/category/category';
 import { useOpenProfile } from '#mobile/entities/professional/queries';
+import { useHome } from '#mobile/entities/place/useHome';
 import { useSaved } from '#mobile/entities/saved/queries';
 import { searchSaved, sortSaved } from './saved-search.js';
 
@@ -36,13 +37,15 @@ function Match({ row: { professional, note } }) {
 export function SavedMatches({ query = '' }) {
   const { t } = useTranslation('saved');
   const { rows } = useSaved();
+  const home = useHome();
   const matches = useMemo(() => {
     const found = query.trim() ? searchSaved(rows, query) : [];
     return sortSaved(
       found.filter((row) => row.available),
       'trust',
+      home,
     );
-  }, [rows, query]);
+  }, [rows, query, home]);
   if (matches.length === 0) return null;
   return (
     <Card

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Badge, Card, Icon, IconButton, Tappable, Text } from '#mobile/components';
 import { categoryName } from '#mobile/entities/category/category';
+import { useReach } from '#mobile/entities/place/reach';
 import { useDistanceText } from '#mobile/entities/place/useDistanceText';
 import { useOpenProfile } from '#mobile/entities/professional/queries';
 import { TrustLine } from '#mobile/entities/professional/TrustLine';
@@ -15,9 +16,10 @@ import { SwipeToRemove } from './SwipeToRemove';
 function Summary({ row: { professional, available }, name }) {
   const { t } = useTranslation('saved');
   const distanceText = useDistanceText();
+  const reach = useReach(professional);
   const facts = [
     professional && categoryName(professional.category),
-    available && distanceText(professional.distanceKm),
+    available && reach && distanceText(reach.km),
   ].filter(Boolean);
   return (
     <>

@@ -12,6 +12,7 @@ import {
   Screen,
   SearchBox,
 } from '#mobile/components';
+import { useHome } from '#mobile/entities/place/useHome';
 import { savedQuery, useSaved } from '#mobile/entities/saved/queries';
 import { useAccount } from '#mobile/platform/session';
 import { toast } from '#mobile/platform/toast';
@@ -75,6 +76,7 @@ function Empty({ searchText }) {
 export function SavedScreen() {
   const { t } = useTranslation('saved');
   const { queryClient, saved } = useAccount();
+  const home = useHome();
   const [searchText, setSearchText] = useSearchText();
   const { query, rows } = useSaved({ followsNotes: searchText !== '' });
   const [order, setOrder] = useState('recent');
@@ -87,8 +89,8 @@ export function SavedScreen() {
   );
 
   const found = useMemo(
-    () => sortSaved(searchSaved(rows, searchText), order),
-    [rows, searchText, order],
+    () => sortSaved(searchSaved(rows, searchText), order, home),
+    [rows, searchText, order, home],
   );
   const reachable = useMemo(() => found.filter((row) => row.available), [found]);
   const anyAvailable = rows.some((row) => row.available);

@@ -1,4 +1,5 @@
 import { knownCategoryIds } from '#rules/categories.js';
+import { distanceKm } from '#rules/distance.js';
 import { searchAmong, searchEntry } from '#rules/search/among.js';
 import { splitWords } from '#rules/search/words.js';
 
@@ -40,16 +41,21 @@ export function searchSaved(rows, query) {
 
 const ascending = (a, b) => (a < b ? -1 : Number(a > b));
 const byRecency = (a, b) => ascending(b.savedAt, a.savedAt);
-const distanceOf = ({ professional }) => professional?.distanceKm ?? Infinity;
-const byDistance = (a, b) => ascending(distanceOf(a), distanceOf(b)) || byRecency(a, b);
+const byDistance = (a, b, km) => ascending(km.get(a), km.get(b)) || byRecency(a, b);
 const trustOf = ({ professional }) => professional?.trustScore ?? -1;
-const byTrust = (a, b) => trustOf(b) - trustOf(a) || byDistance(a, b);
+const byTrust = (a, b, km) => trustOf(b) - trustOf(a) || byDistance(a, b, km);
 
 const comparators = { recent: byRecency, trust: byTrust, distance: byDistance };
 
 export const savedOrders = Object.keys(comparators);
 
-export const sortSaved = (rows, order) => [...rows].sort(comparators[order]);
+/** Distances are from `place`. */
+export function sortSaved(rows, order, place) {
+  const kmTo = ({ professional }) =>
+    professional?.lat === undefined ? Infinity : distanceKm(place, professional);
+  const km = order !== 'recent' && new Map(rows.map((row) => [row, kmTo(row)]));
+  return [...rows].sort((a, b) => comparators[order](a, b, km));
+}
 
 /** Sections in the usual order of categories. Rows that have none come last, under null. */
 export function groupSaved(rows) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { groupSaved, searchSaved, sortSaved } from './saved-search.js';
 
-const row = (day, note, displayName, category, service, trustScore, distanceKm) => ({
+const row = (day, note, displayName, category, service, trustScore, lat) => ({
   professionalId: displayName ?? 'gone',
   savedAt: `2027-01-0${day}T10:00:00.000Z`,
   note,
@@ -12,7 +12,10 @@ const row = (day, note, displayName, category, service, trustScore, distanceKm) 
     areaLabel: category === 'plumbing' ? 'Cork' : 'Dublin',
     services: [{ name: service }],
     trustScore,
-    distanceKm,
+    lat,
+    lng: 0,
+    // As the server measured it, from somewhere else.
+    distanceKm: 9 - lat,
   },
 });
 
@@ -22,6 +25,8 @@ const rows = [
   row(3, '10% off in March, and careful', 'Will Best', 'massage', 'Deep tissue', 1, 0),
   row(4, 'Still has our key', null),
 ];
+
+const home = { lat: 0, lng: 0 };
 
 const ids = (found) => found.map(({ professionalId }) => professionalId);
 
@@ -60,13 +65,13 @@ test('Saved sorts by recency, trust or distance, with the unavailable last where
     'Ana Łukasik',
     'Jörg Müller',
   ]);
-  assert.deepEqual(ids(sortSaved(rows, 'trust')), [
+  assert.deepEqual(ids(sortSaved(rows, 'trust', home)), [
     'Ana Łukasik',
     'Jörg Müller',
     'Will Best',
     'gone',
   ]);
-  assert.deepEqual(ids(sortSaved(rows, 'distance')), [
+  assert.deepEqual(ids(sortSaved(rows, 'distance', home)), [
     'Will Best',
     'Ana Łukasik',
     'Jörg Müller',

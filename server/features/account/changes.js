@@ -1,7 +1,8 @@
 import { roundToArea } from '#rules/distance.js';
+import { events } from '#rules/events.js';
 import { limits } from '#rules/limits.js';
 import { DAY } from '#rules/time.js';
-import { inTransaction } from '#server/database/transaction.js';
+import { afterCommit, inTransaction } from '#server/database/transaction.js';
 import { defineRefusals } from '#server/http/refusals.js';
 import { announceRequestChange } from '#server/core/announce.js';
 import { announceToAcquaintances } from '#server/core/departures.js';
@@ -76,6 +77,7 @@ export const changeAccount = (outer, { id }, { homeLat, homeLng, notifications, 
       await announceToAcquaintances(context, id);
     }
     if (changed.displayName !== user.displayName) await reindexProfile(context, changed);
+    await afterCommit(context, ({ realtime }) => realtime.emit([id], events.accountChanged));
     return changed;
   });
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { opaque, prepared } from '#server/database/prepared.js';
-import { feedModes, radiusChoicesKm } from '#rules/trust.js';
+import { feedModes, radiusChoices } from '#rules/trust.js';
+import { toKm } from '#rules/units.js';
 import { everyoneListed, sharedTables } from './candidates.js';
 import { distanceMm, MM_PER_KM } from '#server/core/geometry.js';
 
@@ -38,8 +39,12 @@ function total(rows, category, km) {
 }
 
 /** How many each category, mode and radius would list, with the other filters as they are. */
-export async function overview(context, viewer, { mode, category, radiusKm = Infinity, search }) {
-  const radii = [...radiusChoicesKm, radiusKm].filter(Number.isFinite).sort((a, b) => a - b);
+export async function overview(context, viewer, filters) {
+  const { mode, category, radiusKm = Infinity, unit = 'km', search } = filters;
+  const choices = radiusChoices[unit].map((amount) => [amount, toKm(amount, unit)]);
+  const radii = [...choices.map(([, km]) => km), radiusKm]
+    .filter(Number.isFinite)
+    .sort((a, b) => a - b);
   const [circle, local] = await Promise.all(
     feedModes.map((someMode) =>
       countByCategory(context, viewer, { mode: someMode, search }, radii),
@@ -47,7 +52,7 @@ export async function overview(context, viewer, { mode, category, radiusKm = Inf
   );
 
   const byRadius = (rows) => ({
-    ...Object.fromEntries(radiusChoicesKm.map((km) => [km, total(rows, category, km)])),
+    ...Object.fromEntries(choices.map(([amount, km]) => [amount, total(rows, category, km)])),
     any: total(rows, category, Infinity),
   });
   const categories = {};

@@ -114,7 +114,13 @@ export default async function discoveryRoutes(app) {
     {
       schema: {
         summary: 'How many professionals each category, mode and radius would list',
-        querystring: lookingNear(filterFields),
+        querystring: lookingNear({
+          ...filterFields,
+          unit: z
+            .enum(['km', 'mi'])
+            .default('km')
+            .describe('The unit of the radii that are counted'),
+        }),
         response: { 200: z.object({ categories: counts, circle: counts, local: counts }) },
       },
     },

@@ -8,7 +8,7 @@ import { MAX_ZOOM, MIN_ZOOM } from '../camera';
 import { LeafletMarker } from './LeafletMarker';
 import { drawNames } from './names';
 import { drawLand, drawRings } from './scenery';
-import { useLatest } from './useLatest';
+import { useLatest } from '../useLatest';
 
 const show = (map, { lat, lng, zoom }) => map.setView([lat, lng], zoom, { animate: false });
 
@@ -23,6 +23,7 @@ function useLayer(map, draw, data, colors) {
 export default function LeafletMap({
   target,
   size,
+  covered,
   colors,
   land,
   towns,
@@ -71,9 +72,9 @@ export default function LeafletMap({
 
   useEffect(() => {
     if (!map) return undefined;
-    const layer = drawNames(map, { towns, rings, markers }, colors).addTo(map);
+    const layer = drawNames(map, { towns, rings, markers, covered }, colors).addTo(map);
     return () => layer.remove();
-  }, [map, towns, rings, markers, colors]);
+  }, [map, towns, rings, markers, covered, colors]);
 
   return (
     <div ref={container} style={{ ...size, background: land ? colors.water : colors.land }}>

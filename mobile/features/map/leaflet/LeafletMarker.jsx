@@ -1,25 +1,27 @@
 import * as L from 'leaflet';
 import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
-import { anchorOf, MARKER_SIZE, MarkerFace } from '../MarkerFace';
-import { useLatest } from './useLatest';
+import { anchorOf, frameOf, stacking } from '../marker-frames';
+import { MarkerFace } from '../MarkerFace';
+import { useLatest } from '../useLatest';
 
 function createMarker(marker) {
-  const { x, y } = anchorOf(marker);
+  const { width, height, ...offset } = frameOf(marker);
+  const { x, y } = anchorOf({ width, height, ...offset });
   const face = document.createElement('div');
-  const isControl = marker.kind !== 'centre';
+  const isControl = marker.kind === 'result' || marker.kind === 'drop';
   const layer = L.marker([marker.lat, marker.lng], {
     icon: L.divIcon({
       html: face,
       className: '',
-      iconSize: [MARKER_SIZE, MARKER_SIZE],
-      iconAnchor: [x * MARKER_SIZE, y * MARKER_SIZE],
+      iconSize: [width, height],
+      iconAnchor: [x * width, y * height],
     }),
     interactive: isControl,
     keyboard: isControl,
     draggable: marker.kind === 'drop',
     autoPan: true,
-    zIndexOffset: isControl ? 2000 : 1000,
+    zIndexOffset: 2000 * (1 + stacking[marker.kind]),
   });
   return { face, layer };
 }
@@ -49,6 +51,8 @@ export function LeafletMarker({ map, marker, colors, onPress, onDrop }) {
   }, [layer, lat, lng]);
 
   useEffect(() => {
+    // A tag repeats what its marker's label says.
+    if (kind === 'tag') return;
     layer.getElement().setAttribute('aria-label', label);
     layer.getElement().setAttribute('role', kind === 'centre' ? 'img' : 'button');
   }, [layer, kind, label]);

@@ -1,5 +1,6 @@
 import * as L from 'leaflet';
 import { fontFamily } from '#rules/tokens.js';
+import { frameOf } from '../marker-frames';
 
 const KM_PER_DEGREE = 111.195;
 const LETTER_WIDTH = 6.5;
@@ -41,11 +42,17 @@ function drawName(map, { name, middle }, style) {
 }
 
 // The legend, the buttons and the credit, which the app lays over the map.
-const underControls = ({ min, max }) => [
-  L.bounds(min, min.add([220, 44])),
-  L.bounds([max.x - 60, min.y], [max.x, min.y + 164]),
-  L.bounds(max.subtract([170, 18]), max),
+const underControls = ({ min, max }, { top, bottom }) => [
+  L.bounds(min, [max.x, min.y + top]),
+  L.bounds(min, min.add([220, top + 44])),
+  L.bounds([max.x - 60, min.y], [max.x, min.y + top + 164]),
+  L.bounds([min.x, max.y - bottom - 18], max),
 ];
+
+function boxOfTag(map, tag) {
+  const { width, height, right, down } = frameOf(tag);
+  return boxAround(map.project([tag.lat, tag.lng]).add([right, down]), [width / 2, height / 2]);
+}
 
 const spotsAround = (point, name) =>
   CITY_GAPS.flatMap((gap) => {
@@ -58,12 +65,19 @@ const spotsBelowAndAbove = (box) =>
   [box.max.y + 10, box.min.y - 10].map((y) => L.point(box.getCenter().x, y));
 
 /** The rings' distances and the towns' names, each where nothing covers it. */
-export function drawNames(map, { towns = [], rings, markers }, colors) {
+export function drawNames(map, { towns = [], rings, markers, covered }, colors) {
   const view = map.getPixelBounds();
-  const markerBoxes = markers.map(({ kind, lat, lng }) =>
+  const [tags, discs] = [true, false].map((is) =>
+    markers.filter(({ kind }) => (kind === 'tag') === is),
+  );
+  const markerBoxes = discs.map(({ kind, lat, lng }) =>
     boxAround(map.project([lat, lng]), [MARKER_REACH[kind], MARKER_REACH[kind]]),
   );
-  const taken = [...underControls(view), ...markerBoxes];
+  const taken = [
+    ...underControls(view, covered),
+    ...markerBoxes,
+    ...tags.map((tag) => boxOfTag(map, tag)),
+  ];
   const unnamedMarkers = new Set(markerBoxes);
 
   function place(name, spots) {

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef } from 'react';
 
-/** A ref to the newest value, for Leaflet's listeners, which are added only once. */
+/** A ref to the newest value, for listeners and effects that must not start over when it changes. */
 export function useLatest(value) {
   const latest = useRef(value);
   useLayoutEffect(() => {

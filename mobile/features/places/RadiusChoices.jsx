@@ -1,21 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radiusChoicesKm } from '#rules/trust.js';
-import { Badge, Icon, Sheet, Tappable, Text } from '#mobile/components';
-import { useDistanceText } from '#mobile/entities/place/useDistanceText';
+import { Badge, Icon, Tappable, Text } from '#mobile/components';
+import { useRadiusText } from '#mobile/entities/place/radius';
+import { shortName } from '#mobile/entities/place/short-name';
 
 // Null is any distance.
 const choices = [...radiusChoicesKm, null];
 
-export function useRadiusText() {
-  const { t } = useTranslation('places');
-  const distanceText = useDistanceText();
-  return (km) => (km ? t('radius.within', { distance: distanceText(km) }) : t('radius.any'));
-}
-
-export function RadiusSheet({ radiusKm, counts, onChoose, onClose }) {
+export function RadiusChoices({ place, radiusKm, counts, onChoose }) {
   const { t } = useTranslation('places');
   const radiusText = useRadiusText();
+  const title = t('radius.title', { place: shortName(place) });
   const countAt = (km) => counts[km ?? 'any'];
 
   function tally(km) {
@@ -28,15 +24,18 @@ export function RadiusSheet({ radiusKm, counts, onChoose, onClose }) {
   }
 
   return (
-    <Sheet title={t('radius.title')} onClose={onClose}>
-      <View role="radiogroup" aria-label={t('radius.title')}>
+    <View className="mt-2 gap-1 border-t border-line pt-3">
+      <Text variant="label" tone="secondary">
+        {title}
+      </Text>
+      <View role="radiogroup" aria-label={title}>
         {choices.map((km) => (
           <Tappable
             key={km}
             role="radio"
             aria-checked={km === radiusKm}
             onPress={() => onChoose(km)}
-            className={`min-h-12 flex-row items-center gap-3 rounded-control px-3 py-2 ${km === radiusKm ? 'bg-tint' : ''}`}
+            className={`min-h-touch flex-row items-center gap-3 rounded-control px-3 py-2 ${km === radiusKm ? 'bg-tint' : ''}`}
           >
             <Icon
               name={km === radiusKm ? 'radio-button-on' : 'radio-button-off'}
@@ -50,6 +49,6 @@ export function RadiusSheet({ radiusKm, counts, onChoose, onClose }) {
           </Tappable>
         ))}
       </View>
-    </Sheet>
+    </View>
   );
 }
