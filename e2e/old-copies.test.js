@@ -126,7 +126,7 @@ test('recommending again starts from nothing after a withdrawal, with today’s 
   await eventually(async () => assert.ok(await isKept(page, 'Words that Ana takes back.')));
   await page.goto('/health');
   await ana.delete(`/recommendations/${id}`);
-  await pat.patch('/me/professional', { services: [service('Renamed', 60)] });
+  await pat.put('/me/professional', { ...plumberProfile, services: [service('Renamed', 60)] });
 
   await visit(page, `/pro/${pat.professionalId}?recommend=1`);
   const sheet = page.getByRole('dialog');

@@ -12,6 +12,10 @@ export function gateFor({ user, deletion }) {
   return user.onboarded ? null : 'onboarding';
 }
 
+// In a browser the app lives under a path, which the router puts before each address.
+const base = process.env.EXPO_BASE_URL ?? '';
+const withoutBase = (href) => (href.startsWith(`${base}/`) ? href.slice(base.length) : href);
+
 // The app's own starting points are no links, and must not replace the one that is waiting.
 const isLink = (href) => !['', ...gates].includes(href.slice(1).split('?')[0]);
 
@@ -26,7 +30,7 @@ export function RouteGuard({ route, navigation, children }) {
   const gate = useSession(gateFor);
   const accountId = useSession((session) => session.account?.id);
   const focused = useIsFocused();
-  const href = useUnstableGlobalHref();
+  const href = withoutBase(useUnstableGlobalHref());
   const isGate = gates.includes(route.name);
   const allowed = gate ? route.name === gate : !isGate;
   // A screen left by signing out is no link to return to, least of all for the next account.
