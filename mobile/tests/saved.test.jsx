@@ -116,7 +116,7 @@ test('edits made offline survive a restart and sync in order', async () => {
   expect(screen.queryByText('Not synced yet')).toBeNull();
 });
 
-test('of two devices editing one note, the last to reach the server wins', async () => {
+test('of two devices editing one note, the last wins and shows the text that lost', async () => {
   const { ana, pat } = await anaWithSaved(server);
   const otherDevice = (note) => ana.put(`/saved/${pat.professionalId}`, { note });
   await launchApp({ user: ana, url: '/saved' });
@@ -131,6 +131,9 @@ test('of two devices editing one note, the last to reach the server wins', async
 
   await otherDevice('Written last');
   await screen.findByText('Written last');
+  await screen.findByText('Written second');
+  await press('Use this');
+  await serverHolds(ana, { 'Pat Plumber': 'Written second' });
 });
 
 test('a row can be called, shared, swiped away and brought back with its note', async () => {
@@ -150,6 +153,22 @@ test('a row can be called, shared, swiped away and brought back with its note', 
   await screen.findByText('Knows our boiler');
   await waitFor(() => expect(currentAccount().outbox.entries()).toEqual([]));
   expect(await notesOnServer(ana)).toEqual({ 'Pat Plumber': 'Knows our boiler' });
+});
+
+test('the second half of a double tap is ignored, whichever bin lies under it', async () => {
+  const { ana, eli } = await anaWithSaved(server);
+  await ana.put(`/saved/${eli.professionalId}`);
+  await launchApp({ user: ana, url: '/saved' });
+  const tapBin = async (name, timestamp) =>
+    fireEvent.press(await screen.findByRole('button', { name: `Remove ${name} from Saved` }), {
+      nativeEvent: { pageX: 350, pageY: 200, timestamp },
+    });
+  await tapBin('Eli Sparks', 1000);
+  await tapBin('Pat Plumber', 1150);
+  await serverHolds(ana, { 'Pat Plumber': 'Knows our boiler' });
+  await tapBin('Pat Plumber', 2000);
+  expect(screen.getAllByRole('button', { name: 'Undo' })).toHaveLength(2);
+  await serverHolds(ana, {});
 });
 
 test('a large text is stored in values that Android can read back', async () => {
