@@ -30,37 +30,39 @@ export function DocumentAttachment({ message: { media, unsent } }) {
   const share = useHandOver(media, shareFile);
   const Surface = unsent ? View : Tappable;
   return (
-    <Surface
-      {...(!unsent && {
-        label: t('openFile', { name: media.name }),
-        onPress: () => open.mutate(),
-        disabled: open.isPending,
-      })}
-      style={{ width: WIDTH }}
-      className={`${frame} flex-row items-center gap-3 p-3`}
-    >
-      {open.isPending ? (
-        <ActivityIndicator color={colors.brand} style={{ width: 40, height: 40 }} />
-      ) : (
-        <IconDisc name="document-text" size={40} />
-      )}
-      <View className="flex-1">
-        <Text variant="label" tone="heading" numberOfLines={2}>
-          {media.name}
-        </Text>
-        <Text variant="caption">
-          {typeOfMime(media.mime).extensions[0].toUpperCase()} · {formatSize(media.sizeBytes)}
-        </Text>
-      </View>
+    <View style={{ width: WIDTH }} className={`${frame} flex-row items-center`}>
+      <Surface
+        {...(!unsent && {
+          label: t('openFile', { name: media.name }),
+          onPress: () => open.mutate(),
+          disabled: open.isPending,
+        })}
+        className="flex-1 flex-row items-center gap-3 p-3"
+      >
+        {open.isPending ? (
+          <ActivityIndicator color={colors.brand} style={{ width: 40, height: 40 }} />
+        ) : (
+          <IconDisc name="document-text" size={40} />
+        )}
+        <View className="flex-1">
+          <Text variant="label" tone="heading" numberOfLines={2}>
+            {media.name}
+          </Text>
+          <Text variant="caption">
+            {typeOfMime(media.mime).extensions[0].toUpperCase()} · {formatSize(media.sizeBytes)}
+          </Text>
+        </View>
+      </Surface>{' '}
       {opensApartFromSharing && !unsent && (
         <IconButton
+          variant="plain"
           icon="share-social-outline"
           label={t('shareFile', { name: media.name })}
           disabled={share.isPending}
           onPress={() => share.mutate()}
         />
       )}
-    </Surface>
+    </View>
   );
 }
 
