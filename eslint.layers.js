@@ -28,7 +28,11 @@ const featureRows = {
 };
 
 /** The app's entities, under the same rule. */
-const entityRows = [['category', 'person', 'place', 'trust'], ['feed', 'saved'], ['professional']];
+const entityRows = [
+  ['category', 'link', 'person', 'place', 'trust'],
+  ['feed', 'saved'],
+  ['professional', 'referral'],
+];
 
 /** The layers from the bottom up. One may import from its own row and from those before it. */
 const layerRows = {

@@ -48,8 +48,11 @@ for (const options of [
       }
     }
     const visitor = await open({ route: null, ...options });
-    await visitor.goto(scene.publicUrl);
-    assert.deepEqual([...faults, ...(await seriousFaults(visitor))], []);
+    for (const path of scene.pages) {
+      await visitor.goto(path);
+      faults.push(...(await seriousFaults(visitor)).map((fault) => `${path} ${fault}`));
+    }
+    assert.deepEqual(faults, []);
   });
 }
 

@@ -17,12 +17,12 @@ const leads = (page, name) =>
 test('Acceptance check 1: Empty start', async () => {
   const page = await open({ user: await newTown(server).resident('Nina New') });
 
-  await button(page, 'Invite a professional').waitFor();
+  await button(page, /^Add people you trust/).waitFor();
   await button(page, 'Create a profile').waitFor();
   await page.getByRole('radio', { name: 'Local' }).click();
   await page.getByRole('radio', { name: 'Local', checked: true }).waitFor();
 
-  await button(page, 'Add connections').click();
+  await button(page, /^Add connections/).click();
   await page.waitForURL('**/circle');
 });
 
@@ -203,7 +203,7 @@ test('coming back to Home shows what locals did meanwhile', async () => {
   const town = newTown(server);
   const page = await open({ user: await town.resident('Vera') });
   await page.getByRole('radio', { name: 'Local' }).click();
-  await button(page, 'Invite a professional').waitFor();
+  await button(page, /^Add people you trust/).waitFor();
   await page.getByRole('tab', { name: 'Chats' }).click();
   await page.getByText('No chats yet').waitFor();
 
@@ -221,7 +221,7 @@ test('a professional sees a new recommendation as it arrives', async () => {
   const town = newTown(server);
   const paula = await town.professional('Paula Pipes');
   const page = await open({ user: paula });
-  await button(page, 'Invite a professional').waitFor();
+  await button(page, /^Add people you trust/).waitFor();
 
   await server.recommend(await town.resident('Lola'), paula);
   await button(page, '1 in Local').waitFor();

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { DAY } from '#rules/time.js';
 import { newEmail } from '#server/testing/people.js';
 import { eventually, startApp, visit } from './support/app.js';
+import { storedKeys } from './support/device.js';
 import { button } from './support/controls.js';
 import { card, cards, newTown, service } from './support/discovery.js';
 
@@ -35,7 +36,8 @@ test('a professional whom nobody recommends is found by name, and the sheet lose
   const author = await town.resident('Ana');
   const page = await open({ user: author });
 
-  await button(page, 'Recommend someone').click();
+  await button(page, 'Add').click();
+  await button(page, /^Recommend someone/).click();
   await page.getByRole('searchbox', { name: 'The professional’s name' }).fill('quirin');
   await button(page, /Quirin Quell/).click();
 
@@ -88,7 +90,7 @@ test('My recommendations replaces and withdraws', async () => {
   await entry('Even better').getByText('Withdrawn').waitFor();
 });
 
-test("a professional's link survives signing up and lands on the Recommend sheet", async () => {
+test("a client writes on a professional's link first, and signs up after", async () => {
   const pro = await newTown(server).professional('Paula Pipes');
   const owner = await open({ user: pro, route: `/pro/${pro.profile.id}` });
   await button(owner, 'Ask clients').click();
@@ -96,9 +98,16 @@ test("a professional's link survives signing up and lands on the Recommend sheet
     .getByRole('img', { name: /QR code/ })
     .locator('svg')
     .waitFor();
-  const link = new URL(await owner.getByText(/\?recommend=1$/).innerText());
+  const link = await owner.getByText(/\/recommend\//).innerText();
 
-  const client = await open({ route: link.pathname.replace('/app', '') + link.search });
+  const client = await open({ route: null });
+  await client.goto(link);
+  await client.getByLabel('How did it go?').fill('Fixed our kitchen tap.');
+  await client.reload();
+  await client.getByLabel('I hired them').check();
+  await button(client, 'Continue').click();
+  await client.getByText('What you wrote is waiting').waitFor();
+  await client.getByRole('heading', { name: 'Put in a good word for Paula' }).waitFor();
   await client.getByLabel('Phone number or e-mail').fill(newEmail());
   await button(client, 'Send code').click();
   await client.getByLabel('Code', { exact: true }).fill('000000');
@@ -112,7 +121,13 @@ test("a professional's link survives signing up and lands on the Recommend sheet
     .click();
   await button(client, 'Continue').click();
   await button(client, 'Finish').click();
-  await client.getByRole('dialog', { name: 'Recommend Paula Pipes' }).waitFor();
+  await button(
+    client.getByRole('dialog', { name: 'Recommend Paula Pipes' }),
+    'Post recommendation',
+  ).click();
+  await button(client, 'Done').click();
+  await client.getByTestId('own-recommendation').getByText('Fixed our kitchen tap.').waitFor();
+  assert.doesNotMatch((await storedKeys(client)).join(), /handover/);
 });
 
 test('Acceptance check 4: Pending recommendation', async () => {

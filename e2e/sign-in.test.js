@@ -14,8 +14,11 @@ const atHome = (page) => page.getByRole('tab', { name: 'Home' }).waitFor();
 
 test('a newcomer follows an invite link through sign-in and onboarding, and joins by a tap', async () => {
   const ana = await server.signUp({ name: 'Ana' });
-  const { code } = await ana.get('/me/invite');
-  const page = await open({ route: `/invite/${code}` });
+  const page = await open({ route: null });
+  await page.goto((await ana.get('/me/invite')).url);
+  await page.getByRole('link', { name: 'Join Ana’s circle' }).click();
+  await field(page, 'Phone number or e-mail').waitFor();
+  await page.getByRole('heading', { name: 'Ana invites you' }).waitFor();
 
   await askForCode(page, 'maria@example');
   await alert(page, 'Enter a phone number or an e-mail address.').waitFor();
@@ -39,7 +42,9 @@ test('a newcomer follows an invite link through sign-in and onboarding, and join
   await choosePlace(page, 'Home area', 'Porto');
   await button(page, 'Continue').click();
   await button(page, /^Invite by link/).waitFor();
-  await button(page, 'Finish').click();
+  await button(page, 'Continue').click();
+  await page.getByText('With a verified number they count at once.').waitFor();
+  await button(page, 'Skip').click();
 
   await page.getByText('Ana invites you to their circle').waitFor();
   assert.equal((await ana.get('/connections')).total, 0);

@@ -64,7 +64,9 @@ test('from sign-in to a feed, by way of a friend found in the contacts', async (
 
   const [request] = (await uma.get('/connections/incoming')).items;
   await uma.post(`/connections/${request.id}/accept`);
-  await press('Finish');
+  await press('Continue');
+  await screen.findByText('Your number is verified, so they count at once.');
+  await press('Skip');
   await screen.findByText('Recommended by Uma');
   expect(screen.getByText('Tess Tap')).toBeOnTheScreen();
   expect(currentPath()).toBe('/');

@@ -18,8 +18,7 @@ const problems = {
   phone: ['Enter a phone number.', 'Gib eine Telefonnummer ein.'],
 };
 
-/** Why `parsed`, from `parseIdentifier`, is no phone number. */
-export const phoneProblem = (parsed) => problem(...(problems[parsed.problem] ?? problems.phone));
+export const needsCountry = problem(...problems.needsCountry);
 
 /** An object whose `field` ('identifier' or 'phone') is read into `{ kind, value }`. */
 export const withIdentifier = (field, others = {}) =>

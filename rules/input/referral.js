@@ -3,7 +3,7 @@ import { categoryId } from './category.js';
 import { parseIdentifier } from '../identifier.js';
 import { limits } from '../limits.js';
 import { normalizeLink } from '../links.js';
-import { phoneProblem } from './account.js';
+import { needsCountry } from './account.js';
 import { problem } from './describe.js';
 import { serviceName } from './professional.js';
 import { line, text, textLength } from './text.js';
@@ -11,12 +11,16 @@ import { line, text, textLength } from './text.js';
 const id = z.guid().toLowerCase();
 const typedContact = line({ max: 500 }).nullable();
 
+const notANumber = problem(
+  'That is not a whole phone number. Check its digits.',
+  'Das ist keine vollständige Telefonnummer. Prüfe die Ziffern.',
+);
+
 /** `{ phone }`, to dial, in E.164, or `{ issue }`. */
 function readPhone(typed, region) {
   const parsed = parseIdentifier(typed, region);
-  return parsed.kind === 'phone'
-    ? { phone: parsed.written ?? parsed.value }
-    : { issue: phoneProblem(parsed) };
+  if (parsed.kind === 'phone') return { phone: parsed.written ?? parsed.value };
+  return { issue: parsed.problem === 'needsCountry' ? needsCountry : notANumber };
 }
 
 function readWebsite(typed) {
@@ -44,6 +48,18 @@ const fields = {
   hired: z.boolean(),
 };
 
+const seen = (names, shape) => Object.fromEntries(names.map((name) => [name, shape]));
+
+const was = z
+  .object({
+    ...seen(['name', 'category', 'phone', 'website', 'note', 'text'], z.string().nullable()),
+    ...seen(['shared', 'hired'], z.boolean()),
+  })
+  .partial()
+  .describe('What you last saw. If it has changed since, the answer is 409 changed_meanwhile.');
+
+export const referralRemoval = z.object({ was: was.optional() });
+
 /** What an author may change. A field that is left out keeps its value. */
 export const referralChanges = z
   .object({
@@ -54,6 +70,8 @@ export const referralChanges = z
     text: fields.text.nullable(),
     region: z.string().max(3).nullable().describe('The country of a number without a prefix.'),
     savedAt: z.iso.datetime().describe('When it was made on the device, if not just now.'),
+    onlyIfNew: z.boolean().describe('If true, a referral that exists is left as it is.'),
+    was,
     copyOf: id.nullable().describe("The friend's referral that this is a copy of."),
   })
   .partial()

@@ -64,16 +64,21 @@ export const mayBeKnown = (needle) =>
     ? sql`true`
     : sql`(select word from mentions where ${startsAs(needle)} order by word limit 1) is not null`;
 
-/** The same condition for `mentions`, less the hundreds of misspellings that no text holds. */
-export async function withKnownSpellings({ db }, condition) {
+const inMentions = (guesses) => sql`
+  select guess from unnest(${guesses}::text[]) as guess
+  where exists (select from mentions where word = guess offset 0)`;
+
+/**
+ * The same condition, less the hundreds of misspellings that no text holds. `selectKnown(guesses)` is
+ * SQL for each `guess` among them that some text does hold.
+ */
+export async function withKnownSpellings({ db }, condition, selectKnown = inMentions) {
   const hasMany = ({ spellings }) => spellings.length > FEW_SPELLINGS;
   const guesses = needlesOf(condition)
     .filter(hasMany)
     .flatMap(({ spellings }) => spellings);
   if (guesses.length === 0) return condition;
-  const { rows } = await sql`
-    select guess from unnest(${guesses}::text[]) as guess
-    where exists (select from mentions where word = guess offset 0)`.execute(db);
+  const { rows } = await selectKnown(guesses).execute(db);
   const known = new Set(rows.map(({ guess }) => guess));
   return reduceCondition(condition, {
     all: (all) => ({ all }),

@@ -342,8 +342,10 @@ CREATE TABLE referrals (
   CHECK (char_length(text) <= 500)
 ) WITH (autovacuum_vacuum_scale_factor=0.01, autovacuum_vacuum_insert_scale_factor=0.01);
 CREATE INDEX referrals_by_author ON referrals USING btree (author_id, saved_at, id);
+CREATE INDEX referrals_by_contact ON referrals USING btree (contact_key) WHERE live;
 CREATE INDEX referrals_by_number ON referrals USING gin (phone_hashes) WHERE live;
-CREATE INDEX referrals_live ON referrals USING btree (author_id) INCLUDE (id, contact_key, shared_at, category) WHERE live;
+CREATE INDEX referrals_by_word ON referrals USING gin (string_to_array(words, ' '::text)) WHERE live;
+CREATE INDEX referrals_live ON referrals USING btree (author_id) INCLUDE (contact_key, shared_at, category) WHERE live;
 CREATE INDEX referrals_pending ON referrals USING btree (shared_at) WHERE state = 'pending'::text;
 CREATE UNIQUE INDEX one_shared_referral ON referrals USING btree (author_id, number) WHERE state = ANY (ARRAY['pending'::text, 'verified'::text]);
 CREATE TRIGGER referral_is_live BEFORE INSERT OR UPDATE OF state ON referrals FOR EACH ROW EXECUTE FUNCTION referral_is_live();

@@ -41,7 +41,7 @@ for (const [url, english, german] of links) {
     assert.ok(bytes < MOST_BYTES, `${bytes} bytes`);
     assert.ok(page.includes(`property="og:title" content="${escaped(english)}"`));
     assert.ok(page.includes(`property="og:url" content="${url}"`));
-    assert.ok(page.includes(`="/app${path}"`));
+    assert.ok(page.includes(`="/app${path}`));
     assert.doesNotMatch(page, /<script [^>]*src|<link rel="stylesheet|<i>|Surname|Secret/);
     assert.ok(!page.includes(referral.phone.slice(3)));
     assert.ok((await open(path, { 'accept-language': 'de' })).page.includes(escaped(german)));

@@ -1,4 +1,5 @@
 import { say, sendOffer } from './chat.js';
+import { refer, share } from './referrals.js';
 import { anaWithSaved } from './saved.js';
 
 /** People with something to show on every screen, and the routes of those screens. */
@@ -11,6 +12,8 @@ export async function everyScreen(server) {
   await say(ana, conversation, 'Can you come on Monday?');
   await say(pat, conversation, 'Yes, at nine.');
   await sendOffer(pat, conversation);
+  const referral = await share(bea, { name: 'Dora Drill', category: 'dentist' });
+  await refer(ana, { name: 'Gus Green', category: 'gardening', note: 'Hedge in August' });
   const { code } = await stranger.get('/me/invite');
 
   const settings = ['', '/blocked', '/credits', '/data', '/delete', '/notifications'];
@@ -22,9 +25,15 @@ export async function everyScreen(server) {
     `/person/${bea.id}`,
     `/chat/${conversation.id}`,
     `/invite/${code}`,
+    `/claim/${referral.claimCode}`,
   ];
   return {
-    publicUrl: pat.profile.publicUrl,
+    pages: [
+      `/p/${pat.profile.slug}`,
+      `/recommend/${pat.profile.slug}`,
+      `/invite/${code}`,
+      `/claim/${referral.claimCode}`,
+    ],
     visits: [
       { routes: ['/welcome'] },
       { user: await server.signUp({ name: null }), routes: ['/onboarding'] },

@@ -38,7 +38,7 @@ export function useFeedsOfOneHome() {
   }, [queryClient, home]);
 }
 
-const useOptions = (name, filters) => ({
+export const useFeedOptions = (name, filters) => ({
   queryKey: feedQueryKey(name, filters, useFeedHome()),
   placeholderData: keepPreviousData,
   refetchInterval: useIsFocused() && REFRESH_EVERY,
@@ -46,7 +46,7 @@ const useOptions = (name, filters) => ({
 });
 
 export const useFeed = (filters) =>
-  usePagedQuery({ ...useOptions('list', filters), path: '/feed', params: filters });
+  usePagedQuery({ ...useFeedOptions('list', filters), path: '/feed', params: filters });
 
 /** Home stays mounted behind other screens, and its timer starts over with every return. */
 export function useFeedRefreshOnReturn() {
@@ -66,7 +66,7 @@ export function useFeedRefreshOnReturn() {
 /** How many results each category, mode and radius would give. */
 export const useFeedOverview = (filters) =>
   useQuery({
-    ...useOptions('overview', filters),
+    ...useFeedOptions('overview', filters),
     async queryFn({ signal }) {
       const counts = await api.get('/feed/overview', { ...filters, unit: localUnit() }, { signal });
       return {

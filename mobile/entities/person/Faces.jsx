@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { Avatar, Sheet, Tappable } from '#mobile/components';
 import { openFriend, Recommender } from './Recommender';
 
-export function Faces({ people }) {
+export function Faces({ people, size = 24 }) {
   return (
     <View className="flex-row pl-2">
       {people.map((person) => (
         <View key={person.id} className="-ml-2.5 rounded-full border-2 border-card">
-          <Avatar name={person.displayName} photoUrl={person.photoUrl} size={24} />
+          <Avatar name={person.displayName} photoUrl={person.photoUrl} size={size} />
         </View>
       ))}
     </View>

@@ -1,3 +1,16 @@
+const referralFields = [
+  'name',
+  'category',
+  'phone',
+  'website',
+  'note',
+  'savedAt',
+  'copyOf',
+  'shared',
+  'text',
+  'hired',
+];
+
 /**
  * What Saved can hold. A row is flat, with a `kind`, an `id` and a `savedAt`. Under `path` the
  * server lists a kind, and for each id offers GET, PUT with `onlyIfNew`, and PATCH and DELETE with
@@ -14,6 +27,13 @@ export const savedKinds = {
       knownAs: professional?.displayName,
     }),
     nameOf: (row) => row.professional?.displayName,
+  },
+  referral: {
+    path: '/referrals',
+    texts: ['note', 'text'],
+    toRow: (item) => ({ ...item, kind: 'referral' }),
+    toBody: (row) => pick(row, referralFields),
+    nameOf: (row) => row.name,
   },
 };
 

@@ -13,6 +13,7 @@ import {
   Text,
 } from '#mobile/components';
 import { hasUsableData } from '#mobile/components/QueryState';
+import { ClaimNotices } from '#mobile/features/referrals/ClaimNotices';
 import { formatDate } from '#mobile/platform/dates';
 import { AboutCard } from './AboutCard';
 import { AreaCard } from './AreaCard';
@@ -85,6 +86,7 @@ function Editor({ query }) {
           {t('intro')}
         </Text>
       )}
+      <ClaimNotices profile={profile} form={form} />
       <PublishCard profile={profile} form={form} />
       <AboutCard form={form} />
       <ServicesCard form={form} />

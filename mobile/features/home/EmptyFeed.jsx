@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState } from '#mobile/components';
+import { Button, EmptyState, Text } from '#mobile/components';
 import { FarFromHome, useIsFarFromHome } from '#mobile/entities/place/FarFromHome';
 import { kmOfChoice } from '#mobile/entities/place/radius';
 import { useDistanceText } from '#mobile/entities/place/useDistanceText';
-import { useInviteProfessional } from '#mobile/features/recommendations/useInviteProfessional';
+import { addReferral } from '#mobile/entities/referral/sheets';
 import { useMe } from '#mobile/platform/session';
 import { waysOut } from './diagnose';
+import { FirstSteps } from './FirstSteps';
 import { modeIcons } from './mode-icons';
 
 /** Says why the feed is empty, with a button for each thing that would fill it. */
@@ -15,7 +16,6 @@ export function EmptyFeed({ choices, overview }) {
   const { t } = useTranslation('home');
   const { professionalId } = useMe();
   const distanceText = useDistanceText();
-  const inviteProfessional = useInviteProfessional();
   const { filters, radii, near, show, setNear, setCategory } = choices;
   const { mode, q, category } = filters;
   const isFar = useIsFarFromHome(near);
@@ -48,9 +48,11 @@ export function EmptyFeed({ choices, overview }) {
   const isFiltered = Boolean(q || category);
   const isFirstInTown =
     !isFiltered && !near && overview?.local.any === 0 && overview[mode].any === 0;
+  const isTooNarrow = isFiltered || overview?.[mode].any > 0;
+  const isStarting = isFirstInTown || (mode === 'circle' && overview && !isTooNarrow);
   const buttons = [
     ...ways.map(buttonFor),
-    {
+    !isStarting && {
       icon: 'person-add',
       title: t('empty.addConnections'),
       onPress: () => router.navigate('/circle'),
@@ -60,12 +62,12 @@ export function EmptyFeed({ choices, overview }) {
       title: t('empty.findByName'),
       onPress: () => router.push({ pathname: '/find', params: { name: q } }),
     },
-    isFirstInTown && {
-      icon: 'thumbs-up',
-      title: t('empty.recommend'),
-      onPress: () => router.push('/find'),
-    },
-    (isFirstInTown || (category && ways.length === 0)) && inviteProfessional,
+    category &&
+      ways.length === 0 && {
+        icon: 'add',
+        title: t('referrals:add'),
+        onPress: () => addReferral({ category, shared: true }),
+      },
     isFirstInTown &&
       !professionalId && {
         icon: 'briefcase',
@@ -75,18 +77,30 @@ export function EmptyFeed({ choices, overview }) {
   ].filter(Boolean);
 
   const situation = isFirstInTown ? 'first' : mode;
-  const isTooNarrow = isFiltered || overview?.[mode].any > 0;
-  return (
-    <EmptyState
-      icon={isFirstInTown ? 'sparkles' : modeIcons[mode]}
-      title={t(`empty.${situation}.title`)}
-      text={t(isTooNarrow ? 'empty.narrow' : `empty.${situation}.text`)}
-    >
-      <View className="mt-3 gap-2 self-stretch">
-        {buttons.map((button, position) => (
-          <Button key={button.title} variant={position === 0 ? 'filled' : 'outlined'} {...button} />
-        ))}
+  const title = t(`empty.${situation}.title`);
+  const text = t(isTooNarrow ? 'empty.narrow' : `empty.${situation}.text`);
+  const shownButtons = buttons.map((button, position) => (
+    <Button
+      key={button.title}
+      variant={position === 0 && !isFirstInTown ? 'filled' : 'outlined'}
+      {...button}
+    />
+  ));
+  if (isStarting) {
+    return (
+      <View className="gap-3">
+        <View className="gap-1 px-1 py-2">
+          <Text variant="heading">{title}</Text>
+          <Text variant="secondary">{text}</Text>
+        </View>
+        <FirstSteps />
+        {shownButtons}
       </View>
+    );
+  }
+  return (
+    <EmptyState icon={modeIcons[mode]} title={title} text={text}>
+      <View className="mt-3 gap-2 self-stretch">{shownButtons}</View>
     </EmptyState>
   );
 }

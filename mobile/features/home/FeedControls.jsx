@@ -5,7 +5,7 @@ import { PlaceChip } from '#mobile/features/places/PlaceChip';
 import { CategoryChips } from './CategoryChips';
 import { modeIcons } from './mode-icons';
 
-export function FeedControls({ choices, overview }) {
+export function FeedControls({ choices, overview, shows = { place: true, chips: true } }) {
   const { t } = useTranslation('home');
   const { filters, radii, near, show, setNear, setCategory } = choices;
   const { mode, category } = filters;
@@ -16,14 +16,18 @@ export function FeedControls({ choices, overview }) {
   return (
     <View pointerEvents="box-none">
       <Segmented label={t('mode.label')} options={modes} value={mode} onChange={show} />
-      <PlaceChip
-        near={near}
-        onNearChange={setNear}
-        radiusKm={radii[mode]}
-        onRadiusChange={(radiusKm) => show(mode, radiusKm)}
-        counts={overview?.[mode]}
-      />
-      <CategoryChips counts={overview?.categories} selected={category} onSelect={setCategory} />
+      {shows.place && (
+        <PlaceChip
+          near={near}
+          onNearChange={setNear}
+          radiusKm={radii[mode]}
+          onRadiusChange={(radiusKm) => show(mode, radiusKm)}
+          counts={overview?.[mode]}
+        />
+      )}
+      {shows.chips && (
+        <CategoryChips counts={overview?.categories} selected={category} onSelect={setCategory} />
+      )}
     </View>
   );
 }

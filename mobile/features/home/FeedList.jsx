@@ -7,6 +7,7 @@ import { keyboardDismissMode } from '#mobile/constants/scrolling';
 import { categoryName } from '#mobile/entities/category/category';
 import { ProfessionalCard } from '#mobile/entities/professional/ProfessionalCard';
 import { RankSheet } from '#mobile/features/profile/RankSheet';
+import { NotOnGoodwordYet } from '#mobile/features/referrals/NotOnGoodwordYet';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { EmptyFeed } from './EmptyFeed';
 import { FeedControls } from './FeedControls';
@@ -30,9 +31,10 @@ function SearchReading({ search, cards }) {
   );
 }
 
-export function FeedList({ choices, feed, overview, onOpen, SavedMatches }) {
+export function FeedList({ choices, feed, overview, contents, onOpen, SavedMatches }) {
   const { t } = useTranslation('home');
   const { filters } = choices;
+  const { referrals, counts, shows, hasReferrals, awaitsReferrals } = contents;
   const list = useRef(null);
   const [explained, setExplained] = useState(null);
   const { inUse, onScroll, touchHandlers } = useListInUse();
@@ -48,14 +50,16 @@ export function FeedList({ choices, feed, overview, onOpen, SavedMatches }) {
   }, [filters]);
 
   const header = (
-    <View className="-mb-2 gap-1">
-      <FeedControls choices={choices} overview={overview.data} />
+    <View className={`gap-1 ${shows.chips ? '-mb-2' : 'mb-0'}`}>
+      <FeedControls choices={choices} overview={counts} shows={shows} />
       {filters.q && <SavedMatches query={filters.q} />}
       {search && <SearchReading search={search} cards={rows} />}
     </View>
   );
-  const isDiagnosing = feed.isPlaceholderData || overview.isPlaceholderData || overview.isPending;
-  const refetch = () => Promise.all([feed.refetch(), overview.refetch()]);
+  const isDiagnosing =
+    feed.isPlaceholderData || overview.isPlaceholderData || overview.isPending || awaitsReferrals;
+  const empty = isDiagnosing ? <Skeleton /> : <EmptyFeed choices={choices} overview={counts} />;
+  const refetch = () => Promise.all([feed.refetch(), overview.refetch(), referrals.refetch()]);
 
   return (
     <View className="flex-1" aria-busy={feed.isPlaceholderData} {...touchHandlers}>
@@ -65,8 +69,11 @@ export function FeedList({ choices, feed, overview, onOpen, SavedMatches }) {
         query={{ ...feed, refetch }}
         items={rows}
         header={header}
-        empty={
-          isDiagnosing ? <Skeleton /> : <EmptyFeed choices={choices} overview={overview.data} />
+        empty={hasReferrals ? null : empty}
+        footer={
+          filters.mode === 'circle' &&
+          feed.data &&
+          !feed.hasNextPage && <NotOnGoodwordYet query={referrals} />
         }
         onScroll={onScroll}
         keyboardDismissMode={keyboardDismissMode}

@@ -7,10 +7,12 @@ import { useFeed, useFeedOverview, useFeedRefreshOnReturn } from '#mobile/entiti
 import { MeasuredFrom } from '#mobile/entities/place/reach';
 import { FeedMap } from '#mobile/features/map/FeedMap';
 import { useWide } from '#mobile/hooks/useWide';
+import { AddMenu } from './AddMenu';
 import { FeedControls } from './FeedControls';
 import { FeedList } from './FeedList';
 import { SearchSuggestions } from './SearchSuggestions';
 import { useFeedFilters } from './useFeedFilters';
+import { useHomeContents } from './useHomeContents';
 import { useLastFeed } from './useLastFeed';
 import { useRecentSearches } from './useRecentSearches';
 
@@ -25,6 +27,8 @@ export function HomeScreen({ SavedMatches }) {
   const { filters, typed, setTyped } = choices;
   const feed = useFeed(filters);
   const overview = useFeedOverview(filters);
+  const contents = useHomeContents(choices, overview);
+  const { shows } = contents;
   useLastFeed(choices, feed, overview);
   useFeedRefreshOnReturn();
   const recent = useRecentSearches();
@@ -34,7 +38,7 @@ export function HomeScreen({ SavedMatches }) {
   const [prefersMap, setPrefersMap] = useState(false);
   // Losing focus leaves the suggestions be: the list would move between a press and its release.
   const [suggesting, setSuggesting] = useState(false);
-  const showsList = sideBySide || !prefersMap;
+  const showsList = sideBySide || !prefersMap || !shows.map;
 
   function finishSearch(text) {
     recent.remember(text);
@@ -45,18 +49,14 @@ export function HomeScreen({ SavedMatches }) {
 
   const actions = (
     <>
-      {!sideBySide && (
+      {!sideBySide && shows.map && (
         <IconButton
           icon={prefersMap ? 'list' : 'map-outline'}
           label={t(prefersMap ? 'showList' : 'showMap')}
           onPress={() => setPrefersMap(!prefersMap)}
         />
       )}
-      <IconButton
-        icon="add"
-        label={t('recommendations:find.title')}
-        onPress={() => router.push('/find')}
-      />
+      <AddMenu />
       <IconButton
         icon="settings-outline"
         label={t('settings')}
@@ -80,23 +80,28 @@ export function HomeScreen({ SavedMatches }) {
       <MeasuredFrom value={choices.near}>
         <View className="flex-1 flex-row">
           <View className={sideBySide ? 'w-[460px]' : 'flex-1'}>
-            <View className="px-4 pb-1">
-              <SearchBox
-                value={typed}
-                label={t('search.label')}
-                placeholder={t('search.placeholder')}
-                onChangeText={setTyped}
-                onFocus={() => setSuggesting(true)}
-                onSubmitEditing={() => finishSearch(typed)}
-              />
-              {suggesting && !typed && <SearchSuggestions recent={recent} onPick={finishSearch} />}
-            </View>
+            {shows.search && (
+              <View className="px-4 pb-1">
+                <SearchBox
+                  value={typed}
+                  label={t('search.label')}
+                  placeholder={t('search.placeholder')}
+                  onChangeText={setTyped}
+                  onFocus={() => setSuggesting(true)}
+                  onSubmitEditing={() => finishSearch(typed)}
+                />
+                {suggesting && !typed && (
+                  <SearchSuggestions recent={recent} onPick={finishSearch} />
+                )}
+              </View>
+            )}
             {showsList ? (
               <FeedList
                 SavedMatches={SavedMatches}
                 choices={choices}
                 feed={feed}
                 overview={overview}
+                contents={contents}
                 onOpen={() => finishSearch(typed)}
               />
             ) : (

@@ -13,7 +13,8 @@ import { useDeviceRegistration } from './useDeviceRegistration';
 
 const SHOWN_FOR = 6 * SECOND;
 
-function destinationOf({ kind, event, conversationId, professionalId }) {
+function destinationOf({ kind, event, conversationId, professionalId, referralId }) {
+  if (referralId) return '/saved';
   if (conversationId) return `/chat/${conversationId}`;
   if (kind === 'connections') return '/circle';
   return event === 'verified' ? '/my-recommendations' : `/pro/${professionalId}`;

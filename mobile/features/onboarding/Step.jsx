@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 import { Button, Screen, Text, Wordmark } from '#mobile/components';
+import { ProgressBar } from '#mobile/components/ProgressBar';
 import { signOut } from '#mobile/platform/session';
 
 function useAndroidBack(onBack) {
@@ -13,32 +14,6 @@ function useAndroidBack(onBack) {
     });
     return () => subscription.remove();
   }, [onBack]);
-}
-
-function Progress({ number, total }) {
-  const { t } = useTranslation('onboarding');
-  const label = t('progress', { number, total });
-  return (
-    <View className="gap-2">
-      <View
-        accessible
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={total}
-        aria-valuenow={number}
-        className="h-2 rounded-full bg-pill"
-      >
-        <View
-          className="h-2 rounded-full bg-brand"
-          style={{ width: `${(100 * number) / total}%` }}
-        />
-      </View>
-      <Text aria-hidden variant="caption">
-        {label}
-      </Text>
-    </View>
-  );
 }
 
 /** One topic under the progress bar. `next` holds the props of the Continue button. */
@@ -59,7 +34,7 @@ export function Step({ topic, number, total, onBack, next, children }) {
         </View>
       }
     >
-      <Progress number={number} total={total} />
+      <ProgressBar label={t('progress', { number, total })} number={number} total={total} />
       <View className="gap-1 py-3">
         <Text variant="title">{t(`${topic}.title`)}</Text>
         <Text tone="secondary">{t(`${topic}.text`)}</Text>

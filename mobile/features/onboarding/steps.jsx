@@ -16,10 +16,10 @@ import { errorMessage } from '#mobile/platform/api-error';
 import { useMe } from '#mobile/platform/session';
 import { Step } from './Step';
 
-export function NameStep({ position, onNext }) {
+export function NameStep({ position, suggestedName = '', onNext }) {
   const { t } = useTranslation('settings');
   const { control, formState, submit } = useZodForm(nameInput, {
-    defaultValues: { displayName: useMe().displayName },
+    defaultValues: { displayName: useMe().displayName || suggestedName },
   });
   const save = submit(async (name) => {
     await changeMe(name);
@@ -74,11 +74,15 @@ export function HomeStep({ position, home, onHomeChange, onNext }) {
   );
 }
 
-/** Saving the home is what completes an account, so it waits for this last step. */
-export function CircleStep({ position, home }) {
+/** Saving the home is what completes an account, which the step after this one needs. */
+export function CircleStep({ position, home, isLast, onNext }) {
   const { t } = useTranslation('onboarding');
-  const finish = useMutation({ mutationFn: () => changeMe(homeFields(home)) });
-  const next = { title: t('finish'), loading: finish.isPending, onPress: () => finish.mutate() };
+  const finish = useMutation({ mutationFn: () => changeMe(homeFields(home)), onSuccess: onNext });
+  const next = {
+    title: t(isLast ? 'finish' : 'common:continue'),
+    loading: finish.isPending,
+    onPress: () => finish.mutate(),
+  };
   return (
     <Step topic="circle" {...position} next={next}>
       {finish.error && <Notice tone="danger" text={errorMessage(finish.error)} />}

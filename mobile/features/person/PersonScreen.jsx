@@ -13,7 +13,9 @@ import {
 import { categoryIcon, categoryName } from '#mobile/entities/category/category';
 import { Excerpt } from '#mobile/entities/professional/Excerpt';
 import { ProfessionalCard } from '#mobile/entities/professional/ProfessionalCard';
+import { useReferralsBy } from '#mobile/entities/referral/circle';
 import { useTrustedBy } from '#mobile/features/recommendations/queries';
+import { NotOnGoodwordYet } from '#mobile/features/referrals/NotOnGoodwordYet';
 import { SafetyButton } from '#mobile/features/safety/SafetyMenu';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { isRefusal } from '#mobile/platform/api-error';
@@ -56,7 +58,9 @@ function Trusted({
 /** Everyone whom one friend recommends, by category. */
 export function PersonScreen() {
   const { t } = useTranslation('recommendations');
-  const query = useTrustedBy(useLocalSearchParams().id);
+  const { id } = useLocalSearchParams();
+  const query = useTrustedBy(id);
+  const referrals = useReferralsBy(id);
   const person = isRefusal(query.error) ? null : query.data?.pages[0].person;
   const items = itemsOf(query.data);
   return (
@@ -77,12 +81,15 @@ export function PersonScreen() {
             startsCategory={item.professional.category !== items[index - 1]?.professional.category}
           />
         )}
+        footer={person && !query.hasNextPage && <NotOnGoodwordYet query={referrals} />}
         empty={
-          <EmptyState
-            icon="thumbs-up"
-            title={t('person.emptyTitle')}
-            text={t('person.emptyText')}
-          />
+          referrals.isPending || itemsOf(referrals.data).length > 0 ? null : (
+            <EmptyState
+              icon="thumbs-up"
+              title={t('person.emptyTitle')}
+              text={t('person.emptyText')}
+            />
+          )
         }
       />
     </Screen>

@@ -10,7 +10,6 @@ import {
   QueryState,
   Screen,
   SectionLabel,
-  Sheet,
   Skeleton,
 } from '#mobile/components';
 import { useProfile, useProfilePreview } from '#mobile/entities/professional/queries';
@@ -18,7 +17,7 @@ import { SaveButton } from '#mobile/entities/saved/SaveButton';
 import { OwnRecommendation } from '#mobile/features/recommendations/OwnRecommendation';
 import { useRecommendations } from '#mobile/features/recommendations/queries';
 import { RecommendationCard } from '#mobile/features/recommendations/RecommendationCard';
-import { RecommendSheet } from '#mobile/features/recommendations/RecommendSheet';
+import { FreshRecommendSheet } from '#mobile/features/recommendations/FreshRecommendSheet';
 import { SafetyButton, SafetyMenu } from '#mobile/features/safety/SafetyMenu';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { errorMessage, isRefusal } from '#mobile/platform/api-error';
@@ -71,17 +70,6 @@ function ProfileBody({ query, professional, isOwn, onRecommend, onMenu }) {
         <RecommendationCard recommendation={item} onMenu={() => onMenu(item)} />
       )}
     />
-  );
-}
-
-/** The sheet starts from the profile, so it waits for the server's word rather than an old copy. */
-function FreshRecommendSheet({ query, onClose }) {
-  const { t } = useTranslation('recommendations');
-  if (query.isFetchedAfterMount) return <RecommendSheet profile={query.data} onClose={onClose} />;
-  return (
-    <Sheet title={t('sheet.title', { name: query.data.displayName })} onClose={onClose}>
-      <Skeleton rows={2} />
-    </Sheet>
   );
 }
 
@@ -153,6 +141,7 @@ export function ProfileScreen() {
       {recommend === '1' && query.data && !isOwn && (
         <FreshRecommendSheet
           query={query}
+          name={query.data.displayName}
           onClose={() => router.setParams({ recommend: undefined })}
         />
       )}

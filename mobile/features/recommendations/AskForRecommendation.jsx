@@ -4,10 +4,10 @@ import { Sheet, Text } from '#mobile/components';
 import { LinkToShare } from '#mobile/components/LinkToShare';
 import { usePublicUrl } from '#mobile/hooks/useConfig';
 
-/** A link and QR code that take a client, through sign-up if need be, to the Recommend sheet. */
+/** A link and QR code to the page on which a client writes a recommendation. */
 export function AskForRecommendation({ slug, onClose }) {
   const { t } = useTranslation('recommendations');
-  const link = `${usePublicUrl()}/app/pro/${encodeURIComponent(slug)}?recommend=1`;
+  const link = `${usePublicUrl()}/recommend/${encodeURIComponent(slug)}`;
   return (
     <Sheet title={t('ask.title')} onClose={onClose}>
       <View className="gap-3">

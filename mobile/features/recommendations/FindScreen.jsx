@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { limits } from '#rules/limits.js';
-import { Card, EmptyState, PagedList, Screen, SearchBox } from '#mobile/components';
+import { Button, Card, EmptyState, PagedList, Screen, SearchBox } from '#mobile/components';
 import { ProfessionalSummary } from '#mobile/entities/professional/ProfessionalSummary';
 import { useOpenProfile, useProfessionalsNamed } from '#mobile/entities/professional/queries';
+import { addReferral } from '#mobile/entities/referral/sheets';
+import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { useMe } from '#mobile/platform/session';
-import { useInviteProfessional } from './useInviteProfessional';
 
 /** Finds a published professional by name, to recommend them. Unlike the feed it ranks nobody. */
 export function FindScreen() {
@@ -21,7 +22,11 @@ export function FindScreen() {
   const name = settled.length >= limits.shortestNameSearch ? settled : '';
   const query = useProfessionalsNamed(name);
   const openProfile = useOpenProfile();
-  const invite = useInviteProfessional();
+  const add = {
+    icon: 'person-add',
+    title: t('referrals:add'),
+    onPress: () => addReferral({ name: typed.trim(), shared: !sought }),
+  };
 
   return (
     <Screen back title={t(sought ? 'find.byName' : 'find.title')}>
@@ -46,6 +51,7 @@ export function FindScreen() {
             <ProfessionalSummary showArea professional={item} />
           </Card>
         )}
+        footer={itemsOf(query.data).length > 0 && <Button variant="outlined" {...add} />}
         skeleton={
           name ? undefined : (
             <EmptyState
@@ -60,7 +66,7 @@ export function FindScreen() {
             icon="search"
             title={t('find.emptyTitle')}
             text={t('find.emptyText')}
-            action={invite}
+            action={add}
           />
         }
       />

@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { recommendationInput } from '#rules/input/recommendation.js';
 import { limits } from '#rules/limits.js';
-import { spamReason } from '#rules/spam.js';
-import { Button, Chip, Notice, Sheet, SwitchRow, Text } from '#mobile/components';
+import { Button, Chip, Notice, Sheet, Text } from '#mobile/components';
 import { FieldError, FormError, FormField } from '#mobile/components/TextField';
 import { useZodForm } from '#mobile/hooks/useZodForm';
 import { confirm } from '#mobile/platform/dialog';
@@ -15,6 +13,7 @@ import { i18n } from '#mobile/platform/i18n';
 import { toast } from '#mobile/platform/toast';
 import { PendingReasons } from './PendingReasons';
 import { checkText, useRecommend } from './queries';
+import { HiredField, SpamWarning } from './WordsFields';
 
 // The API also takes a chat as evidence; the sheet insists on the confirmation.
 const confirmedInput = recommendationInput.extend({
@@ -47,27 +46,6 @@ function ServiceField({ control, names }) {
       <FieldError message={error && (field.value ? error.message : t('sheet.serviceMissing'))} />
     </View>
   );
-}
-
-function HiredField({ control }) {
-  const { t } = useTranslation('recommendations');
-  const { field, fieldState } = useController({ control, name: 'hired' });
-  return (
-    <View>
-      <SwitchRow checkbox title={t('sheet.hired')} value={field.value} onChange={field.onChange} />
-      <FieldError message={fieldState.error && t('sheet.hiredMissing')} />
-    </View>
-  );
-}
-
-/** Says before posting that a text would stay pending. */
-function SpamWarning({ control }) {
-  const { t } = useTranslation('recommendations');
-  const [text] = useDebounce(useWatch({ control, name: 'text' }), 600);
-  const reason = text.trim().length >= limits.recommendationText.min && spamReason(text);
-  return reason ? (
-    <Notice tone="warning" icon="alert-circle" text={t(`waiting.text.${reason}`)} />
-  ) : null;
 }
 
 /** Only the server knows every reason to hold a text, so it is asked before anything is replaced. */
@@ -107,18 +85,23 @@ function WaitingSheet({ recommendation, onClose }) {
   );
 }
 
-export function RecommendSheet({ profile, onClose }) {
+/**
+ * `draft` holds values that were typed elsewhere. A `variation` may give its own `title`, `action`
+ * and way to `send`, and parts to show `above` and `below` the fields.
+ */
+export function RecommendSheet({ profile, draft, variation = {}, onClose }) {
   const { t } = useTranslation('recommendations');
-  const recommend = useRecommend();
+  const recommend = useRecommend(variation.send);
   const [earlier] = useState(profile.myRecommendation);
   const names = [...new Set(profile.services.map(({ name }) => name))];
   const onlyName = names.length === 1 ? names[0] : '';
+  const start = { serviceName: earlier?.serviceName, text: earlier?.text, ...draft };
   const { control, formState, submit } = useZodForm(confirmedInput, {
     defaultValues: {
       professionalId: profile.id,
-      serviceName: names.includes(earlier?.serviceName) ? earlier.serviceName : onlyName,
-      text: earlier?.text ?? '',
-      hired: false,
+      serviceName: names.includes(start.serviceName) ? start.serviceName : onlyName,
+      text: start.text ?? '',
+      hired: start.hired ?? false,
     },
   });
 
@@ -140,16 +123,21 @@ export function RecommendSheet({ profile, onClose }) {
   const footer = (
     <>
       <FormError control={control} />
-      <Button title={t('sheet.post')} loading={formState.isSubmitting} onPress={post} />
+      <Button
+        title={variation.action ?? t('sheet.post')}
+        loading={formState.isSubmitting}
+        onPress={post}
+      />
     </>
   );
   return (
     <Sheet
-      title={t('sheet.title', { name: profile.displayName })}
-      dirty={Boolean(formState.dirtyFields.text)}
+      title={variation.title ?? t('sheet.title', { name: profile.displayName })}
+      dirty={Boolean(formState.dirtyFields.text || (draft?.text && !variation.send))}
       footer={footer}
       onClose={onClose}
     >
+      {variation.above}
       {earlier && <Notice text={t('sheet.replaces')} />}
       <ServiceField control={control} names={names} />
       <FormField
@@ -163,6 +151,7 @@ export function RecommendSheet({ profile, onClose }) {
       />
       <SpamWarning control={control} />
       <HiredField control={control} />
+      {variation.below}
     </Sheet>
   );
 }

@@ -43,11 +43,11 @@ function useTrustMutation(mutationFn) {
 }
 
 /** The same words go out under the same id, so that a second try posts nothing twice. */
-export function useRecommend() {
+export function useRecommend(send = (values) => api.post('/recommendations', values)) {
   const last = useRef(null);
   return useTrustMutation((values) => {
     if (!isSame(last.current?.values, values)) last.current = { values, id: newId() };
-    return api.post('/recommendations', { ...values, id: last.current.id });
+    return send({ ...values, id: last.current.id });
   });
 }
 

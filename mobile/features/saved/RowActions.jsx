@@ -1,10 +1,9 @@
-import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '#mobile/components';
 import { useOpenConversation } from '#mobile/features/chat/useOpenConversation';
+import { call } from '#mobile/platform/call';
 import { openMap } from '#mobile/platform/open-map';
-import { toast } from '#mobile/platform/toast';
 import { shareProfessionals } from './share';
 
 export function RowActions({ professional }) {
@@ -12,10 +11,6 @@ export function RowActions({ professional }) {
   const { open } = useOpenConversation();
   const { displayName: name, lat, lng, socialLinks = [], publicUrl, isOwn } = professional;
   const phone = socialLinks.find(({ kind }) => kind === 'phone')?.url;
-  const call = () =>
-    Linking.openURL(phone).catch(() =>
-      toast(t('callFailed', { number: phone.replace('tel:', '') })),
-    );
 
   return (
     <View className="flex-row flex-wrap items-center gap-2">
@@ -30,7 +25,11 @@ export function RowActions({ professional }) {
       )}
       <View className="grow flex-row justify-end gap-2">
         {phone && (
-          <IconButton icon="call-outline" label={t('actions.call', { name })} onPress={call} />
+          <IconButton
+            icon="call-outline"
+            label={t('actions.call', { name })}
+            onPress={() => call(phone.replace('tel:', ''))}
+          />
         )}
         <IconButton
           icon="navigate-outline"

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { PagedList, SectionLabel } from '#mobile/components';
 import { categoryName } from '#mobile/entities/category/category';
+import { useClaimedReferrals } from '#mobile/entities/referral/own';
+import { JoinedNotices } from '#mobile/features/referrals/JoinedNotices';
 import { LostTexts } from './LostTexts';
 import { groupSaved } from './saved-search.js';
 import { PickableRow, SavedRow } from './SavedRow';
@@ -16,6 +18,7 @@ const withHeadings = (rows) => groupSaved(rows).flatMap((section) => [section, .
 export function SavedList({ query, rows, grouped, arrangement, picking, empty }) {
   const { t } = useTranslation('saved');
   const list = useRef(null);
+  const claimed = useClaimedReferrals();
   const lost = useLostTexts();
   const [swiping, setSwiping] = useState(false);
   const items = useMemo(() => (grouped ? withHeadings(rows) : rows), [rows, grouped]);
@@ -47,9 +50,16 @@ export function SavedList({ query, rows, grouped, arrangement, picking, empty })
       ref={list}
       query={query}
       items={items}
-      header={lost.texts.length > 0 && <LostTexts {...lost} />}
+      header={
+        lost.texts.length + claimed.length > 0 && (
+          <>
+            <LostTexts {...lost} />
+            <JoinedNotices referrals={claimed} />
+          </>
+        )
+      }
       keyExtractor={keyOf}
-      getItemType={(item) => (isHeading(item) ? 'heading' : 'row')}
+      getItemType={(item) => (isHeading(item) ? 'heading' : item.kind)}
       renderItem={renderItem}
       scrollEnabled={!swiping}
       empty={empty}

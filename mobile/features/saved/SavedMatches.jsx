@@ -6,17 +6,22 @@ import { Avatar, Card, Icon, Tappable, Text } from '#mobile/components';
 import { categoryName } from '#mobile/entities/category/category';
 import { useOpenProfile } from '#mobile/entities/professional/queries';
 import { useHome } from '#mobile/entities/place/useHome';
+import { nameOf } from '#mobile/entities/saved/kinds.js';
 import { useSaved } from '#mobile/entities/saved/queries';
 import { searchSaved, sortSaved } from './saved-search.js';
+import { isReachable } from './share';
 
 const SHOWN = 3;
 
-function Match({ row: { professional, note } }) {
+function Match({ row }) {
   const openProfile = useOpenProfile();
-  const { displayName, photoUrl, category } = professional;
+  const { professional, note } = row;
+  const { photoUrl, category } = professional ?? row;
+  const displayName = nameOf(row);
+  const showInSaved = () => router.navigate({ pathname: '/saved', params: { q: displayName } });
   return (
     <Tappable
-      onPress={() => openProfile(professional)}
+      onPress={professional ? () => openProfile(professional) : showInSaved}
       className="min-h-touch flex-row items-center gap-3 py-1"
     >
       <Avatar name={displayName} photoUrl={photoUrl} size={40} square />
@@ -40,11 +45,7 @@ export function SavedMatches({ query = '' }) {
   const home = useHome();
   const matches = useMemo(() => {
     const found = query.trim() ? searchSaved(rows, query) : [];
-    return sortSaved(
-      found.filter((row) => row.available),
-      'trust',
-      home,
-    );
+    return sortSaved(found.filter(isReachable), 'trust', home);
   }, [rows, query, home]);
   if (matches.length === 0) return null;
   return (
@@ -62,7 +63,7 @@ export function SavedMatches({ query = '' }) {
         </Text>
       </View>
       {matches.slice(0, SHOWN).map((row) => (
-        <Match key={row.professionalId} row={row} />
+        <Match key={row.id} row={row} />
       ))}
       {matches.length > SHOWN && (
         <Tappable

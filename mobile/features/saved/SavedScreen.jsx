@@ -13,13 +13,14 @@ import {
   SearchBox,
 } from '#mobile/components';
 import { useHome } from '#mobile/entities/place/useHome';
+import { addReferral } from '#mobile/entities/referral/sheets';
 import { savedQuery, useSaved } from '#mobile/entities/saved/queries';
 import { useAccount } from '#mobile/platform/session';
 import { toast } from '#mobile/platform/toast';
 import { prepareSearch, savedOrders, searchSaved, sortSaved } from './saved-search.js';
 import { SavedList } from './SavedList';
 import { SavedMap } from './SavedMap';
-import { MOST_SHARED_AT_ONCE, shareProfessionals } from './share';
+import { isReachable, MOST_SHARED_AT_ONCE, shareProfessionals } from './share';
 
 /** The search text. Home hands one over as `?q=`. */
 function useSearchText() {
@@ -37,15 +38,15 @@ function usePicking(rows) {
   const { t } = useTranslation('saved');
   const [ids, setIds] = useState(null);
 
-  function toggle({ professionalId }) {
-    if (ids.includes(professionalId)) setIds(ids.filter((id) => id !== professionalId));
-    else if (ids.length < MOST_SHARED_AT_ONCE) setIds([...ids, professionalId]);
+  function toggle({ id }) {
+    if (ids.includes(id)) setIds(ids.filter((other) => other !== id));
+    else if (ids.length < MOST_SHARED_AT_ONCE) setIds([...ids, id]);
     else toast(t('sharing.limit', { count: MOST_SHARED_AT_ONCE }));
   }
 
   function share() {
-    const picked = rows.filter((row) => row.available && ids.includes(row.professionalId));
-    shareProfessionals(picked.map((row) => row.professional));
+    const picked = rows.filter((row) => isReachable(row) && ids.includes(row.id));
+    shareProfessionals(picked.map((row) => row.professional ?? row));
     setIds(null);
   }
 
@@ -69,7 +70,9 @@ function Empty({ searchText }) {
       title={t('empty.title')}
       text={t('empty.text')}
       action={{ title: t('empty.action'), onPress: () => router.navigate('/') }}
-    />
+    >
+      <Button variant="outlined" title={t('referrals:add')} onPress={() => addReferral()} />
+    </EmptyState>
   );
 }
 
@@ -92,7 +95,8 @@ export function SavedScreen() {
     () => sortSaved(searchSaved(rows, searchText), order, home),
     [rows, searchText, order, home],
   );
-  const reachable = useMemo(() => found.filter((row) => row.available), [found]);
+  const reachable = useMemo(() => found.filter(isReachable), [found]);
+  const mapped = useMemo(() => found.filter((row) => row.available), [found]);
   const anyAvailable = rows.some((row) => row.available);
   const onMap = mapWanted && anyAvailable && !picking;
 
@@ -105,16 +109,21 @@ export function SavedScreen() {
       onPress={picking.share}
     />
   ) : (
-    anyAvailable && (
-      <>
+    <>
+      {rows.some(isReachable) && (
         <IconButton icon="share-outline" label={t('sharing.start')} onPress={startPicking} />
+      )}
+      {anyAvailable && (
         <IconButton
           icon={onMap ? 'list' : 'map-outline'}
           label={t(onMap ? 'showList' : 'showMap')}
           onPress={() => setMapWanted(!onMap)}
         />
-      </>
-    )
+      )}
+      {rows.length > 0 && (
+        <IconButton icon="add" label={t('referrals:add')} onPress={() => addReferral()} />
+      )}
+    </>
   );
 
   return (
@@ -152,7 +161,7 @@ export function SavedScreen() {
         </View>
       )}
       {onMap ? (
-        <SavedMap rows={reachable} searchText={searchText} />
+        <SavedMap rows={mapped} searchText={searchText} />
       ) : (
         <SavedList
           // What was saved offline shows even if the list itself has never loaded.

@@ -61,7 +61,7 @@ export function sortSaved(rows, order, place) {
 export function groupSaved(rows) {
   const sections = new Map([...knownCategoryIds, null].map((category) => [category, []]));
   for (const row of rows)
-    (sections.get(row.professional?.category) ?? sections.get(null)).push(row);
+    (sections.get((row.professional ?? row).category) ?? sections.get(null)).push(row);
   return [...sections]
     .filter(([, members]) => members.length > 0)
     .map(([category, members]) => ({ category, rows: members }));

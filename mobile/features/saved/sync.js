@@ -45,5 +45,8 @@ export function useSavedSync() {
   useSocketEvent(events.savedChanged, ({ kind = 'professional', id, professionalId, row }) =>
     saved.learn(id ?? professionalId, row && savedKinds[kind].toRow(row)),
   );
+  useSocketEvent(events.referralChanged, ({ id, row }) =>
+    saved.learn(id, row && savedKinds.referral.toRow(row)),
+  );
   useLostTextAlert();
 }

@@ -19,7 +19,7 @@ import { refreshMe, startSession, useAccount, useSession } from '#mobile/platfor
 import { dismissToasts } from '#mobile/platform/toast';
 import { loadDeferred } from './deferred';
 import { outboxHandlers } from './outbox-handlers';
-import { gateFor, RouteGuard } from './RouteGuard';
+import { RouteGuard, useGate } from './RouteGuard';
 import { SignedInServices } from './SignedInServices';
 import { UpdateGate } from './UpdateGate';
 import { useTabCounts } from './useTabCounts';
@@ -45,7 +45,7 @@ function CountedSidebar() {
 
 function Navigation() {
   const accountId = useAccount()?.id;
-  const inside = useSession(gateFor) === null;
+  const inside = useGate() === null;
   const wide = useWide();
   // An Undo left on screen belongs to the account that just left.
   useEffect(() => dismissToasts, [accountId]);

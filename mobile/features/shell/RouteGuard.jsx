@@ -1,15 +1,20 @@
 import { router, useIsFocused, useUnstableGlobalHref } from 'expo-router';
 import { Fragment, useEffect, useState } from 'react';
+import { useOnboardingProgress } from '#mobile/hooks/useOnboardingProgress';
 import { useSession } from '#mobile/platform/session';
 import { rememberWantedLink, takeWantedLink } from '#mobile/platform/wanted-link';
 
 const gates = ['welcome', 'onboarding', 'deletion-status'];
 
 /** The one screen that a session is held at, or null when the whole app is open to it. */
-export function gateFor({ user, deletion }) {
-  if (deletion) return 'deletion-status';
-  if (!user) return 'welcome';
-  return user.onboarded ? null : 'onboarding';
+export function useGate() {
+  // Onboarding's last step comes after the account is complete.
+  const [progress] = useOnboardingProgress();
+  return useSession(({ user, deletion }) => {
+    if (deletion) return 'deletion-status';
+    if (!user) return 'welcome';
+    return user.onboarded && !progress ? null : 'onboarding';
+  });
 }
 
 // In a browser the app lives under a path, which the router puts before each address.
@@ -27,7 +32,7 @@ function openWantedLink(navigation) {
 
 /** Wraps every route, so a new screen needs a signed-in, onboarded user without saying so. */
 export function RouteGuard({ route, navigation, children }) {
-  const gate = useSession(gateFor);
+  const gate = useGate();
   const accountId = useSession((session) => session.account?.id);
   const focused = useIsFocused();
   const href = withoutBase(useUnstableGlobalHref());

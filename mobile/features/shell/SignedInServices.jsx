@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useCatalogueSync } from '#mobile/entities/category/catalogue';
+import { closeReferralSheet, useReferralSheet } from '#mobile/entities/referral/sheets';
 import { useLiveChat } from '#mobile/features/chat/useLiveChat';
 import { useLiveCircle } from '#mobile/features/circle/queries';
 import { useLiveTrust } from '#mobile/features/home/useLiveTrust';
@@ -9,6 +10,16 @@ import { i18n } from '#mobile/platform/i18n';
 import { useAccount } from '#mobile/platform/session';
 import { toast } from '#mobile/platform/toast';
 import { useLivePeople } from './useLivePeople';
+import { deferred } from './deferred';
+
+const ReferralSheets = deferred('ReferralSheets');
+
+function OpenReferralSheet() {
+  const sheet = useReferralSheet();
+  // One left open belongs to the account that just left.
+  useEffect(() => closeReferralSheet, []);
+  return sheet.name && <ReferralSheets {...sheet} />;
+}
 
 function useUnknownChangesNotice() {
   const { length: count } = useAccount().outbox.unknown;
@@ -26,5 +37,10 @@ export function SignedInServices() {
   useLivePeople();
   useLiveCircle();
   useLiveChat();
-  return <Banners />;
+  return (
+    <>
+      <Banners />
+      <OpenReferralSheet />
+    </>
+  );
 }

@@ -14,6 +14,8 @@ export { ProfileScreen } from '#mobile/features/profile/ProfileScreen';
 export { FindScreen } from '#mobile/features/recommendations/FindScreen';
 export { MyRecommendationsScreen } from '#mobile/features/recommendations/MyRecommendationsScreen';
 export { PersonScreen } from '#mobile/features/person/PersonScreen';
+export { ClaimScreen } from '#mobile/features/referrals/ClaimScreen';
+export { ReferralSheets } from '#mobile/features/referrals/ReferralSheets';
 export { BlockedScreen } from '#mobile/features/safety/BlockedScreen';
 export { SavedScreen } from '#mobile/features/saved/SavedScreen';
 export { CreditsScreen } from '#mobile/features/settings/CreditsScreen';

@@ -1,4 +1,9 @@
+import { useClaimedReferrals } from '#mobile/entities/referral/own';
 import { useUnreadCount } from '#mobile/features/chat/useUnreadCount';
 import { useIncomingCount } from '#mobile/features/circle/queries';
 
-export const useTabCounts = () => ({ chats: useUnreadCount(), circle: useIncomingCount() });
+export const useTabCounts = () => ({
+  chats: useUnreadCount(),
+  saved: useClaimedReferrals().length,
+  circle: useIncomingCount(),
+});

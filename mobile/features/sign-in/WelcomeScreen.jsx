@@ -1,24 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Facts, Screen, Text, Wordmark } from '#mobile/components';
+import { Facts, Screen, Wordmark } from '#mobile/components';
 import { LanguageButton } from '#mobile/features/language/LanguageSheet';
 import { useWide } from '#mobile/hooks/useWide';
 import { CirclePicture } from './CirclePicture';
+import { Pitch } from './Pitch';
 import { SignInCards } from './SignInCards';
 import { useSentTo } from './useSentTo';
 
 const SHORT_SCREEN = 700;
 const promises = { circle: 'people', verified: 'shield-checkmark', chat: 'chatbubbles' };
-
-function Pitch() {
-  const { t } = useTranslation('sign-in');
-  return (
-    <View className="gap-1 px-1 py-1">
-      <Text variant="title">{t('headline')}</Text>
-      <Text tone="secondary">{t('subline')}</Text>
-    </View>
-  );
-}
 
 function Poster() {
   return (

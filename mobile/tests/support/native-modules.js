@@ -80,8 +80,13 @@ jest.mock('expo-contacts', () => ({
     granted: false,
     canAskAgain: false,
   })),
-  Contact: { getAllDetails: jest.fn(async () => []) },
-  ContactField: { FULL_NAME: 'fullName', PHONES: 'phones' },
+  Contact: { getAllDetails: jest.fn(async () => []), presentPicker: jest.fn(async () => null) },
+  ContactField: {
+    FULL_NAME: 'fullName',
+    COMPANY: 'company',
+    PHONES: 'phones',
+    URL_ADDRESSES: 'urlAddresses',
+  },
 }));
 
 jest.mock('react-native-maps', () => {

@@ -38,9 +38,11 @@ create table referrals (
 create index referrals_by_author on referrals (author_id, saved_at, id);
 create unique index one_shared_referral on referrals (author_id, number)
   where state in ('pending', 'verified');
-create index referrals_live on referrals (author_id) include (id, contact_key, shared_at, category)
+create index referrals_live on referrals (author_id) include (contact_key, shared_at, category)
   where live;
+create index referrals_by_contact on referrals (contact_key) where live;
 create index referrals_by_number on referrals using gin (phone_hashes) where live;
+create index referrals_by_word on referrals using gin (string_to_array(words, ' ')) where live;
 create index referrals_pending on referrals (shared_at) where state = 'pending';
 
 -- FOR SHARE waits for a deletion or suspension that is under way, and holds off the next.

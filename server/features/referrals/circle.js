@@ -42,25 +42,22 @@ export async function circleReferrals({ db }, user, matches, { count, after }) {
     ? sql`(count(*), max(shared_at), contact_key) < (${sql.join(after)})`
     : sql`true`;
   const { rows } = await sql`
-    ${prepared} with seen as materialized (
-      select id, contact_key, shared_at, (${matches}) is true as is_match
+    ${prepared} select listed.contact_key::text, circle_count, latest_at, entry.*
+    from (
+      select contact_key, count(*) as circle_count, max(shared_at) as latest_at
       from referrals r where ${sharedWith(user)}
-    ), listed as (
-      select contact_key, count(*) as circle_count, max(shared_at) as latest_at from seen
-      group by contact_key having bool_or(is_match) and ${behind}
+      group by contact_key having bool_or(${matches}) and ${behind}
       order by 2 desc, 3 desc, 1 desc limit ${opaque(count, 'int')}
-    ), members as (
-      select listed.*, id, row_number() over (
-        partition by contact_key order by is_match desc, shared_at desc, id) as place
-      from seen join listed using (contact_key)
-    )
-    select m.contact_key::text, circle_count, latest_at, entry.* from members m, lateral (
+    ) listed, lateral (
       select r.id, name, category, phone, website, text, shared_at, author_id,
-        display_name, photo_id, home_label
-      from referrals r join users on users.id = author_id where r.id = m.id offset 0
+        display_name, photo_id, home_label, ${matches} as is_match
+      from referrals r, lateral (select * from users where id = author_id offset 0) author
+      where r.live and r.contact_key = listed.contact_key and exists (
+        select from friends where user_id = ${user.id} and friend_id = r.author_id offset 0)
+      order by is_match desc, shared_at desc, r.id limit ${sql.lit(MOST_REFERRERS)}
     ) entry
-    where place <= ${sql.lit(MOST_REFERRERS)}
-    order by circle_count desc, latest_at desc, m.contact_key desc, place`.execute(db);
+    order by circle_count desc, latest_at desc, listed.contact_key desc,
+      is_match desc, shared_at desc, id`.execute(db);
 
   const keys = [...new Set(rows.map(({ contactKey }) => contactKey))];
   return keys.map((key) => describeGroup(rows.filter(({ contactKey }) => contactKey === key)));

@@ -55,7 +55,7 @@ export function claimPage({ authorFirstName: author, name, text, barredBy }, { l
         <li>${disc('chatbubble')}${words.chat}</li>
         <li>${disc('shield-checkmark')}${words.noAds}</li>
       </ul>
-      <a class="pill filled" href="/app${path}">${words.join}</a>
+      <a class="pill filled" href="/app${path}?join=1">${words.join}</a>
     </section>
     <section>
       <details>

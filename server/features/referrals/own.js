@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 import { newestFirst } from '#server/database/newest-first.js';
 import { person } from '#server/core/users.js';
-import { pendingDetails } from '#server/core/verification.js';
+import { defineVerification, pendingDetails } from '#server/core/verification.js';
 import { viewerOf } from '#server/core/viewer.js';
+import { checks } from './checks.js';
 import { refuse } from './refusals.js';
-import { verification } from './verification.js';
 
 const MOST_CLAIMANTS = 10;
+const verification = defineVerification(checks);
 
 export const isShared = ({ state }) => state === 'pending' || state === 'verified';
 
@@ -16,7 +17,7 @@ export const claimsOn = ({ db }, author, referralIds) =>
     .selectFrom('referralClaims as claim')
     .innerJoin('professionals as p', 'p.id', 'claim.professionalId')
     .innerJoin('users as owner', 'owner.id', 'p.userId')
-    .select(['claim.referralId', 'claim.state', 'p.id', 'p.category', 'p.areaLabel', 'p.services'])
+    .select(['claim.referralId', 'claim.state', 'p.id', 'p.category', 'p.areaLabel'])
     .select(['p.userId', 'owner.displayName', 'owner.photoId'])
     .where('claim.referralId', '=', sql`any(${referralIds}::uuid[])`)
     .where('claim.state', 'in', ['claimed', 'offered'])
@@ -28,7 +29,6 @@ export const claimsOn = ({ db }, author, referralIds) =>
 const describeClaimant = (claim) => ({
   ...claim,
   ...person(claim),
-  serviceNames: claim.services.map(({ name }) => name),
   confirmedByFriend: claim.state === 'offered',
 });
 
@@ -62,9 +62,12 @@ async function read(context, author, query) {
 export const ownReferrals = (context, author, range) =>
   read(context, author, selectOwn(context, author).$call(newestFirst('r.savedAt', 'r.id', range)));
 
+export const findOwnReferral = async (context, author, id) =>
+  (await read(context, author, selectOwn(context, author).where('r.id', '=', id)))[0];
+
 /** One of the author's referrals as a `referralShape`, or a 404. */
 export async function requireOwnReferral(context, author, id) {
-  const [referral] = await read(context, author, selectOwn(context, author).where('r.id', '=', id));
+  const referral = await findOwnReferral(context, author, id);
   if (!referral) throw refuse.referralGone();
   return referral;
 }

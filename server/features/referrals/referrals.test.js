@@ -80,6 +80,10 @@ test('two devices merge by field, and an edit brings back nothing that was remov
   await ana.patch(path, { name: 'David Byrne' });
   const edited = await ana.patch(path, { note: 'Card' });
   assert.deepEqual([edited.name, edited.note, edited.state], ['David Byrne', 'Card', 'verified']);
+  const was = { note: 'Cash' };
+  assert.equal((await ana.request('PATCH', path, { note: 'Old copy', was })).status, 409);
+  assert.equal((await ana.request('DELETE', path, { was })).status, 409);
+  assert.deepEqual(await ana.put(path, { ...first, onlyIfNew: true }), edited);
 
   await ana.delete(path);
   await ana.delete(path);
@@ -204,6 +208,7 @@ test('chips and search cover them, by trade, problem, name and words but never t
     Elektriker: ['Jürgen Volt'],
     juergen: ['Jürgen Volt'],
     byr: ['Dave Byrne'],
+    byrme: ['Dave Byrne'],
     narwhal: ['Jürgen Volt'],
     axolotl: [],
     massage: [],
@@ -230,7 +235,8 @@ test('friends hear of a shared one at once, and of a private one or a note never
   await ana.patch(path, { name: 'David' });
   await ana.delete(path);
   assert.equal(await reloads(), 3);
-  assert.ok((await otherDevice.heard(events.referralChanged)).length >= 5);
+  const rows = (await otherDevice.heard(events.referralChanged)).map(({ row }) => row);
+  assert.deepEqual([rows[0].state, rows.at(-2).name, rows.at(-1)], ['private', 'David', null]);
 });
 
 test("they go on unsharing, a block, a removal or erasure, and a friend's copy stays", async () => {

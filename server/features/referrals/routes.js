@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { categoryIds } from '#rules/categories.js';
-import { referralChanges } from '#rules/input/referral.js';
+import { referralChanges, referralRemoval } from '#rules/input/referral.js';
 import { cursorTime, listOf, page, paging, rowsFor } from '#server/http/paging.js';
 import { optional } from '#server/http/query.js';
 import { done, id, idParams } from '#server/http/shapes.js';
@@ -68,11 +68,12 @@ export default async function referralRoutes(app) {
       schema: {
         summary: 'Remove a referral; harmless if repeated',
         params: idParams,
+        body: referralRemoval.nullish(),
         response: { 200: done },
       },
     },
-    async ({ user, params }) => {
-      await removeReferral(context, user, params.id);
+    async ({ user, params, body }) => {
+      await removeReferral(context, user, params.id, body ?? {});
       return { ok: true };
     },
   );

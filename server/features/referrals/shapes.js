@@ -17,7 +17,6 @@ export const referredShape = z.object({
 const claimantShape = personShape.extend({
   category: z.string(),
   areaLabel: z.string(),
-  serviceNames: z.array(z.string()),
   confirmedByFriend: z.boolean().describe('The friend whose entry this copies has confirmed them.'),
 });
 

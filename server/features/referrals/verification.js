@@ -2,15 +2,10 @@ import { sql } from 'kysely';
 import { notifyUser } from '#server/core/notify.js';
 import { defineVerification } from '#server/core/verification.js';
 import { announceReferral } from './announce.js';
+import { checks } from './checks.js';
 
 export const verification = defineVerification({
-  table: 'referrals',
-  postedAt: 'sharedAt',
-  alias: sql`(author.phone_hash is not null or not exists (
-    select from users alias join referrals theirs on theirs.author_id = alias.id
-    where alias.mailbox_hash = author.mailbox_hash and alias.phone_hash is null
-      and alias.status in ('active', 'suspended') and alias.id <> author.id
-      and theirs.number = r.number and theirs.state = 'verified'))`,
+  ...checks,
   async onVerified(context, referral, { hasWaited }) {
     await announceReferral(context, referral, { toCircle: true });
     if (!hasWaited) return;

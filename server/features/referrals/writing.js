@@ -4,6 +4,7 @@ import { wholeReferral } from '#rules/input/referral.js';
 import { limits } from '#rules/limits.js';
 import { inTransaction } from '#server/database/transaction.js';
 import { invalidInput } from '#server/http/errors.js';
+import { requireUnchanged } from '#server/http/unchanged.js';
 import { identifierHash, keyedHash } from '#server/core/hashes.js';
 import { lockUser } from '#server/core/users.js';
 import { referralWords } from '#server/core/words.js';
@@ -61,8 +62,9 @@ async function changedColumns(context, author, id, before, changes) {
  * Makes a referral from `referralChanges`, or changes the fields that they name. Without
  * `mayCreate`, an edit never brings back what another device removed.
  */
-export const saveReferral = (outer, user, id, changes, { mayCreate = true } = {}) =>
+export const saveReferral = (outer, user, id, input, { mayCreate = true } = {}) =>
   inTransaction(outer, async (context) => {
+    const { onlyIfNew, was, ...changes } = input;
     const { db } = context;
     // Every write to a referral holds its author, so limits and bars see each in turn.
     const author = await lockUser(context, user.id);
@@ -72,6 +74,8 @@ export const saveReferral = (outer, user, id, changes, { mayCreate = true } = {}
       .where('id', '=', id)
       .executeTakeFirst();
     if (before ? before.authorId !== author.id : !mayCreate) throw refuse.referralGone();
+    if (before && onlyIfNew) return requireOwnReferral(context, author, id);
+    if (before) requireUnchanged({ ...before, shared: isShared(before) }, was, changes);
 
     const columns = await changedColumns(context, author, id, before, changes);
     const write = before
@@ -90,13 +94,15 @@ export const saveReferral = (outer, user, id, changes, { mayCreate = true } = {}
     return referral;
   });
 
-export const removeReferral = (outer, user, id) =>
+export const removeReferral = (outer, user, id, { was } = {}) =>
   inTransaction(outer, async (context) => {
     await lockUser(context, user.id);
     const removed = await context.db
       .deleteFrom('referrals')
       .where((where) => where.and({ id, authorId: user.id }))
-      .returning(['id', 'authorId', 'live'])
+      .returningAll()
       .executeTakeFirst();
-    if (removed) await announceReferral(context, removed, { toCircle: removed.live });
+    if (!removed) return;
+    requireUnchanged({ ...removed, shared: isShared(removed) }, was);
+    await announceReferral(context, removed, { toCircle: removed.live });
   });

@@ -3,6 +3,7 @@ import saved from './saved.json';
 import home from './home.json';
 import profile from './profile.json';
 import recommendations from './recommendations.json';
+import referrals from './referrals.json';
 import places from './places.json';
 import map from './map.json';
 import signIn from './sign-in.json';
@@ -23,6 +24,7 @@ export default {
   home,
   profile,
   recommendations,
+  referrals,
   places,
   map,
   'sign-in': signIn,

@@ -1,0 +1,194 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { newPhone } from '#server/testing/people.js';
+import { circleReferrals, share } from '#server/testing/referrals.js';
+import { eventually, startApp } from './support/app.js';
+import { button, doubleTap, field } from './support/controls.js';
+import { card, newTown } from './support/discovery.js';
+import { openTab, savedRow, writeNote } from './support/saved-screen.js';
+import { choosePlace, signInAs } from './support/sign-in.js';
+
+const { server, open } = await startApp();
+
+const permissions = ['clipboard-read', 'clipboard-write'];
+const referralCard = (page, name) => page.getByRole('group', { name, exact: true });
+const ownReferrals = async (user) => (await user.get('/referrals')).items;
+
+async function setHome(page) {
+  await button(page, 'Continue').click();
+  await button(page, 'Skip for now').click();
+  await choosePlace(page, 'Home area', 'Lisbon');
+  await button(page, 'Continue').click();
+  await button(page, /^Invite by link/).waitFor();
+}
+
+async function enter(page, { name, contact, text }) {
+  await field(page, 'Name').fill(name);
+  await field(page, 'Phone number or website').fill(contact);
+  if (!text) return;
+  await field(page, 'How did it go?').fill(text);
+  await page.getByRole('checkbox', { name: 'I hired them' }).click();
+}
+
+test("from an empty server, a name goes through a friend's Home and a claim to a ranked card", async () => {
+  const vera = await server.signUp({ name: 'Vera Viewer' });
+  const friend = await open({ user: vera });
+  await friend.getByRole('progressbar', { name: '1 of 3 done' }).waitFor();
+  assert.equal(await friend.getByRole('searchbox').count(), 0);
+
+  const identifier = newPhone();
+  const ana = await open({ permissions });
+  await signInAs(ana, identifier);
+  await field(ana, 'Your name').fill('Ana Sousa');
+  await setHome(ana);
+  await button(ana, 'Continue').click();
+  await server.connect(vera, await server.signUp({ identifier, name: null }));
+  await ana.getByText('Who would you recommend?').waitFor();
+  await ana.reload();
+  await button(ana, 'Plumbing').click();
+  const text = 'Came on a Sunday and fixed it within the hour.';
+  await enter(ana, { name: 'Dave Byrne', contact: '085 012', text });
+  await button(ana, 'Save and tell my circle').click();
+  await ana.getByRole('alert').filter({ hasText: 'Check its digits' }).waitFor();
+  await field(ana, 'Phone number or website').fill('085 012 3456');
+  await doubleTap(button(ana, 'Save and tell my circle'));
+  await ana.getByText('Shared with your circle').waitFor();
+  await button(ana, 'Finish').click();
+
+  const passedOn = referralCard(friend, 'Dave Byrne');
+  for (const shown of ['Trusted by Ana Sousa', 'Lisbon', text])
+    await passedOn.getByText(shown).waitFor();
+  await friend.getByRole('checkbox', { name: /^Plumbing/ }).waitFor();
+  await friend.getByRole('searchbox').fill('dentist');
+  await passedOn.waitFor({ state: 'detached' });
+  await friend.getByRole('searchbox').fill('dripping tap');
+  await doubleTap(button(passedOn, 'Save a copy of Dave Byrne'));
+  await eventually(async () => assert.equal((await ownReferrals(vera)).length, 1));
+
+  await openTab(ana, 'Saved');
+  await writeNote(ana, 'Dave Byrne', 'Cash only');
+  await button(ana, 'Invite them: Dave Byrne').click();
+  await ana.getByText('Copied to the clipboard').waitFor();
+  const [link] = (await ana.evaluate(() => navigator.clipboard.readText())).match(/http\S+/);
+
+  const dave = await open({ route: null });
+  const requests = [];
+  dave.on('request', (request) => requests.push(request.url()));
+  await dave.goto(link);
+  await dave.getByText(text).waitFor();
+  assert.deepEqual(requests, [link]);
+  await dave.getByRole('link', { name: /That’s me/ }).click();
+  await field(dave, 'Phone number or e-mail').waitFor();
+  await dave.getByRole('heading', { name: 'Ana recommends Dave Byrne' }).waitFor();
+  await signInAs(dave, newPhone());
+  assert.equal(await field(dave, 'Your name').inputValue(), 'Dave Byrne');
+  await setHome(dave);
+  await button(dave, 'Finish').click();
+  await button(dave, /^Category: Plumbing/).waitFor();
+  await dave.getByText('+353 85 012 3456').waitFor();
+  await button(dave, 'Add a service').click();
+  await field(dave, 'Service name').fill('Leak repair');
+  await field(dave, 'Price').fill('60');
+  await button(dave, 'Done').click();
+  await dave.getByRole('switch', { name: /Publish/ }).click();
+  await dave.getByText('Ana has been told').waitFor();
+
+  await ana.getByRole('tab', { name: 'Saved, 1 to confirm' }).waitFor();
+  assert.deepEqual((await vera.get('/feed')).items, []);
+  await button(ana, 'Review Dave Byrne').click();
+  await doubleTap(button(ana, 'Yes, post my recommendation'));
+  await button(savedRow(ana, 'Dave Byrne'), 'Message Dave Byrne').waitFor();
+  await savedRow(ana, 'Dave Byrne').getByText('Cash only').waitFor();
+
+  await card(friend, 'Dave Byrne').getByText('Recommended by Ana Sousa').waitFor();
+  await passedOn.waitFor({ state: 'detached' });
+  await openTab(friend, 'Saved');
+  await button(friend, 'Review Dave Byrne').click();
+  await button(friend, 'Yes, just save the profile').click();
+  await button(savedRow(friend, 'Dave Byrne'), 'Message Dave Byrne').waitFor();
+  assert.deepEqual(await ownReferrals(vera), []);
+});
+
+test('offline an entry stays private and keeps its words; it syncs, is shared, and comes back by Undo', async () => {
+  const town = newTown(server);
+  const ana = await town.resident('Ana');
+  const vera = await town.friendOf(ana, 'Vera');
+  const [page, otherDevice] = [
+    await open({ user: ana }),
+    await open({ user: ana, route: '/saved' }),
+  ];
+  await button(page, /^Add people you trust/).waitFor();
+  await page.context().setOffline(true);
+  await button(page, 'Add').click();
+  await button(page, /^Add someone I trust/).click();
+  const text = 'Never hurts, and explains everything.';
+  await enter(page, { name: 'Orla the dentist', contact: 'orla.example', text });
+  await button(page, 'Trade: Dentist').waitFor();
+  await page.getByText('Everyone in your circle will see that Ana went to a dentist').waitFor();
+  await page.getByText('Telling your circle needs a connection').waitFor();
+  await button(page, 'Save privately for now').click();
+  await openTab(page, 'Saved');
+  await writeNote(page, 'Orla the dentist', 'Mornings');
+  await page.getByRole('searchbox').fill('toothache');
+  await savedRow(page, 'Orla the dentist').getByText('Not synced yet').waitFor();
+
+  await page.context().setOffline(false);
+  await savedRow(otherDevice, 'Orla the dentist').getByText('Mornings').waitFor();
+  assert.deepEqual(await circleReferrals(vera), []);
+  await button(otherDevice, 'Tell my circle about Orla the dentist').click();
+  await button(otherDevice, 'Save and tell my circle').click();
+  await otherDevice.getByText('Your circle can now find Orla').waitFor();
+  await savedRow(page, 'Orla the dentist').getByText('Shared with your circle').waitFor();
+
+  const [before] = await ownReferrals(ana);
+  await button(page, 'Remove Orla the dentist from Saved').click();
+  await eventually(async () => assert.deepEqual(await circleReferrals(vera), []));
+  await button(page, 'Undo').click();
+  await eventually(async () => assert.deepEqual(await ownReferrals(ana), [before]));
+});
+
+test('a failed Find leads to the sheet, which first offers someone who has joined', async () => {
+  const town = newTown(server);
+  const ana = await town.resident('Ana');
+  await town.professional('Quentin Quill');
+  const page = await open({ user: ana, route: '/find' });
+  await page.getByRole('searchbox').fill('Zebedee');
+  await button(page, 'Add someone I trust').click();
+  assert.equal(await field(page, 'Name').inputValue(), 'Zebedee');
+  await enter(page, { name: 'Quentin', contact: '', text: 'Quick and very tidy.' });
+  await button(page, /^Quentin Quill/).click();
+  await button(page, 'Post recommendation').click();
+  await page.getByText('Your recommendation is live').waitFor();
+  assert.equal((await ana.get('/me/recommendations')).items[0].text, 'Quick and very tidy.');
+  assert.deepEqual(await ownReferrals(ana), []);
+});
+
+test("a friend's page lists them; they can be reported, removed, and told by number", async () => {
+  const town = newTown(server);
+  const vera = await town.resident('Vera');
+  const ana = await town.friendOf(vera, 'Ana');
+  const joined = await town.professional('Jo Joiner');
+  const byNumber = await share(ana, { name: 'Jo', phone: joined.identifier });
+  const { claimUrl } = await share(ana, { name: 'Shy Sam' });
+
+  const page = await open({ user: vera, route: `/person/${ana.id}` });
+  await button(page, 'Report the entry for Shy Sam').click();
+  await page.getByRole('radio', { name: 'Untrue or a scam' }).click();
+  await button(page, 'Send report').click();
+  await page.getByText('Your report was sent').waitFor();
+
+  const sam = await open({ route: null, javaScriptEnabled: false });
+  await sam.goto(claimUrl);
+  await sam.getByText('Remove me', { exact: true }).click();
+  await button(sam, 'Yes, remove me for good').click();
+  await sam.getByRole('heading', { name: 'You have been removed' }).waitFor();
+  await referralCard(page, 'Shy Sam').waitFor({ state: 'detached' });
+
+  await doubleTap(button(await open({ user: joined, route: '/my-profile' }), 'Tell them'));
+  await eventually(async () =>
+    assert.equal(
+      (await ana.get(`/referrals/${byNumber.id}`)).professionalId,
+      joined.professionalId,
+    ),
+  );
+});

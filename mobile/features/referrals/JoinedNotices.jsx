@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Button, Notice } from '#mobile/components';
+import { openReferralSheet } from '#mobile/entities/referral/sheets';
+
+/** One notice for each profile that says it is one of these `referrals`. */
+export function JoinedNotices({ referrals }) {
+  const { t } = useTranslation('referrals');
+  return referrals.flatMap((referral) =>
+    referral.claimants.map((claimant) => (
+      <Notice
+        key={referral.id + claimant.id}
+        tone="success"
+        icon="sparkles"
+        text={t(claimant.confirmedByFriend ? 'joined.offered' : 'joined.claimed', {
+          name: referral.name,
+          claimant: claimant.displayName,
+        })}
+        action={
+          <Button
+            small
+            title={t('joined.review')}
+            label={t('joined.reviewName', { name: claimant.displayName })}
+            onPress={() => openReferralSheet('claimant', { referral, claimant })}
+          />
+        }
+      />
+    )),
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, RefetchNotice, SectionLabel, Text } from '#mobile/components';
+import { itemsOf } from '#mobile/hooks/usePagedQuery';
+import { ReferralCard } from './ReferralCard';
+
+// One that gains a friend while pages load can be in two of them.
+const distinct = (items) => [...new Map(items.map((one) => [one.phone ?? one.id, one])).values()];
+
+/** The referrals of a paged `query`, apart from any ranked list. Nothing if it has none. */
+export function NotOnGoodwordYet({ query }) {
+  const { t } = useTranslation('referrals');
+  const referrals = distinct(itemsOf(query.data));
+  if (referrals.length === 0) {
+    const hasFailed = query.error && query.error.code !== 'offline';
+    return hasFailed ? <RefetchNotice query={{ ...query, data: [] }} /> : null;
+  }
+  return (
+    <View className={`gap-3 ${query.isPlaceholderData ? 'opacity-60' : 'opacity-100'}`}>
+      <View>
+        <SectionLabel>{t('section.title')}</SectionLabel>
+        <Text variant="caption" className="px-1">
+          {t('section.text')}
+        </Text>
+      </View>
+      {referrals.map((referral) => (
+        <ReferralCard key={referral.id} referral={referral} />
+      ))}
+      <RefetchNotice query={query} />
+      {query.hasNextPage && (
+        <Button
+          variant="outlined"
+          title={t('section.more')}
+          loading={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,127 @@
+import { useEffect, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { readContact } from '#rules/input/referral.js';
+import { limits } from '#rules/limits.js';
+import { Notice, SwitchRow } from '#mobile/components';
+import { SelectField } from '#mobile/components/SelectField';
+import { FormField } from '#mobile/components/TextField';
+import {
+  categoryIcon,
+  categoryName,
+  categoryOne,
+  isSensitive,
+} from '#mobile/entities/category/category';
+import { CategoryPicker } from '#mobile/entities/category/CategoryPicker';
+import { useSuggestedCategories } from '#mobile/entities/category/useSuggestedCategories';
+import { isSamePerson, useOwnReferrals } from '#mobile/entities/referral/own';
+import { HiredField, SpamWarning } from '#mobile/features/recommendations/WordsFields';
+import { deviceRegion } from '#mobile/platform/i18n';
+import { useMe } from '#mobile/platform/session';
+
+/** Follows what is typed, as in "Dave the plumber", until the user chooses. */
+export function TradeField({ control }) {
+  const { t } = useTranslation('referrals');
+  const { field, fieldState } = useController({ control, name: 'category' });
+  const { value, onChange } = field;
+  const [isChosen, setChosen] = useState(Boolean(value));
+  const [picking, setPicking] = useState(false);
+  const [name, text, note] = useWatch({ control, name: ['name', 'text', 'note'] });
+  const [suggested] = useSuggestedCategories(isChosen ? '' : `${name} ${text} ${note}`);
+  useEffect(() => {
+    if (suggested && !isChosen) onChange(suggested);
+  }, [suggested, isChosen, onChange]);
+
+  function choose(id) {
+    setChosen(true);
+    setPicking(false);
+    onChange(id);
+  }
+
+  return (
+    <>
+      <SelectField
+        label={t('sheet.trade')}
+        value={value && categoryName(value)}
+        icon={value ? categoryIcon(value) : undefined}
+        placeholder={t('sheet.tradePlaceholder')}
+        error={fieldState.error?.message}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <CategoryPicker
+          title={t('sheet.trade')}
+          selected={value}
+          onPick={choose}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ContactField({ control, id }) {
+  const { t } = useTranslation('referrals');
+  const [typed, shared] = useWatch({ control, name: ['contact', 'shared'] });
+  const contact = readContact(typed, deviceRegion());
+  const twin = useOwnReferrals().find(
+    (other) => !contact.issue && other.id !== id && isSamePerson(other, contact),
+  );
+  const isReplaced = twin?.shared && twin.phone && shared;
+  return (
+    <>
+      <FormField
+        control={control}
+        name="contact"
+        label={t('sheet.contact')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="off"
+        keyboardType="numbers-and-punctuation"
+      />
+      {twin && (
+        <Notice text={t(isReplaced ? 'sheet.twinShared' : 'sheet.twin', { name: twin.name })} />
+      )}
+    </>
+  );
+}
+
+/** "Tell my circle", and under it what a recommendation takes. */
+export function SharingFields({ control }) {
+  const { t } = useTranslation('referrals');
+  const { displayName: name } = useMe();
+  const { field } = useController({ control, name: 'shared' });
+  const category = useWatch({ control, name: 'category' });
+  return (
+    <>
+      <SwitchRow
+        icon="people"
+        title={t('sheet.tell')}
+        text={t(field.value ? 'sheet.audience' : 'sheet.tellHint')}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      {field.value && (
+        <>
+          {category !== '' && isSensitive(category) && (
+            <Notice
+              tone="warning"
+              icon="eye"
+              text={t('sheet.sensitive', { name, ...categoryOne(category) })}
+            />
+          )}
+          <FormField
+            multiline
+            control={control}
+            name="text"
+            label={t('recommendations:sheet.text')}
+            placeholder={t('recommendations:sheet.placeholder')}
+            max={limits.recommendationText.max}
+          />
+          <SpamWarning control={control} />
+          <HiredField control={control} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '#mobile/components';
+import { shareText } from '#mobile/platform/share';
+
+/** The link exists once the server has the referral, and ends with "Remove me". */
+export const hasClaimLink = ({ claimUrl, barredBy }) => claimUrl && barredBy !== 'professional';
+
+export function SendClaimLink({ referral: { name, claimUrl: link }, ...props }) {
+  const { t } = useTranslation('referrals');
+  return (
+    <Button
+      icon="paper-plane"
+      title={t('invite.action')}
+      label={t('invite.actionName', { name })}
+      onPress={() => shareText(t('invite.message', { link }))}
+      {...props}
+    />
+  );
+}

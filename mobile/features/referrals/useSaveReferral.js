@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { newReferralRow } from '#mobile/entities/referral/own';
+import { savedKinds } from '#mobile/entities/saved/kinds.js';
+import { useSavedRow } from '#mobile/entities/saved/queries';
+import { useAccount } from '#mobile/platform/session';
+import { changesTo } from './form-values.js';
+
+const { path, toBody, toRow } = savedKinds.referral;
+
+/**
+ * Saves the sheet's values to the referral with `id`, or to a new one. What stays private goes by
+ * Saved's outbox, and so works offline. What the circle is to see goes to the server at once.
+ */
+export function useSaveReferral(id) {
+  const { api, saved } = useAccount();
+  // As it was when the sheet opened, so that only what was edited here is sent.
+  const [seen] = useState(() => (id && saved.get(id)) || newReferralRow());
+  const isNew = seen.savedAt === undefined;
+
+  async function keep(changes) {
+    if (isNew) return saved.save({ ...seen, ...changes, shared: false });
+    return saved.edit(seen, changes.shared === false ? { ...changes, state: 'private' } : changes);
+  }
+
+  async function send(changes) {
+    const address = `${path}/${seen.id}`;
+    const isOnServer = !isNew && (saved.known(seen.id) || !saved.get(seen.id));
+    const item = isOnServer
+      ? await api.patch(address, { ...changes, shared: true })
+      : await api.put(address, toBody({ ...seen, ...changes }));
+    await saved.learn(seen.id, toRow(item));
+  }
+
+  /** Resolves to whether the circle was told anything. */
+  async function save(values) {
+    const changes = changesTo(seen, values);
+    const tellsCircle = values.shared && Object.keys(changes).some((field) => field !== 'note');
+    await (tellsCircle ? send : keep)(changes);
+    return tellsCircle;
+  }
+
+  return { seen, isNew, latest: useSavedRow(seen.id), save };
+}

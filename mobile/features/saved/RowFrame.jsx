@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Icon, IconButton, Tappable, Text } from '#mobile/components';
+import { nameOf } from '#mobile/entities/saved/kinds.js';
+import { useSavedActions } from '#mobile/entities/saved/useSavedActions';
+import { Note, useNoteDraft } from './Note';
+import { SwipeToRemove } from './SwipeToRemove';
+
+/** What every entry in Saved has: Remove, by button or swipe, and a note between its own parts. */
+export function RowFrame({ row, summary, onOpen, actions, onEditNote, onSwiping, children }) {
+  const { t } = useTranslation('saved');
+  const { remove } = useSavedActions();
+  const { id, unsent } = row;
+  const name = nameOf(row) ?? t('unnamed');
+  const editing = useNoteDraft(id)[0] !== null;
+  const summaryStyle = 'flex-1 flex-row items-center gap-3';
+
+  return (
+    <SwipeToRemove id={id} disabled={editing} onRemove={() => remove(row)} onSwiping={onSwiping}>
+      <Card role="group" aria-label={name} padded={false} className="gap-3 p-3">
+        <View className="flex-row items-start">
+          {onOpen ? (
+            <Tappable onPress={onOpen} className={summaryStyle}>
+              {summary}
+            </Tappable>
+          ) : (
+            <View className={summaryStyle}>{summary}</View>
+          )}
+          <IconButton
+            icon="trash-outline"
+            variant="plain"
+            tone="secondary"
+            label={t('removeName', { name })}
+            onPress={() => remove(row)}
+          />
+        </View>
+        {children}
+        <Note row={row} name={name} onEdit={onEditNote} />
+        {unsent && (
+          <View className="flex-row items-center gap-1">
+            <Icon name="time-outline" size={14} />
+            <Text variant="caption">{t('unsent')}</Text>
+          </View>
+        )}
+        {!editing && actions}
+      </Card>
+    </SwipeToRemove>
+  );
+}
