@@ -1,5 +1,3 @@
-import currencyByCountry from 'country-to-currency';
-
 // ISO 4217, written out because Hermes has no Intl.supportedValuesOf, and because engines
 // disagree on some currencies' decimals, which would change what a stored amount means.
 const codesByDecimals = {
@@ -22,12 +20,6 @@ const decimalsByCode = new Map(
 export const currencyCodes = [...decimalsByCode.keys()].sort();
 
 export const decimalsOf = (currency) => decimalsByCode.get(currency);
-
-/** The currency of a country such as 'GB', if it is known. */
-export function currencyOfRegion(region) {
-  const currency = currencyByCountry[region?.toUpperCase()];
-  return decimalsByCode.has(currency) ? currency : undefined;
-}
 
 const codesBySign = {
   '€': 'EUR',

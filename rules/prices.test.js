@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { currencyOfRegion } from './currencies.js';
 import { cardPrice, formatCardPrice } from './prices.js';
+import { currencyOfRegion } from './region-currency.js';
 
 const service = (name, price, unit = 'fixed', currency = 'EUR') => ({
   name,

@@ -225,6 +225,7 @@ test('a first message waits offline, a scrolled-up reader is told of the reply, 
   await screen.findByText('Leak repair');
   network.cut();
   await press('Message');
+  await screen.findByText('Say hello');
   await type('Are you free?');
   await screen.findByLabelText('Pending');
   network.restore();

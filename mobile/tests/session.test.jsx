@@ -65,9 +65,19 @@ test('a refused refresh leads to Welcome and keeps the outbox for that account a
   await waitFor(async () => expect(await notesOf(ana)).toEqual(['Secret note']));
 });
 
+test('a device that comes back after a deletion says so, and clears what it had kept', async () => {
+  const ana = await userWithUnsentNote();
+  await ana.delete('/me');
+  network.restore();
+  await pathBecomes('/deletion-status');
+  await waitFor(async () => expect(await storedFor(ana)).toEqual([]));
+});
+
 test('learning of a deletion at sign-in clears what the device had kept', async () => {
   const ana = await userWithUnsentNote();
   const deletion = await ana.delete('/me');
+  // With a token that proves nothing, the device can't ask why it was signed out.
+  await launchApp({ user: withTokens(ana, { accessToken: 'expired' }) });
   network.restore();
   await pathBecomes('/welcome');
   expect(await storedFor(ana)).not.toEqual([]);

@@ -2,8 +2,9 @@ import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { currencyCodes, currencyOfRegion } from '#rules/currencies.js';
+import { currencyCodes } from '#rules/currencies.js';
 import { isCurrency } from '#rules/money.js';
+import { currencyOfRegion } from '#rules/region-currency.js';
 import { Chip, SearchBox, Sheet, Text } from '#mobile/components';
 import { SelectField } from '#mobile/components/SelectField';
 
