@@ -3,7 +3,7 @@ import { lexicon, lookUp } from './lexicon.js';
 
 // German joins nouns freely, so the vocabulary cannot spell them all out.
 
-const SHORTEST = { part: 3, lonePart: 4, loanWord: 5 };
+const SHORTEST = { part: 3, lonePart: 4, loanWord: 5, ownCompound: 7 };
 const LONGEST_COMPOUND = 40;
 // "Entscheidung" is no kind of "Scheidung".
 const prefix =
@@ -42,14 +42,17 @@ export function compoundParts(word, language, isOrdinary) {
     const first = asHead(left).find((form) => isSpelled(form) && !isPadding(form));
     const isLast =
       !stopWords.has(right) &&
-      (isSpelled(right) || (right.length > SHORTEST.lonePart && lookUp(right, 'de')));
+      (isSpelled(right) ||
+        (right.length > SHORTEST.lonePart &&
+          (lookUp(right, 'de') || isSpelled(right.replace(/e?n$/, '')))));
     if (first && isLast) return { parts: [first, right], isWhole: true };
     // A long remainder is likely a compound itself, which no word list holds.
-    const isLong = (part) => part.length >= 2 * SHORTEST.lonePart;
+    const isLong = (part) => part.length >= SHORTEST.ownCompound;
     if (first && !head && right.length >= SHORTEST.lonePart && (isLong(right) || isWord([right])))
       head = first;
-    if (isLast && right.length >= SHORTEST.lonePart && (isLong(left) || isWord(asHead(left))))
-      tail = right;
+    if (isLast && right.length >= SHORTEST.lonePart) {
+      tail = isLong(left) || isLong(right) || isWord(asHead(left)) ? right : undefined;
+    }
   }
   return { parts: language === 'en' ? [] : [head, tail].filter(Boolean), isWhole: false };
 }

@@ -9,9 +9,9 @@ import { splitWords } from './words.js';
 // a stem. A sense is `{ category, weight, isName }`.
 
 /** How strongly each kind of entry speaks for its category. */
-export const weights = { person: 16, activity: 10, sure: 9, clear: 6, hints: 2.5 };
+export const weights = { person: 16, activity: 11, sure: 10, clear: 6, hints: 2.5 };
 // A phrase outweighs its words, so that "move a piano" is not a music lesson.
-const PHRASE_BONUS = 3;
+const PHRASE_BONUS = 2.5;
 // A word this long is not in both languages by chance.
 const SHORTEST_LOAN_WORD = 8;
 
@@ -20,7 +20,11 @@ const activity = /(ing|ung|ance|ics?|ical|arbeiten|solar)$/;
 
 const wordsOf = (text) =>
   splitWords(text.replaceAll('_', ' ')).map((one) => one.joined ?? one.parts[0]);
-const entriesOf = (list = '') => list.split(',').map((entry) => entry.trim().split(/\s+/));
+const entriesOf = (list = '') =>
+  list
+    .replace(/\|\s+/g, '|')
+    .split(',')
+    .map((entry) => entry.trim().split(/\s+/));
 const push = (map, key, value) => map.get(key)?.push(value) ?? map.set(key, [value]);
 
 function build() {

@@ -19,7 +19,7 @@ export const entryStem = {
 
 /** The stems that a typed word could have. */
 export const typedStems = {
-  en: (word) => [word, word.replace(/^(.{4,})y$/, '$1')].map(english),
+  en: (word) => [word, word.replace(/^(.{4,})y$|(eed)ing$/, '$1$2')].map(english),
   de(word) {
     const forms = [masculine(word), withoutParticiple(word)];
     const stems = [word, ...forms, ...forms.map(withoutVerbEnding)].map(german);

@@ -74,7 +74,21 @@ export function joinUnits(tokens, language) {
   return joined;
 }
 
-const particles = ['ab', 'an', 'auf', 'aus', 'ein', 'um', 'zu', 'weg', 'hoch', 'nach', 'vor'];
+const particles = [
+  'ab',
+  'an',
+  'auf',
+  'aus',
+  'ein',
+  'um',
+  'zu',
+  'weg',
+  'hoch',
+  'nach',
+  'vor',
+  'bei',
+  'mit',
+];
 
 /** German parts a verb from its prefix: "Wer baut den Schrank auf?" is about "aufbauen". */
 function withSeparatedVerbs(tokens, text) {

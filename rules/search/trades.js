@@ -9,7 +9,7 @@ import { joinUnits, readTokens } from './tokens.js';
 // Less evidence than this is only a hint.
 const CONFIDENT_WEIGHT = 5;
 // Categories this close to the best one are searched too, unless there are too many to mean much.
-const CLOSE_SHARE = 0.9;
+const CLOSE_SHARE = 0.87;
 const MOST_CATEGORIES = 3;
 // How many other words may stand between those of a phrase.
 const PHRASE_SLACK = 5;
@@ -31,7 +31,7 @@ const shares = {
   // "piano", to music lessons, in "move a piano"
   inOtherPhrase: 0.25,
   // For each word between those of a phrase
-  apart: 0.95,
+  apart: 0.93,
   // For each word before, since people start with what matters
   later: 0.99,
 };
@@ -72,11 +72,11 @@ function shareOf(tokens, at, { weight }) {
 }
 
 // "skirting" is no form of "skirt", nor "glasses" of "glass": a word sure of its trade keeps to it.
-function fits({ word, keys, senses }, slot, category) {
+function fits({ word, keys, senses, members }, slot, category) {
   const isSureOfOther =
     senses.some(({ weight, isName }) => weight >= weights.sure && !isName) &&
     senses.every((sense) => sense.category !== category);
-  return isSureOfOther && lexicon().spelled.has(word)
+  return isSureOfOther && (members || lexicon().spelled.has(word))
     ? slot.has(word)
     : keys.some((key) => slot.has(key));
 }

@@ -22,7 +22,7 @@ export const en = {
   room: oneOf(
     'room bedroom lounge hallway hall landing nursery kitchen bathroom house flat apartment',
   ),
-  limb: oneOf(`back neck shoulder knee hip ankle elbow wrist joint leg arm spine hamstring calf groin
+  limb: oneOf(`my_back his_back her_back lower_back upper_back neck shoulder knee hip ankle elbow wrist joint leg arm spine hamstring calf groin
     thigh muscle`),
   hurts: oneOf('pain painful hurt ache achy sore killing agony throbbing'),
   occasion:

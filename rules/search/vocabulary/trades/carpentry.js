@@ -1,0 +1,45 @@
+export default {
+  en: {
+    sure: `woodwork, skirting, baseboard, architrave, banister, bannister, panelling, spindle,
+      newel,
+      built-in|fitted|bespoke|custom|alcove|made_to_measure|handmade wardrobe|cupboard|closet|
+        shelf|shelves|shelving|kitchen|bookcase|bookshelves|table|furniture|cabinet|desk|bed|
+        storage|unit, built shelves|shelf|wardrobe|cupboard|bookcase,
+      door stick|rot|rotten|warp|scrape|drag|plane|swollen|rub|catch,
+      hang|hung|rehang|internal|interior door, new|oak|wooden|creak|squeak stairs|staircase,
+      build|make|made deck|decking|pergola|shelves|table|treehouse|bookcase|cupboard|wardrobe|
+        bench|shed, fit|install|fitted kitchen|worktop, under_stairs, window_seat, stair_tread,
+      treads, door_frame, doorframe, sliding_door, pocket_door, fire_door,
+      bespoke|custom|make|made|build wooden|wood|oak|timber|pine, dado, picture_rail, boxing_in,
+      box_in, wainscoting, window_sill, windowsill, loft_hatch, loft_ladder, bunk_bed build|made,
+      media_wall, radiator_cover, door wont shut|close, shelves built|build|alcove,
+      storage build|built|make|made|bespoke, kitchen_cabinet, kitchen_units, solid_wood`,
+    clear: `cabinet, cupboard, bookcase, bookshelf, bookshelves, staircase, stairs, worktop,
+      countertop, decking, timber, wood, wooden, oak, veneer, joist, alcove, pergola, plywood,
+      mdf, walnut, door frame|close|shut|new, kitchen unit|door|new, drawer stick|close, stair,
+      pine, hardwood door|table, gazebo, balustrade wooden, summerhouse, treehouse, dovetail,
+      rotten wood|timber|beam|board, shelving`,
+    hints: `door, wardrobe, shelf, shelves, table, furniture, drawer, deck, bespoke, custom, rot,
+      creak, frame, closet, beam, bench, handrail, kitchen, plane, swollen, warped, handmade,
+      sticking, sand, board, built-in, nook, pantry, seat`,
+  },
+  de: {
+    sure: `massivholz, einbauschrank, maßmöbel, zarge, türrahmen, türzarge, innentür, zimmertür,
+      holzterrasse, holztreppe, schreinern, tischlern, küchenfront, einbauküche, küchenmontage,
+      tür|schublade|haustür klemmt|schleift|verzogen|morsch|kürzen|abhobeln,
+      treppe|stufe knarrt|knarzt,
+      möbel|tisch|schrank|regal|bett|esstisch|bücherregal|garderobe|kleiderschrank maß|anfertigen|
+        maßgefertigt|bauen|massiv|dachschräge|nische, küche einbauen|montieren,
+      dachstuhl|carport|pergola holz|bauen,
+      zimmertür|innentür|tür schleift|klemmt|hängt|schließt|quietscht boden, holzarbeiten,
+      einbaumöbel, einbauregal, wandschrank, holzbalken, fachwerk, holzverkleidung, türblatt,
+      fensterbank, sitzbank bauen|maß|holz, begehbarer kleiderschrank, maßgefertigt, passgenau,
+      holzbau, terrassendielen, küchenarbeitsplatte, dachschräge regal|schrank`,
+    clear: `holz, eiche, furnier, maßanfertigung, treppe, treppenstufe, arbeitsplatte, schiebetür,
+      sockelleiste, fußleiste, innenausbau, hochbett, carport, knarren, knarzen, schranktür,
+      nussbaum, hobeln, buche, kiefernholz, lärche, gartenhaus, pergola, baumhaus, bretter, brett,
+      nische, treppengeländer holz`,
+    hints: `tür, schrank, regal, tisch, möbel, schublade, küche, balken, klemmen, morsch,
+      verzogen, anfertigen, stufe, handlauf, überdachung, massiv, maß, leiste, verleimen, hobel`,
+  },
+};

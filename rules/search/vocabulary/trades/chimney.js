@@ -1,0 +1,25 @@
+export default {
+  en: {
+    sure: `chimney, fireplace, woodburner, woodstove, wood_burner, log_burner, wood_stove, soot,
+      flue, open_fire, wood_burning, multifuel, cowl, creosote,
+      stove wood|log|pellet|install|fit|smoke|liner|fuel, smoke fire|room|lounge,
+      chimney|flue sweep|swept|clean|nest|bird|block|liner|line|smoke|jackdaw, chimney_pot,
+      chimney_breast open, fire smoke|smoking|draw|lit|blows,
+      bird|crow|jackdaw|pigeon stuck|nest|trapped chimney|flue|fireplace, chimney_liner,
+      firebrick, inglenook, aga, rayburn`,
+    clear: `stove, hearth, swept, sweep, grate, light fire`,
+    hints: `smoke, fire, log, ash, draw, coal, kindling, tar, sooty, fumes, liner, smoky,
+      fireside, mantelpiece`,
+  },
+  de: {
+    sure: `schornstein, kamin, kaminofen, kachelofen, holzofen, schwedenofen, pelletofen,
+      ofenrohr, ruß, verrußt, feuerstätte, feuerstättenschau, abgasmessung, rauchabzug, schamott,
+      schlot, kamin|schornstein kehren|fegen|reinigen|nest|zieht|qualmt,
+      ofen qualmt|raucht|zieht|holz|rauch|einbauen|anschließen|abnehmen|abnahme, rußen, kaminzug,
+      kaminrohr, grundofen, kamineinsatz, specksteinofen, kaminbrand, glanzruß, kehrung,
+      edelstahlschornstein, feuerstättenbescheid, dohle`,
+    clear: `qualmen, qualm, rauch wohnzimmer|zimmer`,
+    hints: `ofen, rauch, kehren, feuer, abgas, brennholz, holz, asche, glut, verraucht, anfeuern,
+      anheizen, feuerung`,
+  },
+};

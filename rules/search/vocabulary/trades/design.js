@@ -1,0 +1,43 @@
+export default {
+  en: {
+    sure: `logo, branding, rebrand, flyer, leaflet, brochure, business_card, letterhead, signage,
+      wordpress, shopify, squarespace, seo, landing_page, illustration, online_shop, online_store,
+      webshop, book_cover, brand_identity, infographic,
+      website|homepage|site|webpage build|built|design|redesign|new|make|create|business|update|
+        outdated|shop,
+      sign|lettering|graphics|wrap shop|van|cafe|shopfront|storefront|business|door|front|
+        restaurant, design|layout poster|menu|invitation|label|packaging|cover|banner|app|cards,
+      new_look business|brand|company,
+      business|brand|company|shop|cafe image|identity|look|visuals,
+      social_media graphics|posts|templates|images, posters,
+      menus design|designed|print|restaurant|new, wedding_invitations, wedding_stationery,
+      stationery, typography, typeset, artwork album|cover|print, album_cover, mascot, illustrate,
+      illustrations, pitch_deck, slide_deck, wix, e-commerce, ecommerce, web_page, web_site,
+      web_presence, online presence|sell|selling, shop_sign, signboard, a-board, van_livery,
+      decals, stickers, labels product|jar|bottle|design, t-shirt design|print, merch, mockup,
+      app design|interface, neon_sign, catalogue design|layout,
+      site mobile|dated|slow|new business|my|our`,
+    clear: `website, homepage, webpage, designer, poster, banner, graphic, graphics, packaging,
+      lettering, invitations, brand, ux`,
+    hints: `design, sign, web, font, print, marketing, colours, visual, creative,
+      professional-looking, startup, layout`,
+  },
+  de: {
+    sure: `logo, flyer, visitenkarte, broschüre, briefpapier, corporate_design, internetauftritt,
+      webauftritt, onlineshop, webshop, firmenschild, ladenschild, leuchtreklame, beschriftung,
+      fahrzeugbeschriftung, buchcover, plakat, prospekt,
+      webseite|website|homepage|internetseite erstellen|gestalten|neue|bauen|überarbeiten|firma|
+        veraltet|laden|praxis, schild laden|geschäft|firma|praxis|café,
+      gestalten|entwerfen|layout speisekarte|einladung|etikett|verpackung|karten,
+      auto|transporter|schaufenster|firmenwagen beschriften|bekleben|folieren, hochzeitseinladung,
+      einladung gestalten|entwerfen|drucken|design, geschäftsausstattung, erscheinungsbild,
+      markenauftritt, firmenlogo, werbeschild, praxisschild, werbebanner, rollup, aufkleber,
+      etiketten, verpackungsdesign, speisekarte neue|gestalten|design, illustration, illustrieren,
+      katalog, präsentation gestalten|design, landingpage, webpräsenz,
+      social_media grafiken|vorlagen|posts, online verkaufen|präsenz|auftritt,
+      t-shirt motiv|design|bedrucken, werbematerial, autobeschriftung`,
+    clear: `webseite, website, homepage, internetseite, grafik, designer, layout, beschriften,
+      einladungskarten, werbung, schild`,
+    hints: `gestalten, design, entwerfen, marke, druck, kreativ, farben, schrift, marketing`,
+  },
+};

@@ -1,0 +1,36 @@
+import { en } from '../choices.js';
+
+export default {
+  en: {
+    sure: `driving_test, theory_test, learner_driver, learner_permit, provisional_licence,
+      parallel_park, l-plates, edt, behind_the_wheel, nervous_driver, pass_plus, road_test,
+      pretest, three_point_turn, learn_to_drive,
+      drive|driving ${en.lesson}|refresher|confidence|nervous|practice|practise|scared|pass|fail,
+      automatic|manual|motorway|motorbike|motorcycle|car|parking lesson|instructor|learn,
+      get|pass|need driving|drivers|motorbike licence|license, reverse_park, bay_park,
+      reverse_parking, hill_start, clutch_control, manoeuvres, maneuvers, hazard_perception,
+      highway_code, dmv, intensive_course, crash_course driving|test,
+      test park|reverse|practical|theory|failed|car, havent|not driven years,
+      drive|driving left|right|motorway|again side|nervous|confidence|start|used,
+      turned|turning|turns 17|seventeen|16 drive|car|lessons, cbt motorbike|moped|bike,
+      first_lesson car, license|licence get|getting|exchange|full|test,
+      driving anxiety|anxious|afraid|fear|terrified, stick_shift,
+      tow|towing trailer|caravan test|learn|lesson`,
+    clear: `learner, provisional, driving_licence, drivers_license, roundabouts`,
+    hints: `driving, drive, licence, license, instructor, lesson`,
+  },
+  de: {
+    sure: `führerschein, fahrprüfung, theorieprüfung, fahrerlaubnis, einparken,
+      auffrischungsfahrt, fahrpraxis, fahrangst, fahrschüler, motorradführerschein,
+      führerscheinprüfung, begleitetes_fahren, praktische_prüfung,
+      fahren|autofahren lernen|beibringen|üben|angst|unsicher|auffrischen|traue, lappen machen,
+      ans_steuer, hinters_steuer, übungsstunden auto|autobahn|fahren,
+      angst autobahn|steuer|einparken|autofahren, übungsfahrt, fahrtraining,
+      fahrsicherheitstraining, anhängerführerschein, rollerführerschein, mofa,
+      intensivkurs fahren|führerschein, klasse_b, b196, b197,
+      prüfung theorie|praktische durchgefallen, rückwärts parken|einparken,
+      wieder auto|fahren trauen|anfangen|üben|jahren, schaltwagen lernen|üben, linksverkehr`,
+    clear: `autofahren, mpu, nicht gefahren jahre`,
+    hints: `fahren, automatik`,
+  },
+};

@@ -1,0 +1,32 @@
+export default {
+  en: {
+    sure: `haircut, hairstyle, hairdo, balayage, lowlights, perm, blowdry, blow_dry, updo,
+      cornrows, dreadlocks, beard, keratin, split_ends, skin_fade, buzz_cut, mullet, moustache,
+      short_back_and_sides,
+      hair cut|colour|color|trim|extension|wedding|bridal|dye|done|style|bleach|straighten|grey|
+        gray|curly, roots done|touch|grey|gray|showing, cut colour|color|dry, going_grey,
+      going_gray, greys, grey_hairs, roots regrowth|need|awful, regrowth, layers, chop hair|big,
+      curtain_bangs, brazilian_blowdry, hot_towel, wet_shave, sideburns, clippers,
+      go blonde|brunette|red|short|darker|lighter, trim colour|fringe|ends|need, toner,
+      tint roots, locs, weave, plaits, up-do, hair_extensions, first_haircut, shampoo set`,
+    clear: `hair, fringe, bangs, highlights, ombre, blowout, braid, shave, blonde, curl, dye,
+      stylist, restyle, wig, undercut, brunette, afro, pixie|bob|mens|ladies|kids cut,
+      grey|gray cover`,
+    hints: `cut, trim, salon, fade, bleach, roots, frizzy, straighten, style, bob, curly, ends,
+      blond, redhead, ponytail, bald, thinning, barnet`,
+  },
+  de: {
+    sure: `haarschnitt, frisur, strähne, strähnchen, dauerwelle, blondieren, föhnen, bart, rasur,
+      hochsteckfrisur, brautfrisur, spliss, haarverlängerung, herrenschnitt, damenschnitt,
+      haarfarbe, frisieren, hochstecken,
+      haare|spitzen|pony|bart schneiden|geschnitten|färben|tönen|stutzen|glätten|ab,
+      ansatz färben|nachfärben|grau|rausgewachsen, pony augen|lang|schneiden|nachschneiden,
+      graue haare|ansatz|strähnen, haaransatz, ansätze, stufenschnitt, bobschnitt,
+      kurzhaarschnitt, bartpflege, bartschnitt, haarverdichtung, waschen schneiden föhnen|legen,
+      typveränderung, nachschneiden, haareschneiden, olaplex, dreads,
+      haare lang|kurz|kaputt|strohig|blond|rot|machen`,
+    clear: `haar, färben, tönung, locken, rasieren, zopf, flechten, kurzhaar, mähne, styling,
+      perücke, blond`,
+    hints: `schneiden, schnitt, spitzen, pony, ansatz, glätten, lockig, scheitel, stufen, seiten`,
+  },
+};

@@ -1,0 +1,46 @@
+import { de, en } from '../choices.js';
+
+export default {
+  en: {
+    sure: `ikea, flatpack, assemble, diy, put_together, cat_flap, babyproof, childproof,
+      bits_and_pieces, small|little|minor|few|odd|list|various job|repair,
+      general|household repair|maintenance,
+      hang|hung|put_up|putting_up|mount|fix picture|shelf|shelves|mirror|tv|television|blinds|
+        frame|art|artwork|painting|rail|pole|curtain|hook,
+      assemble|assembly|together ${en.furniture}|crib|cot|trampoline, tv wall|bracket,
+      curtain_rail, curtain_pole, curtain_rod,
+      loose|wobbly|squeak|came_off|fell_off handle|hinge|knob|door|shelf, baby_gate, stair_gate,
+      towel_rail, silicone|sealant|reseal bath|shower, drill hole|wall,
+      things|bits|stuff|jobs fixing|doing|fix|list house|flat|list|little|small|few, to-do_list,
+      snag, hanging_off, off_its_hinge, door_handle,
+      cupboard|cabinet|wardrobe hinge|handle|knob|loose, drawer runner|stuck|broken,
+      toilet_roll holder, grab_rail, coat_hooks, washing_line, draught_excluder, flat_pack,
+      shelf|shelves|mirror|picture fell|fallen|wall, change|replace lightbulb|bulb high|reach,
+      bed|wardrobe|desk|bookcase|furniture build|building box|boxes|delivered|ikea,
+      fit blind|blinds|rail|hooks|letterbox, useless diy|tools, handy,
+      door hanging_off|off_its_hinge|hinge cupboard|cabinet|wardrobe`,
+    clear: `assembly, drill, mount, blinds, mirror, caulk, reseal, silicone, sealant, doorknob,
+      shelf, shelves, hinge, fly_screen, garage_door, letterbox, jobs house|flat`,
+    hints: `hang, handle, loose, wobbly, squeak, screw, furniture, tv, hook, bracket, maintenance,
+      tools, ladder, screws, instructions, rail, fixings, wonky, rawlplug`,
+  },
+  de: {
+    sure: `kleinreparatur, zusammenbauen, zusammenschrauben, dübel, dübeln, andübeln,
+      gardinenstange, vorhangstange, katzenklappe, kleinigkeiten, möbelaufbau, wandhalterung,
+      fliegengitter, ikea, pax, ${de.furniture}|trampolin aufbauen|montieren|zusammenbauen|aufbau,
+      bild|regal|spiegel|fernseher|gardine|rollo|jalousie|hängeschrank|plissee|haken aufhängen|
+        anbringen|montieren|befestigen|wand|anschrauben, kleine|kleinere reparaturen|arbeiten,
+      löcher|loch bohren, klinke|türklinke|griff|scharnier locker|wackelt|lose|abgefallen,
+      tür quietscht, aufbauanleitung, haltegriff, gardinenschiene, duschstange, handtuchhalter,
+      wäschespinne, silikonfuge erneuern|ziehen|schimmel, linke_hände,
+      allerlei|verschiedene|diverse|einige reparaturen|arbeiten, mädchen_für_alles,
+      schranktür hängt|schief|locker|scharnier, schublade kaputt,
+      regal|bild|spiegel heruntergefallen|runtergefallen, glühbirne wechseln, bohrmaschine,
+      handwerklich, abbauen schrank|möbel|bett`,
+    clear: `handwerker, aufbauen, aufhängen, anbringen, montieren, montage, bohren, jalousie,
+      rollo, plissee, spiegel, silikon, silikonfuge, türklinke, türgriff, scharnier, garagentor,
+      briefkasten, markise`,
+    hints: `regal, schraube, locker, wackeln, quietschen, haken, befestigen, möbel, werkzeug,
+      leiter, schief, anleitung`,
+  },
+};

@@ -1,0 +1,28 @@
+export default {
+  en: {
+    sure: `plaster, replaster, skim, reskim, plasterboard, drywall, sheetrock, stucco, render,
+      artex, coving, cornice, pebbledash, roughcast, stud_wall, partition_wall, popcorn_ceiling,
+      plasterwork, smooth|uneven|bumpy|lumpy|rough|hairline|textured wall|ceiling,
+      plaster|render crack|crumble|fall|blown|hole|wall|ceiling, reboard, overboard, lath,
+      dry_lining, tape_and_joint, skim_coat, ceiling_rose, monocouche, k-rend,
+      ceiling came|come|fell|fallen|collapsed|bowing down,
+      wall|walls smooth|smoothed|flat|level|crumbling|crumble,
+      fill|patch|make_good holes|cracks|chases wall|ceiling|walls, skim paint, rerender,
+      swirly|stipple ceiling, blown wall,
+      walls|wall|ceiling filling|filled|patching|channels|chases`,
+    clear: `crack|hole|patch|sag wall|ceiling, partition, false_ceiling, suspended_ceiling`,
+    hints: `wall, ceiling, crack, filler, smooth, bumpy, uneven, crumbling, patch, hollow, lime,
+      trowel, bare`,
+  },
+  de: {
+    sure: `verputzen, spachteln, verspachteln, rigips, gipskarton, stuck, innenputz, außenputz,
+      rauputz, lehmputz, kalkputz, trockenbauwand, ständerwand, oberputz, glattputz,
+      putz bröckelt|riss|fällt|abgeplatzt|wand|fassade|decke|ausbessern|löst|hohl, decke abhängen,
+      wand glätten|glatt|uneben|einziehen, trennwand|zwischenwand einziehen, gipskartonplatte,
+      rigipswand, rigipsplatte, spachtelarbeiten, putzschaden, strukturputz, reibeputz, edelputz,
+      stuckleiste, abgehängte decke, schlitze schließen|verputzen|zumachen,
+      wände krumm|glatt|schief|bröckeln, vorsatzschale, leichtbauwand, fassade verputzen|putz`,
+    clear: `putz, gips, trennwand, zwischenwand, riss|loch wand|decke`,
+    hints: `wand, decke, riss, bröckeln, glatt, uneben, hohl, abplatzen, ausbessern`,
+  },
+};

@@ -1,0 +1,27 @@
+export default {
+  en: {
+    sure: `pv, photovoltaic, inverter, solar_panel, feed-in, powerwall, off-grid, kwp,
+      battery_storage, home_battery, house_battery,
+      solar roof|battery|clean|electricity|power|install,
+      generate|produce|make|store|sell own|surplus|excess electricity|power|energy,
+      sun|sunshine|sunlight electricity|power|energy, panel roof, export|sell|feed grid,
+      panels electricity|bills|save|south|facing|generate|roof|battery|sun|clean,
+      south_facing roof, electricity_bills cut|reduce|lower|roof|sun, solar_thermal,
+      microgeneration, optimiser, kwh, self-sufficient electricity|energy|power`,
+    clear: `renewable, panel output|generating|producing|battery|electricity|energy`,
+    hints: `panel, sun, energy, grid, battery, generate, kilowatt, green, surplus, export, array,
+      eco`,
+  },
+  de: {
+    sure: `solar, pv, wechselrichter, balkonkraftwerk, solarmodul, solarzelle, solarpanel,
+      solarstrom, solarthermie, stromspeicher, batteriespeicher, einspeisung, einspeisen,
+      einspeisevergütung, sonnenenergie, sonnenkollektor, sonnenstrom, pv-anlage, kwp,
+      eigenverbrauch, strom erzeugen|produzieren|speichern|sonne|dach|eigenen,
+      module|paneele|solar|pv dach|reinigen, solaranlagen, photovoltaikanlage, steckersolar,
+      hausspeicher, solardach, solarspeicher, pv-module, süddach, stromkosten senken|sparen|dach,
+      sonne nutzen|energie, modul|module|paneele garagendach|carport|flachdach|balkon|hausdach`,
+    clear: `kollektor, autark`,
+    hints: `speicher, modul, sonne, ertrag, paneel, ökostrom, erzeugen, kilowatt, netz, energie,
+      förderung`,
+  },
+};

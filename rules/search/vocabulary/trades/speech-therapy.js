@@ -1,0 +1,37 @@
+import { de, en } from '../choices.js';
+
+export default {
+  en: {
+    sure: `stutter, stammer, lisp, aphasia, dysphagia, dyspraxia, apraxia, speech_delay,
+      fine_motor, motor_skills, late_talker, sensory_processing, articulation, slurred, nonverbal,
+      ${en.child} talking|speaking|pronounce|words|speech|sounds|babble,
+      speak|talk|speech|swallow|words|relearn stroke, hold|grip pencil|pen|cutlery|scissors,
+      swallow difficulty|trouble|problem, everyday|daily tasks|skills stroke|injury|relearn,
+      understand|understands speaks|says|speech|talks ${en.child}|nobody|hard,
+      say|saying r|s|th|sounds|words|letters cant|cannot|only|few|trouble|properly,
+      words few|only|handful|finding|slurring, not_talking, isnt_talking, pencil_grip,
+      buttons|laces|shoelaces|cutlery|scissors struggle|manage|cant|trouble ${en.child},
+      lose|losing|lost voice, vocal_cord, vocal_nodules, language_delay, selective_mutism,
+      gross_motor, dysarthria, daily_living, home_adaptations, clumsy,
+      choke|choking|chokes food|drink|eating, sensory issues|overload|needs,
+      dress|cook relearn|again stroke`,
+    clear: `speech, pronounce, sensory, handwriting, hoarse, ot, swallowing`,
+    hints: `voice, autism, autistic, coordination, talking, pencil, sentences, babbling, mumble,
+      communicate, communication, delayed`,
+  },
+  de: {
+    sure: `stottern, lispeln, aphasie, sprachstörung, sprachfehler, sprachentwicklung,
+      sprachverzögerung, schluckstörung, schluckbeschwerden, feinmotorik, grobmotorik,
+      stifthaltung, stimmstörung, nuscheln, ergo, wahrnehmungsstörung,
+      ${de.child} spricht|sprechen|aussprechen|wörter|laute|redet|undeutlich,
+      sprechen|sprache|schlucken|spricht|wörter schlaganfall, stift halten|hält, sprachlich,
+      wortfindung, wortfindungsstörungen, wortschatz ${de.child}, sprechstörung, stimmbänder,
+      stimmprobleme, poltern sprechen, mutismus, verschluckt ständig|oft|essen|trinken,
+      spricht kaum|wenig|undeutlich|nicht|noch, stimme weg|versagt|heiser,
+      buchstaben|laute vertauscht|verwechselt|sagen, schere|schleife|knöpfe|besteck ${de.child},
+      tollpatschig, ungeschickt, alltag schlaganfall üben|lernen|wieder, graphomotorik,
+      konzentrationstraining`,
+    clear: `aussprache, aussprechen, motorik, heiser, artikulation, undeutlich`,
+    hints: `sprechen, stimme, schlucken, koordination`,
+  },
+};
