@@ -3,7 +3,14 @@ import { foldedWords } from '#rules/fold.js';
 import { createChance } from './chance.js';
 import { scenesByCategory } from './pictures/scenes.js';
 import { inventResidents, pointIn } from './residents.js';
-import { afterthoughts, generalPraise, trades, workingHabits } from './trades/index.js';
+import {
+  afterthoughts,
+  commonTrades,
+  generalPraise,
+  rarerTrades,
+  trades,
+  workingHabits,
+} from './trades/index.js';
 
 const SEED = 1904;
 const SAMPLE_NOTE = '(Sample profile: this person is made up.)';
@@ -22,13 +29,14 @@ const linksOf = (chance, person) => [
 ];
 
 function professional(chance, person, category, bio) {
-  const { services } = trades[category];
+  const { services, bios, also = [] } = trades[category];
   const scenes = scenesByCategory[category];
   return {
     person,
     scenes: chance.some(scenes, chance.pick([1, 2, 2])),
     profile: {
       category,
+      otherCategories: bio === bios[0] ? also : [],
       bio: `${bio} ${chance.pick(workingHabits)}\n\n${SAMPLE_NOTE}`,
       services: services.map(({ name, price, unit }) => ({
         name,
@@ -45,8 +53,8 @@ function professional(chance, person, category, bio) {
   };
 }
 
-function inventProfessionals(chance, people) {
-  return Object.entries(trades)
+function inventProfessionals(chance, someTrades, people) {
+  return Object.entries(someTrades)
     .flatMap(([category, { bios }]) => bios.map((bio) => ({ category, bio })))
     .map(({ category, bio }, index) => professional(chance, people[index], category, bio));
 }
@@ -84,7 +92,7 @@ function recommend(chance, pro, authors) {
 export function drawUpTown() {
   const chance = createChance(SEED);
   const { cast, extras } = inventResidents(chance);
-  const professionals = inventProfessionals(chance, [cast.professional, ...extras]);
+  const professionals = inventProfessionals(chance, commonTrades, [cast.professional, ...extras]);
   const neighbours = extras.slice(professionals.length - 1);
 
   const oldFriends = [cast.closeFriend, cast.neighbour, cast.colleague, cast.farFriend];
@@ -110,6 +118,16 @@ export function drawUpTown() {
       ]),
     ),
   ];
+
+  const specialists = inventProfessionals(chance, rarerTrades, [...strangers].reverse());
+  for (const pro of specialists) {
+    const others = strangers.filter((person) => person !== pro.person);
+    const friends = chance.some(circle, chance.pick([0, 1, 1, 1, 2]));
+    professionals.push(pro);
+    recommendations.push(
+      ...recommend(chance, pro, [...friends, ...clientsOf(pro, others, chance.integer(1, 3))]),
+    );
+  }
 
   const people = [...Object.values(cast), ...extras];
   return { chance, cast, circle, people, friendships, professionals, recommendations };

@@ -34,6 +34,7 @@ test('every trade has professionals, and the real rules verify every recommendat
     Object.keys(trades).sort(),
   );
   assert.deepEqual(await valuesOf('recommendations', 'state'), ['verified']);
+  assert.ok((await valuesOf('professionals', 'otherCategories')).some((ids) => ids.length > 0));
 });
 
 test("the seeker finds a friends' plumber first, and something on every tab", async () => {

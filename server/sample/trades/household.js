@@ -2,6 +2,7 @@ import { service } from './service.js';
 
 export const household = {
   handyman: {
+    also: ['gardening'],
     bios: [
       'Send me your list. Shelves, blinds, sticking doors and everything else too small for a builder.',
       'Retired from the building sites but not from fixing things. Tools and fixings included.',
@@ -13,7 +14,7 @@ export const household = {
         40,
         'hour',
         'I handed @ a list of eleven things I had been ignoring since we moved in. All done by three o’clock.',
-        'Rehung the side gate, resealed the bath and fixed the attic ladder in one morning.',
+        'Rehung the side gate, cut back the hedge and fixed the attic ladder in one morning.',
         '@ patched and painted our rented flat so well that we got the full deposit back.',
       ),
       service(

@@ -1,11 +1,19 @@
 import { building } from './building.js';
 import { care } from './care.js';
+import { errands } from './errands.js';
 import { expertise } from './expertise.js';
+import { health } from './health.js';
 import { household } from './household.js';
+import { renovation } from './renovation.js';
 import { wellbeing } from './wellbeing.js';
 
-/** By category: one professional for each bio, and the services that they choose from. */
-export const trades = { ...building, ...household, ...care, ...wellbeing, ...expertise };
+/** By category: one professional for each bio, their services, and what the first `also` does. */
+export const commonTrades = { ...building, ...household, ...care, ...wellbeing, ...expertise };
+
+/** Trades with only one or two people in town. */
+export const rarerTrades = { ...renovation, ...errands, ...health };
+
+export const trades = { ...commonTrades, ...rarerTrades };
 
 // Praise that fits any trade, for professionals with more clients than there are stories.
 export const generalPraise = [
