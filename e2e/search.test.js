@@ -43,7 +43,7 @@ test('a burst pipe leads to a conversation with a trusted plumber in three taps'
 
   await searchBox(page).tap();
   await page.keyboard.type('burst pipe');
-  await page.getByText('Matches Plumbing').waitFor();
+  await button(page, 'Remove Plumbing').waitFor();
   assert.deepEqual(await listedNames(page), ['Paula Pipes', 'Jörg Müller']);
 
   await card(page, 'Paula Pipes').tap();
@@ -68,11 +68,56 @@ test('search forgives, shows what matched, never reorders, and keeps to what the
   await cards(page).getByText('About: Trained in Tromsø and Łódź.').waitFor();
   await finds(page, 'sauna', ['Eli Sparks']);
   await cards(page).getByText('Offers: Sauna wiring').waitFor();
+  await cards(page).getByText('Rescued our narrowboat.').waitFor();
   await finds(page, 'narrowb', ['Eli Sparks']);
   await cards(page).getByText('narrowboat', { exact: true }).waitFor();
   await finds(page, 'zeppelin', []);
   await finds(page, "%_'\\ zzz 🔧", []);
   await button(page, 'Find someone by name').waitFor();
+});
+
+test('chips show how a search was read, and take it apart', async () => {
+  const page = await open({ user: viewer });
+  const lists = (names) => eventually(async () => assert.deepEqual(await listedNames(page), names));
+
+  await finds(page, 'plumber Jörg', ['Jörg Müller']);
+  await button(page, 'Remove Jörg').waitFor();
+  await button(page, '1 more in Plumbing').click();
+  await lists(['Paula Pipes', 'Jörg Müller']);
+
+  await finds(page, 'plumber in Cork', []);
+  await button(page, 'Remove Cork').click();
+  await lists(['Paula Pipes', 'Jörg Müller']);
+  await button(page, 'Remove Plumbing').click();
+  await lists(['Paula Pipes', 'Jörg Müller', 'Eli Sparks']);
+  assert.equal(await searchBox(page).inputValue(), '');
+});
+
+test('a category that the app has never heard of gets its name from the server', async () => {
+  const page = await open({ user: viewer });
+  const rewrite = (path, change) =>
+    page.route(
+      (url) => url.pathname === path,
+      async (route) => route.fulfill({ json: change(await (await route.fetch()).json()) }),
+    );
+  const names = { en: 'Swimming pools', de: 'Poolpflege' };
+  await rewrite('/categories', (all) => ({
+    ...all,
+    items: [...all.items, { ...all.items[0], id: 'pools', names }],
+  }));
+  await rewrite('/feed', (feed) => ({
+    ...feed,
+    items: feed.items.map((item) => ({ ...item, otherCategories: ['pools'] })),
+  }));
+  await searchBox(page).fill('Paula');
+  await cards(page)
+    .getByText(/Plumbing, (Swimming pools|Pools)/)
+    .waitFor();
+  await page.reload();
+  await cards(page)
+    .getByText(/Plumbing, Swimming pools/)
+    .first()
+    .waitFor();
 });
 
 test('a name that nobody recommends leads to the profile, not to the Recommend sheet', async () => {

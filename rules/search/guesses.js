@@ -1,6 +1,6 @@
 import { oneEditAway } from '../fold.js';
 import { isPadding, noWordList, troubleWords } from './common-words.js';
-import { languages, lexicon, sensesOf } from './lexicon.js';
+import { lexicon, sensesOf } from './lexicon.js';
 import { tokenOf } from './tokens.js';
 
 // What a word that the vocabulary lacks may have been meant as.
@@ -24,6 +24,7 @@ function correction(word, language) {
   const slipsOf = (typed) =>
     oneEditAway(typed).filter(
       (spelling) =>
+        lexicon().spelled.has(spelling) &&
         spelling[0] === typed[0] &&
         (typed.length > SHORTEST.word || spelling.length > typed.length),
     );
@@ -36,11 +37,9 @@ function correction(word, language) {
 
 /** The senses of every trade's name that starts so. */
 const completions = (start) =>
-  languages
-    .flatMap((language) => [...lexicon().senses[language]])
-    .filter(([entry]) => entry.startsWith(start) && !entry.includes('_'))
-    .flatMap(([, senses]) => [...senses.values()])
-    .filter(({ isName }) => isName);
+  lexicon()
+    .names.filter(({ entry }) => entry.startsWith(start))
+    .map(({ sense }) => sense);
 
 /**
  * The tokens, with a typo put right and a last word that is still being typed completed. A word

@@ -93,7 +93,13 @@ function build() {
       words.forEach((word) => push(specialitiesByWord, word, { category, words }));
     }
   }
+  const names = languages
+    .flatMap((language) => [...senses[language]])
+    .filter(([entry]) => !entry.includes('_'))
+    .flatMap(([entry, byCategory]) => [...byCategory.values()].map((sense) => ({ entry, sense })))
+    .filter(({ sense }) => sense.isName);
   return {
+    names,
     senses,
     spelled,
     spelledIn,

@@ -13,6 +13,7 @@ const MOST_WORDS = 12;
 // More words than this are a sentence, not somebody's name.
 const MOST_IN_NAME = 3;
 const MOST_NARROWING = 2;
+const SHORTEST_SPECIALITY = 5;
 // "car" is not the start of "careful".
 const isShort = (word) => word.length <= 4;
 
@@ -54,15 +55,28 @@ function textReadings(sources, mayBeTypo) {
   ];
 }
 
+/** The speciality that an entry is, or starts with as "Klavierunterricht" does. */
+function specialityAt(entry) {
+  for (
+    let length = entry.length;
+    length >= Math.min(entry.length, SHORTEST_SPECIALITY);
+    length -= 1
+  ) {
+    const groups = lexicon().specialitiesByWord.get(entry.slice(0, length));
+    if (groups) return { word: entry.slice(0, length), groups };
+  }
+  return { word: entry, groups: [] };
+}
+
 /** Not every music teacher teaches piano, so a speciality must be in the professional's texts. */
 function specialitiesIn({ tokens, categories }) {
   return tokens
     .flatMap((token) => token.members ?? [token])
     .flatMap(({ entry, source, compound }) => {
-      const groups = lexicon().specialitiesByWord.get(entry) ?? [];
+      const { word, groups } = specialityAt(entry);
       const group = groups.find(({ category }) => categories.includes(category));
       if (!group) return [];
-      const label = compound ? source.typed.slice(0, entry.length) : source.typed;
+      const label = compound || word !== entry ? source.typed.slice(0, word.length) : source.typed;
       return { label, condition: any(group.words.map((word) => holding({ parts: [word] }))) };
     })
     .slice(0, MOST_NARROWING);

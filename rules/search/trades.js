@@ -1,3 +1,4 @@
+import { categoryIds } from '../categories.js';
 import { foldedWords } from '../fold.js';
 import { noWordList } from './common-words.js';
 import { withGuesses } from './guesses.js';
@@ -142,7 +143,10 @@ const total = (values) =>
 function weigh(tokens) {
   const all = evidenceIn(tokens);
   const about = (id) => all.filter(({ category }) => category === id);
-  const ranked = [...new Set(all.map(({ category }) => category))]
+  const found = new Set(all.map(({ category }) => category));
+  // Where two tie, the one that the catalogue lists first leads.
+  const ranked = categoryIds
+    .filter((id) => found.has(id))
     .map((id) => ({ id, score: total(about(id).map(({ score }) => score)) }))
     .sort((a, b) => b.score - a.score);
   const close = ranked

@@ -24,6 +24,7 @@ export function useCatalogueSync() {
     queryKey: ['categories'],
     queryFn: ({ signal }) => api.get('/categories', undefined, { signal }),
     staleTime: HOUR,
+    refetchOnMount: 'always',
     meta: { persist: 'always' },
   });
   useEffect(() => {

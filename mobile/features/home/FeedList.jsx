@@ -2,34 +2,22 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shadows } from '#rules/tokens.js';
-import { Button, PagedList, Skeleton, Text } from '#mobile/components';
+import { Button, PagedList, Skeleton } from '#mobile/components';
 import { keyboardDismissMode } from '#mobile/constants/scrolling';
-import { categoryName } from '#mobile/entities/category/category';
+
 import { ProfessionalCard } from '#mobile/entities/professional/ProfessionalCard';
 import { RankSheet } from '#mobile/features/profile/RankSheet';
 import { NotOnGoodwordYet } from '#mobile/features/referrals/NotOnGoodwordYet';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { EmptyFeed } from './EmptyFeed';
 import { FeedControls } from './FeedControls';
+import { MoreInTrade, SearchChips } from './SearchChips';
 import { SearchMatch } from './SearchMatch';
 import { useListInUse } from './useListInUse';
 import { useSteadyRows } from './useSteadyRows';
 
 // A professional who rises while pages load can be in two of them.
 const distinct = (cards) => [...new Map(cards.map((card) => [card.id, card])).values()];
-
-function SearchReading({ search, cards }) {
-  const { t } = useTranslation('home');
-  const found = search.categories.filter((id) => cards.some(({ category }) => category === id));
-  if (found.length === 0) return null;
-  return (
-    <Text variant="secondary" aria-live="polite" className="p-1">
-      {t(search.relaxed ? 'search.closest' : 'search.understood', {
-        categories: found.map(categoryName).join(', '),
-      })}
-    </Text>
-  );
-}
 
 export function FeedList({ choices, feed, overview, contents, onOpen, SavedMatches }) {
   const { t } = useTranslation('home');
@@ -52,8 +40,14 @@ export function FeedList({ choices, feed, overview, contents, onOpen, SavedMatch
   const header = (
     <View className={`gap-1 ${shows.chips ? '-mb-2' : 'mb-0'}`}>
       <FeedControls choices={choices} overview={counts} shows={shows} />
+      {search && (
+        <SearchChips
+          search={search}
+          onIgnore={choices.ignore}
+          onClear={() => choices.setTyped('')}
+        />
+      )}
       {filters.q && <SavedMatches query={filters.q} />}
-      {search && <SearchReading search={search} cards={rows} />}
     </View>
   );
   const isDiagnosing =
@@ -71,9 +65,13 @@ export function FeedList({ choices, feed, overview, contents, onOpen, SavedMatch
         header={header}
         empty={hasReferrals ? null : empty}
         footer={
-          filters.mode === 'circle' &&
           feed.data &&
-          !feed.hasNextPage && <NotOnGoodwordYet query={referrals} />
+          !feed.hasNextPage && (
+            <>
+              <MoreInTrade search={search} onIgnore={choices.ignore} />
+              {filters.mode === 'circle' && <NotOnGoodwordYet query={referrals} />}
+            </>
+          )
         }
         onScroll={onScroll}
         keyboardDismissMode={keyboardDismissMode}

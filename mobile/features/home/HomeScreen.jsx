@@ -15,6 +15,7 @@ import { useFeedFilters } from './useFeedFilters';
 import { useHomeContents } from './useHomeContents';
 import { useLastFeed } from './useLastFeed';
 import { useRecentSearches } from './useRecentSearches';
+import { withSearchPlace } from './with-search-place';
 
 // Room for the sidebar, a list as wide as a large phone, and a map no narrower.
 const SIDE_BY_SIDE_FROM = 1080;
@@ -23,13 +24,14 @@ const NARROW_BELOW = 360;
 
 export function HomeScreen({ SavedMatches }) {
   const { t } = useTranslation('home');
-  const choices = useFeedFilters();
-  const { filters, typed, setTyped } = choices;
+  const chosen = useFeedFilters();
+  const { filters, typed, setTyped } = chosen;
   const feed = useFeed(filters);
+  const choices = withSearchPlace(chosen, feed.data?.pages[0].search?.place);
   const overview = useFeedOverview(filters);
   const contents = useHomeContents(choices, overview);
   const { shows } = contents;
-  useLastFeed(choices, feed, overview);
+  useLastFeed(chosen, feed, overview);
   useFeedRefreshOnReturn();
   const recent = useRecentSearches();
   const wide = useWide();

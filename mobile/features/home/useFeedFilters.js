@@ -17,17 +17,23 @@ export function useFeedFilters() {
   const [settled] = useDebounce(typed.trim(), 200);
   const q = typed.trim() && settled;
   const radiusKm = radii[mode];
+  // The parts of a search's reading that were taken away, for as long as its text stays.
+  const [removed, setRemoved] = useState({ q: '', parts: undefined });
+  if (removed.parts && removed.q !== typed.trim()) setRemoved({ q: '', parts: undefined });
+  const ignored = removed.q === q ? removed.parts : undefined;
+  const ignore = (part) => setRemoved({ q, parts: ignored ? `${ignored},${part}` : part });
 
   const filters = useMemo(
     () => ({
       mode,
       category: category ?? undefined,
       q: q || undefined,
+      ignore: ignored,
       radiusKm: radiusKm ? kmOfChoice(radiusKm) : undefined,
       lat: near?.lat,
       lng: near?.lng,
     }),
-    [mode, category, q, radiusKm, near],
+    [mode, category, q, ignored, radiusKm, near],
   );
 
   const show = (nextMode, nextRadiusKm = radii[nextMode]) =>
@@ -38,7 +44,8 @@ export function useFeedFilters() {
     setNear(earlier.near);
     setCategory(earlier.filters.category ?? null);
     setTyped(earlier.filters.q ?? '');
+    setRemoved({ q: earlier.filters.q ?? '', parts: earlier.filters.ignore });
   }
 
-  return { filters, radii, near, typed, show, restore, setNear, setCategory, setTyped };
+  return { filters, radii, near, typed, show, ignore, restore, setNear, setCategory, setTyped };
 }

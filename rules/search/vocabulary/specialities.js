@@ -14,7 +14,7 @@ export const specialities = {
     biology|biologie, latin|latein, statistics|statistik, economics, ${languages}`,
   'language-lessons': languages,
   translation: languages.replace('english|englisch, german|deutsch,', ''),
-  'sports-coaching': `swim|swimming|schwimmen, tennis, golf, dance|dancing|tanz|tanzen, ballet|ballett,
+  'sports-coaching': `swim|swimming|schwimm|schwimmen, tennis, golf, dance|dancing|tanz|tanzen, ballet|ballett,
     salsa, tango, football|soccer|fußball, boxing|boxen, karate, judo, riding|reiten, ski|skiing`,
   yoga: `pilates, hatha, vinyasa, ashtanga`,
   massage: `shiatsu, reflexology|reflexzonen, aromatherapy|aromatherapie, thai, ayurveda`,
