@@ -3,6 +3,8 @@ import { frameOf, sides } from './marker-frames.js';
 
 const NAMED = 3;
 const DISC_REACH = 18;
+// The legend's row.
+const NOTES_HEIGHT = 44;
 
 const overlap = (a, b) =>
   Math.abs(a.x - b.x) < a.reachX + b.reachX && Math.abs(a.y - b.y) < a.reachY + b.reachY;
@@ -20,7 +22,7 @@ export function tagsFor({ groups, center, centerName, nameOf }, { camera, size, 
   const isInView = ({ x, y, reachX = 0, reachY = 0 }) =>
     x >= reachX &&
     x <= size.width - reachX &&
-    y >= covered.top + reachY &&
+    y >= covered.top + NOTES_HEIGHT + reachY &&
     y <= size.height - covered.bottom - reachY;
   const taken = groups.map((group) => ({
     ...onScreen(group),

@@ -1,10 +1,11 @@
 // What the words around a town's name say of its county, region and country.
 import { foldedWords } from '#rules/fold.js';
 import { otherDistrictNames } from './everyday-names.js';
-import { keyOf, nameKinds, splitName } from './name-keys.js';
+import { nameKinds, splitName } from './name-keys.js';
 import { districtAt, nameOf } from './place.js';
 
 const LONGEST_AREA = 5;
+const JOINED = / and |, /;
 const points = { whole: 6, cutShort: 4, again: 1.5 };
 
 const officialWords = new Set(
@@ -13,16 +14,24 @@ const officialWords = new Set(
 );
 const compassWords = new Set(foldedWords('north south east west central riding'));
 
-function keysOfDistrict(name) {
+function keysOfName(name) {
   const words = foldedWords(name);
   const own = words.filter((word) => !officialWords.has(word));
-  const whole = own.filter((word) => !compassWords.has(word));
-  const others = otherDistrictNames[name]?.split(',').map(keyOf) ?? [];
-  return [...new Set([words.join(''), own.join(''), whole.join(''), ...others])].filter(Boolean);
+  return [words, own, own.filter((word) => !compassWords.has(word))].map((some) => some.join(''));
+}
+
+export function keysOfDistrict(name) {
+  // "Newry Mourne and Down" is a council; people give the county.
+  const names = [
+    name,
+    ...(JOINED.test(name) ? name.split(JOINED) : []),
+    ...(otherDistrictNames[name]?.split(',') ?? []),
+  ];
+  return [...new Set(names.flatMap(keysOfName))].filter(Boolean);
 }
 
 /** "North Yorkshire" is also typed as "Yorkshire", and "County Cork" as "Cork". */
-export function districtKeys(index, id) {
+function districtKeys(index, id) {
   index.districtKeys ??= new Map();
   const at = index.districtOf[id];
   if (!index.districtKeys.has(at))

@@ -145,7 +145,7 @@ export function readAddress({ indexes, ranking }, text, { postcodes, mayHaveTypo
   ) {
     readings.push(...postcodes.map((postcode) => readingOfPostcode(words, postcode)));
   }
-  return worthOffering(withRivals(readings, ranking)).map((reading) => ({
+  return worthOffering(withRivals(readings, words, ranking)).map((reading) => ({
     ...reading,
     explainsAll: explainsAll(words, reading),
     isWholeText: reading.explained.length === words.length && reading.kind !== nameKinds.district,

@@ -1,6 +1,6 @@
 // A country, state or county that is typed alone stands for its largest town.
-import { districtKeys } from './areas.js';
 import { regionAt } from './place.js';
+import { equalTo } from './prefix-ranges.js';
 
 const points = { country: -1, area: -1.5 };
 // Shorter ones start too many names.
@@ -13,26 +13,19 @@ const byKey = (ids, keysOf) =>
 const listWorld = (towns) => ({
   countries: byKey(towns.largestInRegion, (id) => regionAt(towns, id).country.keys),
   regions: byKey(towns.largestInRegion, (id) => regionAt(towns, id).keys),
-  districtsIn: new Map(),
 });
-
-const listDistricts = (towns, country) =>
-  byKey(
-    towns.largestInDistrict.filter((id) => regionAt(towns, id).country.code === country),
-    (id) => districtKeys(towns, id),
-  );
 
 export function offerTownOfArea(ranking, towns, words) {
   const key = words.join('');
   if (key.length < SHORTEST.country) return;
-  const { countries, regions, districtsIn } = (towns.areas ??= listWorld(towns));
+  const { countries, regions } = (towns.areas ??= listWorld(towns));
   const offer = (id, gained, isUnsure) =>
     id !== undefined && ranking.offerAt(towns, id, gained, { match: 'name', isUnsure });
   offer(countries.get(key), points.country, false);
   if (key.length < SHORTEST.area) return;
   offer(regions.get(key), points.area, true);
-  for (const country of ranking.countries) {
-    if (!districtsIn.has(country)) districtsIn.set(country, listDistricts(towns, country));
-    offer(districtsIn.get(country).get(key), points.area, true);
+  const { from, to } = equalTo(towns.countyKeys, key);
+  for (const id of towns.countyTowns.subarray(from, to)) {
+    if (ranking.countryPoints(regionAt(towns, id)) > 0) offer(id, points.area, true);
   }
 }

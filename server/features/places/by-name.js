@@ -23,8 +23,9 @@ function offerRange(ranking, index, range, { wholePoints, startPoints, details }
   const whole = wholeTexts(keys, range);
   // One Latin letter starts 50,000 names, and nobody expects a village or an old name after it.
   const isCrowded = range.to - range.from > CROWD;
+  const leastWeight = range.depth === 1 ? TOWN_WEIGHT + 1 : TOWN_WEIGHT;
   for (let at = range.from; at < range.to; at += 1) {
-    const isMinor = keyWeights[at] < TOWN_WEIGHT || keyKinds[at] === nameKinds.other;
+    const isMinor = keyWeights[at] < leastWeight || keyKinds[at] === nameKinds.other;
     if (isCrowded && isMinor && at >= whole.to) continue;
     const kindPoints = nameKindPoints[keyKinds[at]];
     // Large cities have names in a hundred languages, whose starts would match anything.

@@ -42,6 +42,7 @@ export const nicknames = {
     Indianapolis: 'Indy',
     Albuquerque: 'ABQ',
     Austin: 'ATX',
+    'St. Petersburg': 'St Pete',
   },
 };
 
@@ -62,7 +63,7 @@ export const englishTowns = {
 /** Well-known districts. Their own points are not known, so each finds its town. */
 export const districtsOfTowns = {
   GB: {
-    London: `Clapham, Soho, Mayfair, Shoreditch, Dalston, Hoxton, Notting Hill, Marylebone,
+    London: `Isle of Dogs, Clapham, Soho, Mayfair, Shoreditch, Dalston, Hoxton, Notting Hill, Marylebone,
       Paddington, Bermondsey, Southwark, Lewisham, Deptford, Vauxhall, Pimlico,
       Hampstead, Maida Vale, Finsbury Park, Stoke Newington, Covent Garden,
       Elephant and Castle, Tower Hamlets, Newham, Haringey, Bloomsbury,

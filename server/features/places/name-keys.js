@@ -11,6 +11,25 @@ const shortForms = new Map([
   ['fort', 'ft'],
 ]);
 
+const longForms = new Map(
+  Object.entries({
+    n: 'north',
+    s: 'south',
+    e: 'east',
+    w: 'west',
+    gt: 'great',
+    pt: 'port',
+    lk: 'lake',
+    pk: 'park',
+    hts: 'heights',
+    spgs: 'springs',
+    bch: 'beach',
+    berg: 'bergisch',
+    schwab: 'schwabisch',
+    wr: 'wiener',
+  }),
+);
+
 /** What joins a name to its river or region, also as cut short in "Rothenburg o.d. Tauber". */
 export const joiningWords = new Set(
   foldedWords('am an auf bei der dem den im in ob vor upon on under the sur a b d i o u v ad od'),
@@ -18,7 +37,7 @@ export const joiningWords = new Set(
 
 export const keyOf = (name) => foldedWords(name).join('');
 
-/** What folded words are filed under: run together, with "Saint" cut short, and with no "upon". */
+/** What folded words are filed under: run together, with "Saint" cut short, no "upon", "N" in full. */
 export function nameKeys(words) {
   const full = words.join('');
   if (words.length < 2) return full ? [full] : [];
@@ -26,7 +45,8 @@ export function nameKeys(words) {
   const bare = short.filter(
     (word, at) => at === 0 || at === words.length - 1 || !joiningWords.has(word),
   );
-  return [...new Set([full, short.join(''), bare.join('')])];
+  const long = words.map((word) => longForms.get(word) ?? word);
+  return [...new Set([full, short.join(''), bare.join(''), long.join('')])];
 }
 
 const ADDITION =

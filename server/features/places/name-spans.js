@@ -6,7 +6,15 @@ import { equalTo, startingOneSlipFrom, wholeTexts } from './prefix-ranges.js';
 const LONGEST_NAME = 6;
 const LONGEST_MISTYPED_NAME = 3;
 const SHORTEST_MISTYPED_KEY = 5;
-const points = { edge: 0.5, street: -7, doubtful: -3, filler: -8, inLongerName: -6, typo: -3.5 };
+const points = {
+  edge: 0.5,
+  street: -7,
+  doubtful: -3,
+  filler: -8,
+  inLongerName: -6,
+  besideFiller: -1,
+  typo: -3.5,
+};
 
 const plain = (words) => words.map(({ word }) => word);
 
@@ -42,20 +50,25 @@ const isStreet = (span) => span.name.at(-1).inStreet;
 const holds = (outer, inner) =>
   outer !== inner && outer.start <= inner.start && outer.end >= inner.end;
 
-// "York" is not meant in "New York", but Manchester is in "Manchester Center".
-const swallows = (outer, inner) =>
-  holds(outer, inner) &&
-  !isStreet(outer) &&
-  outer.named.some(({ kind }) => kind !== nameKinds.ending) &&
-  outer.name.some((word) => !word.isFiller && !inner.name.includes(word));
+// "York" is not meant in "New York", but London may well be in "East London".
+function pointsWithin(outer, inner) {
+  const isName =
+    holds(outer, inner) &&
+    !isStreet(outer) &&
+    outer.named.some(({ kind }) => kind !== nameKinds.ending);
+  if (!isName) return 0;
+  const addsFillers = outer.name.every((word) => word.isFiller || inner.name.includes(word));
+  return addsFillers ? points.besideFiller : points.inLongerName;
+}
 
 function weigh(span, spans) {
   const { name } = span;
   const isFiller = name.every((word) => word.isFiller);
+  const within = Math.min(0, ...spans.map((outer) => pointsWithin(outer, span)));
   const doubts =
     (isStreet(span) ? points.street : 0) +
     (name.some((word) => word.isDoubtful) ? points.doubtful : 0) +
-    (spans.some((outer) => swallows(outer, span)) ? points.inLongerName : 0) +
+    (within === points.inLongerName ? within : 0) +
     (span.isMistyped ? points.typo : 0);
   const edges = (name[0].opens + name.at(-1).closes - 2) * points.edge;
   return {
@@ -63,7 +76,11 @@ function weigh(span, spans) {
     isFiller,
     isStreet: isStreet(span),
     doubts,
-    points: doubts + edges + (isFiller ? points.filler : 0),
+    points:
+      doubts +
+      edges +
+      (within === points.besideFiller ? within : 0) +
+      (isFiller ? points.filler : 0),
   };
 }
 
@@ -89,6 +106,9 @@ export function mistypedSpans(towns, words, exact) {
     const key = plain(name).join('');
     const isUnlikely =
       key.length < SHORTEST_MISTYPED_KEY ||
+      // All the words together are tried as one name anyway.
+      (name.length > 1 && name.length === words.length) ||
+      words.slice(0, span.start).some((word) => word.namesLargeTown) ||
       name.some((word) => word.inStreet) ||
       name.every((word) => word.isFiller || word.namesLargeTown) ||
       (name.length > 1 &&

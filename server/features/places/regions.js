@@ -20,6 +20,7 @@ const otherRegionNames = {
   'AT.03': ['NÖ'],
   'AT.04': ['OÖ'],
   'AT.06': ['Stmk'],
+  'AT.08': ['Vlbg', 'Vbg'],
   'AU.01': ['ACT'],
   'AU.04': ['QLD'],
   'CA.01': ['AB'],
@@ -36,6 +37,9 @@ const otherRegionNames = {
   'DE.08': ['RLP', 'Pfalz'],
   'GB.NIR': ['NI'],
   'US.FL': ['Fla'],
+  'US.NM': ['NMex'],
+  'US.PA': ['Penna'],
+  'US.WV': ['WVa'],
 };
 
 const countryNamesIn = (language) => new Intl.DisplayNames([language], { type: 'region' });

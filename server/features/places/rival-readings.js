@@ -7,8 +7,16 @@ const NARROWING_POINTS = 3.5;
 
 const leavesOut = (reading, { start }) => !reading.explained.includes(start);
 
+// With a comma between them, the town follows its district: "Oakland, Pittsburgh".
+function orderPoints(words, span, other) {
+  const between = words.slice(Math.min(span.end, other.end) - 1, Math.max(span.start, other.start));
+  return other.name && between.some(({ endsPart }) => endsPart)
+    ? Math.sign(span.start - other.start)
+    : 0;
+}
+
 // Of "Frankfurt-Sachsenhausen", a village that happens to be near the user must not win.
-export function withRivals(readings, ranking) {
+export function withRivals(readings, words, ranking) {
   const standingOf = ({ place, points: gained }) =>
     place.weight + gained + ranking.countryPoints(place.region);
   const leaders = new Map();
@@ -26,7 +34,13 @@ export function withRivals(readings, ranking) {
           leavesOut(reading, span) &&
           !isWithin(place, reading.place, builtUpKm(place.weight)),
       );
-      const lead = Math.max(-Infinity, ...ignored.map(standingOf)) - standingOf(reading);
+      const lead =
+        Math.max(
+          -Infinity,
+          ...ignored.map(
+            (rival) => standingOf(rival) + orderPoints(words, rival.span, reading.span),
+          ),
+        ) - standingOf(reading);
       return {
         ...reading,
         standing: standingOf(reading),

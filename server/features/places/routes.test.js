@@ -155,6 +155,7 @@ describe('goodword places import', () => {
     const faults = [
       [germany.replace('50823', '1099'), /Line 2: "1099" is not a code of 5 digits/],
       [germany.replace('52.53', 'north'), /Line 1: "north" is not a latitude/],
+      [germany.replace('DE', 'DE.'), /Line 1: "DE." is not a country/],
       [germany.slice(0, -30), /Line 2: it has \d tab-separated columns/],
       [germany.replaceAll('\t', ';'), /no line of 12 tab-separated columns/],
       [Buffer.from(germany, 'latin1'), /neither UTF-8 text nor a whole zip/],

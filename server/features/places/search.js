@@ -15,6 +15,8 @@ import { Ranking } from './ranking.js';
 const COUNTY = /^(?:co\.\s*|(?:co|county)\s+)(?=\S{4})/i;
 // What a name that takes in every word gains on a reading that leaves some over: "Milton Key".
 const ALL_WORDS_POINTS = 5;
+// In France "Montpelier" is a typo, not the town in Vermont.
+const LIKELY_TYPO_POINTS = 2;
 const FAR_KM = 150;
 
 function startsName([{ keys }], text) {
@@ -34,7 +36,13 @@ function offerNames({ indexes, ranking }, text, readings) {
   offerTownOfArea(ranking, towns, words);
   if (isRead || (ranking.best.length >= ranking.limit && words.join('').length < 6)) return;
   const unfinished = ranking.best.length === 0 && readings.length === 0;
-  offerMistypedNames(ranking, towns, words, { unfinished, points });
+  const isAbroad = ({ place }) => ranking.countryPoints(place.region) === 0;
+  const isLikelyTypo =
+    words.length === 1 && ranking.countries.length > 0 && ranking.best.every(isAbroad);
+  offerMistypedNames(ranking, towns, words, {
+    unfinished,
+    points: isLikelyTypo ? LIKELY_TYPO_POINTS : points,
+  });
   if (unfinished) offerMisspelledTowns(ranking, towns, words);
 }
 

@@ -185,11 +185,18 @@ describe('as people type it', () => {
       'Leeds West Yorkshire': LEEDS,
       Clapham: `Clapham, ${LONDON}`,
       Headingley: LEEDS,
+      'Flat B2, 9 Windsor Terrace, Leeds': LEEDS,
+      'Newcastle, Co Down': 'Newcastle, Northern Ireland, United Kingdom',
       'Boston, Lincs': 'Boston, England, United Kingdom',
       '45 Manchester Road Bolton': 'Bolton, England, United Kingdom',
     },
     IE: { 'Salthill, Galway': 'Galway, Connacht, Ireland' },
-    US: { 'Albany New York': 'Albany, New York, United States', nyc: NEW_YORK },
+    US: {
+      'N Hollywood': 'North Hollywood, California, United States',
+      'Colorado Spgs': 'Colorado Springs, Colorado, United States',
+      'Albany New York': 'Albany, New York, United States',
+      nyc: NEW_YORK,
+    },
   };
 
   test("the town comes first, or its district, with or without the device's region", () => {

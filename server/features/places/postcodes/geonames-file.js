@@ -45,7 +45,8 @@ function readRow(cells) {
   };
 }
 
-const isHeading = (cells) => !COUNTRY.test(cells[0].toUpperCase());
+const isHeading = (cells) =>
+  !COUNTRY.test(cells[0].toUpperCase()) && !cells.slice(1).some((cell) => DEGREES.test(cell));
 
 /** Each line's row, or null for one without coordinates. Throws at the first faulty line. */
 export function* postcodeRows(lines) {

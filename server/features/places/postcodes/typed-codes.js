@@ -52,6 +52,9 @@ const shapes = [
 const streetWords = englishStreetWords.trim().split(/\s+/).join('|');
 const HOUSE_AND_STREET = new RegExp(String.raw`^\d+ (?:[^\s,]+ ){1,4}?(?:${streetWords})\b`, 'i');
 
+const NUMBER_OF_A_DOOR =
+  /\b(?:flat|apt|apartment|unit|suite|block|building|room|box|postfach|top)\W*$/i;
+
 const plainCode = (code) => code.toUpperCase().replace(/[^A-Z\d]/g, '');
 
 function codeFrom({ country }, { prefix, letters = prefix, area, rest }) {
@@ -73,7 +76,8 @@ export function takePostcodes(text) {
       const [at, , groups] = details.slice(-3);
       // "1010 am Ring" and "2000 de la Paz" hold words, which are not typed in capitals.
       const holdsWord = one.mayBeWord && whole !== whole.toUpperCase() && whole !== rest;
-      if (holdsWord || isHouseNumber(at, groups)) return whole;
+      if (holdsWord || isHouseNumber(at, groups) || NUMBER_OF_A_DOOR.test(rest.slice(0, at)))
+        return whole;
       codes.push(codeFrom(one, groups));
       return ',';
     });
