@@ -8,6 +8,7 @@ export { EmptyState } from './EmptyState';
 export { Fact, Facts } from './Facts';
 export { goBack, Header, Wordmark } from './Header';
 export { Icon, IconDisc } from './Icon';
+export { LegalLinks } from './LegalLinks';
 export { Notice } from './Notice';
 export { PagedList } from './PagedList';
 export { ErrorState, QueryState, RefetchNotice } from './QueryState';

@@ -94,3 +94,17 @@ test('an app that is too old for the server says so', async () => {
   );
   await screen.findByText('Update Goodword');
 });
+
+test('Welcome and Settings open the legal pages, which the server has', async () => {
+  await launchApp();
+  await press('Terms', 'link');
+  await launchApp({ user: await server.signUp(), url: '/settings' });
+  await press('Privacy', 'link');
+  const opened = Linking.openURL.mock.calls
+    .slice(-2)
+    .map(async ([url]) => (await fetch(url)).text());
+  expect(await Promise.all(opened)).toEqual([
+    expect.stringContaining('<h1>Terms'),
+    expect.stringContaining('<h1>Privacy'),
+  ]);
+});

@@ -6,6 +6,7 @@ import {
   Avatar,
   Card,
   IconDisc,
+  LegalLinks,
   Screen,
   SectionLabel,
   SettingsRow,
@@ -93,13 +94,13 @@ export function SettingsScreen() {
         </Card>
       )}
       <LinkRow to="/settings/blocked" icon="ban" title={t('safety:blocked.title')} />
-      <LinkRow to="/settings/data" icon="shield-checkmark" title={t('data.title')} />
       <LinkRow to="/settings/delete" icon="trash" title={t('delete.action')} />
 
       <SectionLabel>{t('sections.app')}</SectionLabel>
       <LinkRow to="/settings/credits" icon="heart" title={t('credits.title')} />
       <SettingsRow danger icon="log-out" title={t('signOut')} onPress={() => signOut()} />
       <SignOutEverywhere />
+      <LegalLinks />
       {OpenSheet && <OpenSheet onClose={() => setSheet(null)} />}
     </Screen>
   );

@@ -22,7 +22,6 @@ export { CreditsScreen } from '#mobile/features/settings/CreditsScreen';
 export { DeleteAccountScreen } from '#mobile/features/settings/DeleteAccountScreen';
 export { NotificationsScreen } from '#mobile/features/settings/NotificationsScreen';
 export { SettingsScreen } from '#mobile/features/settings/SettingsScreen';
-export { YourDataScreen } from '#mobile/features/settings/YourDataScreen';
 export { DeletionStatusScreen } from '#mobile/features/sign-in/DeletionStatusScreen';
 export { WelcomeScreen } from '#mobile/features/sign-in/WelcomeScreen';
 

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatIdentifier } from '#rules/identifier.js';
 import { requestCodeInput } from '#rules/input/account.js';
-import { Card, Notice, Text } from '#mobile/components';
+import { Card, LegalLinks, Notice, Text } from '#mobile/components';
 import { useConfig, useSignInWays } from '#mobile/hooks/useConfig';
 import { useSession } from '#mobile/platform/session';
 import { requestCode, signInWithCode } from './calls';
@@ -60,6 +61,12 @@ export function SignInCards({ sentTo, onSentToChange }) {
         />
       </Card>
       {sample && <SampleAccounts sample={sample} onChoose={enterAsSample} />}
+      <View>
+        <Text variant="caption" className="text-center">
+          {t('settings:legal.agree')}
+        </Text>
+        <LegalLinks />
+      </View>
     </>
   );
 }

@@ -24,7 +24,10 @@ test('each page names the operator and their address, in both languages', async 
       assert.doesNotMatch(page, /{{/);
     }
   }
-  assert.match(await read('/privacy?lang=fr'), /within 25 km.*Referrals.*within 30 days/s);
+  assert.match(
+    await read('/privacy?lang=fr'),
+    /within 25 km.*Referrals.*within 30 days\. The messages and files that you sent stay/s,
+  );
 });
 
 test("the operator's own page replaces ours, in every language that it has none for", async () => {

@@ -1,3 +1,0 @@
-import { deferred } from '#mobile/features/shell/deferred';
-
-export default deferred('YourDataScreen');
