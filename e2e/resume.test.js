@@ -30,7 +30,7 @@ test('the link of a sign-up that was given up is not shown to the next account',
   await signInAs(page, 'first@example.com');
   await field(page, 'Your name').waitFor();
   await page.evaluate(() => localStorage.removeItem('tokens'));
-  await visit(page);
+  await visit(page, '/welcome');
   await signInAs(page, 'next@example.com');
   await page.getByRole('tab', { name: 'Home' }).waitFor();
   assert.equal(new URL(page.url()).pathname.includes('invite'), false);
