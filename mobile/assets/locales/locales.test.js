@@ -17,9 +17,10 @@ const flatten = (texts, prefix = '') =>
     typeof text === 'string' ? [[prefix + key, text]] : flatten(text, `${prefix}${key}.`),
   );
 
-// "One friend" needs no count, so a singular may leave it out in either language.
+// "One friend" needs no count, so a singular may leave it out in either language. A trade's name
+// takes the case that each language's sentence needs.
 const placeholders = (key, text) =>
-  [...new Set(text.match(/{{\w+}}/g))]
+  [...new Set(text.replace(/{{(accusative|dative)}}/g, '{{nominative}}').match(/{{\w+}}/g))]
     .filter((name) => !(key.endsWith('_one') && name === '{{count}}'))
     .sort();
 
