@@ -9,6 +9,8 @@ const featureRows = {
   server: [
     ['circle', 'places', 'plans'],
     ['discovery'],
+    ['asks'],
+    ['reminders'],
     ['gallery', 'recommendations'],
     ['auth', 'chat', 'professionals'],
     ['media', 'saved'],

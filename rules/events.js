@@ -12,4 +12,5 @@ export const events = {
   personHidden: 'person:hidden',
   savedChanged: 'saved:changed',
   referralChanged: 'referral:changed',
+  askChanged: 'ask:changed',
 };

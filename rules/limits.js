@@ -40,6 +40,14 @@ export const limits = {
 
   recommendationText: { min: 10, max: 500 },
 
+  askText: { min: 10, max: 300 },
+  askDays: 14,
+  openAsks: 5,
+  asksPerDay: 10,
+  answerText: 300,
+  answersPerPerson: 5,
+  answersPerAsk: 500,
+
   message: 4000,
   messagesPerMinute: 300,
   amount: 1_000_000,

@@ -16,18 +16,20 @@ const problems = {
     'Gib eine Telefonnummer oder eine E-Mail-Adresse ein.',
   ],
   phone: ['Enter a phone number.', 'Gib eine Telefonnummer ein.'],
+  email: ['Enter an e-mail address.', 'Gib eine E-Mail-Adresse ein.'],
 };
 
 export const needsCountry = problem(...problems.needsCountry);
 
-/** An object whose `field` ('identifier' or 'phone') is read into `{ kind, value }`. */
+/** An object whose `field` ('identifier', 'phone' or 'email') is read into `{ kind, value }`. */
 export const withIdentifier = (field, others = {}) =>
   z
     .object({ [field]: z.string().max(320), region: z.string().max(3).nullish(), ...others })
     .transform(({ region, ...input }, check) => {
       const parsed = parseIdentifier(input[field], region);
-      if (parsed.problem || (field === 'phone' && parsed.kind !== 'phone')) {
-        check.addIssue(problem(...(problems[parsed.problem] ?? problems[field]), [field]));
+      if (parsed.problem || (field !== 'identifier' && parsed.kind !== field)) {
+        const cause = field !== 'email' && problems[parsed.problem];
+        check.addIssue(problem(...(cause || problems[field]), [field]));
       }
       return { ...input, [field]: parsed };
     });
@@ -42,11 +44,13 @@ export const requestCodeInput = withIdentifier('identifier');
 export const verifyCodeInput = withIdentifier('identifier', { code: oneTimeCode });
 export const requestPhoneCodeInput = withIdentifier('phone');
 export const verifyPhoneInput = withIdentifier('phone', { code: oneTimeCode });
+export const noticeAddressInput = withIdentifier('email');
+export const verifyNoticeAddressInput = withIdentifier('email', { code: oneTimeCode });
 
 const displayName = line({ min: 1, max: limits.displayName });
 export const nameInput = z.object({ displayName });
 
-export const notificationKinds = ['messages', 'quotes', 'connections', 'recommendations'];
+export const notificationKinds = ['messages', 'quotes', 'connections', 'recommendations', 'asks'];
 
 export const notificationSwitches = z.object(
   Object.fromEntries(notificationKinds.map((kind) => [kind, z.boolean()])),

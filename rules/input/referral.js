@@ -118,10 +118,10 @@ export function readContact(typed, region) {
   return website ? { phone: null, website } : { issue: needsContact('contact') };
 }
 
-/** The sheet, which has one field for the number or website. */
-export const referralForm = (region) =>
+/** The sheet, which has one field for the number or website, and any `more` fields. */
+export const referralForm = (region, more) =>
   z
-    .object({ ...fields, contact: z.string() })
+    .object({ ...fields, ...more, contact: z.string() })
     .superRefine(checkSharing, { when: () => true })
     .superRefine(
       ({ contact }, check) => {

@@ -2,7 +2,16 @@ import { z } from 'zod';
 import { limits } from '../limits.js';
 import { text } from './text.js';
 
-export const reportKinds = ['message', 'recommendation', 'referral', 'profile', 'photo', 'person'];
+export const reportKinds = [
+  'message',
+  'recommendation',
+  'referral',
+  'ask',
+  'answer',
+  'profile',
+  'photo',
+  'person',
+];
 
 export const reportReasons = ['spam', 'abuse', 'untrue', 'other'];
 

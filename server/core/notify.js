@@ -1,21 +1,32 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { events } from '#rules/events.js';
 import { afterCommit } from '#server/database/transaction.js';
-import { switchesOf } from './users.js';
+
+const PUSHES_PER_TURN = 100;
+
+async function pushTo({ log, push }, userIds, payload) {
+  for (const [index, userId] of userIds.entries()) {
+    if (index > 0 && index % PUSHES_PER_TURN === 0) await nextTurn();
+    (async () => push.notify(userId, payload))().catch((err) => log.error({ err }, 'push failed'));
+  }
+}
 
 /**
- * Tells a user once the current write is safe, unless they have switched this `kind` off.
+ * Tells users once the current write is safe, except those who have switched this `kind` off.
  * The app words it from `event` and `from`.
  */
-export const notifyUser = (outer, userId, payload) =>
-  afterCommit(outer, async ({ db, log, push, realtime }) => {
-    const user = await db
-      .selectFrom('users')
-      .select('notifications')
-      .where('id', '=', userId)
-      .where('status', '=', 'active')
-      .executeTakeFirst();
-    if (!user || switchesOf(user)[payload.kind] === false) return;
-    realtime.emit([userId], events.notification, payload);
+export const notifyUsers = (outer, userIds, payload) =>
+  afterCommit(outer, async (context) => {
+    const { rows } = await sql`
+      select id from users where id = any(${`{${userIds}}`}::uuid[])
+        and (status <> 'active' or notifications ->> ${payload.kind}::text = 'false')
+    `.execute(context.db);
+    const silent = new Set(rows.map(({ id }) => id));
+    const told = userIds.filter((id) => !silent.has(id));
+    context.realtime.emit(told, events.notification, payload);
     // Not awaited, so that a slow vendor holds up no message.
-    Promise.resolve(push.notify(userId, payload)).catch((err) => log.error({ err }, 'push failed'));
+    pushTo(context, told, payload);
   });
+
+export const notifyUser = (context, userId, payload) => notifyUsers(context, [userId], payload);

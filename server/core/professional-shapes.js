@@ -15,3 +15,12 @@ export const profileFields = {
   published: z.boolean(),
   publicUrl: z.string(),
 };
+
+/** Who a referral is about: all that may be passed on to someone else. */
+export const referredShape = z.object({
+  id: z.string(),
+  name: z.string(),
+  category: z.string(),
+  phone: z.string().nullable(),
+  website: z.string().nullable(),
+});

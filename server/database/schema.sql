@@ -1,5 +1,68 @@
 -- Today's schema, for reading. `npm run schema` writes it from the migrations, which say why.
 
+CREATE TABLE answers (
+  id uuid not null default gen_random_uuid(),
+  ask_id uuid not null,
+  author_id uuid not null,
+  professional_id uuid,
+  referral_id uuid,
+  text text not null default ''::text,
+  way text not null,
+  seen boolean not null default false,
+  thanked boolean not null default false,
+  created_at timestamp with time zone not null,
+  PRIMARY KEY (id),
+  FOREIGN KEY (ask_id) REFERENCES asks(id) ON DELETE CASCADE,
+  FOREIGN KEY (author_id) REFERENCES users(id) ON DELETE CASCADE,
+  FOREIGN KEY (professional_id) REFERENCES professionals(id) ON DELETE CASCADE,
+  FOREIGN KEY (referral_id) REFERENCES referrals(id) ON DELETE CASCADE,
+  CHECK (num_nonnulls(professional_id, referral_id) = 1),
+  CHECK (char_length(text) <= 300),
+  CHECK (way = ANY (ARRAY['asked'::text, 'link'::text, 'joined'::text]))
+);
+CREATE INDEX answers_by_author ON answers USING btree (author_id);
+CREATE INDEX answers_by_professional ON answers USING btree (professional_id) WHERE professional_id IS NOT NULL;
+CREATE INDEX answers_by_referral ON answers USING btree (referral_id) WHERE referral_id IS NOT NULL;
+CREATE INDEX answers_unseen ON answers USING btree (created_at) WHERE NOT seen;
+CREATE UNIQUE INDEX one_answer ON answers USING btree (ask_id, author_id, COALESCE(professional_id, referral_id));
+
+CREATE TABLE ask_marks (
+  ask_id uuid not null,
+  user_id uuid not null,
+  hidden boolean not null,
+  PRIMARY KEY (ask_id, user_id),
+  FOREIGN KEY (ask_id) REFERENCES asks(id) ON DELETE CASCADE,
+  FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE
+);
+CREATE INDEX ask_marks_by_user ON ask_marks USING btree (user_id);
+
+CREATE TABLE ask_recipients (
+  ask_id uuid not null,
+  user_id uuid not null,
+  PRIMARY KEY (ask_id, user_id),
+  FOREIGN KEY (ask_id) REFERENCES asks(id) ON DELETE CASCADE,
+  FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE
+);
+CREATE INDEX ask_recipients_by_user ON ask_recipients USING btree (user_id);
+
+CREATE TABLE asks (
+  id uuid not null,
+  author_id uuid not null,
+  text text not null,
+  category text,
+  code text not null,
+  to_everyone boolean not null,
+  closed boolean not null default false,
+  created_at timestamp with time zone not null,
+  closes_at timestamp with time zone not null,
+  UNIQUE (code),
+  PRIMARY KEY (id),
+  FOREIGN KEY (author_id) REFERENCES users(id) ON DELETE CASCADE,
+  CHECK (char_length(text) >= 10 AND char_length(text) <= 300)
+);
+CREATE INDEX asks_by_author ON asks USING btree (author_id, created_at, id);
+CREATE INDEX asks_by_end ON asks USING btree (closes_at) WHERE NOT closed;
+
 CREATE TABLE blocks (
   blocker_id uuid not null,
   blocked_id uuid not null,
@@ -158,6 +221,18 @@ CREATE INDEX messages_by_sender ON messages USING btree (sender_id);
 CREATE TRIGGER count_added AFTER INSERT ON messages REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION count_message_bytes();
 CREATE TRIGGER count_changed AFTER UPDATE ON messages REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION count_message_bytes();
 CREATE TRIGGER count_removed AFTER DELETE ON messages REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT EXECUTE FUNCTION count_message_bytes();
+
+CREATE TABLE notice_addresses (
+  user_id uuid not null,
+  address text not null,
+  language text not null,
+  token text not null,
+  told_until timestamp with time zone not null,
+  mailed_at timestamp with time zone,
+  UNIQUE (token),
+  PRIMARY KEY (user_id),
+  FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE
+);
 
 CREATE TABLE one_time_codes (
   identifier_hash text not null,
@@ -359,6 +434,24 @@ CREATE TABLE refresh_tokens (
 );
 CREATE INDEX refresh_tokens_by_session ON refresh_tokens USING btree (session_id);
 
+CREATE TABLE reminders (
+  id uuid not null default gen_random_uuid(),
+  user_id uuid not null,
+  subject text not null,
+  professional_id uuid,
+  answer_id uuid,
+  due_at timestamp with time zone not null,
+  called boolean not null default false,
+  ended boolean not null default false,
+  UNIQUE (user_id, subject),
+  PRIMARY KEY (id),
+  FOREIGN KEY (answer_id) REFERENCES answers(id) ON DELETE SET NULL,
+  FOREIGN KEY (professional_id) REFERENCES professionals(id) ON DELETE CASCADE,
+  FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE
+);
+CREATE INDEX reminders_by_answer ON reminders USING btree (answer_id);
+CREATE INDEX reminders_by_professional ON reminders USING btree (professional_id);
+
 CREATE TABLE reports (
   id integer not null generated as identity,
   reporter_id uuid not null,
@@ -491,6 +584,65 @@ CREATE VIEW open_lookups AS
    FROM lookups l
      JOIN users u ON l.identifier_hash = u.email_hash OR l.identifier_hash = u.phone_hash
   WHERE NOT l.closed AND (u.findable_by_phone OR l.identifier_hash = u.email_hash);
+
+CREATE VIEW sent_asks AS
+ SELECT friends.user_id,
+    k.id,
+    k.author_id,
+    k.text,
+    k.category,
+    k.code,
+    k.to_everyone,
+    k.closed,
+    k.created_at,
+    k.closes_at
+   FROM asks k
+     JOIN friends ON friends.friend_id = k.author_id
+     JOIN users author ON author.id = k.author_id AND author.status = 'active'::text
+  WHERE k.to_everyone OR (EXISTS ( SELECT
+           FROM ask_recipients
+          WHERE ask_recipients.ask_id = k.id AND ask_recipients.user_id = friends.user_id));
+
+CREATE VIEW standing_answers AS
+ SELECT a.id,
+    a.ask_id,
+    a.author_id,
+    a.professional_id,
+    a.referral_id,
+    a.text,
+    a.way,
+    a.seen,
+    a.thanked,
+    a.created_at,
+    k.author_id AS asker_id,
+    r.id AS recommendation_id,
+    c.state = 'accepted'::text AS in_circle,
+        CASE
+            WHEN c.state = 'accepted'::text AND COALESCE(r.live, f.live) THEN COALESCE(r.text, f.text)
+            ELSE NULL::text
+        END AS words,
+    NOT (EXISTS ( SELECT
+           FROM barred
+          WHERE barred.user_id = k.author_id AND barred.other_id = p.user_id)) AS reaches_asker
+   FROM answers a
+     JOIN asks k ON k.id = a.ask_id
+     JOIN users asker ON asker.id = k.author_id AND asker.status = 'active'::text
+     JOIN users author ON author.id = a.author_id AND author.status = 'active'::text
+     JOIN connections c ON c.user_a = LEAST(a.author_id, k.author_id) AND c.user_b = GREATEST(a.author_id, k.author_id)
+     LEFT JOIN professionals p ON p.id = a.professional_id
+     LEFT JOIN referrals f ON f.id = a.referral_id
+     LEFT JOIN LATERAL ( SELECT recommendations.id,
+            recommendations.text,
+            recommendations.live,
+            recommendations.state,
+            recommendations.taken_down
+           FROM recommendations
+          WHERE recommendations.author_id = a.author_id AND recommendations.professional_id = a.professional_id
+          ORDER BY (recommendations.state = ANY (ARRAY['pending'::text, 'verified'::text])) DESC, recommendations.created_at DESC
+         LIMIT 1) r ON true
+  WHERE (c.state = 'accepted'::text OR a.way = 'link'::text AND c.state <> 'removed'::text) AND NOT (EXISTS ( SELECT
+           FROM barred
+          WHERE barred.user_id = k.author_id AND barred.other_id = a.author_id)) AND (a.way <> 'joined'::text OR COALESCE(r.live, f.live)) AND p.listed IS NOT FALSE AND f.barred_by IS NULL AND (r.state = 'withdrawn'::text OR r.taken_down) IS NOT TRUE;
 
 CREATE OR REPLACE FUNCTION public.closeness(home integer, x double precision, y double precision, z double precision)
  RETURNS double precision

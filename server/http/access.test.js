@@ -22,11 +22,13 @@ test('these routes, and no others, are public', () => {
       .map(({ name }) => name)
       .sort(),
     [
+      'GET /ask/{*}',
       'GET /categories',
       'GET /claim/{*}',
       'GET /config',
       'GET /health',
       'GET /invite/{*}',
+      'GET /links/ask/{code}',
       'GET /links/claim/{code}',
       'GET /links/invite/{code}',
       'GET /links/recommend/{code}',
@@ -80,6 +82,9 @@ const records = [
   'lookup',
   'recommendation',
   'referral',
+  'ask',
+  'answer',
+  'friendsAsk',
   'conversation',
   'message',
   'quote',

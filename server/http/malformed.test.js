@@ -6,9 +6,11 @@ import { operationsOf } from '#server/testing/api-examples.js';
 import { listenAs } from '#server/testing/chat.js';
 import { livedInWorld } from '#server/testing/lived-in-world.js';
 import { startTestServer } from '#server/testing/server.js';
+import { smtpStandIn } from '#server/testing/stand-ins.js';
 
-const server = await startTestServer();
-after(() => server.close());
+const smtp = await smtpStandIn();
+const server = await startTestServer({ settings: smtp.settings });
+after(() => server.close().finally(smtp.close));
 
 const NO_ID = '00000000-0000-0000-0000-000000000000';
 const awkward = [

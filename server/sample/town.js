@@ -4,6 +4,7 @@ import { acceptRequest, requestConnection } from '#server/features/circle/connec
 import { addImage } from '#server/features/gallery/changes.js';
 import { saveProfile } from '#server/features/professionals/own-profile.js';
 import { recommend } from '#server/features/recommendations/writing.js';
+import { askAround } from './asks.js';
 import { drawUpTown } from './blueprint.js';
 import { createBuilder } from './builder.js';
 import { drawPortrait } from './pictures/portrait.js';
@@ -88,6 +89,7 @@ export const seedSampleTown = (outer) =>
       spreadTheWord,
       tellStories,
       passNamesOn,
+      askAround,
     ]) {
       await step(builder, town);
     }

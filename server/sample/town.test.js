@@ -55,6 +55,20 @@ test("the seeker finds a friends' plumber first, and something on every tab", as
   assert.ok(chat.unreadCount > 0);
 });
 
+test('the seeker has an ask with answers, and one that she can answer', async () => {
+  const seeker = await signInAs('seeker');
+  const [friends, own] = (await seeker.get('/updates')).asks;
+  const { answers } = await seeker.get(`/asks/${own.id}`);
+  assert.deepEqual(
+    answers.map(({ referral, recommended }) => [referral.category, recommended]),
+    [
+      ['roofing', true],
+      ['roofing', false],
+    ],
+  );
+  assert.equal((await itemsAt(seeker, `/asks/${friends.id}/choices`))[0].matches, true);
+});
+
 test('the newcomer has no circle yet, but sees what locals recommend', async () => {
   const newcomer = await signInAs('newcomer');
   assert.deepEqual(await itemsAt(newcomer, '/feed?mode=circle'), []);

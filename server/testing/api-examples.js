@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { offer } from './chat.js';
 import { fileForm, pdf } from './files.js';
-import { LISBON, newPhone, plumberProfile } from './people.js';
+import { LISBON, newEmail, newPhone, plumberProfile } from './people.js';
 import { referralFields, share, sharing } from './referrals.js';
 
 const code = '000000';
@@ -22,6 +22,7 @@ const profile = ({ pro }) => ({ params: { id: pro.professionalId } });
 const invite = async ({ asker }) => ({ params: { code: (await asker.get('/me/invite')).code } });
 const claimLink = ({ claimCode }) => ({ params: { code: claimCode } });
 const withReferral = (body) => (world) => ({ ...byId('referral')(world), body });
+const askCode = ({ ask }) => ask.url.split('/').pop();
 const asPro = () => ({ as: 'pro' });
 
 /**
@@ -46,6 +47,12 @@ const examples = {
   }),
   'POST /me/phone/request-code': () => ({ body: { phone: newPhone(), region: 'DE' } }),
   'POST /me/phone/verify': ({ owner }) => withCode(owner, '/me/phone/request-code', 'phone'),
+  'POST /me/notices/request-code': () => ({ body: { email: newEmail() } }),
+  'POST /me/notices/verify': async ({ owner }) => {
+    const body = { email: newEmail() };
+    await owner.request('POST', '/me/notices/request-code', body);
+    return { body: { ...body, code } };
+  },
   'POST /me/devices': () => ({ body: { token: 'device' } }),
 
   'GET /connections': () => ({ query: { q: 'sam' } }),
@@ -133,6 +140,30 @@ const examples = {
   'GET /links/claim/{code}': claimLink,
   'GET /links/invite/{code}': invite,
   'GET /links/recommend/{code}': ({ pro }) => ({ params: { code: pro.profile.slug } }),
+
+  'POST /asks': ({ friend }) => ({
+    body: { id: randomUUID(), text: 'Who knows a roofer?', category: 'roofing', to: [friend.id] },
+  }),
+  'GET /asks/{id}': byId('ask'),
+  'DELETE /asks/{id}': byId('ask'),
+  'POST /asks/{id}/close': byId('ask'),
+  'POST /asks/{id}/seen': (world) => ({
+    ...byId('ask')(world),
+    body: { hidden: false, answerIds: [world.answer.id] },
+  }),
+  'GET /asks/{id}/choices': byId('friendsAsk'),
+  'POST /asks/{id}/answers': (world) => ({
+    ...byId('friendsAsk')(world),
+    body: { recommendationId: world.recommendation.id, text: 'Say hello from me.' },
+  }),
+  'DELETE /answers/{id}': byId('answer', 'friend'),
+  'POST /answers/{id}/thank': byId('answer'),
+  'POST /answers/{id}/contacted': (world) => ({ ...byId('answer')(world), body: { by: 'call' } }),
+  'DELETE /reminders/{id}': () => ({ params: { id: randomUUID() } }),
+  'GET /ask/{*}': (world) => ({ params: { '*': askCode(world) } }),
+  'GET /links/ask/{code}': (world) => ({ params: { code: askCode(world) } }),
+  'GET /ask-links/{code}/choices': (world) => ({ params: { code: askCode(world) } }),
+  'GET /ask-links/{code}': (world) => ({ params: { code: askCode(world) } }),
 
   'GET /me/professional': asPro,
   'PATCH /me/professional': () => ({ as: 'pro', body: { radiusKm: 30, was: {} } }),

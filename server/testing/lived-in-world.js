@@ -28,10 +28,17 @@ export async function livedInWorld(server) {
   await owner.put(`/saved/${pro.professionalId}`, { note: `${SECRET} note` });
   await server.recommend(friend, pro);
   const recommendation = await server.recommend(owner, pro, { text: `${SECRET}, and very kind.` });
-  await share(friend);
+  const friendsReferral = await share(friend);
   const referral = await share(owner, { name: `${SECRET} Dave`, note: `${SECRET} note` });
   await pro.post(`/claims/${referral.claimCode}`);
   const { claimCode } = await share(asker);
+
+  const ask = await owner.post('/asks', { text: 'Who knows a plumber?', category: 'plumbing' });
+  const answer = await friend.post(`/asks/${ask.id}/answers`, {
+    referralId: friendsReferral.id,
+    text: `${SECRET} line`,
+  });
+  const friendsAsk = await friend.post('/asks', { text: `${SECRET}: who knows a roofer?` });
 
   const conversation = await owner.post('/conversations', { professionalId: pro.professionalId });
   const document = await upload(pro, `${SECRET}.pdf`, pdf());
@@ -44,6 +51,9 @@ export async function livedInWorld(server) {
   return {
     ...people,
     ...circle,
+    ask,
+    answer,
+    friendsAsk,
     conversation,
     message,
     quote,

@@ -30,11 +30,12 @@ export async function smtpStandIn() {
   // A client that gives up resets its connection.
   server.on('error', () => {});
   await once(server.listen(0, '127.0.0.1'), 'listening');
+  const url = `smtp://goodword:p%40ss%20word@127.0.0.1:${server.server.address().port}`;
+  const from = 'Goodword <codes@goodword.example>';
   return Object.assign(standIn, {
-    env: {
-      SMTP_URL: `smtp://goodword:p%40ss%20word@127.0.0.1:${server.server.address().port}`,
-      MAIL_FROM: 'Goodword <codes@goodword.example>',
-    },
+    env: { SMTP_URL: url, MAIL_FROM: from },
+    // For a test server, which ignores those variables.
+    settings: { smtp: { url, from } },
     lastCode: () => standIn.sent.at(-1).source.match(/^Subject: (\d{6})/m)[1],
     close: () => server.close(),
   });

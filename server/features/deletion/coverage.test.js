@@ -21,6 +21,7 @@ const erasedOtherwise = {
 const unchecked = {
   'reports.targetId': "a user's only if it is also the report's authorId",
   'connections.requestedBy': 'goes with its connection',
+  'wordIndex.afterId': 'marks how far a rebuild has come',
   'referrals.copyOf': "is a referral's id",
   'mentions.authorId': 'a trigger removes it with its recommendation',
   'professionals.nearestAuthorId': 'a trigger replaces it when that recommendation goes',

@@ -12,6 +12,12 @@ const ERASE_AFTER = (limits.erasureDays - 2) * DAY;
 /** Rows that go with a user, by the columns that name them. A test finds any that are missing. */
 export const ownedRows = {
   reports: ['reporterId', 'authorId'],
+  noticeAddresses: ['userId'],
+  reminders: ['userId'],
+  answers: ['authorId'],
+  askMarks: ['userId'],
+  askRecipients: ['userId'],
+  asks: ['authorId'],
   recommendations: ['authorId'],
   referrals: ['authorId'],
   referralBars: ['authorId'],

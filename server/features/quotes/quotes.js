@@ -9,6 +9,7 @@ import {
 } from '#server/features/chat/membership.js';
 import { alreadySent, appendMessage } from '#server/features/chat/messages.js';
 import { presentQuote } from '#server/features/chat/quote-shapes.js';
+import { remindOfProfessional } from '#server/features/reminders/reminders.js';
 
 const refuse = defineRefusals({
   quoteUnknown: {
@@ -125,6 +126,9 @@ export const decideQuote = (outer, senderId, quoteId, state) =>
   inTransaction(outer, async (context) => {
     const locked = await lockQuote(context, senderId, quoteId);
     if (locked.conversation.seekerId !== senderId) throw refuse.onlySeekerDecides();
+    if (state === 'accepted') {
+      await remindOfProfessional(context, senderId, locked.conversation.professionalId);
+    }
     return settle(context, senderId, locked, state);
   });
 

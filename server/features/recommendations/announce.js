@@ -4,6 +4,7 @@ import { afterCommit } from '#server/database/transaction.js';
 import { person } from '#server/core/users.js';
 import { viewerOf } from '#server/core/viewer.js';
 import { notifyUser } from '#server/core/notify.js';
+import { joinOpenAsks } from '#server/features/asks/answering.js';
 
 const kind = 'recommendations';
 
@@ -36,6 +37,7 @@ async function tellProfessional(context, { id, professionalId }) {
 /** `hasWaited` is false for one verified as it is posted, whose author is looking at the answer. */
 export async function announceVerified(context, recommendation, { hasWaited }) {
   await announceFeedChange(context, recommendation.authorId);
+  await joinOpenAsks(context, recommendation.authorId, recommendation);
   await afterCommit(context, (committed) => tellProfessional(committed, recommendation));
   if (hasWaited) await notifyUser(context, recommendation.authorId, { kind, event: 'verified' });
 }

@@ -1,5 +1,6 @@
 import { keyedHash } from '#server/core/hashes.js';
 import { lockUser } from '#server/core/users.js';
+import { announceToAskers } from '#server/features/asks/answering.js';
 import { announceReferral } from './announce.js';
 
 // A bar outlives its referral, or deleting and entering it again would lift it. It binds one
@@ -42,6 +43,7 @@ export async function bar(context, referral, barredBy) {
     )
     .execute();
   for (const row of alike.filter((one) => one.barredBy !== 'professional')) {
+    await announceToAskers(context, row);
     const isRejected = barredBy === 'operator' && row.state !== 'private';
     await db
       .updateTable('referrals')

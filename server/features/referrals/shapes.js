@@ -1,18 +1,10 @@
 import { z } from 'zod';
 import { line } from '#rules/input/text.js';
+import { referredShape } from '#server/core/professional-shapes.js';
 import { personShape } from '#server/core/user-shapes.js';
 import { pendingFields } from '#server/core/verification.js';
 
 export const codeParams = z.object({ code: line({ max: 100 }).toLowerCase() });
-
-/** Who a referral is about: all that may be passed on to someone else. */
-export const referredShape = z.object({
-  id: z.string(),
-  name: z.string(),
-  category: z.string(),
-  phone: z.string().nullable(),
-  website: z.string().nullable(),
-});
 
 const claimantShape = personShape.extend({
   category: z.string(),

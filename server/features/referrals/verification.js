@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { notifyUser } from '#server/core/notify.js';
 import { defineVerification } from '#server/core/verification.js';
+import { joinOpenAsks } from '#server/features/asks/answering.js';
 import { announceReferral } from './announce.js';
 import { checks } from './checks.js';
 
@@ -8,6 +9,7 @@ export const verification = defineVerification({
   ...checks,
   async onVerified(context, referral, { hasWaited }) {
     await announceReferral(context, referral, { toCircle: true });
+    await joinOpenAsks(context, referral.authorId, { referralId: referral.id });
     if (!hasWaited) return;
     await notifyUser(context, referral.authorId, {
       kind: 'recommendations',

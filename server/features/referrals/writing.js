@@ -8,6 +8,7 @@ import { requireUnchanged } from '#server/http/unchanged.js';
 import { identifierHash, keyedHash } from '#server/core/hashes.js';
 import { lockUser } from '#server/core/users.js';
 import { referralWords } from '#server/core/words.js';
+import { announceToAskers } from '#server/features/asks/answering.js';
 import { savedTime } from '#server/features/saved/saved.js';
 import { announceReferral } from './announce.js';
 import { whoBarred } from './bars.js';
@@ -18,7 +19,8 @@ import { verification } from './verification.js';
 
 const CLAIM_CODE_LENGTH = 20;
 const blank = { phone: null, website: null, note: '', text: '', hired: false };
-const seenByCircle = ['state', 'name', 'category', 'phone', 'website', 'text'];
+const passedOn = ['name', 'category', 'phone', 'website'];
+const seenByCircle = [...passedOn, 'state', 'text'];
 
 async function newRow(context, author, id, { savedAt, copyOf }) {
   const { count } = await context.db
@@ -91,12 +93,16 @@ export const saveReferral = (outer, user, id, input, { mayCreate = true } = {}) 
     const toCircle =
       before?.state === 'verified' && seenByCircle.some((key) => before[key] !== referral[key]);
     await announceReferral(context, referral, { toCircle });
+    if (before && passedOn.some((key) => before[key] !== referral[key])) {
+      await announceToAskers(context, referral);
+    }
     return referral;
   });
 
 export const removeReferral = (outer, user, id, { was } = {}) =>
   inTransaction(outer, async (context) => {
     await lockUser(context, user.id);
+    await announceToAskers(context, { id, authorId: user.id });
     const removed = await context.db
       .deleteFrom('referrals')
       .where((where) => where.and({ id, authorId: user.id }))

@@ -1,5 +1,8 @@
 import { sql } from 'kysely';
 import { viewerOf } from '#server/core/viewer.js';
+import { seesAnswer, seesAsk } from '#server/features/asks/access.js';
+import { removeAnswer } from '#server/features/asks/answering.js';
+import { removeAsk } from '#server/features/asks/asking.js';
 import { takeDownMessage } from '#server/features/chat/erasure.js';
 import { takeDownRecommendation } from '#server/features/recommendations/take-down.js';
 import { takeDownReferral } from '#server/features/referrals/bars.js';
@@ -49,6 +52,26 @@ export const kinds = {
     content: (id) => sql`
       select concat_ws(e'\n', name, phone, website, text) as text from referrals where id = ${id}`,
     takeDown: takeDownReferral,
+  },
+
+  ask: {
+    table: 'asks',
+    authorSeenBy: (user, id) => sql`
+      select author_id from asks k where id = ${id} and ${seesAsk(user.id)}`,
+    content: (id) => sql`select text from asks where id = ${id}`,
+    takeDown: removeAsk,
+  },
+
+  answer: {
+    table: 'answers',
+    authorSeenBy: (user, id) => sql`
+      select author_id from standing_answers a where id = ${id} and ${seesAnswer(user.id)}`,
+    content: (id) => sql`
+      select concat_ws(e'\n', f.name, f.phone, f.website, a.text) as text, slug as professional
+      from answers a
+      left join referrals f on f.id = a.referral_id
+      left join professionals p on p.id = a.professional_id where a.id = ${id}`,
+    takeDown: removeAnswer,
   },
 
   profile: {

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { asksNeedingAttention } from '#server/features/asks/lists.js';
+import { askShape } from '#server/features/asks/shapes.js';
+import { dueReminder, reminderShape } from '#server/features/reminders/reminders.js';
+import { circleNews, newsShape } from './news.js';
+
+const MOST_ASKS = 20;
+
+const updatesShape = z.object({
+  asks: z.array(askShape).describe('Yours with new answers, and the newest that wait for yours.'),
+  reminder: reminderShape.nullable(),
+  news: z.array(newsShape),
+});
+
+export default async function updateRoutes(app) {
+  const { context } = app;
+
+  app.get(
+    '/updates',
+    {
+      schema: {
+        summary: 'What Home shows above the feed: asks, a reminder, and news from your circle',
+        response: { 200: updatesShape },
+      },
+    },
+    async ({ user }) => ({
+      asks: await asksNeedingAttention(context, user, MOST_ASKS),
+      reminder: await dueReminder(context, user),
+      news: await circleNews(context, user),
+    }),
+  );
+}
