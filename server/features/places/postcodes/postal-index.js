@@ -17,6 +17,8 @@ const DISTRICT_SHARE = -2.6;
 // One that is listed among its town's districts comes just before the town itself.
 const WELL_KNOWN_SHARE = nameKindPoints[nameKinds.district] + 0.3;
 const WIDEST_CITY_DEGREES = 0.5;
+// A city's name is on the post for far around it.
+const POST_TOWN_KM = 60;
 const KEYS_AT_A_TIME = 2000;
 
 function regionFor(towns, line) {
@@ -46,7 +48,8 @@ async function findTwins(towns, postal) {
     for (let other = from; other < to; other += 1) {
       const [town, kind] = [towns.keyPlaces[other], towns.keyKinds[other]];
       const weight = towns.weights[town];
-      if (!isWithin(pointOf(towns, town), pointOf(postal, id), surroundingsKm(weight))) continue;
+      const km = kind === nameKinds.main && weight >= 5 ? POST_TOWN_KM : surroundingsKm(weight);
+      if (!isWithin(pointOf(towns, town), pointOf(postal, id), km)) continue;
       if (kind === nameKinds.district) raise(postal, id, weight + WELL_KNOWN_SHARE);
       else if (kind !== nameKinds.ending && !(towns.weights[twins[id]] > weight)) twins[id] = town;
     }
