@@ -153,7 +153,7 @@ test('saving, recommending and chatting', async () => {
   await tap('Message Eli Sparks', 'POST /conversations');
   await composer(page).fill('Hello');
   await tap('Send');
-  const [{ id }] = (await ana.get('/conversations')).items;
+  const id = await eventually(async () => (await ana.get('/conversations')).items[0].id);
   const quoting = await tapping({ user: eli, route: `/chat/${id}` });
   await quoting.page.getByText('Hello').waitFor();
   async function quote() {

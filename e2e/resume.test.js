@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LOOPBACK_CODE } from '#server/settings.js';
 import { startApp, visit } from './support/app.js';
-import { field } from './support/controls.js';
-import { askForCode, signInAs } from './support/sign-in.js';
+import { button, field } from './support/controls.js';
+import { askForCode, choosePlace, signInAs } from './support/sign-in.js';
 
 const { server, open } = await startApp();
 
@@ -35,4 +35,16 @@ test('the link of a sign-up that was given up is not shown to the next account',
   await page.getByRole('tab', { name: 'Home' }).waitFor();
   assert.equal(new URL(page.url()).pathname.includes('invite'), false);
   assert.equal(await invitation(page).count(), 0);
+});
+
+test('a restart in onboarding carries on at the same step, with the place chosen', async () => {
+  const page = await open();
+  await signInAs(page, 'halfway@example.com');
+  await field(page, 'Your name').fill('Hal');
+  await button(page, 'Continue').click();
+  await button(page, 'Skip for now').click();
+  await choosePlace(page, 'Home area', 'Porto');
+  await button(page, /^Home area: Porto/).waitFor();
+  await visit(page);
+  await button(page, /^Home area: Porto/).waitFor();
 });
