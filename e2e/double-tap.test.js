@@ -57,7 +57,8 @@ test('signing up, and Settings', async () => {
   await tap('Skip for now');
   await choosePlace(page, 'Home area', 'Porto');
   await tap('Continue');
-  await tap(button(page, /^(Finish|Continue)$/), 'PATCH /me');
+  await tap('Continue', 'PATCH /me');
+  await tap('Skip');
 
   const user = await server.signUp({ identifier: 'twice@example.com' });
   const settings = await tapping({ user, route: '/settings' });
