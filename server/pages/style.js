@@ -59,7 +59,7 @@ export const style = `
   .notice .disc svg { width: 30px; height: 30px }
   .stack, form { display: grid; gap: 16px }
   .stack .pill { padding-block: 10px; white-space: normal; text-align: center }
-  .stack h2 { margin: 0 }
+  .stack li + li { margin-top: 8px }
   .quiet { color: var(--secondary); font-size: ${fontSizes.secondary}px }
   blockquote { padding: 12px 16px; border-radius: ${radii.bubble}px; background: var(--tint); color: var(--heading); white-space: pre-line }
   button, input, select, textarea { font: inherit; color: var(--heading) }

@@ -47,15 +47,13 @@ const isDone = ({ done, total }) => done >= total;
 function StepRow({ step }) {
   const { t } = useTranslation('referrals', { keyPrefix: 'steps' });
   const { id, icon, done, total, go } = step;
-  const title = t(`${id}.title`);
   const progress = isDone(step) ? t('done') : total > 1 && t('count', { done, total });
   return (
     <SettingsRow
       flat
       icon={icon}
-      title={title}
+      title={t(`${id}.title`)}
       text={t(`${id}.text`)}
-      label={[title, progress].filter(Boolean).join(', ')}
       trailing={
         progress ? (
           <Badge tone={isDone(step) ? 'success' : 'onPill'} icon={isDone(step) && 'checkmark'}>

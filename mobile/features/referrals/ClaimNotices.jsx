@@ -8,7 +8,7 @@ import { toast, toastError } from '#mobile/platform/toast';
 import { useAnswerForNumber, useIsReferredByNumber, useTellAuthor } from './queries';
 import { profileValuesFrom, useStartedClaim } from './started-claim';
 
-function StartedClaim({ claim: { code, authorFirstName: author }, published, onEnd }) {
+function StartedClaim({ claim: { code, authorFirstName: author }, published, onEnd, onDisown }) {
   const { t } = useTranslation('referrals');
   const offline = useOffline();
   const { mutate: tell, error } = useTellAuthor((failure) => {
@@ -32,7 +32,7 @@ function StartedClaim({ claim: { code, authorFirstName: author }, published, onE
       icon="thumbs-up"
       text={t(published ? 'claim.telling' : 'claim.publishTells', { author })}
       action={
-        !published && <Button small variant="plain" title={t('claim.notMe')} onPress={onEnd} />
+        !published && <Button small variant="plain" title={t('claim.notMe')} onPress={onDisown} />
       }
     />
   );
@@ -72,7 +72,22 @@ export function ClaimNotices({ profile, form }) {
     form.change(profileValuesFrom(claim));
   }, [claim, setClaim, profile, form]);
 
+  // Somebody else's number must not stay in the draft.
+  function disown() {
+    const theirs = profileValuesFrom(claim).socialLinks.map(({ url }) => url);
+    const socialLinks = form.values.socialLinks.filter(({ url }) => !theirs.includes(url));
+    if (claim.isFilledIn) form.change({ socialLinks });
+    setClaim(null);
+  }
+
   if (claim)
-    return <StartedClaim claim={claim} published={published} onEnd={() => setClaim(null)} />;
+    return (
+      <StartedClaim
+        claim={claim}
+        published={published}
+        onEnd={() => setClaim(null)}
+        onDisown={disown}
+      />
+    );
   return isReferred ? <ReferredByNumber /> : null;
 }

@@ -82,7 +82,8 @@ export function ClaimantSheet({ referral, claimant, onClose }) {
 
   const title = t('joined.title', { name });
   const who = <Claimant claimant={claimant} onLeave={onClose} />;
-  const posts = shared && barredBy !== 'operator';
+  // Someone who only kept a copy has nothing of their own to post.
+  const posts = (shared || !claimant.confirmedByFriend) && barredBy !== 'operator';
   const answers = (
     <>
       <Button

@@ -9,6 +9,9 @@ import { hasClaimLink, SendClaimLink } from './SendClaimLink';
 export function ReferralActions({ referral, children }) {
   const { t } = useTranslation('referrals');
   const { id, name, shared, barredBy } = referral;
+  const invite = hasClaimLink(referral) && (
+    <SendClaimLink small variant="tinted" iconOnly={!shared} referral={referral} />
+  );
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       <ReachButton referral={referral} />
@@ -21,15 +24,11 @@ export function ReferralActions({ referral, children }) {
           onPress={() => openReferralSheet('edit', { id, initial: { shared: true } })}
         />
       )}
-      {hasClaimLink(referral) && (
-        <SendClaimLink
-          small
-          variant="tinted"
-          icon={shared ? 'paper-plane' : undefined}
-          referral={referral}
-        />
-      )}
-      <View className="grow flex-row justify-end gap-2">{children}</View>
+      {shared && invite}
+      <View className="grow flex-row justify-end gap-2">
+        {!shared && invite}
+        {children}
+      </View>
     </View>
   );
 }

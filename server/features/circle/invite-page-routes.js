@@ -12,7 +12,7 @@ const wording = {
     noAds: 'No ads, and no rank for sale',
     noPassword: 'Sign in with a code, without a password',
     join: (name) => `Join ${name}’s circle`,
-    code: (code) => `Already have the app? Enter the code ${code} under Circle.`,
+    code: (code) => `Have the app? Your invite code is ${code}.`,
   },
   de: {
     headline: (name) => `${name} lädt dich ein`,
@@ -21,7 +21,7 @@ const wording = {
     noAds: 'Keine Werbung, kein käuflicher Rang',
     noPassword: 'Anmeldung mit Code, ohne Passwort',
     join: (name) => `Dem Kreis von ${name} beitreten`,
-    code: (code) => `Du hast die App schon? Gib unter Kreis den Code ${code} ein.`,
+    code: (code) => `Schon dabei? Dein Code ist ${code}.`,
   },
 };
 
