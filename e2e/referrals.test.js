@@ -150,13 +150,16 @@ test('offline an entry stays private and keeps its words; it syncs, is shared, a
 test('a failed Find leads to the sheet, which first offers someone who has joined', async () => {
   const town = newTown(server);
   const ana = await town.resident('Ana');
-  await town.professional('Quentin Quill');
+  await town.professional('Quentin Quill', { category: 'dentist' });
   const page = await open({ user: ana, route: '/find' });
   await page.getByRole('searchbox').fill('Zebedee');
   await button(page, 'Add someone I trust').click();
   assert.equal(await field(page, 'Name').inputValue(), 'Zebedee');
   await enter(page, { name: 'Quentin', contact: '', text: 'Quick and very tidy.' });
   await button(page, /^Quentin Quill/).click();
+  await page
+    .getByText('strangers who live near you, will see that Ana went to a dentist')
+    .waitFor();
   await button(page, 'Post recommendation').click();
   await page.getByText('Your recommendation is live').waitFor();
   assert.equal((await ana.get('/me/recommendations')).items[0].text, 'Quick and very tidy.');

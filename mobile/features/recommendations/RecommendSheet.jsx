@@ -6,6 +6,7 @@ import { recommendationInput } from '#rules/input/recommendation.js';
 import { limits } from '#rules/limits.js';
 import { Button, Chip, Notice, Sheet, Text } from '#mobile/components';
 import { FieldError, FormError, FormField } from '#mobile/components/TextField';
+import { categoriesOf } from '#mobile/entities/category/category';
 import { useZodForm } from '#mobile/hooks/useZodForm';
 import { confirm } from '#mobile/platform/dialog';
 import { haptics } from '#mobile/platform/haptics';
@@ -13,7 +14,7 @@ import { i18n } from '#mobile/platform/i18n';
 import { toast } from '#mobile/platform/toast';
 import { PendingReasons } from './PendingReasons';
 import { checkText, useRecommend } from './queries';
-import { HiredField, SpamWarning } from './WordsFields';
+import { HiredField, SensitiveNotice, SpamWarning } from './WordsFields';
 
 // The API also takes a chat as evidence; the sheet insists on the confirmation.
 const confirmedInput = recommendationInput.extend({
@@ -139,6 +140,7 @@ export function RecommendSheet({ profile, draft, variation = {}, onClose }) {
     >
       {variation.above}
       {earlier && <Notice text={t('sheet.replaces')} />}
+      <SensitiveNotice categories={categoriesOf(profile)} audience="circleAndLocal" />
       <ServiceField control={control} names={names} />
       <FormField
         multiline

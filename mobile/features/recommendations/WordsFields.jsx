@@ -6,6 +6,8 @@ import { limits } from '#rules/limits.js';
 import { spamReason } from '#rules/spam.js';
 import { Notice, SwitchRow } from '#mobile/components';
 import { FieldError } from '#mobile/components/TextField';
+import { categoryOne, isSensitive } from '#mobile/entities/category/category';
+import { useMe } from '#mobile/platform/session';
 
 export function HiredField({ control }) {
   const { t } = useTranslation('recommendations');
@@ -26,4 +28,14 @@ export function SpamWarning({ control }) {
   return reason ? (
     <Notice tone="warning" icon="alert-circle" text={t(`waiting.text.${reason}`)} />
   ) : null;
+}
+
+/** Where one of `categories` is personal, says who will learn of it: 'circle' or 'circleAndLocal'. */
+export function SensitiveNotice({ categories, audience }) {
+  const { t } = useTranslation('recommendations');
+  const { displayName: name } = useMe();
+  const category = categories.filter(Boolean).find(isSensitive);
+  if (!category) return null;
+  const text = t(`sensitive.${audience}`, { name, ...categoryOne(category) });
+  return <Notice tone="warning" icon="eye" text={text} />;
 }

@@ -6,18 +6,16 @@ import { limits } from '#rules/limits.js';
 import { Notice, SwitchRow } from '#mobile/components';
 import { SelectField } from '#mobile/components/SelectField';
 import { FormField } from '#mobile/components/TextField';
-import {
-  categoryIcon,
-  categoryName,
-  categoryOne,
-  isSensitive,
-} from '#mobile/entities/category/category';
+import { categoryIcon, categoryName } from '#mobile/entities/category/category';
 import { CategoryPicker } from '#mobile/entities/category/CategoryPicker';
 import { useSuggestedCategories } from '#mobile/entities/category/useSuggestedCategories';
 import { isSamePerson, useOwnReferrals } from '#mobile/entities/referral/own';
-import { HiredField, SpamWarning } from '#mobile/features/recommendations/WordsFields';
+import {
+  HiredField,
+  SensitiveNotice,
+  SpamWarning,
+} from '#mobile/features/recommendations/WordsFields';
 import { deviceRegion } from '#mobile/platform/i18n';
-import { useMe } from '#mobile/platform/session';
 
 /** Follows what is typed, as in "Dave the plumber", until the user chooses. */
 export function TradeField({ control }) {
@@ -89,7 +87,6 @@ export function ContactField({ control, id }) {
 /** "Tell my circle", and under it what a recommendation takes. */
 export function SharingFields({ control }) {
   const { t } = useTranslation('referrals');
-  const { displayName: name } = useMe();
   const { field } = useController({ control, name: 'shared' });
   const category = useWatch({ control, name: 'category' });
   return (
@@ -103,13 +100,7 @@ export function SharingFields({ control }) {
       />
       {field.value && (
         <>
-          {category !== '' && isSensitive(category) && (
-            <Notice
-              tone="warning"
-              icon="eye"
-              text={t('sheet.sensitive', { name, ...categoryOne(category) })}
-            />
-          )}
+          <SensitiveNotice categories={[category]} audience="circle" />
           <FormField
             multiline
             control={control}
