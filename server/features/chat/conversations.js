@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { publicNumber } from '#rules/public-number.js';
 import { newestFirst } from '#server/database/newest-first.js';
 import { page, rowsFor } from '#server/http/paging.js';
 import { defineRefusals } from '#server/http/refusals.js';
@@ -30,6 +31,7 @@ const detailed = (db, userId) =>
   conversationsOf(db, userId)
     .leftJoin('professionals', 'professionals.id', 'professionalId')
     .select(['other.displayName', 'other.photoId', 'category', unreadBy(userId).as('unreadCount')])
+    .select(['professionals.socialLinks', 'professionals.listed'])
     .select(sql`services -> 0 ->> 'currency'`.as('currency'));
 
 async function present(context, { user, language }, rows) {
@@ -52,6 +54,8 @@ async function present(context, { user, language }, rows) {
       photoId: row.closed ? null : row.photoId,
     }),
     category: row.closed ? null : row.category,
+    phone:
+      row.seekerId === user.id && row.listed && !row.closed ? publicNumber(row.socialLinks) : null,
     lastMessage: lastMessages.find(({ conversationId }) => conversationId === row.id) ?? null,
   }));
 }

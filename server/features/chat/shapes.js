@@ -24,6 +24,7 @@ export const conversationShape = z.object({
   role: z.enum(['seeker', 'professional']),
   other: personShape,
   category: z.string().nullable(),
+  phone: z.string().nullable().describe('For the seeker: the number on the published profile'),
   // Of the professional's first service, to start a quote with.
   currency: z.string().nullable(),
   closed: z.enum(['blocked', 'deleted']).nullable(),

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { cardPrice } from '#rules/prices.js';
+import { publicNumber } from '#rules/public-number.js';
 import { trustScore } from '#rules/trust.js';
 import { photoUrl } from '#server/core/users.js';
 import { profileRecord, withOwner } from '#server/core/professionals.js';
@@ -31,12 +32,19 @@ export const pinsFor = ({ db }, standings) =>
     standings,
   );
 
+// The first by upload shows on every plan, so Plus changes nothing in a list.
+const firstWorkPhoto = sql`(
+  select media_id from gallery_images where professional_id = p.id order by upload_order limit 1)`;
+
 async function withDetails(context, standings) {
-  return (await withColumns(withOwner(context.db), standings)).map((row) => {
+  const query = withOwner(context.db).select(firstWorkPhoto.as('workPhotoId'));
+  return (await withColumns(query, standings)).map((row) => {
     const record = profileRecord(context, row);
     return {
       ...record,
       photoUrl: photoUrl(row.photoId),
+      workPhotoUrl: photoUrl(row.workPhotoId),
+      phone: publicNumber(record.socialLinks),
       lowestPrice: cardPrice(record.services),
       covers: row.distanceMm !== null && row.distanceMm <= row.radiusKm * MM_PER_KM,
     };

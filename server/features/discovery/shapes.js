@@ -21,6 +21,8 @@ export const cardShape = pinShape.extend({
   userId: z.string(),
   slug: z.string(),
   photoUrl: z.string().nullable(),
+  workPhotoUrl: z.string().nullable().describe('The gallery’s first upload, on any plan'),
+  phone: z.string().nullable().describe('The first phone among the social links, in E.164'),
   areaLabel: z.string(),
   radiusKm: z.number(),
   covers: z.boolean(),
