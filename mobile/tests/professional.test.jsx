@@ -17,8 +17,7 @@ test('the editor makes, publishes and shares a profile', async () => {
   await press('Done');
   await screen.findByText('£120.50 per visit');
 
-  await press('Add a link');
-  await press('Phone', 'radio');
+  await press('Add a public number');
   await type('Phone number', '07400 123456');
   await press('Done');
   await screen.findByText('+44 7400 123456');

@@ -24,8 +24,8 @@ function askingPrice(chance, usual) {
 
 // example.com and Ireland's 020 91 numbers are set aside for fiction, so no link reaches anyone.
 const linksOf = (chance, person) => [
-  { kind: 'website', url: `https://${foldedWords(person.displayName).join('')}.example.com` },
   { kind: 'phone', url: `tel:+3532091${chance.integer(10000, 99999)}` },
+  { kind: 'website', url: `https://${foldedWords(person.displayName).join('')}.example.com` },
 ];
 
 function professional(chance, person, category, bio) {
@@ -33,7 +33,8 @@ function professional(chance, person, category, bio) {
   const scenes = scenesByCategory[category];
   return {
     person,
-    scenes: chance.some(scenes, chance.pick([1, 2, 2])),
+    // The first scene is the most telling of the trade, and the first upload is the card's picture.
+    scenes: [...new Set([scenes[0], ...chance.some(scenes, chance.pick([1, 2, 2]))])],
     profile: {
       category,
       otherCategories: bio === bios[0] ? also : [],

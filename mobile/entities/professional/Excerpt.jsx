@@ -3,20 +3,16 @@ import { View } from 'react-native';
 import { Text } from '#mobile/components';
 
 /** Somebody's own words about a professional, over a small `caption`. */
-export function Excerpt({ caption, lines = 2, children }) {
+export function Excerpt({ caption, lines = 3, children }) {
   const { t } = useTranslation('profile');
   return (
-    <View className="gap-0.5 rounded-control bg-fill px-3 py-2">
-      <Text variant="secondary" tone="body" numberOfLines={lines}>
+    <View className="gap-0.5">
+      <Text tone="heading" numberOfLines={lines}>
         {t('quote.open')}
         {children}
         {t('quote.close')}
       </Text>
-      {caption ? (
-        <Text variant="caption" numberOfLines={1}>
-          {caption}
-        </Text>
-      ) : null}
+      {caption ? <Text variant="caption">{caption}</Text> : null}
     </View>
   );
 }

@@ -1,41 +1,61 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, Tappable } from '#mobile/components';
+import { Card, Icon, Tappable, Text } from '#mobile/components';
 import { SaveButton } from '#mobile/entities/saved/SaveButton';
+import { CallButton } from './CallButton';
 import { Excerpt } from './Excerpt';
 import { ProfessionalSummary } from './ProfessionalSummary';
 import { useOpenProfile } from './queries';
 import { TrustLine } from './TrustLine';
+import { WorkPhoto } from './WorkPhoto';
 
-function ScoreButton({ professional, onPress }) {
+function Score({ professional, onExplain }) {
   const { t } = useTranslation('profile');
   const { displayName: name, trustScore: count } = professional;
+  const row = 'min-h-touch shrink grow flex-row items-center gap-1.5';
+  const content = (
+    <>
+      <Icon name="shield-checkmark" size={18} tone="brand" />
+      <Text variant="secondary" className="shrink">
+        {`${t('rank.score')} `}
+        <Text variant="label" weight="bold" tone="heading">
+          {count}
+        </Text>
+      </Text>
+    </>
+  );
+  if (!onExplain) return <View className={row}>{content}</View>;
   return (
     <Tappable
       label={t('rank.open', { name, count })}
-      onPress={onPress}
-      className="min-h-touch min-w-touch items-center justify-center px-2"
+      onPress={() => onExplain(professional)}
+      className={row}
     >
-      <Badge icon="shield-checkmark" className="py-1">
-        {count}
-      </Badge>
+      {content}
+      <Icon name="information-circle-outline" size={16} />
     </Tappable>
   );
 }
 
 /** The friend's words that a card quotes. `children` may set them out differently. */
-export function FriendsWords({ professional: { excerpt, recommenders }, children }) {
+export function FriendsWords({ professional, lines, children }) {
+  const { excerpt, recommenders, workPhotoUrl } = professional;
   if (!excerpt) return null;
   // The trust line names the first friend already.
   const quoted = excerpt.authorId === recommenders[0]?.id ? null : excerpt.authorName;
-  return <Excerpt caption={quoted}>{children ?? excerpt.text}</Excerpt>;
+  return (
+    <Excerpt caption={quoted} lines={lines ?? (workPhotoUrl ? 2 : 3)}>
+      {children ?? excerpt.text}
+    </Excerpt>
+  );
 }
 
 /**
- * A professional in a list. `children` take the place of the friend's words, and `onExplain` adds
- * the score. The buttons lie outside the main one, because controls must not nest.
+ * A professional in a list: who recommends them, in what words, the work, and then who they are.
+ * `children` take the place of the friend's words, and `compact` leaves out both words and work.
+ * The buttons lie outside the main one, because controls must not nest.
  */
-export function ProfessionalCard({ professional, onOpen, onExplain, children }) {
+export function ProfessionalCard({ professional, compact = false, onOpen, onExplain, children }) {
   const openProfile = useOpenProfile();
 
   function open() {
@@ -45,23 +65,20 @@ export function ProfessionalCard({ professional, onOpen, onExplain, children }) 
 
   return (
     <Card padded={false} testID="professional-card">
-      <Tappable onPress={open} className="gap-2.5 p-3 pb-1">
+      <TrustLine leads professional={professional} onPress={open} className="px-3 pt-2.5" />
+      <Tappable onPress={open} className="gap-2.5 px-3 pb-2.5 pt-2">
+        {!compact && (children ?? <FriendsWords professional={professional} />)}
+        {!compact && professional.workPhotoUrl ? (
+          <WorkPhoto professional={professional} className="aspect-[2/1] max-h-72 w-full" />
+        ) : null}
         <ProfessionalSummary professional={professional} />
-        {children ?? <FriendsWords professional={professional} />}
       </Tappable>
-      <View className={`flex-row items-center pb-1.5 pl-3 ${onExplain ? 'pr-1' : 'pr-3'}`}>
-        <TrustLine
-          linksFriends
-          professional={professional}
-          onPress={open}
-          className="min-h-touch flex-1"
-        />
-        {onExplain && (
-          <ScoreButton professional={professional} onPress={() => onExplain(professional)} />
-        )}
-      </View>
-      <View className="absolute right-1 top-1">
-        <SaveButton variant="plain" professional={professional} />
+      <View className="mx-3 flex-row flex-wrap items-center justify-end border-t border-line">
+        <Score professional={professional} onExplain={onExplain} />
+        <View className="-mr-3 shrink flex-row flex-wrap">
+          <SaveButton labelled small variant="plain" professional={professional} />
+          <CallButton labelled small variant="plain" professional={professional} />
+        </View>
       </View>
     </Card>
   );

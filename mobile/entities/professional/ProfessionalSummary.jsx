@@ -10,7 +10,9 @@ import { shortName } from '#mobile/entities/place/short-name';
 import { useDistanceText } from '#mobile/entities/place/useDistanceText';
 import { currentLocale } from '#mobile/platform/i18n';
 
-/** The top of a card: photo, name, category, distance, lowest price and coverage. */
+const line = 'flex-row flex-wrap items-center justify-between gap-x-3';
+
+/** Who a professional is: photo, name, category, distance, lowest price and coverage. */
 export function ProfessionalSummary({ professional, showArea = false }) {
   useTranslation();
   useCatalogue();
@@ -20,19 +22,23 @@ export function ProfessionalSummary({ professional, showArea = false }) {
   const area = showArea && shortName({ label: areaLabel });
   const facts = [categoryNames(categoriesOf(professional)), area, reach && distanceText(reach.km)];
   return (
-    <View className="flex-row gap-3">
-      <Avatar square size={60} name={displayName} photoUrl={photoUrl} />
-      <View className="flex-1">
-        <Text variant="name" numberOfLines={2} className="pr-9" testID="professional-name">
-          {displayName}
-        </Text>
-        <Text variant="secondary" className="pr-6">
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
-        <View className="flex-row flex-wrap items-center gap-x-3 pt-0.5">
+    <View className="flex-row items-center gap-3">
+      <Avatar square size={48} name={displayName} photoUrl={photoUrl} />
+      <View className="flex-1 gap-0.5">
+        <View className={line}>
+          <Text variant="name" weight="bold" className="shrink" testID="professional-name">
+            {displayName}
+          </Text>
           {lowestPrice && (
-            <Text variant="label">{formatCardPrice(lowestPrice, currentLocale())}</Text>
+            <Text variant="label" tone="heading" className="shrink">
+              {formatCardPrice(lowestPrice, currentLocale())}
+            </Text>
           )}
+        </View>
+        <View className={line}>
+          <Text variant="secondary" className="shrink">
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
           {reach && <CoverageNote covers={reach.covers} />}
         </View>
       </View>

@@ -6,6 +6,9 @@ import { Faces, FriendFaces } from '#mobile/entities/person/Faces';
 // A longer name would push the count after it out of sight.
 const NAME_LENGTH = 28;
 
+// Stands for the friend's name in a translated sentence, so that the name can be set in bold.
+const NAME = '\uFFFC';
+
 function shortName(name) {
   const letters = [...name];
   return letters.length > NAME_LENGTH
@@ -24,10 +27,9 @@ function localsText(t, { recommendedByViewer, recommenderCount, circleCount }) {
   return count === 1 ? t('trust.you') : t('trust.youAndLocals', { count: count - 1 });
 }
 
-function friendsText(t, { recommenders, circleCount }) {
+function friendsText(t, { circleCount }) {
   if (circleCount === 0) return null;
-  const name = shortName(recommenders[0].displayName);
-  return circleCount === 1 ? name : t('trust.friends', { name, count: circleCount - 1 });
+  return circleCount === 1 ? NAME : t('trust.friends', { name: NAME, count: circleCount - 1 });
 }
 
 function Sentence({ professional }) {
@@ -36,10 +38,17 @@ function Sentence({ professional }) {
     return <Text variant="secondary">{t('trust.none')}</Text>;
   const friends = friendsText(t, professional);
   const locals = localsText(t, professional);
+  const [before, after] = t('trust.by', { who: friends ?? locals }).split(NAME);
   return (
     <>
-      <Text variant="label" weight="medium" tone={friends ? 'heading' : 'body'}>
-        {t('trust.by', { who: friends ?? locals })}
+      <Text variant="secondary" tone="body">
+        {before}
+        {friends && (
+          <Text variant="label" weight="bold" tone="heading">
+            {shortName(professional.recommenders[0].displayName)}
+          </Text>
+        )}
+        {after}
       </Text>
       {friends && locals ? (
         <Text variant="caption">{t('trust.alsoBy', { who: locals })}</Text>
@@ -49,24 +58,25 @@ function Sentence({ professional }) {
 }
 
 /**
- * Who recommends a professional, as faces and a sentence. With `linksFriends`, which a line
- * inside another control cannot have, friends' faces lead to everyone they trust.
+ * Who recommends a professional, as faces and a sentence. Where it `leads` a card the faces are
+ * large, and friends' faces open everyone they trust, so it can't be inside another control.
  */
-export function TrustLine({ professional, linksFriends = false, onPress, className = '' }) {
+export function TrustLine({ professional, leads = false, onPress, className = '' }) {
   const { recommenders } = professional;
   const friends = recommenders.filter(({ inCircle }) => inCircle);
   const people = friends.length > 0 ? friends : recommenders;
-  const isLinked = linksFriends && friends.length > 0;
+  const isLinked = leads && friends.length > 0;
+  const size = leads ? 36 : 24;
   // `onPress` only widens a neighbouring control's target, so it is no stop of its own.
   const Rest = onPress ? Pressable : View;
   return (
     <View className={`flex-row items-center ${className}`}>
-      {isLinked && <FriendFaces friends={friends} />}
+      {isLinked && <FriendFaces friends={friends} size={size} />}
       <Rest
         {...(onPress && { onPress, accessible: false, tabIndex: -1 })}
         className="flex-1 flex-row items-center gap-2 self-stretch"
       >
-        {!isLinked && people.length > 0 && <Faces people={people} />}
+        {!isLinked && people.length > 0 && <Faces people={people} size={size} />}
         <View className="flex-1 py-0.5">
           <Sentence professional={professional} />
         </View>

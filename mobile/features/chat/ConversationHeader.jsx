@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Header, Tappable, Text } from '#mobile/components';
 import { categoryName } from '#mobile/entities/category/category';
+import { CallButton } from '#mobile/entities/professional/CallButton';
 import { SafetyButton } from '#mobile/features/safety/SafetyMenu';
 import { nameOf } from './wording';
 
@@ -42,18 +43,22 @@ function Identity({ conversation }) {
 
 export function ConversationHeader({ conversation }) {
   const { t } = useTranslation('chat');
-  const menu = (
-    <SafetyButton
-      person={conversation.other}
-      look={{ icon: 'ellipsis-vertical', label: t('options') }}
-      rows={() => <Text variant="secondary">{t('reportHint')}</Text>}
-    />
+  const { other, phone } = conversation;
+  const actions = (
+    <>
+      <CallButton professional={{ ...other, phone }} />
+      <SafetyButton
+        person={other}
+        look={{ icon: 'ellipsis-vertical', label: t('options') }}
+        rows={() => <Text variant="secondary">{t('reportHint')}</Text>}
+      />
+    </>
   );
   return (
     <Header
       back
       title={<Identity conversation={conversation} />}
-      actions={conversation.closed ? null : menu}
+      actions={conversation.closed ? null : actions}
     />
   );
 }

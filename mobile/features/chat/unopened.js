@@ -9,12 +9,13 @@ export const isUnopened = (conversationId) => conversationId.startsWith(PREFIX);
 export const unopenedId = (professionalId) => PREFIX + professionalId;
 
 /** The conversation with the professional on this card, as far as the card tells. */
-export const standInFor = ({ id, userId, displayName, photoUrl, category }) => ({
+export const standInFor = ({ id, userId, displayName, photoUrl, category, phone }) => ({
   id: unopenedId(id),
   professionalId: id,
   role: 'seeker',
   other: { id: userId, displayName, photoUrl },
   category,
+  phone,
   closed: null,
   lastMessage: null,
   unreadCount: 0,

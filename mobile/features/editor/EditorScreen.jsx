@@ -19,7 +19,7 @@ import { AboutCard } from './AboutCard';
 import { AreaCard } from './AreaCard';
 import { ConflictSheet } from './ConflictSheet';
 import { GalleryCard } from './GalleryCard';
-import { LinksCard } from './LinksCard';
+import { LinksCard, NumberCard } from './LinksCard';
 import { PublishCard } from './PublishCard';
 import { useOwnProfile } from './queries';
 import { ServicesCard } from './ServicesCard';
@@ -89,6 +89,7 @@ function Editor({ query }) {
       <ClaimNotices profile={profile} form={form} />
       <PublishCard profile={profile} form={form} />
       <AboutCard form={form} />
+      <NumberCard form={form} />
       <ServicesCard form={form} />
       <GalleryCard profile={profile} />
       {profile && <PlanRow profile={profile} />}

@@ -41,6 +41,7 @@ export function ListCard({
   addTitle,
   items,
   max,
+  counted = true,
   error,
   describe,
   ItemSheet,
@@ -55,7 +56,7 @@ export function ListCard({
   }
 
   return (
-    <EditorCard title={title} count={items.length} max={max}>
+    <EditorCard title={title} count={items.length} max={counted ? max : undefined}>
       {items.length === 0 ? (
         <Text variant="secondary">{emptyText}</Text>
       ) : (

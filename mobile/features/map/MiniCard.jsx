@@ -24,7 +24,7 @@ export function MiniCard({ pin, bottom, onHeight, onClose }) {
       <MapButton icon="close" label={t('closeCard')} onPress={onClose} />
       <Card padded={false} style={floating}>
         {profile ? (
-          <ProfessionalCard professional={{ ...profile, excerpt: null }} />
+          <ProfessionalCard compact professional={profile} />
         ) : (
           <PinRow pin={pin} />
         )}

@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPrice } from '#rules/money.js';
 import { Button, SettingsRow, Sheet } from '#mobile/components';
+import { CallButton } from '#mobile/entities/professional/CallButton';
 import { useOpenConversation } from '#mobile/features/chat/useOpenConversation';
 import { AskForRecommendation } from '#mobile/features/recommendations/AskForRecommendation';
 import { currentLocale } from '#mobile/platform/i18n';
 
-/** Message and Request quote. `services` is missing until the whole profile has loaded. */
+/** Message, Call and Request quote. `services` is missing until the whole profile has loaded. */
 export function ContactActions({ professional }) {
   const { services } = professional;
   const { t } = useTranslation('profile');
@@ -25,8 +26,14 @@ export function ContactActions({ professional }) {
         icon="chatbubble"
         title={t('message')}
         loading={opening}
-        className="grow"
+        className="min-w-[40%] grow"
         onPress={() => open({ professional })}
+      />
+      <CallButton
+        labelled
+        variant="tinted"
+        professional={professional}
+        className="min-w-[40%] grow"
       />
       <Button
         variant="outlined"

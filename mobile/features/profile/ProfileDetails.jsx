@@ -6,7 +6,6 @@ import { formatPrice } from '#rules/money.js';
 import { Button, Card, Chip, Text } from '#mobile/components';
 import { currentLocale } from '#mobile/platform/i18n';
 import { toastError } from '#mobile/platform/toast';
-import { Gallery } from './Gallery';
 
 const FIRST_SERVICES = 5;
 
@@ -67,10 +66,7 @@ function Links({ links }) {
 }
 
 /** What the professional says about themselves. Sections with nothing in them are left out. */
-export function ProfileDetails({
-  profile: { bio, services, gallery, socialLinks, published },
-  isOwn,
-}) {
+export function ProfileDetails({ profile: { bio, services, socialLinks } }) {
   const { t } = useTranslation('profile');
   return (
     <>
@@ -83,11 +79,6 @@ export function ProfileDetails({
         <Section title={t('about')}>
           {bio ? <Text selectable>{bio}</Text> : null}
           {socialLinks.length > 0 && <Links links={socialLinks} />}
-        </Section>
-      )}
-      {gallery.length > 0 && (
-        <Section title={t('gallery.title')}>
-          <Gallery photos={gallery} isPublic={published} canReport={!isOwn} />
         </Section>
       )}
     </>

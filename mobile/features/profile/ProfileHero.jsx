@@ -12,11 +12,12 @@ import { useHome } from '#mobile/entities/place/useHome';
 import { currentLocale } from '#mobile/platform/i18n';
 import { openMap } from '#mobile/platform/open-map';
 import { toastError } from '#mobile/platform/toast';
+import { Gallery } from './Gallery';
 
 function Fact({ icon, text }) {
   return (
     <View className="flex-row items-center gap-2.5">
-      <IconDisc name={icon} size={32} />
+      <IconDisc name={icon} size={28} />
       <Text weight="medium" className="flex-1">
         {text}
       </Text>
@@ -24,14 +25,21 @@ function Fact({ icon, text }) {
   );
 }
 
-function Area({ professional, covers }) {
+function Area({ professional, covers, distance }) {
   const { t } = useTranslation('profile');
   const { lat, lng, areaLabel, radiusKm } = professional;
   return (
     <View className="flex-row items-center gap-2.5">
-      <IconDisc name="location" size={32} />
+      <IconDisc name="location" size={28} />
       <View className="flex-1">
-        <Text weight="medium">{areaLabel}</Text>
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text weight="medium" className="shrink">
+            {areaLabel}
+          </Text>
+          <Text variant="secondary" className="shrink">
+            {distance}
+          </Text>
+        </View>
         <CoverageNote covers={covers} radiusKm={radiusKm} />
       </View>
       <Tappable
@@ -48,38 +56,34 @@ function Area({ professional, covers }) {
 }
 
 /** The profile's first card. It needs no more than a list card holds, so it shows at once. */
-export function ProfileHero({ professional, children }) {
+export function ProfileHero({ professional, isOwn, children }) {
   const { t } = useTranslation('profile');
   const distanceText = useDistanceText();
   const [near] = useLookingNear();
   const { displayName, photoUrl, category, lowestPrice } = professional;
   const home = useHome();
   const { km, covers } = reachOf(professional, near ?? home);
-  const distance = distanceText(km);
+  const distance = t(near ? 'fromPlace' : 'fromHome', {
+    distance: distanceText(km),
+    place: near && shortName(near),
+  });
   return (
     <Card padded={false}>
-      <View className="gap-2.5 p-4">
-        <Text variant="title" className="pb-1">
-          {displayName}
-        </Text>
-        <View className="flex-row items-start gap-3">
-          <View className="flex-1 gap-2.5">
+      <Gallery professional={professional} canReport={!isOwn} />
+      <View className="gap-1 px-4 pb-2 pt-3">
+        <View className="flex-row flex-wrap-reverse items-center gap-3">
+          <View className="shrink grow basis-40 gap-1.5">
+            <Text variant="title" className="pb-0.5">
+              {displayName}
+            </Text>
             <Fact icon={categoryIcon(category)} text={categoryNames(categoriesOf(professional))} />
             {lowestPrice && (
               <Fact icon="pricetag" text={formatCardPrice(lowestPrice, currentLocale())} />
             )}
-            <Fact
-              icon="navigate"
-              text={
-                near
-                  ? t('fromPlace', { distance, place: shortName(near) })
-                  : t('fromHome', { distance })
-              }
-            />
           </View>
-          <Avatar square size={116} name={displayName} photoUrl={photoUrl} />
+          <Avatar square size={104} name={displayName} photoUrl={photoUrl} />
         </View>
-        <Area professional={professional} covers={covers} />
+        <Area professional={professional} covers={covers} distance={distance} />
       </View>
       <View className="flex-row flex-wrap gap-2 rounded-b-card border-t border-line bg-conversation p-3">
         {children}

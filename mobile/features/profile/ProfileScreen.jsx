@@ -43,7 +43,7 @@ function ProfileBody({ query, professional, isOwn, onRecommend, onMenu }) {
       {professional.published === false && (
         <Notice tone="warning" icon="eye-off" text={t('unpublished')} />
       )}
-      <ProfileHero professional={professional}>
+      <ProfileHero professional={professional} isOwn={isOwn}>
         {isOwn ? (
           <OwnerActions professional={professional} />
         ) : (
@@ -53,7 +53,7 @@ function ProfileBody({ query, professional, isOwn, onRecommend, onMenu }) {
       <TrustCard professional={professional} onRecommend={isOwn || mine ? null : onRecommend} />
       {mine && <OwnRecommendation recommendation={mine} onReplace={onRecommend} />}
       <QueryState query={{ ...query, refetch }} skeleton={<Skeleton rows={2} />}>
-        {(profile) => <ProfileDetails profile={profile} isOwn={isOwn} />}
+        {(profile) => <ProfileDetails profile={profile} />}
       </QueryState>
       {byOthers.length > 0 && <SectionLabel>{t('recommendations')}</SectionLabel>}
     </>

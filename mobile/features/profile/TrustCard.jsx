@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card } from '#mobile/components';
-import { Excerpt } from '#mobile/entities/professional/Excerpt';
+import { FriendsWords } from '#mobile/entities/professional/ProfessionalCard';
 import { TrustLine } from '#mobile/entities/professional/TrustLine';
 import { RankSheet } from './RankSheet';
 
@@ -10,15 +10,11 @@ import { RankSheet } from './RankSheet';
 export function TrustCard({ professional, onRecommend }) {
   const { t } = useTranslation('profile');
   const [explaining, setExplaining] = useState(false);
-  const { excerpt, trustScore } = professional;
+  const { trustScore } = professional;
   return (
     <Card className="gap-3">
-      <TrustLine linksFriends professional={professional} />
-      {excerpt && (
-        <Excerpt lines={3} caption={excerpt.authorName}>
-          {excerpt.text}
-        </Excerpt>
-      )}
+      <TrustLine leads professional={professional} />
+      <FriendsWords professional={professional} lines={4} />
       {(trustScore > 0 || onRecommend) && (
         <View className="flex-row flex-wrap gap-2">
           {trustScore > 0 && (
