@@ -45,7 +45,7 @@ test('cards say who recommends, are ranked by trust, and explain their rank', as
   await lists(page, ['Two Friends', 'One Friend']);
   assert.match(
     await card(page, 'One Friend').innerText(),
-    /Plumbing · 3 km.*€45.*Came at midnight.*Recommended by Ana\n/s,
+    /^Recommended by Ana\n.*Came at midnight.*One Friend.*€45.*Plumbing · 3 km.*Trust score 4/s,
   );
   await card(page, 'Two Friends')
     .getByText(/^Recommended by (Ana|Ben) and 1 other in your circle$/)

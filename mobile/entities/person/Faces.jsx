@@ -4,11 +4,16 @@ import { View } from 'react-native';
 import { Avatar, Sheet, Tappable } from '#mobile/components';
 import { openFriend, Recommender } from './Recommender';
 
+/** Overlapping faces. The first lies on top, since it is the one that a sentence names. */
 export function Faces({ people, size = 24 }) {
   return (
-    <View className="flex-row pl-2">
-      {people.map((person) => (
-        <View key={person.id} className="-ml-2.5 rounded-full border-2 border-card">
+    <View className="flex-row" style={{ paddingLeft: size / 2 - 2 }}>
+      {people.map((person, at) => (
+        <View
+          key={person.id}
+          style={{ marginLeft: -size / 2, zIndex: people.length - at }}
+          className="rounded-full border-2 border-card"
+        >
           <Avatar name={person.displayName} photoUrl={person.photoUrl} size={size} />
         </View>
       ))}
@@ -17,7 +22,7 @@ export function Faces({ people, size = 24 }) {
 }
 
 /** Leads to everyone a friend trusts. Faces are too small to tap apart, so several ask whose. */
-export function FriendFaces({ friends }) {
+export function FriendFaces({ friends, size }) {
   const { t } = useTranslation('profile');
   // A copy, since a recycling list may give this row to another card while the sheet is open.
   const [choices, setChoices] = useState(null);
@@ -30,7 +35,7 @@ export function FriendFaces({ friends }) {
         onPress={() => (isOne ? openFriend(friends[0]) : setChoices(friends))}
         className="-ml-2.5 min-h-touch justify-center pl-2.5 pr-2"
       >
-        <Faces people={friends} />
+        <Faces people={friends} size={size} />
       </Tappable>
       {choices && (
         <Sheet title={t('faces.several')} onClose={close}>

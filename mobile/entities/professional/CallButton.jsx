@@ -4,7 +4,7 @@ import { Button, IconButton } from '#mobile/components';
 import { call } from '#mobile/platform/call';
 
 // A profile that an earlier version kept on the device has only its links.
-export const numberOf = ({ phone, socialLinks }) => phone ?? publicNumber(socialLinks);
+const numberOf = ({ phone, socialLinks }) => phone ?? publicNumber(socialLinks);
 
 /** Rings a professional's public number. Nothing if they have none. */
 export function CallButton({ professional, labelled = false, ...props }) {

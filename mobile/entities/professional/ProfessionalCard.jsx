@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Tappable, Text } from '#mobile/components';
 import { SaveButton } from '#mobile/entities/saved/SaveButton';
+import { useNarrow } from '#mobile/hooks/useNarrow';
 import { CallButton } from './CallButton';
 import { Excerpt } from './Excerpt';
 import { ProfessionalSummary } from './ProfessionalSummary';
@@ -57,6 +58,7 @@ export function FriendsWords({ professional, lines, children }) {
  */
 export function ProfessionalCard({ professional, compact = false, onOpen, onExplain, children }) {
   const openProfile = useOpenProfile();
+  const callLook = useNarrow() ? {} : { labelled: true, small: true, variant: 'tinted' };
 
   function open() {
     onOpen?.(professional);
@@ -69,15 +71,15 @@ export function ProfessionalCard({ professional, compact = false, onOpen, onExpl
       <Tappable onPress={open} className="gap-2.5 px-3 pb-2.5 pt-2">
         {!compact && (children ?? <FriendsWords professional={professional} />)}
         {!compact && professional.workPhotoUrl ? (
-          <WorkPhoto professional={professional} className="aspect-[2/1] max-h-72 w-full" />
+          <WorkPhoto professional={professional} className="aspect-[21/10] max-h-72 w-full" />
         ) : null}
         <ProfessionalSummary professional={professional} />
       </Tappable>
-      <View className="mx-3 flex-row flex-wrap items-center justify-end border-t border-line">
+      <View className="mx-3 flex-row flex-wrap items-center justify-end border-t border-line py-1.5">
         <Score professional={professional} onExplain={onExplain} />
-        <View className="-mr-3 shrink flex-row flex-wrap">
-          <SaveButton labelled small variant="plain" professional={professional} />
-          <CallButton labelled small variant="plain" professional={professional} />
+        <View className="flex-row gap-1">
+          <SaveButton variant="plain" professional={professional} />
+          <CallButton {...callLook} professional={professional} />
         </View>
       </View>
     </Card>

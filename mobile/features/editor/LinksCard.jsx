@@ -43,16 +43,18 @@ function LinkSheet({ item, firstKind = 'website', onDone, onClose }) {
       onClose={onClose}
       footer={<Button title={t('common:done')} onPress={finish} />}
     >
-      {!isPhone && <Choices
-        label={t('links.kind')}
-        options={webKinds.map((value) => ({
-          value,
-          title: kindName(value),
-          icon: linkIcon(value),
-        }))}
-        value={kind}
-        onChange={chooseKind}
-      />}
+      {!isPhone && (
+        <Choices
+          label={t('links.kind')}
+          options={webKinds.map((value) => ({
+            value,
+            title: kindName(value),
+            icon: linkIcon(value),
+          }))}
+          value={kind}
+          onChange={chooseKind}
+        />
+      )}
       <FormField
         control={form.control}
         name="url"

@@ -1,63 +1,82 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { Chip, ChipRow } from '#mobile/components';
+import { Chip, IconButton } from '#mobile/components';
 import { useCatalogue } from '#mobile/entities/category/catalogue';
 import { categoryIcon, categoryName } from '#mobile/entities/category/category';
 import { CategoryGrid } from './CategoryGrid';
 
-/** The categories in which the viewer has somebody to trust. The grid holds them all. */
-export function CategoryChips({ counts, selected, onSelect }) {
+const countIn = (counts, id) => (counts ? (counts[id] ?? 0) : undefined);
+
+/** Opens the grid of every category. The `round` one stands in for the chips, and shows the choice. */
+export function AllCategories({ round = false, counts, selected, onSelect }) {
   const { t } = useTranslation('home');
   const [showsGrid, setShowsGrid] = useState(false);
-  // A choice from the grid moves to the front, where it can be seen.
-  const [leading, setLeading] = useState(selected);
+  const label = t('categories.title');
+  const open = () => setShowsGrid(true);
 
-  const { items } = useCatalogue();
-  const ids = new Set([...items.map(({ id }) => id), ...Object.keys(counts ?? {})]);
-  const offered = [...ids].filter((id) => counts?.[id] > 0 || id === selected);
-  const ordered = [
-    ...offered.filter((id) => id === leading),
-    ...offered.filter((id) => id !== leading),
-  ];
-  const countOf = (id) => (counts ? (counts[id] ?? 0) : undefined);
-  const toggle = (id) => onSelect(id === selected ? null : id);
-
-  function pickFromGrid(id) {
+  function pick(id) {
     setShowsGrid(false);
-    setLeading(id);
-    toggle(id);
+    onSelect(id === selected ? null : id);
   }
 
   return (
     <>
-      <ChipRow>
-        <Chip
-          icon="grid"
-          title={t('categories.all')}
-          label={t('categories.title')}
-          onPress={() => setShowsGrid(true)}
+      {round ? (
+        <IconButton
+          icon={selected ? categoryIcon(selected) : 'grid-outline'}
+          variant={selected ? 'filled' : 'tinted'}
+          label={selected ? `${label}: ${categoryName(selected)}` : label}
+          onPress={open}
         />
-        {ordered.map((id) => (
-          <Chip
-            key={id}
-            icon={categoryIcon(id)}
-            title={categoryName(id)}
-            label={counts && t('categories.label', { name: categoryName(id), count: countOf(id) })}
-            count={countOf(id) || undefined}
-            selected={id === selected}
-            onPress={() => toggle(id)}
-          />
-        ))}
-      </ChipRow>
+      ) : (
+        <Chip icon="grid" title={t('categories.all')} label={label} onPress={open} />
+      )}
       {showsGrid && (
         <CategoryGrid
-          countOf={countOf}
+          countOf={(id) => countIn(counts, id)}
           selected={selected}
-          onPick={pickFromGrid}
+          onPick={pick}
           onClose={() => setShowsGrid(false)}
         />
       )}
+    </>
+  );
+}
+
+/** The categories in which the viewer has somebody to trust. The grid holds them all. */
+export function CategoryChips({ counts, selected, onSelect }) {
+  const { t } = useTranslation('home');
+  // A choice that was made elsewhere moves to the front, where it can be seen.
+  const [tapped, setTapped] = useState(null);
+  const [leading, setLeading] = useState(selected);
+  if (selected && selected !== tapped && selected !== leading) setLeading(selected);
+
+  const { items } = useCatalogue();
+  const ids = new Set([leading, ...items.map(({ id }) => id), ...Object.keys(counts ?? {})]);
+  const offered = [...ids].filter((id) => id && (counts?.[id] > 0 || id === selected));
+
+  function toggle(id) {
+    setTapped(id === selected ? null : id);
+    onSelect(id === selected ? null : id);
+  }
+
+  return (
+    <>
+      <AllCategories counts={counts} selected={selected} onSelect={onSelect} />
+      {offered.map((id) => {
+        const [name, count] = [categoryName(id), countIn(counts, id)];
+        return (
+          <Chip
+            key={id}
+            icon={categoryIcon(id)}
+            title={name}
+            label={counts && t('categories.label', { name, count })}
+            count={count || undefined}
+            selected={id === selected}
+            onPress={() => toggle(id)}
+          />
+        );
+      })}
     </>
   );
 }

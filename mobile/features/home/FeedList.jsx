@@ -1,29 +1,30 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shadows } from '#rules/tokens.js';
 import { Button, PagedList, Skeleton } from '#mobile/components';
 import { keyboardDismissMode } from '#mobile/constants/scrolling';
-
 import { ProfessionalCard } from '#mobile/entities/professional/ProfessionalCard';
 import { RankSheet } from '#mobile/features/profile/RankSheet';
-import { NotOnGoodwordYet } from '#mobile/features/referrals/NotOnGoodwordYet';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { EmptyFeed } from './EmptyFeed';
-import { FeedControls } from './FeedControls';
-import { MoreInTrade, SearchChips } from './SearchChips';
+import { FeedEnd } from './FeedEnd';
+import { SearchChips } from './SearchChips';
 import { SearchMatch } from './SearchMatch';
 import { useListInUse } from './useListInUse';
 import { useSteadyRows } from './useSteadyRows';
 
+// The list pads its header, and the controls end in some space of their own.
+const ROOM_AROUND_HEADER = 16;
+
 // A professional who rises while pages load can be in two of them.
 const distinct = (cards) => [...new Map(cards.map((card) => [card.id, card])).values()];
 
-export function FeedList({ choices, feed, overview, contents, onOpen, SavedMatches }) {
+/** The ranked list. Its `top` is the controls that lie over it: see useShrinkOnScroll. */
+export function FeedList({ list, top, choices, feed, overview, contents, onOpen, SavedMatches }) {
   const { t } = useTranslation('home');
   const { filters } = choices;
-  const { referrals, counts, shows, hasReferrals, awaitsReferrals } = contents;
-  const list = useRef(null);
+  const { referrals, counts, hasReferrals, awaitsReferrals } = contents;
   const [explained, setExplained] = useState(null);
   const { inUse, onScroll, touchHandlers } = useListInUse();
   const fresh = useMemo(() => distinct(itemsOf(feed.data)), [feed.data]);
@@ -33,22 +34,18 @@ export function FeedList({ choices, feed, overview, contents, onOpen, SavedMatch
   });
   const search = feed.data?.pages[0].search;
 
+  const { rest } = top;
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filters]);
+    rest();
+  }, [list, rest, filters]);
 
   const header = (
-    <View className={`gap-1 ${shows.chips ? '-mb-2' : 'mb-0'}`}>
-      <FeedControls choices={choices} overview={counts} shows={shows} />
-      {search && (
-        <SearchChips
-          search={search}
-          onIgnore={choices.ignore}
-          onClear={() => choices.setTyped('')}
-        />
-      )}
+    <>
+      <View style={{ height: top.height - ROOM_AROUND_HEADER }} />
+      {search && <SearchChips search={search} onIgnore={choices.ignore} onClear={() => choices.setTyped('')} />}
       {filters.q && <SavedMatches query={filters.q} />}
-    </View>
+    </>
   );
   const isDiagnosing =
     feed.isPlaceholderData || overview.isPlaceholderData || overview.isPending || awaitsReferrals;
@@ -67,13 +64,17 @@ export function FeedList({ choices, feed, overview, contents, onOpen, SavedMatch
         footer={
           feed.data &&
           !feed.hasNextPage && (
-            <>
-              <MoreInTrade search={search} onIgnore={choices.ignore} />
-              {filters.mode === 'circle' && <NotOnGoodwordYet query={referrals} />}
-            </>
+            <FeedEnd
+              choices={choices}
+              cards={fresh}
+              search={search}
+              overview={!isDiagnosing && overview.data}
+              contents={contents}
+            />
           )
         }
-        onScroll={onScroll}
+        onScroll={(event) => [onScroll, top.onScroll].forEach((follow) => follow(event))}
+        progressViewOffset={top.height}
         keyboardDismissMode={keyboardDismissMode}
         renderItem={({ item }) => (
           <View className={feed.isPlaceholderData ? 'opacity-60' : 'opacity-100'}>
@@ -86,8 +87,8 @@ export function FeedList({ choices, feed, overview, contents, onOpen, SavedMatch
       {hasNews && (
         <View
           aria-live="polite"
-          className="absolute top-2 self-center rounded-full"
-          style={{ boxShadow: shadows.floating }}
+          className="absolute self-center rounded-full"
+          style={{ top: top.covered + 8, boxShadow: shadows.floating }}
         >
           <Button
             small

@@ -1,4 +1,5 @@
 import { feedModes, radiusChoicesKm } from '#rules/trust.js';
+import { kmOfChoice } from '#mobile/entities/place/radius';
 
 const radii = [...radiusChoicesKm, null];
 
@@ -8,6 +9,17 @@ function firstWithResults(counts, radiusKm) {
     .slice(radii.indexOf(radiusKm))
     .map((radius) => ({ radiusKm: radius, count: counts[radius ?? 'any'] }))
     .find(({ count }) => count > 0);
+}
+
+/** How many Local lists besides these `cards`, at the least radius from `radiusKm` that has any. */
+export function moreInLocal(cards, localCounts, radiusKm) {
+  const inLocal = cards.filter(({ localCount, covers }) => localCount > 0 && covers);
+  const others = radii.map((radius) => {
+    const km = radius ? kmOfChoice(radius) : Infinity;
+    const key = radius ?? 'any';
+    return [key, localCounts[key] - inLocal.filter(({ distanceKm }) => distanceKm <= km).length];
+  });
+  return firstWithResults(Object.fromEntries(others), radiusKm);
 }
 
 /** For an empty feed: each single change that would bring results, and how many. */

@@ -23,11 +23,7 @@ export function MiniCard({ pin, bottom, onHeight, onClose }) {
     >
       <MapButton icon="close" label={t('closeCard')} onPress={onClose} />
       <Card padded={false} style={floating}>
-        {profile ? (
-          <ProfessionalCard compact professional={profile} />
-        ) : (
-          <PinRow pin={pin} />
-        )}
+        {profile ? <ProfessionalCard compact professional={profile} /> : <PinRow pin={pin} />}
       </Card>
     </View>
   );

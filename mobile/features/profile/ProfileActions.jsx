@@ -26,14 +26,14 @@ export function ContactActions({ professional }) {
         icon="chatbubble"
         title={t('message')}
         loading={opening}
-        className="min-w-[40%] grow"
+        className="min-w-[45%] grow"
         onPress={() => open({ professional })}
       />
       <CallButton
         labelled
         variant="tinted"
         professional={professional}
-        className="min-w-[40%] grow"
+        className="min-w-[45%] grow"
       />
       <Button
         variant="outlined"

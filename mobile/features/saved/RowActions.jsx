@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '#mobile/components';
+import { CallButton } from '#mobile/entities/professional/CallButton';
 import { useOpenConversation } from '#mobile/features/chat/useOpenConversation';
-import { call } from '#mobile/platform/call';
 import { openMap } from '#mobile/platform/open-map';
 import { shareProfessionals } from './share';
 
 export function RowActions({ professional }) {
   const { t } = useTranslation('saved');
   const { open } = useOpenConversation();
-  const { displayName: name, lat, lng, socialLinks = [], publicUrl, isOwn } = professional;
-  const phone = socialLinks.find(({ kind }) => kind === 'phone')?.url;
+  const { displayName: name, lat, lng, publicUrl, isOwn } = professional;
 
   return (
     <View className="flex-row flex-wrap items-center gap-2">
@@ -24,13 +23,7 @@ export function RowActions({ professional }) {
         />
       )}
       <View className="grow flex-row justify-end gap-2">
-        {phone && (
-          <IconButton
-            icon="call-outline"
-            label={t('actions.call', { name })}
-            onPress={() => call(phone.replace('tel:', ''))}
-          />
-        )}
+        <CallButton professional={professional} />
         <IconButton
           icon="navigate-outline"
           label={t('actions.map', { name })}

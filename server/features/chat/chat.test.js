@@ -253,3 +253,21 @@ test('a recommendation with hired: false is verified by the first message', asyn
     ['verified', { hired: false, chatted: true, acceptedQuote: false }],
   );
 });
+
+test('only a published number is given to call, and only to the seeker', async () => {
+  const pro = await server.signUpProfessional({ identifier: '+351912000111' });
+  const seeker = await server.signUp();
+  const { id } = await seeker.post('/conversations', { professionalId: pro.profile.id });
+  const numbers = async () => [
+    (await seeker.request('GET', `/professionals/${pro.profile.id}`)).body.phone,
+    (await seeker.get(`/conversations/${id}`)).phone,
+    (await pro.get(`/conversations/${id}`)).phone,
+  ];
+  const change = (fields) => pro.request('PATCH', '/me/professional', fields);
+  assert.deepEqual(await numbers(), [null, null, null]);
+
+  await change({ socialLinks: [{ kind: 'phone', url: '+351 210 000 000' }] });
+  assert.deepEqual(await numbers(), ['+351210000000', '+351210000000', null]);
+  await change({ published: false });
+  assert.deepEqual(await numbers(), [undefined, null, null]);
+});

@@ -113,3 +113,22 @@ test("a gallery takes only its owner's images, and only its owner changes it", a
   assert.deepEqual(await shownFor(pro), [image.id]);
   assert.equal((await add(seeker, image)).body.code, 'no_profile_yet');
 });
+
+test('a card shows the first upload, whatever the plan and the chosen cover', async () => {
+  const pro = await server.signUpProfessional();
+  await server.recommend(seeker, pro);
+  const onCard = async () =>
+    (await seeker.get('/feed?mode=local')).items.find(({ id }) => id === pro.profile.id)
+      .workPhotoUrl;
+  assert.equal(await onCard(), null);
+
+  const [first, second] = await fillGallery(pro, 2);
+  assert.equal(await onCard(), first.thumbnailUrl);
+  await buyPlus(pro);
+  await move(pro, second, 0);
+  assert.deepEqual(await shownFor(pro), idsOf([second, first]));
+  assert.equal(await onCard(), first.thumbnailUrl);
+
+  await pro.request('DELETE', `${GALLERY}/${first.id}`);
+  assert.equal(await onCard(), second.thumbnailUrl);
+});
