@@ -181,11 +181,12 @@ test('one round of requests fills Home, and the last feed outlasts a failing ser
       .map(urlOf)
       .filter(isFeed)
       .map(({ pathname }) => pathname);
-  await eventually(() => assert.equal(feedPaths().length, 2));
+  const round = ['/feed', '/feed/overview', '/feed/referrals', '/feed/referrals/overview'];
+  await eventually(() => assert.equal(feedPaths().length, round.length));
   await page.getByRole('progressbar').first().waitFor();
   await Promise.all(waiting.map((route) => route.continue()));
   await cards(page).waitFor();
-  assert.deepEqual(feedPaths().sort(), ['/feed', '/feed/overview']);
+  assert.deepEqual(feedPaths().sort(), round);
   await page.unrouteAll();
 
   await eventually(async () => assert.ok(await isKept(page, 'Paula Pipes')));

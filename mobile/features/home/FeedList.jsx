@@ -43,7 +43,13 @@ export function FeedList({ list, top, choices, feed, overview, contents, onOpen,
   const header = (
     <>
       <View style={{ height: top.height - ROOM_AROUND_HEADER }} />
-      {search && <SearchChips search={search} onIgnore={choices.ignore} onClear={() => choices.setTyped('')} />}
+      {search && (
+        <SearchChips
+          search={search}
+          onIgnore={choices.ignore}
+          onClear={() => choices.setTyped('')}
+        />
+      )}
       {filters.q && <SavedMatches query={filters.q} />}
     </>
   );

@@ -51,7 +51,7 @@ export function useHomeContents({ filters, near, typed }, overview) {
       chips: !lacks(counts, mode),
       map: !lacks(ranked, mode),
       // Locals may recommend someone who covers another place.
-      place: !isBare && !(mode === 'circle' && lacks(ranked, mode)),
+      place: mode === 'local' || !lacks(ranked, mode),
     },
   };
 }
