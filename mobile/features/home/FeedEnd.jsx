@@ -6,17 +6,19 @@ import { modeIcons } from './mode-icons';
 import { MoreInTrade } from './SearchChips';
 
 /** What follows the last of all `cards`: friends' referrals, and where else there are more. */
-export function FeedEnd({ choices, cards, search, overview, contents }) {
+export function FeedEnd({ choices, cards, search, overview, contents, hasFailed }) {
   const { t } = useTranslation('home');
   const { filters, radii, show, ignore } = choices;
   const isCircle = filters.mode === 'circle';
   // An empty list has its own ways out.
   const hasRows = cards.length > 0 || contents.hasReferrals;
   const more = isCircle && hasRows && overview && moreInLocal(cards, overview.local, radii.local);
+  // One message is enough when the feed and the referrals fail together.
+  const referrals = hasFailed ? { ...contents.referrals, error: null } : contents.referrals;
   return (
     <>
       <MoreInTrade search={search} onIgnore={ignore} />
-      {isCircle && <NotOnGoodwordYet query={contents.referrals} />}
+      {isCircle && <NotOnGoodwordYet query={referrals} />}
       {more && (
         <Button
           variant="tinted"

@@ -76,6 +76,7 @@ export function FeedList({ list, top, choices, feed, overview, contents, onOpen,
               search={search}
               overview={!isDiagnosing && overview.data}
               contents={contents}
+              hasFailed={Boolean(feed.error)}
             />
           )
         }
