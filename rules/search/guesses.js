@@ -1,6 +1,6 @@
-import { oneEditAway } from '../fold.js';
 import { isPadding, noWordList, troubleWords } from './common-words.js';
 import { lexicon, sensesOf } from './lexicon.js';
+import { sharedStart } from './stems.js';
 import { tokenOf } from './tokens.js';
 
 // What a word that the vocabulary lacks may have been meant as.
@@ -19,15 +19,24 @@ const heaviest = (entries, language) => {
     .sort((a, b) => weightOf(b) - weightOf(a))[0];
 };
 
+function isOneSlipApart(a, b) {
+  if (Math.abs(a.length - b.length) > 1) return false;
+  const at = sharedStart(a, b);
+  const isRestSame = (skipA, skipB) => a.slice(at + skipA) === b.slice(at + skipB);
+  const isSwap = a[at] === b[at + 1] && a[at + 1] === b[at] && isRestSame(2, 2);
+  return isRestSame(1, 1) || isRestSame(1, 0) || isRestSame(0, 1) || isSwap;
+}
+
 // Slips rarely hit the first letter, and allowing them there turns "Peter" into "meter".
 function correction(word, language) {
   const slipsOf = (typed) =>
-    oneEditAway(typed).filter(
-      (spelling) =>
-        lexicon().spelled.has(spelling) &&
-        spelling[0] === typed[0] &&
-        (typed.length > SHORTEST.word || spelling.length > typed.length),
-    );
+    lexicon()
+      .byInitial.get(typed[0])
+      ?.filter(
+        (entry) =>
+          (typed.length > SHORTEST.word || entry.length > typed.length) &&
+          isOneSlipApart(typed, entry),
+      ) ?? [];
   const mayBeInflected = word.length > SHORTEST.plainTypo && ending.test(word);
   return (
     heaviest(slipsOf(word), language) ??

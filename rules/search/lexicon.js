@@ -1,12 +1,13 @@
 import { categories } from '../categories.js';
+import { fold } from '../fold.js';
 import { falseFriends } from './common-words.js';
 import { entryStem, isFormOf, sharedStart, typedStems } from './stems.js';
 import { specialities, vocabulary } from './vocabulary/index.js';
 import { tradeNames } from './vocabulary/trade-names.js';
-import { splitWords } from './words.js';
 
-// The vocabulary, arranged for looking words up. A key is a word as spelled, or "en:" or "de:" and
-// a stem. A sense is `{ category, weight, isName }`.
+// The vocabulary, arranged for looking words up. An entry is a folded word, or a unit such as
+// "washing_machine". A sense is
+// `{ category, weight, isName }`.
 
 /** How strongly each kind of entry speaks for its category. */
 export const weights = { person: 16, activity: 11, sure: 10, clear: 6, hints: 2.5 };
@@ -16,133 +17,151 @@ const PHRASE_BONUS = 2.5;
 const SHORTEST_LOAN_WORD = 8;
 
 export const languages = ['en', 'de'];
-const activity = /(ing|ung|ance|ics?|ical|arbeiten|solar)$/;
+const activity = /^[^_]+(ing|ung|ance|ics?|ical|arbeiten)$|^solar$/;
 
-const wordsOf = (text) =>
-  splitWords(text.replaceAll('_', ' ')).map((one) => one.joined ?? one.parts[0]);
-const entriesOf = (list = '') =>
-  list
-    .replace(/\|\s+/g, '|')
-    .split(',')
-    .map((entry) => entry.trim().split(/\s+/));
+const perLanguage = (make) => ({ en: make(), de: make() });
 const push = (map, key, value) => map.get(key)?.push(value) ?? map.set(key, [value]);
+const folded = (text) => fold(text).replaceAll('-', '');
+const entriesOf = (list = '') =>
+  folded(list)
+    .replace(/\|\s+/g, '|')
+    .split(/,\s*/)
+    .filter(Boolean)
+    .map((entry) => entry.split(/\s+/));
 
+// Phones build this at their first search, so nothing is stemmed until a typed word starts like it.
 function build() {
-  const senses = { en: new Map(), de: new Map() };
-  const spelled = new Set();
-  const spelledIn = { en: new Set(), de: new Set() };
-  const [entriesByStem, unitsByStart, phrasesByKey, specialitiesByWord] = [1, 2, 3, 4].map(
-    () => new Map(),
-  );
-  const known = { en: new Map(), de: new Map() };
+  const [senses, wordsByStart] = [perLanguage(() => new Map()), perLanguage(() => new Map())];
+  const spelledIn = perLanguage(() => new Set());
+  const [unitsByStart, phrasesByEntry, specialitiesByWord] = [new Map(), new Map(), new Map()];
+  const [spelled, byInitial, names] = [new Set(), new Map(), []];
 
-  /** Files a word, or a unit such as "washing_machine", and gives its keys. */
-  function file(language, text) {
-    if (known[language].has(text)) return known[language].get(text);
-    const words = wordsOf(text);
-    const entry = words.join('_');
-    const stems = words.map((word) => `${language}:${entryStem[language](word)}`);
-    words.forEach((word) => [spelled, spelledIn[language]].forEach((set) => set.add(word)));
-    if (words.length > 1) push(unitsByStart, stems[0], { entry, words, stems });
-    const keys = words.length > 1 ? [entry] : [entry, stems[0]];
-    known[language].set(text, keys);
-    return keys;
+  function file(language, entry) {
+    if (spelledIn[language].has(entry)) return;
+    spelledIn[language].add(entry);
+    if (entry.includes('_')) {
+      const words = entry.split('_');
+      words.forEach((word) => file(language, word));
+      push(unitsByStart, words[0], { entry, words, language });
+    } else {
+      if (!spelled.has(entry)) push(byInitial, entry[0], entry);
+      spelled.add(entry);
+      push(wordsByStart[language], entry.slice(0, 2), entry);
+    }
   }
 
-  function learnWord(language, text, sense) {
-    const [entry, stem] = file(language, text);
-    if (!senses[language].has(entry)) {
-      senses[language].set(entry, new Map());
-      if (stem) push(entriesByStem, stem, { entry, language });
-    }
+  function learnWord(language, entry, sense) {
+    file(language, entry);
+    const earlier = senses[language]
+      .get(entry)
+      ?.find(({ category }) => category === sense.category);
+    if (!earlier) push(senses[language], entry, sense);
     // A trade's name that is listed again, as "Handwerker" is, takes the weight given there.
-    const byCategory = senses[language].get(entry);
-    const earlier = byCategory.get(sense.category);
-    if (!earlier || earlier.isName) byCategory.set(sense.category, { ...earlier, ...sense });
+    else if (earlier.isName) earlier.weight = sense.weight;
   }
 
-  function learn(language, slots, { category, weight }) {
-    const choices = slots.map((slot) => slot.split('|').filter(Boolean));
-    if (slots.length === 1) {
-      return choices[0].forEach((text) => learnWord(language, text, { category, weight }));
+  function learn(language, entry, category, weight) {
+    if (entry.length === 1) {
+      entry[0].split('|').forEach((word) => learnWord(language, word, { category, weight }));
+      return;
     }
-    const keys = choices.map((texts) => new Set(texts.flatMap((text) => file(language, text))));
-    const phrase = { category, weight: weight + PHRASE_BONUS, slots: keys };
-    keys[0].forEach((key) => push(phrasesByKey, key, phrase));
+    const slots = entry.map((slot) => slot.split('|'));
+    const phrase = { category, weight: weight + PHRASE_BONUS, language, slots };
+    slots.forEach((slot) => slot.forEach((word) => file(language, word)));
+    slots[0].forEach((word) => push(phrasesByEntry, word, phrase));
   }
 
   for (const language of languages) {
     for (const { id: category, name } of categories.filter(({ id }) => id in tradeNames)) {
       for (const text of [name[language], ...tradeNames[category][language]]) {
-        const weight =
-          /^\S+$/.test(text) && activity.test(text) ? weights.activity : weights.person;
-        learnWord(language, text, { category, weight, isName: true });
+        const entry = folded(text).replaceAll(' ', '_');
+        const weight = activity.test(entry) ? weights.activity : weights.person;
+        const sense = { category, weight, isName: true };
+        learnWord(language, entry, sense);
+        if (!entry.includes('_')) names.push({ entry, sense });
       }
     }
     for (const [category, lists] of Object.entries(vocabulary)) {
       for (const kind of ['sure', 'clear', 'hints']) {
-        for (const slots of entriesOf(lists[language][kind])) {
-          learn(language, slots, { category, weight: weights[kind] });
-        }
+        for (const entry of entriesOf(lists[language][kind]))
+          learn(language, entry, category, weights[kind]);
       }
     }
   }
   for (const [category, list] of Object.entries(specialities)) {
-    for (const [group] of entriesOf(list)) {
-      const words = group.split('|').flatMap(wordsOf);
+    for (const words of entriesOf(list).map(([group]) => group.split('|'))) {
       words.forEach((word) => push(specialitiesByWord, word, { category, words }));
     }
   }
-  const names = languages
-    .flatMap((language) => [...senses[language]])
-    .filter(([entry]) => !entry.includes('_'))
-    .flatMap(([entry, byCategory]) => [...byCategory.values()].map((sense) => ({ entry, sense })))
-    .filter(({ sense }) => sense.isName);
   return {
     names,
+    byInitial,
     senses,
     spelled,
     spelledIn,
-    entriesByStem,
+    wordsByStart,
     unitsByStart,
-    phrasesByKey,
+    phrasesByEntry,
     specialitiesByWord,
   };
 }
 
 let built;
-/** Built on first use, since a screen may import this and never search. */
 export const lexicon = () => (built ??= build());
 
-/** The keys of a typed word in a text of `language`, which is null if unknown. */
-export function keysOf(word, language) {
-  const isOwn = (some) => !language || some === language || word.length >= SHORTEST_LOAN_WORD;
-  const stems = languages
-    .filter(isOwn)
-    .flatMap((some) => typedStems[some](word).map((stem) => `${some}:${stem}`));
-  return [...new Set(language && falseFriends.has(word) ? stems : [word, ...stems])];
+const stemmed = perLanguage(() => new Map());
+
+function entriesWithStem(language, stem) {
+  const start = stem.slice(0, 2);
+  const words = lexicon().wordsByStart[language].get(start);
+  if (!words) return [];
+  if (!stemmed[language].has(start)) {
+    const byStem = new Map();
+    words.forEach((word) => push(byStem, entryStem[language](word), word));
+    stemmed[language].set(start, byStem);
+  }
+  return stemmed[language].get(start).get(stem) ?? [];
 }
+
+/** The entries that a typed word may be, by language, in a text of `language` or of an unknown one. */
+export function entriesFor(word, language) {
+  function inLanguage(some) {
+    const isOwn = !language || some === language;
+    if (!isOwn && word.length < SHORTEST_LOAN_WORD) return falseFriends.has(word) ? [] : [word];
+    return [word, ...typedStems[some](word).flatMap((stem) => entriesWithStem(some, stem))];
+  }
+  return { en: inLanguage('en'), de: inLanguage('de') };
+}
+
+/** Everything in any of several results of `entriesFor`. */
+export const joinForms = (...all) => ({
+  en: all.flatMap(({ en }) => en),
+  de: all.flatMap(({ de }) => de),
+});
+
+export const exactly = (entry) => ({ en: [entry], de: [entry] });
 
 /** The senses of an entry as spelled: those in the text's language, or else the other's. */
 export function sensesOf(entry, language) {
-  const listed = (some) => [...(lexicon().senses[some].get(entry)?.values() ?? [])];
+  const listed = (some) => lexicon().senses[some].get(entry) ?? [];
   if (!language) return languages.flatMap(listed);
   const own = listed(language);
   return own.length > 0 || falseFriends.has(entry) ? own : languages.flatMap(listed);
 }
 
 /** The entry that a typed word is, or is a form of, with its senses. */
-export function lookUp(word, language) {
+export function lookUp(word, language, forms = entriesFor(word, language)) {
   const senses = sensesOf(word, language);
   if (senses.length > 0) return { entry: word, senses };
-  const [closest] = keysOf(word, language)
-    .flatMap((key) => lexicon().entriesByStem.get(key) ?? [])
-    .filter((found) => isFormOf[found.language](word, found.entry))
+  const [closest] = languages
+    .flatMap((some) =>
+      forms[some]
+        .filter((entry) => lexicon().senses[some].has(entry) && isFormOf[some](word, entry))
+        .map((entry) => ({ entry, senses: sensesOf(entry, some) })),
+    )
     .sort(
       (a, b) =>
         sharedStart(word, b.entry) - sharedStart(word, a.entry) || a.entry.length - b.entry.length,
     );
-  return closest
-    ? { entry: closest.entry, senses: sensesOf(closest.entry, closest.language) }
-    : null;
+  return closest ?? null;
 }

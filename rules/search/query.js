@@ -32,6 +32,21 @@ const reading = (condition, more) => ({
   ...more,
 });
 
+// Most searches end before the reading that lists hundreds of misspellings.
+function lazyReading(conditionOf) {
+  let made;
+  const read = () => (made ??= reading(conditionOf()));
+  return {
+    ...reading(all([])),
+    get condition() {
+      return read().condition;
+    },
+    get sought() {
+      return read().sought;
+    },
+  };
+}
+
 /** Every spelling one slip away. Beside another word, even "Ror" may be "Rohr". */
 export const slipsOf = (word, wordCount) =>
   word.length >= SHORTEST_WITH_TYPO - (wordCount > 1 ? 1 : 0) ? oneEditAway(word) : [];
@@ -51,7 +66,7 @@ function textReadings(sources, mayBeTypo) {
   const isForgivable = telling.some(({ parts }) => parts.some(mayBeTypo));
   return [
     reading(holdingAll(telling)),
-    ...(isForgivable ? [reading(holdingAll(telling, { typosOf }))] : []),
+    ...(isForgivable ? [lazyReading(() => holdingAll(telling, { typosOf }))] : []),
   ];
 }
 

@@ -1,17 +1,18 @@
 import { isPadding, languageOf, stopWords, troubleWords } from './common-words.js';
 import { compoundParts } from './compounds.js';
-import { keysOf, lexicon, lookUp, sensesOf } from './lexicon.js';
+import { entriesFor, exactly, joinForms, lexicon, lookUp, sensesOf } from './lexicon.js';
 import { splitWords } from './words.js';
 
-// A token is `{ word, source, keys, entry, senses }`. `source` is the stretch that was typed.
+// A token is `{ word, source, forms, entry, senses }`: `source` is the stretch that was typed,
+// `forms` what it may be in a phrase, and `entry` what it is by itself.
 
 // Two typed words that make one this long, as "dish washer" does, are that word.
 const SHORTEST_JOINED = 7;
 
 export function tokenOf(word, source, language) {
-  const found = isPadding(word) || troubleWords.has(word) ? null : lookUp(word, language);
-  const keys = stopWords.has(word) ? [word] : keysOf(word, language);
-  return { word, source, keys, entry: word, senses: [], ...found };
+  const forms = stopWords.has(word) ? exactly(word) : entriesFor(word, language);
+  const found = isPadding(word) || troubleWords.has(word) ? null : lookUp(word, language, forms);
+  return { word, source, forms, entry: word, senses: [], ...found };
 }
 
 // Without its dots, a kitchen would be a cake.
@@ -36,16 +37,17 @@ function splitCompound(token, language, isOrdinary) {
 
 /** The longest entry such as "washing_machine" that starts at a token, as one token. */
 function unitAt(tokens, at, language) {
-  const isNext = ({ words, stems }) => {
+  const isNext = ({ words, language: own }) => {
     // "the books" are an accountant's, but "the book" is not.
     const mayBeInflected = !words.some((word) => stopWords.has(word));
     return words.every((word, step) => {
       const token = tokens[at + step];
-      return token?.word === word || (mayBeInflected && token?.keys.includes(stems[step]));
+      return token?.word === word || (mayBeInflected && token?.forms[own].includes(word));
     });
   };
-  const units = keysOf(tokens[at].word, null).flatMap(
-    (key) => lexicon().unitsByStart.get(key) ?? [],
+  const { word: first, forms } = tokens[at];
+  const units = [...new Set([first, ...forms.en, ...forms.de])].flatMap(
+    (form) => lexicon().unitsByStart.get(form) ?? [],
   );
   const [unit] = units.filter(isNext).sort((a, b) => b.words.length - a.words.length);
   const pair = tokens.slice(at, at + 2).map(({ word }) => word);
@@ -61,9 +63,9 @@ function unitAt(tokens, at, language) {
   const members = tokens.slice(at, at + (unit?.words.length ?? 2));
   const senses = sensesOf(entry, language);
   // A unit that stands only in phrases, as "look_after" does, leaves its words their own senses.
-  if (senses.length === 0) return { ...tokens[at], keys: [entry, ...tokens[at].keys] };
-  const keys = [entry, ...members.flatMap((member) => member.keys)];
-  return { word: entry, source: tokens[at].source, keys, entry, senses, members };
+  if (senses.length === 0) return { ...tokens[at], forms: joinForms(exactly(entry), forms) };
+  const joined = joinForms(exactly(entry), ...members.map((member) => member.forms));
+  return { word: entry, source: tokens[at].source, forms: joined, entry, senses, members };
 }
 
 export function joinUnits(tokens, language) {
@@ -100,7 +102,7 @@ function withSeparatedVerbs(tokens, text) {
     if (!particle || stopWords.has(token.word) || /^\p{Lu}/u.test(token.source.typed)) return token;
     const verb = tokenOf(particle.word + token.word, token.source, 'de');
     const meant = verb.senses.length > 0 ? verb : token;
-    return { ...meant, word: token.word, keys: [...token.keys, ...verb.keys] };
+    return { ...meant, word: token.word, forms: joinForms(token.forms, verb.forms) };
   });
 }
 

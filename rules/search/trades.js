@@ -73,33 +73,35 @@ function shareOf(tokens, at, { weight }) {
 }
 
 // "skirting" is no form of "skirt", nor "glasses" of "glass": a word sure of its trade keeps to it.
-function fits({ word, keys, senses, members }, slot, category) {
+function fits({ word, forms, senses, members }, slot, { category, language }) {
+  if (!forms[language].some((form) => slot.includes(form))) return false;
   const isSureOfOther =
     senses.some(({ weight, isName }) => weight >= weights.sure && !isName) &&
     senses.every((sense) => sense.category !== category);
-  return isSureOfOther && (members || lexicon().spelled.has(word))
-    ? slot.has(word)
-    : keys.some((key) => slot.has(key));
+  return !isSureOfOther || slot.includes(word) || !(members || lexicon().spelled.has(word));
 }
 
 /** Each phrase in the tokens, with the places of its words. */
 function findPhrases(tokens) {
   const found = new Map();
-  tokens.forEach(({ keys }, at) => {
-    for (const phrase of keys.flatMap((key) => lexicon().phrasesByKey.get(key) ?? [])) {
-      const nearby = tokens
-        .map((_, place) => place)
-        .filter((place) => Math.abs(place - at) < phrase.slots.length + PHRASE_SLACK)
-        .sort((a, b) => Math.abs(a - at) - Math.abs(b - at));
-      const places = [fits(tokens[at], phrase.slots[0], phrase.category) ? at : undefined];
+  tokens.forEach((token, at) => {
+    const forms = new Set([...token.forms.en, ...token.forms.de]);
+    const phrases = [...forms].flatMap((form) => lexicon().phrasesByEntry.get(form) ?? []);
+    const nearestFirst = [...tokens.keys()].sort((a, b) => Math.abs(a - at) - Math.abs(b - at));
+    for (const phrase of phrases) {
+      if (found.has(phrase) || !fits(token, phrase.slots[0], phrase)) continue;
+      const places = [at];
+      const isFree = (place) =>
+        Math.abs(place - at) < phrase.slots.length + PHRASE_SLACK && !places.includes(place);
       for (const slot of phrase.slots.slice(1)) {
-        const fills = (place) => fits(tokens[place], slot, phrase.category);
-        places.push(nearby.find((place) => !places.includes(place) && fills(place)));
+        places.push(
+          nearestFirst.find((place) => isFree(place) && fits(tokens[place], slot, phrase)),
+        );
       }
-      if (!places.includes(undefined) && !found.has(phrase)) found.set(phrase, places);
+      if (!places.includes(undefined)) found.set(phrase, places);
     }
   });
-  return [...found].map(([phrase, places]) => ({ ...phrase, places }));
+  return [...found].map(([{ category, weight }, places]) => ({ category, weight, places }));
 }
 
 function evidenceIn(tokens) {
