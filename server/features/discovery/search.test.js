@@ -152,7 +152,7 @@ test('95 in 100 model-labelled sentences reach their trade, and at most one anot
   const file = new URL('../../testing/model-labelled-queries.tsv', import.meta.url);
   const { total, right, another, misses } = await scoreSentences(file);
   assert.ok(
-    total >= 60 && right >= 0.95 * total && another <= 0.01 * total,
+    total >= 1000 && right >= 0.95 * total && another <= 0.01 * total,
     JSON.stringify(misses),
   );
 });

@@ -11,7 +11,7 @@ export default {
       claim expenses|back|allowance, shoebox receipts, side_hustle income|declare,
       declare income|earnings|rent|crypto,
       sole_trader|limited|ltd|llc register|become|switch|set_up, tax_year, taxes, overpaid tax,
-      sage`,
+      sage, declare, declaring`,
     clear: `invoice, accounts, audit, expenses, deduction, receipts, ledger, dividend, deductible,
       self_employed, self-employed, profit loss, start|register|set_up business|company,
       freelance|rental income`,

@@ -10,7 +10,9 @@ export default {
       ice_maker, dishes dirty|wet|unwashed come,
       clothes|washing wet|damp|soaking machine|dryer|cycle,
       food spoil|thaw|defrost|warm fridge|freezer, lawnmower repair|start|service|broken,
-      oven|dryer|dishwasher|washing_machine|hob trip power|fuse|electrics`,
+      oven|dryer|dishwasher|washing_machine|hob trip power|fuse|electrics,
+      water|puddle|ice|frost bottom|inside|under|back|pooling|collecting fridge|freezer|
+        dishwasher|washing_machine`,
     clear: `oven, cooker, hob, dryer, drier, washer, tumble, hoover, dyson, vacuum_cleaner,
       stovetop, cooktop, miele, hotpoint, beko, zanussi, thermomix, television broken|repair,
       tv broken|repair|picture sound|screen|no, stove burner|ignite|heat, kettle repair|broken,

@@ -44,7 +44,11 @@ export default {
       unfallschaden, hagelschaden auto, armaturenbrett, kofferraum, heckklappe, automatikgetriebe,
       gang einlegen|springt|rein, motor stottert|ruckelt|qualmt|geht|springt|geräusch|überhitzt,
       ${de.car} qualmt|zieht|vibriert|startet|geht|leuchte|check|wartung|service|quietscht|
-        liegengeblieben|tropft, marder auto|motorraum|kabel, abschleppen, hu`,
+        liegengeblieben|tropft, marder auto|motorraum|kabel, abschleppen, hu, winterräder,
+      sommerräder, allwetterreifen, ganzjahresreifen,
+      räder wechseln|aufziehen|umstecken|einlagern,
+      lenken|bremsen|schalten|beschleunigen|anfahren knackt|quietscht|vibriert|zieht|ruckelt|
+        schleift|geräusch|klappert|rattert`,
     clear: `mechaniker, werkstatt, ${de.car}, motor, bremse, bremsbelag, reifen, inspektion,
       lenkung, scheinwerfer, delle, panne, kontrollleuchte, warnleuchte, achse, plakette,
       öl verliert|wechseln, springt nicht an, opel, passat, diesel, skoda, audi, bmw, vw, cabrio,

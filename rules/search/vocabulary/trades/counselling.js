@@ -20,7 +20,9 @@ export default {
       out_of_bed cant|face, postnatal_depression, relationship rocks|rough|ending,
       lost|stuck life|direction, mental breakdown, baby_blues,
       partner|wife|husband|couple|relationship communicate|communicating|communication|talking|
-        distant`,
+        distant, like_myself, cry, not_coping,
+      feel|feeling|felt anxious|awful|lost|stuck|alone|flat|miserable|angry|guilty|
+        terrible inside|months|always|time|lately|since, my_anger, my_temper`,
     clear: `therapist, therapy, anxious, panic, overwhelmed, emotional, crying, breakup, insomnia,
       adhd, gambling, shrink, mood, anger, mental, worrying, hopeless, miscarriage, bullied,
       alcohol, drinking problem|stop|much, unhappy, miserable, emotions, feelings, lonely,
@@ -46,7 +48,10 @@ export default {
       trinke|trinkt viel|aufhören, zieht zurück sohn|tochter|teenager,
       jemandem|jemanden reden|sprechen|zuhört, kann_nicht_mehr, bett morgens|kaum komme,
       stress arbeit|viel|fertig|schlafen, tod|gestorben|verstorben traurig|komme|fertig|leide,
-      sinn leben, erziehungsberatung, als_paar`,
+      sinn leben, erziehungsberatung, als_paar,
+      aufarbeiten kindheit|vergangenheit|erlebnis|trennung,
+      trennung|scheidung|tod schlecht|leide|fertig|traurig|hinweg|verarbeiten,
+      geht_es_mir schlecht, seelische, mental`,
     clear: `therapeut, therapie, ängste, panik, trauer, überfordert, traurig, schlafstörung,
       mobbing, adhs, weinen, alkohol, prüfungsangst, flugangst, unglücklich, einsamkeit,
       verzweifelt, hoffnungslos, freudlos, psychologisch, belastet, emotional, gefühle,

@@ -10,7 +10,8 @@ export default {
       floor dull|worn|damaged|buckled|lifting|uneven|bouncy|replace|covering|sealed|oiled|polish,
       carpet ruck|loose|lifting|bedroom|landing out|new|fit, sanded, cork_floor, epoxy floor`,
     clear: `floor, carpet, hardwood, vinyl, subfloor`,
-    hints: `plank, sand, boards, lacquer, oak, creaky, squeaky, underfoot, runner`,
+    hints: `plank, sand, boards, lacquer, oak, creaky, squeaky, underfoot, runner, ground_floor,
+      first_floor, second_floor, third_floor, top_floor, fourth_floor`,
   },
   de: {
     sure: `parkett, laminat, linoleum, vinylboden, teppichboden, bodenbelag, estrich, diele,

@@ -20,7 +20,7 @@ export default {
       fit blind|blinds|rail|hooks|letterbox, useless diy|tools, handy,
       door hanging_off|off_its_hinge|hinge cupboard|cabinet|wardrobe`,
     clear: `assembly, drill, mount, blinds, mirror, caulk, reseal, silicone, sealant, doorknob,
-      shelf, shelves, hinge, fly_screen, garage_door, letterbox, jobs house|flat`,
+      shelf, shelves, hinge, fly_screen, garage_door, letterbox, jobs around house|flat`,
     hints: `hang, handle, loose, wobbly, squeak, screw, furniture, tv, hook, bracket, maintenance,
       tools, ladder, screws, instructions, rail, fixings, wonky, rawlplug`,
   },

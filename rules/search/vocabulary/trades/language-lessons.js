@@ -10,7 +10,8 @@ export default {
         school-level|adult|intermediate|advanced|beginners, cambridge exam|certificate, goethe,
       dele, delf, gaeilge, bsl,
       ${en.language}|english|language lesson|class|course|teacher|teach|learn|speak|conversation|
-        practise|practice|improve|rusty|beginner|tuition|b1|b2|c1|a2`,
+        practise|practice|improve|rusty|beginner|tuition|b1|b2|c1|a2,
+      speak word|language dont|cant|learn|want, the_language, lingo`,
     clear: `language, pronunciation, duolingo`,
     hints: `${en.language}, english, lesson, learn, teacher, speak, accent, grammar, vocabulary,
       conversation, abroad, phrases, foreign, verbs, native`,

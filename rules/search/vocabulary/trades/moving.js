@@ -15,10 +15,12 @@ export default {
       self_storage,
       move|transport|carry|lift|deliver|shift|haul|bring piano|${en.furniture}|fridge|
         washing_machine|heavy|boxes|belongings,
-      piano|${en.furniture} taken|take|brought|get|fetch from to`,
-    clear: `move, moving, haul, haulage, packing, unpack, storage, transport, belongings, courier`,
+      piano|${en.furniture} taken|take|brought|get|fetch from to,
+      things|stuff|belongings|furniture|everything getting|get|take|bring new,
+      downsizing things|stuff|furniture|pack`,
+    clear: `haul, haulage, packing, unpack, storage, transport, belongings, courier, move, moving`,
     hints: `van, box, pack, carry, heavy, truck, lorry, deliver, load, lift, lug, town, crates,
-      dismantle, completion`,
+      dismantle, completion, moved_in, just_moved`,
   },
   de: {
     sure: `umzug, umziehen, umgezogen, möbeltransport, klaviertransport, einlagern, einlagerung,

@@ -13,7 +13,10 @@ export default {
       freshen|freshening|refresh|spruce|brighten walls|room|hall|hallway|bedroom|lounge|house|
         flat, crayon|scribbles|scuffs|marks|nicotine walls, redo|redoing walls|room|bedroom,
       touch_up, paint_job, woodchip, lining_paper, limewash, papering,
-      respray kitchen|cupboard|cabinet, peeling frames|window|fence|door|woodwork`,
+      respray kitchen|cupboard|cabinet, peeling frames|window|fence|door|woodwork,
+      spray|sprayed|resprayed|painted units|cupboards|cabinets|doors|kitchen|navy|white|grey|
+        green,
+      walls|room|rooms|bedroom orange|pink|purple|magnolia|yellow|dark|hideous|awful|garish`,
     clear: `decorate, primer, gloss, magnolia,
       wall|room|bedroom|ceiling|hallway colour|color|white|freshen|refresh|brighten|grey|blue|
         green, stain|mould|mold|yellow|mark|scribble wall|ceiling,

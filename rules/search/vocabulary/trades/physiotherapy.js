@@ -15,7 +15,7 @@ export default {
       ${en.limb} gives|giving|locks|locked|seized|seize|buckles|niggle|twinge|weak|move|moving|
         turn|bend, shooting|radiating pain, cast|plaster_cast|crutches off|after|strength|walking,
       broken|broke wrist|ankle|leg|arm|hip|collarbone, walk|walking again, cricked, crick,
-      dry_needling, diastasis`,
+      dry_needling, diastasis, cant|cannot turn|move|raise|straighten head|neck|arm|leg`,
     clear: `injury, injured, arthritis, knee, ankle, hip, elbow, wrist, spine, posture, hamstring,
       fracture, limp, mobility, bad_back, stiff_neck,
       ${en.limb} ache|problem|stiff|sore|spasm|gone,
@@ -42,7 +42,7 @@ export default {
         strahlt, künstliches|neues knie|hüfte|hüftgelenk|kniegelenk, gips ab|nach,
       wieder laufen|gehen lernen, gebrochen arm|bein|handgelenk|fuß,
       kreuzbandriss|verletzung|op|operation|bandscheibenvorfall|unfall|bruch fit|aufbauen|
-        aufbautraining|belastbar`,
+        aufbautraining|belastbar, kopf|hals drehen nicht|kaum`,
     clear: `rücken, knie, hüfte, gelenk, knöchel, ellbogen, ellenbogen, wirbelsäule, wirbel,
       verletzung, sehne, beckenboden, schlaganfall, prellung, treppensteigen, bücken,
       beweglichkeit, nach op|operation, steifer nacken|hals|schulter, arm heben, krücken,

@@ -8,7 +8,7 @@ export default {
       ceiling|leak|drip rains|storm, roof_tile, ridge, valley leak|roof, verge, rooflight,
       roofline, tile|slate missing|came_off|fell|fallen|blown|garden roof|storm|wind|gale,
       wet|damp|stain|patch|drip|water rain|rains|raining, shed_roof, epdm, chimney_stack,
-      bucket attic|loft|rain`,
+      bucket attic|loft|rain, gutter water|pours|edge|sag|loose|came|hanging|broken|grass`,
     clear: `roof, rooftop, drainpipe, slate, skylight, velux, dormer, eaves, rafter, storm damage`,
     hints: `rain, storm, attic, loft, hail, moss, wind, flashing, felt, gale, downpour, tarpaulin,
       bucket, daylight, leaking, overhead, lead, tile`,

@@ -8,7 +8,7 @@ export default {
       body_art, flash_design,
       design|name|portrait|quote|symbol|dragon|rose|butterfly|anchor|date|script forearm|ribs|
         shoulder_blade|wrist|bicep|skin|collarbone|ankle|calf, daith, conch, lobe, lobes,
-      permanently skin|arm|body, stick_and_poke`,
+      permanently skin|arm|body, stick_and_poke, hole|holes second|third|extra|another ear|ears`,
     clear: `half_sleeve, full_sleeve, henna`,
     hints: `ink, stud, forearm, earring`,
   },
@@ -18,7 +18,7 @@ export default {
       überstechen, nachstechen, ohrstecker, ohrringe stechen|schießen|tragen, nasenstecker,
       zungenpiercing, körperkunst, unter_die_haut, verewigen haut|arm,
       schriftzug|namen|motiv|anker|drache|rose unterarm|oberarm|handgelenk|schulterblatt|wade|
-        haut|rippen`,
+        haut|rippen, ring|stecker|loch nase|ohr|lippe|zunge|bauchnabel|augenbraue`,
     clear: `motiv unterarm|oberarm|haut|arm|rücken`,
     hints: `motiv, tinte, ohrring, stechen`,
   },

@@ -11,7 +11,7 @@ export default {
       doesnt|dont|no speak|speaks english|${en.language} appointment|meeting|hospital|court|
         doctor|visit, cant read|understand ${en.language} ${en.paper},
       ${en.paper} written ${en.language}, certified_translation, multilingual, transcribe,
-      localisation`,
+      localisation, manual|website|brochure|menu|document|book|app languages, several_languages`,
     clear: `certified ${en.paper}|copy, bilingual`,
     hints: `${en.language}, certified`,
   },
@@ -23,7 +23,9 @@ export default {
       ${de.paper} ${de.language}|englisch|deutsch vorliegen|brauche|benötige|fassung|version|
         verstehe|geschrieben, ins ${de.language}|englische|deutsche,
       spricht|sprechen kein deutsch|englisch termin|arzt|amt|behörde|gespräch|krankenhaus,
-      sprachmittler, übersetzt, mehrsprachig, simultan, fachübersetzung`,
+      sprachmittler, übersetzt, mehrsprachig, simultan, fachübersetzung,
+      speisekarte|webseite|broschüre|katalog|buch|anleitung|lebenslauf|
+        bewerbung auf ${de.language}|englisch|sprachen`,
     hints: `${de.language}, urkunde`,
   },
 };

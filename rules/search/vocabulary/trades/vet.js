@@ -15,7 +15,9 @@ export default {
         tummy|constipated|urinate|weeing|thirsty|hiding|listless|poorly|fight|run_over|stitches|
         medication|tablets|chipped|snip|spayed|scan|cancer|tumour|diabetes|kidney|blind|deaf|
         breath|weepy|runny|mites|allergy|heat|passport|check-up|cut|thorn,
-      ${en.pet} off_food|off_his|off_her, not_himself, not_herself`,
+      ${en.pet} off_food|off_his|off_her, not_himself, not_herself,
+      ${en.pet}|bird strange|odd|weird|wrong|funny|floppy|weak|fluffed|whimper|yelp|crying|lump|
+        gunky|discharge`,
   },
   de: {
     sure: `kastrieren, kastration, entwurmen, wurmkur, einschläfern, chippen, tollwut,
@@ -29,6 +31,7 @@ export default {
       ${de.pet}|vogel schokolade|gift|giftköder|leidet|erlösen|zittert|hechelt|krampft|speichelt|
         pfote|bein|schwanz|haut|kahl|beule|geschwulst|tumor|bauch|verstopfung|pinkelt|urin|
         abgenommen|dünn|versteckt|tränt|tränende|milben|allergie|läufig|mundgeruch|tabletten|
-        spritze|niere|husten|schnupfen|würgt|bewegt|kastriert`,
+        spritze|niere|husten|schnupfen|würgt|bewegt|kastriert,
+      ${de.pet}|vogel aufgeplustert|teilnahmslos|komisch|schlecht|zusammengebrochen|matt`,
   },
 };

@@ -12,9 +12,11 @@ export default {
       to_the_dump, tip_run, fly_tipping, fly-tipped, want_gone, got_rid,
       get_rid old|broken|pile|load, cart_away, carted, haul_away, clearout, clear-out,
       old ${en.furniture}|${en.appliance}|tyres|paint gone|collected|collect|removed|rid|picking|
-        throw, house|flat|garage|shed|attic|loft full stuff|things|boxes|clutter,
+        throw,
       pile|heap|bags|load bricks|soil|wood|cuttings|plasterboard|cardboard gone|removed|away|rid|
-        tip, throw_out, throw_away, bin_bags, estate_clearance, hoarding, e-waste`,
+        tip, throw_out, throw_away, bin_bags, estate_clearance, hoarding, e-waste,
+      house|flat|garage|shed|attic|loft|cellar|basement|room full|crammed|stuffed stuff|things|
+        boxes|clutter|tat, owner|owners|tenant|tenants left stuff|furniture|things|rubbish`,
     clear: `waste, skip, garbage, dump, recycling, clutter, bulky, take_away, taken_away, unwanted`,
     hints: `rid, tip, bins, pile, heap, gone, bags, cardboard, leftover, recycle`,
   },
