@@ -30,7 +30,7 @@ export const savedKinds = {
   },
   referral: {
     path: '/referrals',
-    texts: ['note', 'text'],
+    texts: ['name', 'note', 'text'],
     toRow: (item) => ({ ...item, kind: 'referral' }),
     toBody: (row) => pick(row, referralFields),
     nameOf: (row) => row.name,
