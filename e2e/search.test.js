@@ -77,6 +77,8 @@ test('search forgives, shows what matched, never reorders, and keeps to what the
 });
 
 test('chips show how a search was read, and take it apart', async () => {
+  // The list of towns takes seconds to load, once.
+  await viewer.get('/places?q=Cork');
   const page = await open({ user: viewer });
   const lists = (names) => eventually(async () => assert.deepEqual(await listedNames(page), names));
 
@@ -154,7 +156,7 @@ test('recent searches are kept on the device, and can be cleared', async () => {
   await button(page, 'Leaking tap').waitFor();
   await finds(page, 'sauna', ['Eli Sparks']);
   await searchBox(page).press('Enter');
-  await eventually(async () => assert.ok(await isKept(page, 'recent-searches')));
+  await eventually(async () => assert.ok(await isKept(page, '["sauna"]')));
 
   await visit(page);
   await searchBox(page).click();
