@@ -7,12 +7,16 @@ import { call } from '#mobile/platform/call';
 const numberOf = ({ phone, socialLinks }) => phone ?? publicNumber(socialLinks);
 
 /** Rings a professional's public number. Nothing if they have none. */
-export function CallButton({ professional, labelled = false, ...props }) {
+export function CallButton({ professional, labelled = false, onCall, ...props }) {
   const { t } = useTranslation('profile');
   const number = numberOf(professional);
   if (!number) return null;
   const label = t('callName', { name: professional.displayName });
-  const control = { onPress: () => call(number), ...props };
+  function ring() {
+    onCall?.();
+    return call(number);
+  }
+  const control = { onPress: ring, ...props };
   return labelled ? (
     <Button icon="call" title={t('call')} label={label} {...control} />
   ) : (

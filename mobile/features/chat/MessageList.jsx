@@ -84,6 +84,7 @@ export function MessageList({ conversation, query, older }) {
     <MessageRow
       {...item}
       actingAs={conversation.closed ? null : conversation.role}
+      professionalId={conversation.professionalId}
       clockOffset={item.message.quote ? transcript.clockOffset : 0}
       onMenu={setSelected}
     />

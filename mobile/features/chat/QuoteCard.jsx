@@ -13,6 +13,7 @@ import { useAccount } from '#mobile/platform/session';
 import { Stamp } from './Bubble';
 import { LinkedText } from './LinkedText';
 import { receiveQuote } from './live';
+import { RecommendButton } from './RecommendButton';
 import { quoteAmount } from './wording';
 
 export const quoteBadges = {
@@ -88,7 +89,7 @@ function Withdrawal({ quote }) {
 }
 
 /** `clockOffset` turns this device's time into the server's, by which a quote expires. */
-export function QuoteCard({ message, parts, status, actingAs, clockOffset }) {
+export function QuoteCard({ message, parts, status, actingAs, professionalId, clockOffset }) {
   const { t } = useTranslation('chat');
   const { quote } = message;
   const state = quoteStanding(quote, new Date(useNow() + clockOffset));
@@ -122,6 +123,9 @@ export function QuoteCard({ message, parts, status, actingAs, clockOffset }) {
       )}
       {undecided && actingAs === 'seeker' && <Decision quote={quote} expired={isOver} />}
       {state === 'sent' && actingAs === 'professional' && <Withdrawal quote={quote} />}
+      {state === 'accepted' && actingAs === 'seeker' && professionalId && (
+        <RecommendButton professionalId={professionalId} quote={quote} />
+      )}
       <Stamp message={message} status={status} tone="secondary" />
     </Card>
   );

@@ -11,11 +11,13 @@ import {
   SearchBox,
   SectionLabel,
 } from '#mobile/components';
+import { useFriends } from '#mobile/entities/person/friends';
+import { CircleAsks } from '#mobile/features/asks/CircleAsks';
 import { AddPersonSheet } from './AddPersonSheet';
 import { ContactSuggestions } from './ContactSuggestions';
 import { FriendRow } from './FriendRow';
 import { InviteCard } from './InviteCard';
-import { refreshCircle, useFriends } from './queries';
+import { refreshCircle } from './queries';
 import { Requests } from './Requests';
 
 const SEARCHABLE_FROM = 8;
@@ -46,6 +48,7 @@ export function CircleScreen() {
         <>
           <InviteCard />
           <Requests direction="incoming" />
+          <CircleAsks />
           <ContactSuggestions />
           <Requests direction="sent" />
           {total > 0 && <SectionLabel>{t('friends.title', { count: total })}</SectionLabel>}

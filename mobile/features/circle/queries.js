@@ -1,6 +1,7 @@
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { events } from '#rules/events.js';
 import { limits } from '#rules/limits.js';
+import { circleKey, friendsKey } from '#mobile/entities/person/friends';
 import { refreshTrust } from '#mobile/entities/trust/refresh';
 import { itemsOf, usePagedQuery } from '#mobile/hooks/usePagedQuery';
 import { api } from '#mobile/platform/api';
@@ -8,20 +9,9 @@ import { reloadQueries } from '#mobile/platform/query-cache';
 import { useSocketEvent } from '#mobile/platform/socket';
 import { toastError } from '#mobile/platform/toast';
 
-export const circleKey = ['circle'];
-const friendsKey = [...circleKey, 'friends'];
 const ownInviteKey = ['own-invite'];
 
 export const refreshCircle = (queryClient) => reloadQueries(queryClient, { queryKey: circleKey });
-
-export const useFriends = (q) =>
-  usePagedQuery({
-    queryKey: [...friendsKey, q],
-    path: '/connections',
-    params: { q, limit: 50 },
-    placeholderData: keepPreviousData,
-    meta: { persist: q === '' },
-  });
 
 /** `direction` is 'incoming' or 'sent'. */
 export const useRequests = (direction) =>

@@ -3,7 +3,7 @@ import { askForContacts, contactsAccess } from '#mobile/platform/contacts';
 import { useAccount } from '#mobile/platform/session';
 import { toastError } from '#mobile/platform/toast';
 import { matchContacts } from './match-contacts';
-import { circleKey } from './queries';
+import { circleKey } from '#mobile/entities/person/friends';
 
 const accessKey = ['contacts-access'];
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, IconButton, SettingsRow, SwitchRow, Text } from '#mobile/components';
 import { AskForRecommendation } from '#mobile/features/recommendations/AskForRecommendation';
+import { MailOffer } from '#mobile/features/settings/MailNotices';
 import { copyText } from '#mobile/platform/clipboard';
 import { shareText } from '#mobile/platform/share';
 
@@ -72,6 +73,7 @@ export function PublishCard({ profile, form }) {
           onPress={() => setAsking(true)}
         />
       )}
+      {profile?.published && <MailOffer reason="clients" />}
       {asking && <AskForRecommendation slug={profile.slug} onClose={() => setAsking(false)} />}
     </>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, SettingsRow, Sheet } from '#mobile/components';
 import { addReferral } from '#mobile/entities/referral/sheets';
+import { askCircle } from '#mobile/features/asks/open';
 
 /** Home's plus, and the menu that it opens. */
 export function AddMenu() {
@@ -21,6 +22,12 @@ export function AddMenu() {
       title: t('recommendations:find.title'),
       text: t('menu.recommendHint'),
       go: () => router.push('/find'),
+    },
+    {
+      icon: 'help-circle',
+      title: t('asks:offer'),
+      text: t('asks:offerHint'),
+      go: () => askCircle(),
     },
   ];
 

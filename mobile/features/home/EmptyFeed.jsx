@@ -6,13 +6,14 @@ import { FarFromHome, useIsFarFromHome } from '#mobile/entities/place/FarFromHom
 import { kmOfChoice } from '#mobile/entities/place/radius';
 import { useDistanceText } from '#mobile/entities/place/useDistanceText';
 import { addReferral } from '#mobile/entities/referral/sheets';
+import { askOffer } from '#mobile/features/asks/AskOffer';
 import { useMe } from '#mobile/platform/session';
 import { waysOut } from './diagnose';
 import { FirstSteps } from './FirstSteps';
 import { modeIcons } from './mode-icons';
 
 /** Says why the feed is empty, with a button for each thing that would fill it. */
-export function EmptyFeed({ choices, overview }) {
+export function EmptyFeed({ choices, search, overview }) {
   const { t } = useTranslation('home');
   const { professionalId } = useMe();
   const distanceText = useDistanceText();
@@ -52,6 +53,7 @@ export function EmptyFeed({ choices, overview }) {
   const isStarting = isFirstInTown || (mode === 'circle' && overview && !isTooNarrow);
   const buttons = [
     ...ways.map(buttonFor),
+    askOffer(filters, search),
     !isStarting && {
       icon: 'person-add',
       title: t('empty.addConnections'),

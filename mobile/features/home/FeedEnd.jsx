@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '#mobile/components';
+import { AskOffer } from '#mobile/features/asks/AskOffer';
 import { NotOnGoodwordYet } from '#mobile/features/referrals/NotOnGoodwordYet';
 import { moreInLocal } from './diagnose';
 import { modeIcons } from './mode-icons';
 import { MoreInTrade } from './SearchChips';
+
+const SHORT_BELOW = 5;
 
 /** What follows the last of all `cards`: friends' referrals, and where else there are more. */
 export function FeedEnd({ choices, cards, search, overview, contents, hasFailed }) {
@@ -27,6 +30,7 @@ export function FeedEnd({ choices, cards, search, overview, contents, hasFailed 
           onPress={() => show('local', more.radiusKm)}
         />
       )}
+      {hasRows && cards.length < SHORT_BELOW && <AskOffer filters={filters} search={search} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { shadows } from '#rules/tokens.js';
 import { Button, PagedList, Skeleton } from '#mobile/components';
 import { keyboardDismissMode } from '#mobile/constants/scrolling';
 import { ProfessionalCard } from '#mobile/entities/professional/ProfessionalCard';
+import { UpdatesSlot } from '#mobile/features/asks/UpdatesSlot';
 import { RankSheet } from '#mobile/features/profile/RankSheet';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { EmptyFeed } from './EmptyFeed';
@@ -43,6 +44,7 @@ export function FeedList({ list, top, choices, feed, overview, contents, onOpen,
   const header = (
     <>
       <View style={{ height: top.height - ROOM_AROUND_HEADER }} />
+      {!filters.q && <UpdatesSlot />}
       {search && (
         <SearchChips
           search={search}
@@ -55,7 +57,11 @@ export function FeedList({ list, top, choices, feed, overview, contents, onOpen,
   );
   const isDiagnosing =
     feed.isPlaceholderData || overview.isPlaceholderData || overview.isPending || awaitsReferrals;
-  const empty = isDiagnosing ? <Skeleton /> : <EmptyFeed choices={choices} overview={counts} />;
+  const empty = isDiagnosing ? (
+    <Skeleton />
+  ) : (
+    <EmptyFeed choices={choices} search={search} overview={counts} />
+  );
   const refetch = () => Promise.all([feed.refetch(), overview.refetch(), referrals.refetch()]);
 
   return (

@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { Badge, Card, Icon, SettingsRow, Text } from '#mobile/components';
 import { ProgressBar } from '#mobile/components/ProgressBar';
 import { useOwnReferrals } from '#mobile/entities/referral/own';
-import { addReferral, openReferralSheet } from '#mobile/entities/referral/sheets';
-import { useFriends } from '#mobile/features/circle/queries';
+import { addReferral } from '#mobile/entities/referral/sheets';
+import { openSheet } from '#mobile/platform/sheets';
+import { useFriends } from '#mobile/entities/person/friends';
 import { useCanVerifyPhone } from '#mobile/hooks/useConfig';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { useMe } from '#mobile/platform/session';
@@ -37,7 +38,7 @@ function useSteps() {
       icon: 'call',
       done: Number(phoneVerified),
       total: 1,
-      go: () => openReferralSheet('phone'),
+      go: () => openSheet('phone'),
     },
   ].filter(Boolean);
 }

@@ -13,7 +13,8 @@ import { useDeviceRegistration } from './useDeviceRegistration';
 
 const SHOWN_FOR = 6 * SECOND;
 
-function destinationOf({ kind, event, conversationId, professionalId, referralId }) {
+function destinationOf({ kind, event, conversationId, professionalId, referralId, askId }) {
+  if (kind === 'asks') return askId ? `/asks/${askId}` : '/circle';
   if (referralId) return '/saved';
   if (conversationId) return `/chat/${conversationId}`;
   if (kind === 'connections') return '/circle';
@@ -30,10 +31,10 @@ export function Banners() {
   useDeviceRegistration();
 
   useSocketEvent(events.notification, (notification) => {
-    const { kind, event, from, conversationId } = notification;
+    const { kind, event, from, conversationId, askId } = notification;
     const destination = destinationOf(notification);
-    // An open conversation shows its own messages.
-    if (conversationId && destination === pathname) return;
+    // An open conversation shows its own messages, and an open ask its answers.
+    if ((conversationId || askId) && destination === pathname) return;
     const title = from?.displayName ?? t(`${kind}.title`);
     const text = notification.text || t(`${kind}.${event}`);
     setBanner({ title, text, destination, icon: kindIcons[kind] });

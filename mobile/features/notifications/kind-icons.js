@@ -3,4 +3,5 @@ export const kindIcons = {
   quotes: 'receipt',
   connections: 'people',
   recommendations: 'thumbs-up',
+  asks: 'help-circle',
 };

@@ -1,8 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { firstName } from '#rules/first-name.js';
 import {
   Avatar,
+  Button,
   EmptyState,
   Icon,
   PagedList,
@@ -14,6 +16,7 @@ import { categoryIcon, categoryName } from '#mobile/entities/category/category';
 import { Excerpt } from '#mobile/entities/professional/Excerpt';
 import { ProfessionalCard } from '#mobile/entities/professional/ProfessionalCard';
 import { useReferralsBy } from '#mobile/entities/referral/circle';
+import { askCircle } from '#mobile/features/asks/open';
 import { useTrustedBy } from '#mobile/features/recommendations/queries';
 import { NotOnGoodwordYet } from '#mobile/features/referrals/NotOnGoodwordYet';
 import { SafetyButton } from '#mobile/features/safety/SafetyMenu';
@@ -24,13 +27,22 @@ import { formatDate } from '#mobile/platform/dates';
 function Introduction({ person }) {
   const { t } = useTranslation('recommendations');
   return (
-    <View className="flex-row items-center gap-4">
-      <Avatar size={64} name={person.displayName} photoUrl={person.photoUrl} />
-      <View className="flex-1">
-        <Text variant="title">{person.displayName}</Text>
-        <Text variant="secondary">{t('person.subtitle')}</Text>
+    <>
+      <View className="flex-row items-center gap-4">
+        <Avatar size={64} name={person.displayName} photoUrl={person.photoUrl} />
+        <View className="flex-1">
+          <Text variant="title">{person.displayName}</Text>
+          <Text variant="secondary">{t('person.subtitle')}</Text>
+        </View>
       </View>
-    </View>
+      <Button
+        small
+        variant="tinted"
+        icon="help-circle"
+        title={t('asks:askFriend', { name: firstName(person.displayName) })}
+        onPress={() => askCircle({ friend: person })}
+      />
+    </>
   );
 }
 

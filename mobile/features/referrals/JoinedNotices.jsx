@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '#mobile/components';
-import { openReferralSheet } from '#mobile/entities/referral/sheets';
+import { openSheet } from '#mobile/platform/sheets';
 
 /** One notice for each profile that says it is one of these `referrals`. */
 export function JoinedNotices({ referrals }) {
@@ -20,7 +20,7 @@ export function JoinedNotices({ referrals }) {
             small
             title={t('joined.review')}
             label={t('joined.reviewName', { name: claimant.displayName })}
-            onPress={() => openReferralSheet('claimant', { referral, claimant })}
+            onPress={() => openSheet('claimant', { referral, claimant })}
           />
         }
       />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '#mobile/components';
 import { ReachButton } from '#mobile/entities/referral/ReachButton';
-import { openReferralSheet } from '#mobile/entities/referral/sheets';
+import { openSheet } from '#mobile/platform/sheets';
 import { hasClaimLink, SendClaimLink } from './SendClaimLink';
 
 /** Under one's own referral: Call, and the ways to spread the word. `children` end the row. */
@@ -21,7 +21,7 @@ export function ReferralActions({ referral, children }) {
           variant="tinted"
           title={t('row.tell')}
           label={t('row.tellName', { name })}
-          onPress={() => openReferralSheet('edit', { id, initial: { shared: true } })}
+          onPress={() => openSheet('edit', { id, initial: { shared: true } })}
         />
       )}
       {shared && invite}

@@ -5,7 +5,7 @@ import { Faces } from '#mobile/entities/person/Faces';
 import { useCopyOf } from '#mobile/entities/referral/own';
 import { ReachButton } from '#mobile/entities/referral/ReachButton';
 import { ReferredSummary } from '#mobile/entities/referral/ReferredSummary';
-import { openReferralSheet } from '#mobile/entities/referral/sheets';
+import { openSheet } from '#mobile/platform/sheets';
 
 const FACES = 3;
 
@@ -42,7 +42,7 @@ export function SaveCopyButton({ referral, ...props }) {
       icon={own ? 'bookmark' : 'bookmark-outline'}
       title={t(`card.${state}`)}
       label={t(`card.${state}Name`, { name: referral.name })}
-      onPress={() => (own ? openReferralSheet('edit', { id: own.id }) : saveCopy())}
+      onPress={() => (own ? openSheet('edit', { id: own.id }) : saveCopy())}
       {...props}
     />
   );
@@ -53,9 +53,8 @@ export function ReferralCard({ referral }) {
   const { t } = useTranslation('referrals');
   const { name, referrers } = referral;
   const [first] = referrers;
-  const showAll = () => openReferralSheet('details', { referral });
-  const report = () =>
-    openReferralSheet('report', { target: { kind: 'referral', id: first.referralId } });
+  const showAll = () => openSheet('details', { referral });
+  const report = () => openSheet('report', { target: { kind: 'referral', id: first.referralId } });
   return (
     <Card padded={false} role="group" aria-label={name} testID="referral-card">
       <Tappable onPress={showAll} className="gap-2.5 p-3">

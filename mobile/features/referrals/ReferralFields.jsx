@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { readContact } from '#rules/input/referral.js';
 import { limits } from '#rules/limits.js';
-import { Notice, SwitchRow } from '#mobile/components';
+import { IconButton, Notice, SwitchRow } from '#mobile/components';
 import { SelectField } from '#mobile/components/SelectField';
 import { FormField } from '#mobile/components/TextField';
 import { categoryIcon, categoryName } from '#mobile/entities/category/category';
@@ -17,15 +18,15 @@ import {
 } from '#mobile/features/recommendations/WordsFields';
 import { deviceRegion } from '#mobile/platform/i18n';
 
-/** Follows what is typed, as in "Dave the plumber", until the user chooses. */
-export function TradeField({ control }) {
+/** Follows what is typed, as in "Dave the plumber", until the user chooses. With `clearLabel` it can be emptied. */
+export function TradeField({ control, label, clearLabel }) {
   const { t } = useTranslation('referrals');
   const { field, fieldState } = useController({ control, name: 'category' });
   const { value, onChange } = field;
   const [isChosen, setChosen] = useState(Boolean(value));
   const [picking, setPicking] = useState(false);
-  const [name, text, note] = useWatch({ control, name: ['name', 'text', 'note'] });
-  const [suggested] = useSuggestedCategories(isChosen ? '' : `${name} ${text} ${note}`);
+  const typed = useWatch({ control, name: ['name', 'text', 'note'] });
+  const [suggested] = useSuggestedCategories(isChosen ? '' : typed.join(' '));
   useEffect(() => {
     if (suggested && !isChosen) onChange(suggested);
   }, [suggested, isChosen, onChange]);
@@ -37,15 +38,25 @@ export function TradeField({ control }) {
   }
 
   return (
-    <>
+    <View className="flex-row items-end gap-2">
       <SelectField
-        label={t('sheet.trade')}
+        className="flex-1"
+        label={label ?? t('sheet.trade')}
         value={value && categoryName(value)}
         icon={value ? categoryIcon(value) : undefined}
         placeholder={t('sheet.tradePlaceholder')}
         error={fieldState.error?.message}
         onPress={() => setPicking(true)}
       />
+      {clearLabel && value ? (
+        <IconButton
+          icon="close"
+          variant="grey"
+          label={clearLabel}
+          className="mb-0.5"
+          onPress={() => choose(null)}
+        />
+      ) : null}
       {picking && (
         <CategoryPicker
           title={t('sheet.trade')}
@@ -54,7 +65,7 @@ export function TradeField({ control }) {
           onClose={() => setPicking(false)}
         />
       )}
-    </>
+    </View>
   );
 }
 
@@ -85,7 +96,7 @@ export function ContactField({ control, id }) {
 }
 
 /** "Tell my circle", and under it what a recommendation takes. */
-export function SharingFields({ control }) {
+export function SharingFields({ control, privateHint }) {
   const { t } = useTranslation('referrals');
   const { field } = useController({ control, name: 'shared' });
   const category = useWatch({ control, name: 'category' });
@@ -94,7 +105,7 @@ export function SharingFields({ control }) {
       <SwitchRow
         icon="people"
         title={t('sheet.tell')}
-        text={t(field.value ? 'sheet.audience' : 'sheet.tellHint')}
+        text={field.value ? t('sheet.audience') : (privateHint ?? t('sheet.tellHint'))}
         value={field.value}
         onChange={field.onChange}
       />

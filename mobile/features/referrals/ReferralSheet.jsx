@@ -13,7 +13,7 @@ import { useOffline } from '#mobile/platform/reachability';
 import { useAccount } from '#mobile/platform/session';
 import { toast } from '#mobile/platform/toast';
 import { ContactPicker } from './ContactPicker';
-import { formValuesOf } from './form-values.js';
+import { besideContact, formValuesOf } from './form-values.js';
 import { Namesakes } from './Namesakes';
 import { RecommendByIdSheet } from './RecommendByIdSheet';
 import { ContactField, SharingFields, TradeField } from './ReferralFields';
@@ -22,13 +22,6 @@ import { SharedSheet } from './SharedSheet';
 import { useSaveReferral } from './useSaveReferral';
 
 const typedFields = ['name', 'contact', 'note', 'text'];
-
-// The server names the number or website, which share one field here.
-function besideContact(failure) {
-  if (!['phone', 'website'].includes(failure.field)) throw failure;
-  failure.message = failure.message.replace(`${failure.field}: `, '');
-  throw Object.assign(failure, { field: 'contact' });
-}
 
 /**
  * "Add someone I trust", or with an `id`, the editing of that referral. `initial` holds values to

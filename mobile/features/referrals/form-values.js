@@ -22,3 +22,10 @@ export function changesTo(referral, values) {
       .map((field) => [field, wanted[field]]),
   );
 }
+
+// The server names the number or website, which share one field here.
+export function besideContact(failure) {
+  if (!['phone', 'website'].includes(failure.field)) throw failure;
+  failure.message = failure.message.replace(`${failure.field}: `, '');
+  throw Object.assign(failure, { field: 'contact' });
+}

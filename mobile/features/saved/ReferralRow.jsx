@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '#mobile/components';
 import { ReferredSummary } from '#mobile/entities/referral/ReferredSummary';
-import { openReferralSheet } from '#mobile/entities/referral/sheets';
+import { openSheet } from '#mobile/platform/sheets';
 import { contactTexts } from '#mobile/features/referrals/contact-text';
 import { ReferralActions } from '#mobile/features/referrals/ReferralActions';
 import { StateBadge, WhyUnseen } from '#mobile/features/referrals/ReferralState';
@@ -29,7 +29,7 @@ export function ReferralRow({ row, ...frame }) {
     <RowFrame
       row={row}
       summary={<ReferralSummary row={row} />}
-      onOpen={() => openReferralSheet('edit', { id: row.id })}
+      onOpen={() => openSheet('edit', { id: row.id })}
       actions={actions}
       {...frame}
     >

@@ -3,6 +3,7 @@ import { Card, Screen, Text } from '#mobile/components';
 import { kindIcons } from '#mobile/features/notifications/kind-icons';
 import { useMe } from '#mobile/platform/session';
 import { AccountSwitch } from './AccountSwitch';
+import { MailSwitch } from './MailNotices';
 
 function NotificationSwitch({ kind }) {
   const { t } = useTranslation('settings', { keyPrefix: `notifications.${kind}` });
@@ -26,6 +27,7 @@ export function NotificationsScreen() {
           <NotificationSwitch key={kind} kind={kind} />
         ))}
       </Card>
+      <MailSwitch />
       <Text variant="secondary" className="px-1">
         {t('notifications.note')}
       </Text>

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useCatalogueSync } from '#mobile/entities/category/catalogue';
-import { closeReferralSheet, useReferralSheet } from '#mobile/entities/referral/sheets';
+import { useLiveAsks } from '#mobile/features/asks/queries';
 import { useLiveChat } from '#mobile/features/chat/useLiveChat';
 import { useLiveCircle } from '#mobile/features/circle/queries';
 import { useLiveTrust } from '#mobile/features/home/useLiveTrust';
@@ -8,17 +8,18 @@ import { Banners } from '#mobile/features/notifications/Banners';
 import { useSavedSync } from '#mobile/features/saved/sync';
 import { i18n } from '#mobile/platform/i18n';
 import { useAccount } from '#mobile/platform/session';
+import { closeSheet, useOpenSheet } from '#mobile/platform/sheets';
 import { toast } from '#mobile/platform/toast';
 import { useLivePeople } from './useLivePeople';
 import { deferred } from './deferred';
 
-const ReferralSheets = deferred('ReferralSheets');
+const RootSheets = deferred('RootSheets');
 
-function OpenReferralSheet() {
-  const sheet = useReferralSheet();
+function OpenSheet() {
+  const sheet = useOpenSheet();
   // One left open belongs to the account that just left.
-  useEffect(() => closeReferralSheet, []);
-  return sheet.name && <ReferralSheets {...sheet} />;
+  useEffect(() => closeSheet, []);
+  return sheet.name && <RootSheets {...sheet} />;
 }
 
 function useUnknownChangesNotice() {
@@ -37,10 +38,11 @@ export function SignedInServices() {
   useLivePeople();
   useLiveCircle();
   useLiveChat();
+  useLiveAsks();
   return (
     <>
       <Banners />
-      <OpenReferralSheet />
+      <OpenSheet />
     </>
   );
 }

@@ -3,6 +3,9 @@ import { provideCategorySearch } from '#mobile/entities/category/useSuggestedCat
 
 // Every screen but Home. In a browser they arrive together, as one script: with a script for each
 // route, all that two of them share would have to load before Home.
+export { AskLinkScreen } from '#mobile/features/asks/AskLinkScreen';
+export { AskScreen } from '#mobile/features/asks/AskScreen';
+export { AsksScreen } from '#mobile/features/asks/AsksScreen';
 export { ChatsScreen } from '#mobile/features/chat/ChatsScreen';
 export { ConversationScreen } from '#mobile/features/chat/ConversationScreen';
 export { CircleScreen } from '#mobile/features/circle/CircleScreen';
@@ -15,7 +18,7 @@ export { FindScreen } from '#mobile/features/recommendations/FindScreen';
 export { MyRecommendationsScreen } from '#mobile/features/recommendations/MyRecommendationsScreen';
 export { PersonScreen } from '#mobile/features/person/PersonScreen';
 export { ClaimScreen } from '#mobile/features/referrals/ClaimScreen';
-export { ReferralSheets } from '#mobile/features/referrals/ReferralSheets';
+export { RootSheets } from './RootSheets';
 export { BlockedScreen } from '#mobile/features/safety/BlockedScreen';
 export { SavedScreen } from '#mobile/features/saved/SavedScreen';
 export { CreditsScreen } from '#mobile/features/settings/CreditsScreen';

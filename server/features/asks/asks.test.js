@@ -8,6 +8,7 @@ import { listenAs } from '#server/testing/chat.js';
 import { newEmail, newPhone } from '#server/testing/people.js';
 import { refer, share, viewerWithFriends } from '#server/testing/referrals.js';
 import { startTestServer } from '#server/testing/server.js';
+import { eventually } from '#server/testing/wait.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -165,6 +166,22 @@ test('a sensitive category is in no notification, and the switch silences the re
   assert.doesNotMatch(JSON.stringify(heard), /dentist/);
   assert.deepEqual(await bens.heard('notification'), []);
   assert.equal((await bens.heard('ask:changed')).length, 1);
+});
+
+test('the last of a large circle is told too', async (t) => {
+  const [vera, ana] = await viewerWithFriends(server, 'Ana');
+  const pushed = t.mock.method(server.context.push, 'notify');
+  await server.context.pool.query(
+    `with crowd as (insert into users (created_at) select now() from generate_series(1, 600) returning id)
+    insert into connections (user_a, user_b, state, requested_by, created_at)
+    select least(id, $1), greatest(id, $1), 'accepted', id, now() from crowd`,
+    [vera.id],
+  );
+  const { heard } = await listenAs(t, server, ana);
+  const { id } = await ask(vera);
+  assert.deepEqual(await heard('ask:changed'), [{ id, spreadSeconds: 6 }]);
+  const told = () => new Set(pushed.mock.calls.map((call) => call.arguments[0]));
+  await eventually(() => assert.equal(told().size, 601));
 });
 
 test('limits hold under parallel requests, and a repeat counts once', async () => {

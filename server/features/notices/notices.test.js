@@ -158,4 +158,11 @@ test('a call or message from an answer is asked about, until the user has recomm
   assert.equal((await reminderOf(vera)).professionalId, pro.professionalId);
   await server.recommend(vera, pro);
   assert.equal(await reminderOf(vera), null);
+
+  const rung = await server.signUpProfessional();
+  const { id: recommendationId } = await server.recommend(ana, rung, { text: 'Picks up at once.' });
+  const { id } = await answer(ana, asked, { recommendationId });
+  await vera.post(`/answers/${id}/contacted`, { by: 'call' });
+  await pass(7 * DAY);
+  assert.equal((await reminderOf(vera)).professionalId, rung.professionalId);
 });

@@ -16,6 +16,7 @@ import media from './media.json';
 import notifications from './notifications.json';
 import money from './money.json';
 import editor from './editor.json';
+import asks from './asks.json';
 import plans from './plans.json';
 
 export default {
@@ -37,5 +38,6 @@ export default {
   notifications,
   money,
   editor,
+  asks,
   plans,
 };

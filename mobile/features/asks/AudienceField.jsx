@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import { limits } from '#rules/limits.js';
+import {
+  Button,
+  Icon,
+  QueryState,
+  RemovableChip,
+  SearchBox,
+  Segmented,
+  Text,
+} from '#mobile/components';
+import { useFriends } from '#mobile/entities/person/friends';
+import { itemsOf } from '#mobile/hooks/usePagedQuery';
+import { NameRow } from './NameRow';
+
+const SEARCHABLE_FROM = 8;
+
+function FriendChoices({ chosen, onChange }) {
+  const { t } = useTranslation('asks');
+  const [typed, setTyped] = useState('');
+  const [search] = useDebounce(typed.trim(), 200);
+  const friends = useFriends(search);
+  const isLong = search !== '' || itemsOf(friends.data).length >= SEARCHABLE_FROM;
+  const isChosen = (friend) => chosen.some(({ id }) => id === friend.id);
+  const toggle = ({ id, displayName }) =>
+    onChange(
+      isChosen({ id }) ? chosen.filter((one) => one.id !== id) : [...chosen, { id, displayName }],
+    );
+
+  return (
+    <View>
+      {chosen.length > 0 && (
+        <View className="flex-row flex-wrap gap-x-2">
+          {chosen.map((friend) => (
+            <RemovableChip
+              key={friend.id}
+              title={friend.displayName}
+              onRemove={() => toggle(friend)}
+            />
+          ))}
+        </View>
+      )}
+      {isLong && (
+        <SearchBox
+          value={typed}
+          onChangeText={setTyped}
+          placeholder={t('circle:friends.search')}
+          maxLength={limits.searchText}
+        />
+      )}
+      <QueryState query={friends}>
+        {(data) =>
+          itemsOf(data).map(({ person }) => (
+            <NameRow
+              key={person.id}
+              square={false}
+              role="checkbox"
+              aria-checked={isChosen(person)}
+              name={person.displayName}
+              photoUrl={person.photoUrl}
+              onPress={() => toggle(person)}
+            >
+              <Icon
+                name={isChosen(person) ? 'checkbox' : 'square-outline'}
+                size={26}
+                tone={isChosen(person) ? 'brand' : 'secondary'}
+              />
+            </NameRow>
+          ))
+        }
+      </QueryState>
+      {friends.hasNextPage && (
+        <Button
+          small
+          variant="plain"
+          title={t('circle:showMore')}
+          onPress={() => friends.fetchNextPage()}
+        />
+      )}
+    </View>
+  );
+}
+
+/** `value` is 'everyone', or the chosen friends. */
+export function AudienceField({ value, onChange }) {
+  const { t } = useTranslation('asks');
+  const isEveryone = value === 'everyone';
+  return (
+    <View className="gap-1.5">
+      <Text variant="label">{t('sheet.to')}</Text>
+      <Segmented
+        label={t('sheet.to')}
+        className="border border-line"
+        value={isEveryone ? 'everyone' : 'some'}
+        options={[
+          { value: 'everyone', title: t('sheet.everyone'), icon: 'people' },
+          { value: 'some', title: t('sheet.some'), icon: 'person' },
+        ]}
+        onChange={(choice) => onChange(choice === 'everyone' ? choice : isEveryone ? [] : value)}
+      />
+      <Text variant="caption">{t(isEveryone ? 'sheet.everyoneHint' : 'sheet.someHint')}</Text>
+      {!isEveryone && <FriendChoices chosen={value} onChange={onChange} />}
+    </View>
+  );
+}
