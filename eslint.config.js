@@ -95,6 +95,7 @@ export default [
       '{server,scripts,e2e,bench}/**',
       'mobile/*.config.js',
       'mobile/native-config/**',
+      'mobile/unused-on-web.js',
       ...tests,
     ],
     languageOptions: { globals: globals.node },

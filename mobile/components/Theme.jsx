@@ -1,6 +1,8 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { useMemo } from 'react';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
+// Paper's Babel plugin knows no path for these two, and would bundle all of Paper for them.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 import { colors as palettes } from '#rules/tokens.js';
 import { useColors } from '#mobile/hooks/useColors';
 

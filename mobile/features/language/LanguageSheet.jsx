@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, RadioList, Sheet } from '#mobile/components';
-import { chooseLanguage, languages, useLanguageChoice } from '#mobile/platform/i18n';
+import { localError } from '#mobile/platform/api-error';
+import { chooseLanguage, languageNames, useLanguageChoice } from '#mobile/platform/i18n';
 import { toastError } from '#mobile/platform/toast';
 
 export function LanguageSheet({ onClose }) {
@@ -9,12 +10,12 @@ export function LanguageSheet({ onClose }) {
   const choice = useLanguageChoice();
   const options = [
     { value: null, title: t('language.device') },
-    ...languages.map((lng) => ({ value: lng, title: t('language.ownName', { lng }) })),
+    ...Object.entries(languageNames).map(([value, title]) => ({ value, title })),
   ];
 
   function choose(language) {
     onClose();
-    chooseLanguage(language).catch(toastError);
+    chooseLanguage(language).then((done) => done || toastError(localError('offline')), toastError);
   }
 
   return (

@@ -14,6 +14,7 @@ import {
 } from '#mobile/components';
 import { LanguageSheet } from '#mobile/features/language/LanguageSheet';
 import { useCanVerifyPhone } from '#mobile/hooks/useConfig';
+import { languageNames } from '#mobile/platform/i18n';
 import { signOut, useMe } from '#mobile/platform/session';
 import { AccountSwitch } from './AccountSwitch';
 import { PhoneSheet } from './PhoneSheet';
@@ -47,7 +48,7 @@ function OwnCard({ me, onPress }) {
 }
 
 export function SettingsScreen() {
-  const { t } = useTranslation('settings');
+  const { t, i18n } = useTranslation('settings');
   const me = useMe();
   const [sheet, setSheet] = useState(null);
   const canVerifyPhone = useCanVerifyPhone();
@@ -77,7 +78,7 @@ export function SettingsScreen() {
       <SettingsRow
         icon="language"
         title={t('language.title')}
-        text={t('language.ownName')}
+        text={languageNames[i18n.language]}
         onPress={() => setSheet('language')}
       />
 

@@ -12,7 +12,6 @@ import { Sidebar } from '#mobile/components/TabBar';
 import { Theme } from '#mobile/components/Theme';
 import { useWide } from '#mobile/hooks/useWide';
 import { localError } from '#mobile/platform/api-error';
-import { restoreLanguage } from '#mobile/platform/i18n';
 import { createQueryClient } from '#mobile/platform/query-cache';
 import { watchReachability } from '#mobile/platform/reachability';
 import { refreshMe, startSession, useAccount, useSession } from '#mobile/platform/session';
@@ -22,6 +21,7 @@ import { outboxHandlers } from './outbox-handlers';
 import { RouteGuard, useGate } from './RouteGuard';
 import { SignedInServices } from './SignedInServices';
 import { UpdateGate } from './UpdateGate';
+import { useLanguageReady } from './useLanguageReady';
 import { useTabCounts } from './useTabCounts';
 import { WhileFocused } from './WhileFocused';
 
@@ -61,14 +61,12 @@ function Navigation() {
 }
 
 export function AppFrame() {
-  const phase = useSession((session) => session.phase);
+  const hasTexts = useLanguageReady();
+  const phase = useSession((session) => (hasTexts ? session.phase : 'starting'));
   const account = useAccount();
   const [visitorQueries] = useState(createQueryClient);
 
-  useEffect(() => {
-    restoreLanguage();
-    loadDeferred();
-  }, []);
+  useEffect(loadDeferred, []);
   useEffect(watchReachability, []);
   useEffect(() => startSession({ outboxHandlers, openSaved }), []);
   useEffect(() => {

@@ -1,0 +1,6 @@
+import de from './de';
+import en from './en';
+
+export const bundled = { en, de };
+
+export const onDemand = {};
