@@ -95,7 +95,7 @@ export default [
       '{server,scripts,e2e,bench}/**',
       'mobile/*.config.js',
       'mobile/native-config/**',
-      'mobile/unused-on-web.js',
+      'mobile/web-config/**',
       ...tests,
     ],
     languageOptions: { globals: globals.node },

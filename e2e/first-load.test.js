@@ -1,17 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
+import { colors } from '#rules/tokens.js';
 import { anaWithSaved } from '#server/testing/saved.js';
-import { startApp } from './support/app.js';
+import { eventually, startApp, visit } from './support/app.js';
 
 const { server, open } = await startApp();
 
-const SCRIPT_BUDGET = 600_000;
+const SCRIPT_BUDGET = 500_000;
 const laterScript = /deferred-screens/;
+const tab = (page, name) => page.getByRole('tab', { name });
 
-test('Home needs at most 600 kB of gzipped script, and the rest may arrive late', async () => {
-  const { ana } = await anaWithSaved(server);
-  const page = await open({ user: ana, route: null });
+const { ana } = await anaWithSaved(server);
+
+// German is the larger case, as it comes on top of English.
+test('Home needs at most 500 kB of gzipped script, and the rest may arrive late', async () => {
+  const page = await open({ user: ana, route: null, language: 'de' });
   const scripts = [];
   page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response));
   await page.route(laterScript, (route) => route.abort());
@@ -26,10 +30,50 @@ test('Home needs at most 600 kB of gzipped script, and the rest may arrive late'
   }
   assert.ok(size > 0 && size <= SCRIPT_BUDGET, `Home needs ${size} bytes of script`);
 
-  await page.getByRole('tab', { name: 'Saved' }).click();
-  const retry = page.getByRole('button', { name: 'Retry' });
+  await tab(page, 'Gemerkt').click();
+  const retry = page.getByRole('button', { name: 'Erneut versuchen' });
   await retry.waitFor();
   await page.unroute(laterScript);
   await retry.click();
   await page.getByText('Knows our boiler').waitFor();
+});
+
+test('English stands in until German can be fetched, which then works offline', async () => {
+  const page = await open({ user: ana, route: null, language: 'de', serviceWorkers: 'allow' });
+  const notFirstScript = /\/index-\w+\.js/;
+  await page.route(notFirstScript, (route) => route.abort());
+  await visit(page);
+  await tab(page, 'Saved').waitFor();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+
+  await page.unroute(notFirstScript);
+  await page.context().setOffline(true);
+  await visit(page);
+  await tab(page, 'Gemerkt').waitFor();
+});
+
+test('icons are in the font that was cut for the web, and follow the system into dark mode', async () => {
+  const page = await open({ user: ana, colorScheme: 'light' });
+  await page.getByText('Eli Sparks').waitFor();
+  await tab(page, 'Saved').click();
+  await page.getByText('Knows our boiler').waitFor();
+  const icons = (shown) =>
+    shown
+      .locator('[style*=ionicons]')
+      .evaluateAll((all) => all.map((icon) => [icon.textContent, getComputedStyle(icon).color]));
+  const light = await icons(page);
+  assert.ok(light.length > 10);
+  assert.deepEqual(
+    light.filter(([glyph]) => !/^\p{Private_Use}$/u.test(glyph)),
+    [],
+  );
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  const rgb = (hex) =>
+    `rgb(${[1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(', ')})`;
+  const dark = Object.values(colors.dark).map(rgb);
+  await eventually(async () => {
+    const stillLight = (await icons(page)).filter(([, color]) => !dark.includes(color));
+    assert.deepEqual(stillLight, []);
+  });
 });

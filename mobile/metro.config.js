@@ -2,7 +2,7 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 const { requireReleaseAddress } = require('./native-config/release-address.js');
-const { isUnusedOnWeb } = require('./unused-on-web.js');
+const { isUnusedOnWeb } = require('./web-config/unused-imports.js');
 
 const inApp = (name) => path.join(__dirname, name);
 const config = getDefaultConfig(__dirname);
@@ -16,6 +16,11 @@ config.resolver.resolveRequest = (context, name, platform) => {
   // Paper would otherwise bring a second icon font of 1.3 MB.
   if (name.endsWith('/MaterialCommunityIcons')) {
     return { type: 'sourceFile', filePath: inApp('components/PaperIcon.jsx') };
+  }
+  // scripts/build-web.js cuts the icon font down to the icons in use.
+  if (process.env.GOODWORD_ICON_SET && /\/Ionicons\.(ttf|json)$/.test(name)) {
+    const file = path.join(process.env.GOODWORD_ICON_SET, path.basename(name));
+    return context.resolveRequest(context, file, platform);
   }
   // Zod would bring its messages in every language, though the rules word their own.
   const inZod = context.originModulePath.includes(`${path.sep}zod${path.sep}`);

@@ -14,6 +14,7 @@ const { values: options } = parseArgs({ options: { quick: { type: 'boolean', def
 const root = fileURLToPath(new URL('..', import.meta.url));
 const mobile = path.join(root, 'mobile');
 const target = path.join(root, 'web');
+const iconSet = path.join(mobile, 'dist/icons');
 const STAMP = '.sources';
 const NOT_SOURCES = /^(node_modules|rules|tests|dist|ios|android|\..*|.*\.test\.jsx?)$/;
 
@@ -28,15 +29,22 @@ async function filesUnder(folder) {
   return (await Promise.all(nested)).flat().sort();
 }
 
+const sources = [
+  fileURLToPath(import.meta.url),
+  ...(await filesUnder(mobile)),
+  ...(await filesUnder(path.join(root, 'rules'))),
+];
+
 async function fingerprintSources() {
   const hash = createHash('sha256').update(`quick: ${options.quick}`);
-  const sources = [
-    fileURLToPath(import.meta.url),
-    ...(await filesUnder(mobile)),
-    ...(await filesUnder(path.join(root, 'rules'))),
-  ];
   for (const file of sources) hash.update(path.relative(root, file)).update(await readFile(file));
   return hash.digest('hex');
+}
+
+async function cutIconSet() {
+  const { writeIconSet } = await import('../mobile/web-config/icon-set.js');
+  const code = sources.filter((file) => /\.jsx?$/.test(file));
+  await writeIconSet(iconSet, code);
 }
 
 function exportApp(folder) {
@@ -56,6 +64,7 @@ function exportApp(folder) {
         EXPO_NO_DOTENV: '1',
         EXPO_PUBLIC_SERVER_URL: '',
         GOODWORD_WEB_BASE: '/app',
+        GOODWORD_ICON_SET: iconSet,
       },
     },
   );
@@ -84,6 +93,7 @@ async function build(fingerprint) {
   const fresh = path.join(scratch, 'new');
   try {
     await mkdir(scratch, { recursive: true });
+    await cutIconSet();
     exportApp(fresh);
     const files = await readdir(fresh, { recursive: true });
     await listFilesInWorker(fresh, files, fingerprint);

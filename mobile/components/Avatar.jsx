@@ -1,6 +1,5 @@
-import { Image } from 'expo-image';
-import { Platform, StyleSheet, View } from 'react-native';
-import { absoluteUrl } from '#mobile/platform/server-address';
+import { Platform, View } from 'react-native';
+import { CoverPhoto } from './CoverPhoto';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -39,15 +38,7 @@ export function Avatar({ name, photoUrl, size = 50, square = false }) {
       ) : (
         <Icon name="person" size={size / 2} tone="onPill" />
       )}
-      {photoUrl ? (
-        <Image
-          source={absoluteUrl(photoUrl)}
-          recyclingKey={photoUrl}
-          accessibilityLabel=""
-          contentFit="cover"
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {photoUrl ? <CoverPhoto url={photoUrl} /> : null}
     </View>
   );
 }

@@ -4,6 +4,7 @@ export { Badge } from './Badge';
 export { Button, IconButton } from './Button';
 export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
+export { CoverPhoto } from './CoverPhoto';
 export { EmptyState } from './EmptyState';
 export { Fact, Facts } from './Facts';
 export { goBack, Header, Wordmark } from './Header';

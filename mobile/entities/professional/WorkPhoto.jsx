@@ -1,8 +1,6 @@
-import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '#mobile/components';
+import { View } from 'react-native';
+import { CoverPhoto, Icon } from '#mobile/components';
 import { categoryIcon } from '#mobile/entities/category/category';
-import { absoluteUrl } from '#mobile/platform/server-address';
 
 /** A card's picture of the work. It lies over the trade's icon, which therefore shows offline. */
 export function WorkPhoto({ professional: { workPhotoUrl, category }, className = '' }) {
@@ -13,13 +11,7 @@ export function WorkPhoto({ professional: { workPhotoUrl, category }, className 
       className={`items-center justify-center overflow-hidden rounded-control bg-fill ${className}`}
     >
       <Icon name={categoryIcon(category)} size={40} tone="inputBorder" />
-      <Image
-        source={absoluteUrl(workPhotoUrl)}
-        recyclingKey={workPhotoUrl}
-        accessibilityLabel=""
-        contentFit="cover"
-        style={StyleSheet.absoluteFill}
-      />
+      <CoverPhoto url={workPhotoUrl} />
     </View>
   );
 }

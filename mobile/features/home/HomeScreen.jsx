@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Screen } from '#mobile/components';
+import { deferred } from '#mobile/components/deferred';
 import { useFeed, useFeedOverview, useFeedRefreshOnReturn } from '#mobile/entities/feed/queries';
 import { MeasuredFrom } from '#mobile/entities/place/reach';
-import { FeedMap } from '#mobile/features/map/FeedMap';
 import { FeedChips } from './FeedChips';
 import { FeedList } from './FeedList';
 import { HomeControls } from './HomeControls';
@@ -13,6 +13,8 @@ import { useLastFeed } from './useLastFeed';
 import { useSearchEntry } from './useSearchEntry';
 import { useShrinkOnScroll } from './useShrinkOnScroll';
 import { withSearchPlace } from './with-search-place';
+
+const FeedMap = deferred('FeedMap');
 
 // Room for the sidebar, a list as wide as a large phone, and a map no narrower.
 const SIDE_BY_SIDE_FROM = 1080;

@@ -10,7 +10,7 @@ export function OneSpotSheet({ pins, onClose }) {
     <Sheet scroll={false} title={t('oneSpot', { count: pins.length })} onClose={onClose}>
       <FlatList
         data={pins}
-        contentContainerClassName="py-2"
+        contentContainerStyle={{ paddingVertical: 8 }}
         renderItem={({ item }) => <PinRow pin={item} onOpen={onClose} />}
       />
     </Sheet>

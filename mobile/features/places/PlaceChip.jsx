@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, IconButton, SettingsRow } from '#mobile/components';
+import { deferred } from '#mobile/components/deferred';
 import { kmOfChoice, useRadiusText } from '#mobile/entities/place/radius';
 import { shortName } from '#mobile/entities/place/short-name';
 import { useDistanceText } from '#mobile/entities/place/useDistanceText';
 import { useHome } from '#mobile/entities/place/useHome';
-import { PlacePicker } from './PlacePicker';
 import { RadiusChoices } from './RadiusChoices';
+
+const PlacePicker = deferred('PlacePicker');
 
 /**
  * Where Home looks and how far, as one chip that opens one sheet. A null `near` is home, and a
@@ -46,32 +48,33 @@ export function PlaceChip({ near, onNearChange, radiusKm = null, onRadiusChange,
           onPress={() => onNearChange(null)}
         />
       )}
-      <PlacePicker
-        visible={isOpen}
-        title={t('near.title')}
-        note={t('near.note')}
-        autoFocus={false}
-        shortcuts={
-          near && (
-            <SettingsRow
-              flat
-              icon="home"
-              title={t('near.home')}
-              text={home?.label}
-              onPress={() => closeAfter(onNearChange, null)}
-            />
-          )
-        }
-        onPick={onNearChange}
-        onClose={() => setOpen(false)}
-      >
-        <RadiusChoices
-          place={near ?? home}
-          radiusKm={radiusKm}
-          counts={counts}
-          onChoose={(choice) => closeAfter(onRadiusChange, choice)}
-        />
-      </PlacePicker>
+      {isOpen && (
+        <PlacePicker
+          title={t('near.title')}
+          note={t('near.note')}
+          autoFocus={false}
+          shortcuts={
+            near && (
+              <SettingsRow
+                flat
+                icon="home"
+                title={t('near.home')}
+                text={home?.label}
+                onPress={() => closeAfter(onNearChange, null)}
+              />
+            )
+          }
+          onPick={onNearChange}
+          onClose={() => setOpen(false)}
+        >
+          <RadiusChoices
+            place={near ?? home}
+            radiusKm={radiusKm}
+            counts={counts}
+            onChoose={(choice) => closeAfter(onRadiusChange, choice)}
+          />
+        </PlacePicker>
+      )}
     </View>
   );
 }

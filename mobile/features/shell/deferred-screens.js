@@ -28,6 +28,10 @@ export { SettingsScreen } from '#mobile/features/settings/SettingsScreen';
 export { DeletionStatusScreen } from '#mobile/features/sign-in/DeletionStatusScreen';
 export { WelcomeScreen } from '#mobile/features/sign-in/WelcomeScreen';
 
+// Parts of Home that bring the map.
+export { FeedMap } from '#mobile/features/map/FeedMap';
+export { PlacePicker } from '#mobile/features/places/PlacePicker';
+
 // Part of Home, but it brings the search vocabulary, which only a search needs.
 export { SavedMatches } from '#mobile/features/saved/SavedMatches';
 provideCategorySearch(categorySearch);

@@ -1,6 +1,9 @@
-import * as screens from './deferred-screens';
+import { useDeferred } from '#mobile/components/deferred';
+import * as parts from './deferred-screens';
 
 // Phones have every screen in their bundle.
-export const deferred = (name) => screens[name];
+useDeferred.setState({ parts });
+
+export const deferred = (name) => parts[name];
 
 export function loadDeferred() {}

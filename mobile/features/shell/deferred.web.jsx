@@ -1,33 +1,17 @@
-import { useEffect } from 'react';
-import { create } from 'zustand';
-import { ErrorState } from '#mobile/components';
-import { localError } from '#mobile/platform/api-error';
-import { useOffline } from '#mobile/platform/reachability';
+import { useDeferred } from '#mobile/components/deferred';
 
-const useDeferred = create(() => ({ screens: null, failed: false }));
+export { deferred } from '#mobile/components/deferred';
 
 async function load() {
   try {
-    useDeferred.setState({ screens: await import('./deferred-screens'), failed: false });
+    useDeferred.setState({ parts: await import('./deferred-screens'), failed: false });
     performance.mark('routes-loaded');
   } catch {
     useDeferred.setState({ failed: true });
   }
 }
 
-function Waiting() {
-  const failed = useDeferred((state) => state.failed);
-  const offline = useOffline();
-  useEffect(() => void load(), [offline]);
-  return failed ? <ErrorState error={localError('offline')} onRetry={load} /> : null;
-}
-
-/** A screen whose code the browser fetches after Home's, so that Home opens sooner. */
-export const deferred = (name) =>
-  function Deferred(props) {
-    const Screen = useDeferred((state) => state.screens?.[name]);
-    return Screen ? <Screen {...props} /> : <Waiting />;
-  };
+useDeferred.setState({ load });
 
 async function loadForOfflineUse() {
   await load();

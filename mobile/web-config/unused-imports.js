@@ -6,10 +6,14 @@ const unused = {
   'expo-crypto/build': /^\.\/aes$/,
   'expo-router/build':
     /^\.\/(views\/(use)?Sitemap|layouts\/experimental-stack|standard-navigation|color)$/,
+  'expo-router/build/react-navigation/elements': /^\.\/Header\/Header$/,
+  'expo-router/build/react-navigation/native': /^\.\/(NavigationContainer|createStaticNavigation)$/,
   'react-i18next/dist/es': /^\.\/(Icu)?Trans(WithoutContext)?\.js$/,
+  // Our own code imports these by their paths, and so still gets them, but without `className`.
   'react-native-web/dist':
-    /^\.\/exports\/(CheckBox|PanResponder|Picker|ProgressBar|SectionList|Touchable)$/,
-  'react-native-web/dist/vendor/react-native/Animated': /^\.\/components\/AnimatedSectionList$/,
+    /^\.\/exports\/(CheckBox|PanResponder|Picker|ProgressBar|(Flat|Section|Virtualized)List|Touchable)$/,
+  'react-native-web/dist/vendor/react-native/Animated':
+    /^\.\/components\/Animated(Flat|Section)List$/,
   'uuid/dist/esm-browser': /^\.\/v[^4].*\.js$/,
 };
 
