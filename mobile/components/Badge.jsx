@@ -15,7 +15,7 @@ const surfaces = {
 export function Badge({ children, icon, tone = 'onPill', className = '' }) {
   return (
     <View
-      className={`min-w-5 flex-row items-center justify-center gap-1 rounded-full px-2 py-0.5 ${surfaces[tone]} ${className}`}
+      className={`min-w-5 max-w-full flex-row items-center justify-center gap-1 rounded-full px-2 py-0.5 ${surfaces[tone]} ${className}`}
     >
       {icon && <Icon name={icon} size={12} tone={tone} />}
       <Text variant="caption" weight="semibold" tone={tone} className="shrink">

@@ -33,7 +33,7 @@ export function Button({
       label={label}
       disabled={disabled || loading}
       aria-busy={loading}
-      className={`flex-row items-center justify-center gap-2 rounded-full py-2 ${size} ${surface} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-full py-2 ${size} ${surface} ${className}`}
       {...props}
     >
       {loading ? (

@@ -12,6 +12,7 @@ function BackButton({ onPress = goBack }) {
   return <IconButton icon="arrow-back" label={t('back')} onPress={onPress} />;
 }
 
+/** A logo, so it keeps its size whatever the text's. */
 export function Wordmark({ small = false, ...props }) {
   const variant = small ? 'smallWordmark' : 'wordmark';
   return (
@@ -20,7 +21,8 @@ export function Wordmark({ small = false, ...props }) {
       tone="brand"
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.3}
+      allowFontScaling={false}
+      testID="wordmark"
       {...props}
     >
       Good

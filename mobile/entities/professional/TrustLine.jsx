@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Text } from '#mobile/components';
 import { Faces, FriendFaces } from '#mobile/entities/person/Faces';
+import { useNarrow } from '#mobile/hooks/useNarrow';
 
 // A longer name would push the count after it out of sight.
 const NAME_LENGTH = 28;
@@ -66,7 +67,8 @@ export function TrustLine({ professional, leads = false, onPress, className = ''
   const friends = recommenders.filter(({ inCircle }) => inCircle);
   const people = friends.length > 0 ? friends : recommenders;
   const isLinked = leads && friends.length > 0;
-  const size = leads ? 36 : 24;
+  const isNarrow = useNarrow();
+  const size = leads && !isNarrow ? 36 : 26;
   // `onPress` only widens a neighbouring control's target, so it is no stop of its own.
   const Rest = onPress ? Pressable : View;
   return (

@@ -30,7 +30,7 @@ function ModeToggle({ choices: { filters, show }, look }) {
       options={modes}
       value={filters.mode}
       onChange={show}
-      className={look ? '' : 'flex-1'}
+      className={look ? 'max-w-full' : 'flex-1'}
     />
   );
 }
@@ -70,7 +70,7 @@ export function HomeControls({ choices, search, contents: { counts, shows }, map
     />
   );
   const toggleLook = isNarrow && hasMapInRow ? 'icons' : 'words';
-  const placeholder = isNarrow || hasMapInRow ? 'search.short' : 'search.placeholder';
+  const placeholder = t(isNarrow || hasMapInRow ? 'search.short' : 'search.placeholder');
 
   return (
     <Animated.View pointerEvents="box-none" style={slide}>
@@ -90,7 +90,7 @@ export function HomeControls({ choices, search, contents: { counts, shows }, map
             <SearchBox
               value={typed}
               label={t('search.label')}
-              placeholder={t(placeholder)}
+              placeholder={isNarrow && isShrunk ? '' : placeholder}
               onChangeText={setTyped}
               onFocus={search.begin}
               onSubmitEditing={() => search.finish(typed)}

@@ -35,6 +35,8 @@ export function HomeScreen({ SavedMatches }) {
   const sideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
   const [prefersMap, setPrefersMap] = useState(false);
   const canSwitch = !sideBySide && contents.shows.map;
+  // They have no place, so a map beside them would say that there is nobody.
+  const hasOnlyReferrals = contents.hasReferrals && !contents.shows.map;
   const showsMap = canSwitch && prefersMap;
   const map = canSwitch ? { isShown: showsMap, toggle: () => setPrefersMap(!prefersMap) } : null;
 
@@ -72,7 +74,7 @@ export function HomeScreen({ SavedMatches }) {
               />
             )}
           </View>
-          {sideBySide && (
+          {sideBySide && !hasOnlyReferrals && (
             <View className="flex-1 py-4 pr-4">
               <FeedMap filters={filters} />
             </View>

@@ -10,7 +10,7 @@ const SHOWN = 3;
 
 const Frame = ({ children }) => (
   <View className="px-2 pt-2">
-    <View className="aspect-[2/1] max-h-80 w-full flex-row gap-1 overflow-hidden rounded-control">
+    <View className="aspect-[2/1] max-h-64 w-full flex-row gap-1 overflow-hidden rounded-control">
       {children}
     </View>
   </View>

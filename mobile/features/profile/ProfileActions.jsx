@@ -26,15 +26,10 @@ export function ContactActions({ professional }) {
         icon="chatbubble"
         title={t('message')}
         loading={opening}
-        className="min-w-[45%] grow"
+        className="min-w-28 grow"
         onPress={() => open({ professional })}
       />
-      <CallButton
-        labelled
-        variant="tinted"
-        professional={professional}
-        className="min-w-[45%] grow"
-      />
+      <CallButton labelled variant="tinted" professional={professional} className="min-w-28 grow" />
       <Button
         variant="outlined"
         icon="receipt"

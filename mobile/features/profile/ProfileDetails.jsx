@@ -56,6 +56,7 @@ function Links({ links }) {
         <Chip
           key={position}
           role="link"
+          lines={3}
           icon={linkIcon(kind)}
           title={networkName(kind) ?? linkText(url)}
           onPress={() => Linking.openURL(url).catch(toastError)}

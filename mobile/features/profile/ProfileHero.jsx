@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { reachOf } from '#rules/distance.js';
 import { formatCardPrice } from '#rules/prices.js';
-import { Avatar, Card, IconDisc, Tappable, Text } from '#mobile/components';
+import { Avatar, Card, IconButton, IconDisc, Text } from '#mobile/components';
 import { categoriesOf, categoryIcon, categoryNames } from '#mobile/entities/category/category';
 import { CoverageNote } from '#mobile/entities/place/CoverageNote';
 import { useLookingNear } from '#mobile/entities/place/looking-near';
 import { shortName } from '#mobile/entities/place/short-name';
 import { useDistanceText } from '#mobile/entities/place/useDistanceText';
 import { useHome } from '#mobile/entities/place/useHome';
+import { useNarrow } from '#mobile/hooks/useNarrow';
 import { currentLocale } from '#mobile/platform/i18n';
 import { openMap } from '#mobile/platform/open-map';
 import { toastError } from '#mobile/platform/toast';
@@ -42,15 +43,11 @@ function Area({ professional, covers, distance }) {
         </View>
         <CoverageNote covers={covers} radiusKm={radiusKm} />
       </View>
-      <Tappable
+      <IconButton
+        icon="map-outline"
         label={t('openMap')}
         onPress={() => openMap({ lat, lng, label: areaLabel }).catch(toastError)}
-        className="min-h-touch min-w-touch items-end justify-center"
-      >
-        <Text variant="label" tone="brand">
-          {t('map')}
-        </Text>
-      </Tappable>
+      />
     </View>
   );
 }
@@ -62,6 +59,7 @@ export function ProfileHero({ professional, isOwn, children }) {
   const [near] = useLookingNear();
   const { displayName, photoUrl, category, lowestPrice } = professional;
   const home = useHome();
+  const photoSize = useNarrow() ? 64 : 96;
   const { km, covers } = reachOf(professional, near ?? home);
   const distance = t(near ? 'fromPlace' : 'fromHome', {
     distance: distanceText(km),
@@ -70,10 +68,10 @@ export function ProfileHero({ professional, isOwn, children }) {
   return (
     <Card padded={false}>
       <Gallery professional={professional} canReport={!isOwn} />
-      <View className="gap-1 px-4 pb-2 pt-3">
-        <View className="flex-row flex-wrap-reverse items-center gap-3">
-          <View className="shrink grow basis-40 gap-1.5">
-            <Text variant="title" className="pb-0.5">
+      <View className="gap-1.5 p-4 pb-3">
+        <View className="flex-row items-start gap-3">
+          <View className="flex-1 gap-1.5">
+            <Text variant="title" maxFontSizeMultiplier={1.5} className="pb-0.5">
               {displayName}
             </Text>
             <Fact icon={categoryIcon(category)} text={categoryNames(categoriesOf(professional))} />
@@ -81,7 +79,7 @@ export function ProfileHero({ professional, isOwn, children }) {
               <Fact icon="pricetag" text={formatCardPrice(lowestPrice, currentLocale())} />
             )}
           </View>
-          <Avatar square size={104} name={displayName} photoUrl={photoUrl} />
+          <Avatar square size={photoSize} name={displayName} photoUrl={photoUrl} />
         </View>
         <Area professional={professional} covers={covers} distance={distance} />
       </View>

@@ -19,6 +19,7 @@ import { useRecommendations } from '#mobile/features/recommendations/queries';
 import { RecommendationCard } from '#mobile/features/recommendations/RecommendationCard';
 import { FreshRecommendSheet } from '#mobile/features/recommendations/FreshRecommendSheet';
 import { SafetyButton, SafetyMenu } from '#mobile/features/safety/SafetyMenu';
+import { useNarrow } from '#mobile/hooks/useNarrow';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { errorMessage, isRefusal } from '#mobile/platform/api-error';
 import { useMe } from '#mobile/platform/session';
@@ -77,6 +78,7 @@ export function ProfileScreen() {
   const { t } = useTranslation('profile');
   const { id, recommend } = useLocalSearchParams();
   const me = useMe();
+  const isNarrow = useNarrow();
   const query = useProfile(id);
   const preview = useProfilePreview(id);
   const [menuFor, setMenuFor] = useState(null);
@@ -120,7 +122,7 @@ export function ProfileScreen() {
           onPress={() => shareText(professional.publicUrl)}
         />
       )}
-      {!isOwn && <SaveButton labelled professional={professional} />}
+      {!isOwn && <SaveButton labelled={!isNarrow} professional={professional} />}
       {!isOwn && (
         <SafetyButton
           person={{ ...professional, id: professional.userId }}

@@ -17,6 +17,8 @@ import {
 const WIDTH = 800;
 const HEIGHT = 600;
 const FLOOR = 500;
+// Cut off the top, so that the pieces stand in the middle and a card's wide crop holds them whole.
+const HEADROOM = 100;
 
 const pieces = { ...furniture, ...equipment, ...outdoors };
 
@@ -183,7 +185,11 @@ export function drawScene(chance, name) {
   const mirrored = chance.happens(0.5) ? `translate(${WIDTH} 0) scale(-1 1)` : 'scale(1)';
   // A digit after a piece's name lets a scene hold it twice.
   const drawn = Object.entries(placed).map(([piece, x]) =>
-    transformed(`translate(${x} ${FLOOR + 10})`, pieces[piece.replace(/\d$/, '')](palette)),
+    transformed(
+      `translate(${x} ${FLOOR + 10}) scale(0.86)`,
+      pieces[piece.replace(/\d$/, '')](palette),
+    ),
   );
-  return svg(WIDTH, HEIGHT, transformed(mirrored, backdrops[backdrop](palette), drawn));
+  const framed = `translate(0 ${-HEADROOM}) ${mirrored}`;
+  return svg(WIDTH, HEIGHT - HEADROOM, transformed(framed, backdrops[backdrop](palette), drawn));
 }
