@@ -1,3 +1,4 @@
+import { stopWords } from './common-words.js';
 import { fields } from './matcher.js';
 import { findTrades } from './trades.js';
 import { nameWords, textWords } from './words.js';
@@ -37,11 +38,14 @@ export function entryWords({ categories = [], name = '', services = [], texts = 
   const otherTrades = services
     .flatMap(tradesOfService)
     .filter((found) => !found.categories.some((id) => categories.includes(id)));
+  const [inName, inServices] = [nameWords(name), textWords(services.join(' '))];
   return [
     ...new Set([
-      ...textWords([name, ...services, ...texts].join(' ')),
-      ...inField(fields.name, nameWords(name)),
-      ...inField(fields.service, textWords(services.join(' '))),
+      ...inName.filter((word) => !stopWords.has(word)),
+      ...inServices,
+      ...textWords(texts.join(' ')),
+      ...inField(fields.name, inName),
+      ...inField(fields.service, inServices),
       ...otherTrades.flatMap(({ words }) => words),
     ]),
   ];

@@ -23,7 +23,13 @@ const hyphen = /[-‐‑\u200c]/;
 
 export const isUnspaced = (text) => unspaced.test(text);
 
-const clip = (text) => [...fold(text).normalize('NFC')].slice(0, LONGEST_WORD).join('');
+// Most words are plain letters, which need none of the slower steps.
+const isPlain = (text) => text.length <= LONGEST_WORD && /^[a-z0-9]+$/i.test(text);
+
+const clip = (text) =>
+  isPlain(text) && !/[aou]e/.test(text)
+    ? text
+    : [...fold(text).normalize('NFC')].slice(0, LONGEST_WORD).join('');
 const spelling = (part) => (isUnspaced(part) ? part : clip(part));
 
 const plainParts = (text) =>
@@ -40,7 +46,7 @@ const plainParts = (text) =>
 export const splitWords = (text) =>
   [...text.matchAll(chain)]
     .map(({ 0: typed, index: start }) => {
-      const plain = plainParts(typed);
+      const plain = isPlain(typed) ? [typed.toLowerCase()] : plainParts(typed);
       const joined = hyphen.test(typed) && !plain.some(isUnspaced) ? clip(plain.join('')) : null;
       return { typed, start, end: start + typed.length, plain, parts: plain.map(spelling), joined };
     })

@@ -27,7 +27,9 @@ export default {
       grillbuffet, mittagstisch, leichenschmaus, trauerkaffee, sektempfang, belegte brötchen,
       kalte_platten, gulaschkanone, servicepersonal, kellner, verköstigen, bewirten, beköstigung,
       essen|mittagessen|kochen liefern|liefert|belegschaft|mitarbeiter|büro|tagung, backt,
-      satt gäste|leute|personen`,
+      satt gäste|leute|personen,
+      mittagessen|abendessen|frühstück|essen|imbiss|snacks seminar|teilnehmer|tagung|workshop|
+        meeting|konferenz|team`,
     clear: `koch, kochen, menü, backen, barkeeper, cocktails, gebäck, speisen`,
     hints: `essen, gäste, grillen, getränke, lecker, vegetarisch, gerichte, dessert, nachtisch`,
   },

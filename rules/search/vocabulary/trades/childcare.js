@@ -26,7 +26,9 @@ export default {
       elternzeit endet|ende|vorbei|betreuung|arbeiten,
       ${de.child} bringen|bett|spielen|nachmittags|abends|ferien|stundenweise jemand|jemanden|wer,
       kita streikt|geschlossen|zu, ausgehen kinder|kind|baby, ins_bett bringt|bringen ${de.child},
-      ausgehen|verabredung|theater ${de.child}`,
+      ausgehen|verabredung|theater ${de.child},
+      einjährige|zweijährige|dreijährige|vierjährige|fünfjährige|siebenjährige|
+        achtjährige betreuen|betreuung|aufpassen|passt`,
     clear: `${de.child} abholen, kindergarten`,
     hints: `kind, kleinkind, zwillinge, aufpassen, betreuung, betreuen, windel, sohn, tochter,
       kids, ferien, schichtdienst, eingewöhnung`,

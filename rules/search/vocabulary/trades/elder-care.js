@@ -14,7 +14,9 @@ export default {
       80|82|85|86|87|88|89|90|91|92|93|95|eighties|nineties|80s|90s help|care|alone|shopping|
         meals|company, pop_in, personal_care, sitting_service, end_of_life, hoist, commode,
       zimmer_frame, carers, old_age, older person|people|lady|gentleman|relative|neighbour,
-      wife|husband care|caring break|dementia|full-time|bed`,
+      wife|husband care|caring break|dementia|full-time|bed,
+      ${en.parent} getting_up|get_up|dressed|washed|hand morning|mornings|dressed|bed|up,
+      ${en.parent} getting_up|getting_dressed|get_dressed`,
     clear: `elderly, elder, senior, parkinson, companion, incontinence, nurse, nursing, pensioner,
       memory_loss, washing|bathing dressing, old|ageing|aging ${en.parent}|relative`,
     hints: `${en.parent}, care, caring, medication, wheelchair, lonely, disabled, ageing, aging,

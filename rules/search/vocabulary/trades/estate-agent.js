@@ -14,7 +14,9 @@ export default {
       how_much house|flat|home|property get|fetch|worth, block_management,
       commercial premises|unit|lease find|rent,
       sell|sold|sale|rent_out|let_out|value|valuation|worth|appraisal|buyer house|flat|apartment|
-        property|home|bungalow|cottage|land|place`,
+        property|home|bungalow|cottage|land|place,
+      how_much get house|flat|bungalow|home|cottage|apartment,
+      bungalow|cottage|semi get|fetch much`,
     clear: `valuation, tenant, rental, property, viewings, buy house|flat|apartment`,
     hints: `sell, rent, buyer, agent, market, listing, landlord, move, bedroom, price, offers,
       mortgage-free, neighbourhood`,

@@ -37,7 +37,7 @@ export default {
       betriebsfeier, betriebsausflug, polterabend, kinderbespaßung, bespaßen, ballonkünstler,
       feuershow, jongleur, nikolaus, streichquartett, tanzfläche,
       gäste unterhalten|tanzen|stimmung, bierzeltgarnitur, zeltverleih, traurede,
-      stimmung sorgen|sorgt`,
+      stimmung sorgen|sorgt, moderieren, moderation, gala`,
     clear: `band, sänger, musiker, unterhaltung, kindergeburtstag, veranstaltung,
       junggesellenabschied, weihnachtsmann, location, künstler auftritt|feier|hochzeit, auftritt,
       deko`,

@@ -18,7 +18,8 @@ export default {
       überstechen, nachstechen, ohrstecker, ohrringe stechen|schießen|tragen, nasenstecker,
       zungenpiercing, körperkunst, unter_die_haut, verewigen haut|arm,
       schriftzug|namen|motiv|anker|drache|rose unterarm|oberarm|handgelenk|schulterblatt|wade|
-        haut|rippen, ring|stecker|loch nase|ohr|lippe|zunge|bauchnabel|augenbraue`,
+        haut|rippen, ring|stecker|loch nase|ohr|lippe|zunge|bauchnabel|augenbraue,
+      sticht|stechen mandala|motiv|motive|fineline|realistic|blumen|porträt, mandala`,
     clear: `motiv unterarm|oberarm|haut|arm|rücken`,
     hints: `motiv, tinte, ohrring, stechen`,
   },
