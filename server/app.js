@@ -2,9 +2,8 @@ import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { limits } from '#rules/limits.js';
 import { MINUTE } from '#rules/time.js';
 import { readAccessToken, userOfToken } from './core/sessions.js';
@@ -12,11 +11,12 @@ import { createDoor, guardRoutes } from './http/door.js';
 import { invalidInput, refuse, sendError } from './http/errors.js';
 import { languageOf } from './http/language.js';
 import { describeApi } from './http/openapi.js';
+import { serializerFor } from './http/responses.js';
 import { serveSockets } from './http/sockets.js';
 import { webApp } from './http/web-app.js';
 import { createSweeps } from './sweeps.js';
 
-const securityHeaders = {
+const setSecurityHeaders = helmet({
   contentSecurityPolicy: {
     directives: {
       imgSrc: ["'self'", 'data:', 'blob:'],
@@ -28,6 +28,14 @@ const securityHeaders = {
     },
   },
   crossOriginResourcePolicy: { policy: 'cross-origin' },
+});
+
+// Up to a page of a hundred cards, handing a body to another thread costs more than packing it.
+const compression = {
+  encodings: ['gzip'],
+  globalDecompression: false,
+  syncThreshold: 128 * 1024,
+  zlibOptions: { level: 3 },
 };
 
 function useZodSchemas(app) {
@@ -35,7 +43,7 @@ function useZodSchemas(app) {
     const { data, error } = schema.safeParse(input ?? {});
     return error ? { error: invalidInput(error) } : { value: data };
   });
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serializerFor);
 
   // Many clients label every request as JSON, even one with no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -69,10 +77,12 @@ export async function buildApp(context) {
     },
   });
 
-  await app.register(helmet, securityHeaders);
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done),
+  );
   // Expo's development server has an origin of its own.
   if (settings.mode !== 'real') await app.register(cors, { methods: 'GET,POST,PUT,PATCH,DELETE' });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, compression);
 
   guardRoutes(app, door);
   await describeApi(app);

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { subtle } from 'node:crypto';
 import { cp, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
@@ -81,14 +80,10 @@ test('nothing in a backup signs anyone in, at its server or at one restored from
     const token = await signAccessToken({ keys: { signing }, clock: server.clock }, session);
     return (await apiClient(server.url, () => token).request('GET', '/me')).status;
   }
-  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
   for (const server of [source, restored]) {
     assert.equal(await statusAt(server, server.context.keys.signing), 200);
     for (const hex of await keysIn(folder)) {
-      const key = await subtle.importKey('raw', Buffer.from(hex, 'hex'), algorithm, false, [
-        'sign',
-      ]);
-      assert.equal(await statusAt(server, key), 401);
+      assert.equal(await statusAt(server, Buffer.from(hex, 'hex')), 401);
     }
   }
 });

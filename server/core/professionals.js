@@ -24,14 +24,18 @@ export const withOwner = (db) =>
     .select(['p.otherCategories', 'p.lat', 'p.lng', 'p.areaLabel', 'p.radiusKm', 'p.published'])
     .select(['owner.displayName', 'owner.photoId']);
 
-export const profileRecord = ({ settings }, row) => ({
-  ...row,
-  services: row.services.map(({ priceMinor, ...service }) => ({
-    ...service,
-    price: fromMinorUnits(priceMinor, service.currency),
-  })),
-  publicUrl: `${settings.publicUrl}/p/${row.slug}`,
+const serviceOf = ({ name, priceMinor, currency, unit }) => ({
+  name,
+  price: fromMinorUnits(priceMinor, currency),
+  currency,
+  unit,
 });
+
+export const profileRecord = ({ settings }, row) =>
+  Object.assign({}, row, {
+    services: row.services.map(serviceOf),
+    publicUrl: `${settings.publicUrl}/p/${row.slug}`,
+  });
 
 /** A professional who is the viewer, or is published, active and not blocked either way. */
 export async function requireProfessional(context, viewer, id) {

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier } from 'fast-jwt';
 import { sql } from 'kysely';
 import { DAY, later, MINUTE } from '#rules/time.js';
 import { prepared } from '#server/database/prepared.js';
@@ -14,13 +14,16 @@ const refuse = defineRefusals({
   signedOut: { status: 401, en: 'Sign in to continue.', de: 'Melde dich an, um fortzufahren.' },
 });
 
-export const signAccessToken = ({ keys, clock }, session) =>
-  new SignJWT({ sid: session.id })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(session.userId)
-    .setIssuedAt(clock.now())
-    .setExpirationTime(later(clock.now(), ACCESS_LIFE))
-    .sign(keys.signing);
+const keyAndTime = ({ keys, clock }) => ({
+  key: keys.signing,
+  clockTimestamp: clock.now().getTime(),
+});
+
+export const signAccessToken = (context, session) =>
+  createSigner({ algorithm: 'HS256', expiresIn: ACCESS_LIFE, ...keyAndTime(context) })({
+    sid: session.id,
+    sub: session.userId,
+  });
 
 const secret = () => randomBytes(32).toString('base64url');
 
@@ -33,7 +36,7 @@ async function issueTokens(context, session, chain, generation) {
     .insertInto('refreshTokens')
     .values({ tokenHash: sha256(refreshToken), sessionId: session.id, generation })
     .execute();
-  return { accessToken: await signAccessToken(context, session), refreshToken };
+  return { accessToken: signAccessToken(context, session), refreshToken };
 }
 
 const renewal = ({ clock }, chain) => ({
@@ -112,9 +115,13 @@ const userOfSession = (sessionId) => sql`${prepared}
   where sessions.id = ${sessionId} and status = 'active'`;
 
 /** What a valid access token says, or null. */
-export async function readAccessToken({ keys, clock }, text) {
-  const options = { algorithms: ['HS256'], currentDate: clock.now() };
-  return (await jwtVerify(text, keys.signing, options).catch(() => null))?.payload ?? null;
+export function readAccessToken(context, text) {
+  const verify = createVerifier({ algorithms: ['HS256'], ...keyAndTime(context) });
+  try {
+    return verify(text);
+  } catch {
+    return null;
+  }
 }
 
 /** The active user behind what `readAccessToken` gave, with their `sessionId`. */

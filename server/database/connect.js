@@ -1,6 +1,6 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { clientConfig } from './client-config.js';
+import { queryBuilderFor } from './dialect.js';
 import { PreparingClient } from './prepared.js';
 
 // Counts and minor units stay far below 2^53.
@@ -31,11 +31,7 @@ function openPool(config, log) {
   pool.on('connect', (client) =>
     client.on('error', (error) => log.warn({ err: error }, 'database connection lost')),
   );
-  const db = new Kysely({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-  return { db, pool };
+  return { db: queryBuilderFor(pool), pool };
 }
 
 /**

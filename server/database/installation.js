@@ -1,4 +1,4 @@
-import { randomBytes, subtle } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
@@ -48,10 +48,6 @@ const wrongDatabase = ({ dataDir, databaseUrl }) =>
       'or point DATA_DIR elsewhere.',
   );
 
-// Given the bytes, the token library would import them anew for every request.
-const importSigningKey = (bytes) =>
-  subtle.importKey('raw', bytes, { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
-
 async function install(db, { mode }) {
   await migrate(db);
   await db
@@ -80,7 +76,7 @@ export async function openInstallation(db, storage, settings) {
   refuseOtherMode(installation.mode, mode);
   await markFolder(dataDir, mode);
   return {
-    signing: await importSigningKey(installation.signingKey),
+    signing: installation.signingKey,
     hashing: installation.hashingKey,
   };
 }

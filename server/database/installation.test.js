@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { subtle } from 'node:crypto';
 import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
@@ -24,8 +23,7 @@ test("a test server refuses a real server's database, which keeps its keys", asy
 
   const second = await open('real', env);
   await second.close();
-  const signature = ({ keys }) => subtle.sign('HMAC', keys.signing, keys.hashing);
-  assert.deepEqual(await signature(second), await signature(first));
+  assert.deepEqual(second.keys, first.keys);
 });
 
 test("no mode opens another's data folder, or leaves anything in it", async (t) => {

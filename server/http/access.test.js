@@ -56,7 +56,7 @@ test('every other route refuses a missing, unsigned, foreign, expired or ended t
     null,
     new UnsecuredJWT(claims).encode(),
     await signAccessToken({ keys: { signing: randomBytes(32) }, clock }, session),
-    await signAccessToken({ keys, clock: { now: () => new Date(0) } }, session),
+    await signAccessToken({ keys, clock: { now: () => new Date('2020-01-01') } }, session),
     await leaver.token(),
   ];
   for (const { name, example, send } of operations.filter(({ isPublic }) => !isPublic)) {

@@ -26,7 +26,7 @@ export function createDoor(context, sessions) {
     /** Needs no database. `signIn` does, and gives the user or throws. */
     async identify(raw, authorization = '') {
       const text = authorization.replace(/^Bearer /i, '');
-      const token = text ? await sessions.readAccessToken(context, text) : null;
+      const token = text ? sessions.readAccessToken(context, text) : null;
       return {
         client: token?.sub ?? networkOf(raw),
         signIn: () => sessions.userOfToken(context, token),

@@ -53,14 +53,15 @@ async function matchesInRecommendations({ db }, viewer, ids, needles) {
 
 /** Says on each card what the search found there. */
 export async function withMatches(context, viewer, cards, search) {
-  if (!search) return cards.map((card) => ({ ...card, match: null }));
+  if (!search) return cards.map((card) => Object.assign(card, { match: null }));
   const { any: needles } = await withKnownSpellings(context, { any: search.sought });
   const matched = cards.map((card) => {
     const match = matchInProfile(card, search, needles);
     const matchedService = match?.source === 'service' ? match.text : null;
-    return { ...card, match, lowestPrice: cardPrice(card.services, matchedService) };
+    return Object.assign(card, { match, lowestPrice: cardPrice(card.services, matchedService) });
   });
   const unexplained = matched.filter(({ match }) => !match).map(({ id }) => id);
   const quoted = await matchesInRecommendations(context, viewer, unexplained, needles);
-  return matched.map((card) => ({ ...card, match: card.match ?? quoted.get(card.id) ?? null }));
+  for (const card of matched) card.match ??= quoted.get(card.id) ?? null;
+  return matched;
 }

@@ -14,23 +14,26 @@ export async function countListed({ db }, viewer, filters) {
 }
 
 /**
- * Rows of `{ category, withinKm, count, asMain }`. A professional is counted under each of their
- * categories, and the least of `radii` that holds them. `asMain` counts each of them only once.
+ * Rows of `{ category, withinKm, count, asMain }`. A professional is counted under the least of
+ * `radii` that holds them and, if `byCategory`, under each of their categories. `asMain` counts
+ * each of them only once.
  */
-async function countByCategory({ db }, viewer, filters, radii) {
+async function countInBands({ db }, viewer, filters, { radii, byCategory }) {
   const firstBeyond = radii.map((km) => Math.floor(km * MM_PER_KM) + 1);
+  const counts = byCategory
+    ? sql`select category, band, count(*)::int, sum(main)::int as as_main from (
+        select category, band, 1 as main from listed
+        union all select unnest(other_categories), band, 0 from listed
+      ) trades group by 1, 2`
+    : sql`select band, count(*)::int as as_main from listed group by 1`;
   const { rows } = await sql`
     ${prepared} with ${sharedTables(viewer, filters)},
     listed as (
       select p.category, p.other_categories,
         width_bucket(${distanceMm(viewer.point)}, ${opaque(firstBeyond, 'float8[]')}) as band
       ${everyoneListed(viewer, filters)}
-    )
-    select category, band, count(*)::int, sum(main)::int as as_main from (
-      select category, band, 1 as main from listed
-      union all select unnest(other_categories), band, 0 from listed
-    ) trades group by 1, 2`.execute(db);
-  return rows.map((row) => ({ ...row, withinKm: radii[row.band] ?? Infinity }));
+    ) ${counts}`.execute(db);
+  return rows.map((row) => ({ withinKm: radii[row.band] ?? Infinity, ...row }));
 }
 
 function total(rows, category, km) {
@@ -47,7 +50,12 @@ export async function overview(context, viewer, filters) {
     .sort((a, b) => a - b);
   const [circle, local] = await Promise.all(
     feedModes.map((someMode) =>
-      countByCategory(context, viewer, { mode: someMode, search }, radii),
+      countInBands(
+        context,
+        viewer,
+        { mode: someMode, search },
+        { radii, byCategory: someMode === mode || Boolean(category) },
+      ),
     ),
   );
 

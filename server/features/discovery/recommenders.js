@@ -1,14 +1,9 @@
 import { sql } from 'kysely';
-import { opaque, prepared } from '#server/database/prepared.js';
-import { person } from '#server/core/users.js';
+import { opaque } from '#server/database/prepared.js';
+import { photoUrl } from '#server/core/users.js';
+import { idsOf } from './standings.js';
 
 const FACES = 3;
-
-const idsOf = (standings) =>
-  opaque(
-    standings.map(({ id }) => id),
-    'uuid[]',
-  );
 
 /**
  * The newest few recommendations of each professional by friends, and the text of the first.
@@ -28,7 +23,7 @@ function byFriends(viewer, standings) {
         row_number() over (partition by r.professional_id order by r.created_at desc, r.author_id desc) as place
       from recommendations r
       where ${viewer.seesFromFriends(friendIds)} and r.professional_id in (select unnest(${idsOf(standings)}))
-    ) ranked where place <= ${FACES}`;
+    ) ranked where place <= ${sql.lit(FACES)}`;
 }
 
 /** Rows of the same shape by other locals, for the cards that friends don't fill. */
@@ -36,42 +31,45 @@ function byOtherLocals(viewer, standings) {
   const withRoom = standings.filter(
     ({ circleCount, localCount }) => circleCount < FACES && localCount > 0,
   );
+  const rooms = opaque(
+    withRoom.map(({ circleCount }) => FACES - circleCount),
+    'int[]',
+  );
+  // The planner reads the index from its newest end only if it knows the limit.
   return sql`
     select p.id, r.author_id, r.created_at, false, true, 0, null
-    from unnest(${idsOf(withRoom)}) as p (id), lateral (
-      select r.author_id, r.created_at from recommendations r
-      where r.professional_id = p.id and ${viewer.seesFromLocal} and not ${viewer.inCircle}
-      order by r.created_at desc, r.author_id desc limit ${FACES}
+    from unnest(${idsOf(withRoom)}, ${rooms}) as p (id, room), lateral (
+      select * from (
+        select r.author_id, r.created_at from recommendations r
+        where r.professional_id = p.id and ${viewer.seesFromLocal} and not ${viewer.inCircle}
+        order by r.created_at desc, r.author_id desc limit ${sql.lit(FACES)}
+      ) newest limit room
     ) r`;
 }
 
-/** For each standing's id: a few recommenders, friends first, and a friend's latest words. */
-export async function recommendersOf({ db }, viewer, standings) {
-  const { rows } = await sql`
-    ${prepared} select r.*, u.display_name, u.photo_id,
-      r.professional_id in (
-        select professional_id from recommendations where author_id = ${viewer.id} and live
-      ) as recommended_by_viewer
-    from (${byFriends(viewer, standings)} union all ${byOtherLocals(viewer, standings)}) r
-    join users u on u.id = r.author_id
-    order by in_circle desc, r.created_at desc, author_id desc`.execute(db);
+/** SQL for a `professional_id` and its `faces`: a few recommenders, friends first. */
+export const recommendersOf = (viewer, standings) => sql`
+  select professional_id, json_agg(
+    json_build_array(author_id, display_name, photo_id, in_circle, is_local, local_friends, text)
+    order by in_circle desc, r.created_at desc, author_id desc) as faces
+  from (${byFriends(viewer, standings)} union all ${byOtherLocals(viewer, standings)}) r,
+    lateral (select display_name, photo_id from users where id = r.author_id offset 0) author
+  group by professional_id`;
 
-  const describe = ({ id, circleCount, localCount }) => {
-    const shown = rows.filter((row) => row.professionalId === id).slice(0, FACES);
-    const [first] = shown;
-    return {
-      recommenderCount: circleCount + localCount - (first?.localFriends ?? 0),
-      recommendedByViewer: first?.recommendedByViewer ?? false,
-      recommenders: shown.map((row) => ({
-        ...person({ ...row, id: row.authorId }),
-        inCircle: row.inCircle,
-        isLocal: row.isLocal,
-        isViewer: row.authorId === viewer.id,
-      })),
-      excerpt: first?.text
-        ? { authorId: first.authorId, authorName: first.displayName, text: first.text }
-        : null,
-    };
+/** What a card says of its recommenders, from its `faces`. */
+export function describeRecommenders(viewer, { circleCount, localCount }, faces) {
+  const shown = (faces ?? []).slice(0, FACES);
+  const [authorId, authorName, , , , localFriends = 0, text] = shown[0] ?? [];
+  return {
+    recommenderCount: circleCount + localCount - localFriends,
+    recommenders: shown.map(([id, displayName, photoId, inCircle, isLocal]) => ({
+      id,
+      displayName,
+      photoUrl: photoUrl(photoId),
+      inCircle,
+      isLocal,
+      isViewer: id === viewer.id,
+    })),
+    excerpt: text ? { authorId, authorName, text } : null,
   };
-  return new Map(standings.map((standing) => [standing.id, describe(standing)]));
 }

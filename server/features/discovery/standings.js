@@ -2,6 +2,13 @@ import { sql } from 'kysely';
 import { opaque, prepared } from '#server/database/prepared.js';
 import { distanceMm } from '#server/core/geometry.js';
 
+/** SQL for the ids of some standings. */
+export const idsOf = (standings) =>
+  opaque(
+    standings.map(({ id }) => id),
+    'uuid[]',
+  );
+
 /** Rows like those of `rank` for given professionals, leaving out those closed to the viewer. */
 export async function standingsOf({ db }, viewer, ids) {
   const { rows } = await sql`
