@@ -143,7 +143,8 @@ test('news shows for one visit, and an accepted quote leads to a recommendation'
 
   await visit(page, '/');
   await button(page, /^Show the next update/).click();
-  await slot(page).getByText('Ana recommends Dave Byrne').waitFor();
+  await slot(page).getByText('Ana recommends a plumber').click();
+  await button(page, /^Ana Sousa recommends Dave Byrne/).waitFor();
   await visit(page, '/');
   await slot(page).getByText('How did it go?').click();
   await field(page, 'How did it go?').fill('Quick, tidy and as quoted.');

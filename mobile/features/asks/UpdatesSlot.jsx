@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { firstName } from '#rules/first-name.js';
 import { Avatar, Card, Icon, IconButton, IconDisc, Tappable, Text } from '#mobile/components';
+import { categoryOne } from '#mobile/entities/category/category';
 import { openSheet } from '#mobile/platform/sheets';
 import { answerAsk, showAsk } from './open';
 import { useMarkSeen, useUpdates } from './queries';
@@ -38,13 +39,17 @@ const reminderEntry = (t, { id, name, open, dismiss }) => ({
 });
 
 function newsEntry(t, { items, markShown, dismiss }) {
-  const [{ author, name }] = items;
-  const names = { author: firstName(author.displayName), name, count: items.length - 1 };
+  const [{ author, category }] = items;
+  const names = {
+    author: firstName(author.displayName),
+    ...categoryOne(category),
+    count: items.length - 1,
+  };
   return {
     key: 'news',
     person: author,
     title: t('news.title'),
-    text: t(items.length > 1 ? 'news.several' : 'news.single', names),
+    text: t(items.length > 1 ? 'news.several' : 'news.first', names),
     open: () => openSheet('news', { items }),
     onShown: markShown,
     dismiss,
