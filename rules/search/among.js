@@ -14,10 +14,10 @@ export const searchEntry = (described) => ({
  */
 export function searchAmong(rows, query, describe, options) {
   const entries = rows.map(describe).map((entry) => (entry.words ? entry : searchEntry(entry)));
-  for (const { condition } of readQuery(query, options)) {
+  for (const { condition, unless } of readQuery(query, options)) {
     const matches = matcherOf(condition);
     const found = rows.filter((_, at) => matches(entries[at]));
-    if (found.length > 0) return found;
+    if (found.length > 0 && !(unless && entries.some(matcherOf(unless)))) return found;
   }
   return [];
 }

@@ -67,6 +67,14 @@ test('a service counts for the trade that it names, or for its own problem', () 
   assert.ok(!finds('my tap leaks', handyman('Roof leak repair')));
 });
 
+test('a name that starts like its trade hides nobody while the trade is being typed', () => {
+  const rows = ['Murphy Carpentry', 'Kim Doe'].map((name) => ({ categories: ['carpentry'], name }));
+  assert.deepEqual(
+    searchAmong(rows, 'carpen', (row) => row),
+    rows,
+  );
+});
+
 test('adding any text to one professional never removes another from a search for their trade', () => {
   const wrappings = [
     '#',

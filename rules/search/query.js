@@ -161,8 +161,10 @@ function tradeReadings(found, isOrdinary) {
     ),
   );
   const besides = !mayBeName ? [] : isGuess ? [inTexts] : [byName, inServices];
+  // But "Dublin Plumbers Ltd" must not take the place of every other plumber.
+  const unless = all([{ trades: categories }, byName]);
   return [
-    ...(isNameFirst ? [reading(byName, { sought: needlesOf(inTexts) })] : []),
+    ...(isNameFirst ? [reading(byName, { sought: needlesOf(inTexts), unless })] : []),
     ...(mayBeName && !isConfident ? [reading(inTexts)] : []),
     ...narrowedReadings(found, isOrdinary, inTrade, categories),
     reading(any([inTrade, ...besides]), {
@@ -183,10 +185,10 @@ export function readTrades(text, isOrdinary = noWordList) {
 }
 
 /**
- * The ways to read a search. The first that finds anyone counts, or else the last. Each has a
- * `condition` for the matcher, the `categories` that it lists, and the words that these are
- * `narrowedBy`, with the condition for the `wholeTrade`. It is `relaxed` if it left a word out.
- * `sought` are the needles worth marking in a text.
+ * The ways to read a search. The first that finds anyone counts, or else the last; one is passed
+ * over if its `unless` finds anyone too. Each has a `condition` for the matcher, the `categories`
+ * that it lists, and the words that these are `narrowedBy`, with the condition for the
+ * `wholeTrade`. It is `relaxed` if it left a word out. `sought` are the needles worth marking.
  *
  * `isOrdinary(word, language)` says what is no typo. `ignore` may hold "trade" and "words".
  */
@@ -204,4 +206,18 @@ export function readQuery(text, { isOrdinary = noWordList, ignore = [] } = {}) {
     ? [...narrowedReadings(found, isOrdinary, everyone, []), reading(everyone)]
     : tradeReadings(found, isOrdinary);
   return ignore.includes('words') ? [{ ...readings.at(-1), relaxed: false }] : readings;
+}
+
+/**
+ * The `reading` of `text` that counts in a database, with its `sql`. `sqlOf(condition)` makes that,
+ * and `findsAnyone(sql)` tries it.
+ */
+export async function chooseReading(text, options, { sqlOf, findsAnyone }) {
+  const readings = readQuery(text, options);
+  const isPassedOver = async ({ unless }) => unless && findsAnyone(await sqlOf(unless));
+  for (const reading of readings) {
+    const sql = await sqlOf(reading.condition);
+    if (reading === readings.at(-1) || ((await findsAnyone(sql)) && !(await isPassedOver(reading))))
+      return { reading, sql };
+  }
 }

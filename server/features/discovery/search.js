@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { readQuery } from '#rules/search/query.js';
+import { chooseReading } from '#rules/search/query.js';
 import { isOrdinary } from '#server/core/ordinary-words.js';
 import { withKnownSpellings } from '#server/core/words.js';
 import { prepared } from '#server/database/prepared.js';
@@ -27,12 +27,12 @@ async function findsAnyone({ db }, viewer, search) {
  */
 export async function readSearch(context, viewer, text, ignore) {
   if (!text) return undefined;
-  const readings = readQuery(text, { isOrdinary, ignore });
-  for (const reading of readings) {
-    const condition = await withKnownSpellings(context, reading.condition);
-    const search = { ...reading, ...searchSql(viewer, condition) };
-    if (reading === readings.at(-1) || (await findsAnyone(context, viewer, search))) return search;
-  }
+  const inFeed = {
+    sqlOf: async (condition) => searchSql(viewer, await withKnownSpellings(context, condition)),
+    findsAnyone: (search) => findsAnyone(context, viewer, search),
+  };
+  const chosen = await chooseReading(text, { isOrdinary, ignore }, inFeed);
+  return { ...chosen.reading, ...chosen.sql };
 }
 
 /** How many more the trade would list, had the search not been narrowed. */

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { readQuery } from '#rules/search/query.js';
+import { chooseReading } from '#rules/search/query.js';
 import { isOrdinary } from '#server/core/ordinary-words.js';
 import { conditionSql, withKnownSpellings, wordsHold } from '#server/core/words.js';
 import { opaque, prepared } from '#server/database/prepared.js';
@@ -30,14 +30,17 @@ function holdsNeedle(needle) {
 async function matchesSearch(context, request) {
   const { words } = await placeAndWords(request);
   if (!words) return null;
-  const readings = readQuery(words, { isOrdinary, ignore: request.query.ignore });
-  for (const reading of readings) {
-    const condition = await withKnownSpellings(context, reading.condition, inReferrals);
-    const matches = conditionSql(condition, { trades: inCategories, needle: holdsNeedle });
-    if (reading === readings.at(-1)) return matches;
-    const query = sql`${prepared} select from referrals r where ${sharedWith(request.user)} and ${matches} limit 1`;
-    if ((await query.execute(context.db)).rows.length > 0) return matches;
-  }
+  const inCircle = {
+    async sqlOf(condition) {
+      const known = await withKnownSpellings(context, condition, inReferrals);
+      return conditionSql(known, { trades: inCategories, needle: holdsNeedle });
+    },
+    async findsAnyone(matches) {
+      const query = sql`${prepared} select from referrals r where ${sharedWith(request.user)} and ${matches} limit 1`;
+      return (await query.execute(context.db)).rows.length > 0;
+    },
+  };
+  return (await chooseReading(words, { isOrdinary, ignore: request.query.ignore }, inCircle)).sql;
 }
 
 /** A request's filters, and whose page it is, as SQL over a referral `r`. */
