@@ -8,6 +8,7 @@ import { viewerOf } from '#server/core/viewer.js';
 import { conditionSql, withKnownSpellings, wordsHold } from '#server/core/words.js';
 import { startTestServer } from '#server/testing/server.js';
 import { inAnyCategory } from './candidates.js';
+import { findPlace } from './place-in-search.js';
 import { searchSql } from './search-sql.js';
 
 const server = await startTestServer();
@@ -92,6 +93,10 @@ test('a town in a search is looked near, within 25 km, by list, map and counts a
     'plumber near cork',
     'Klempner in der Nähe von Cork',
     'plumber Cork',
+    'Cork plumber',
+    'plumber close to Cork',
+    'plumber in Co. Cork',
+    'plumber in Cork, Ireland',
     'in Cork',
   ]) {
     const found = await search(q);
@@ -113,6 +118,15 @@ test('a word is a town only where it is meant as one', async () => {
     'electrician near Derby': 'Derby',
     'Maler in Köln': 'Köln',
     'roofer in Milton Keynes on Friday': 'Milton Keynes',
+    'Maler in 50823 Köln': 'Köln',
+    'Maler in Köln-Ehrenfeld': 'Köln',
+    'Maler in Frankfurt Oder': 'Frankfurt (Oder)',
+    'plumber Dublin 8': 'Dublin',
+    'plumber in Washington': 'Washington',
+    'plumber in Ireland': undefined,
+    'plumber in Wales': undefined,
+    'plumber in Kerry': undefined,
+    'cork flooring': undefined,
     'leak in bath': undefined,
     'help in reading': undefined,
     'lessons in English': undefined,
@@ -124,6 +138,21 @@ test('a word is a town only where it is meant as one', async () => {
   for (const [q, town] of Object.entries(towns)) {
     assert.equal((await search(q)).search.place?.label.split(',')[0], town, q);
   }
+  assert.match((await search('plumber in Dublin, Ohio')).search.place.label, /^Dublin, Ohio/);
+});
+
+test('an everyday word is not taken for what some language calls a city', async () => {
+  const townIn = async (text) => (await findPlace(text, { near: { lat: 50.9, lng: 6.9 } })).place;
+  assert.equal(await townIn('tattoo of my name'), null);
+  assert.equal((await townIn('plumber Cologne')).name, 'Köln');
+});
+
+test('a name that holds the whole search does not take the place of its trade', async () => {
+  await trusted('The Female Electrician', 'electrical');
+  await trusted('Eve', 'electrical');
+  const { items, search: reading } = await search('female electrician');
+  assert.deepEqual([items.length, reading.narrowedBy, reading.more], [1, ['female'], 1]);
+  assert.equal(namesIn(await search('electrici')), 'Eve The Female Electrician');
 });
 
 test('a card shows and prices the service that holds the problem', async () => {

@@ -15,17 +15,27 @@ const listWorld = (towns) => ({
   regions: byKey(towns.largestInRegion, (id) => regionAt(towns, id).keys),
 });
 
+/** The largest town of the `country`, the `region` and each of the `counties` with this key. */
+export function areasCalled(towns, key) {
+  const { countries, regions } = (towns.areas ??= listWorld(towns));
+  const { from, to } = equalTo(towns.countyKeys, key);
+  return {
+    country: countries.get(key),
+    region: regions.get(key),
+    counties: [...towns.countyTowns.subarray(from, to)],
+  };
+}
+
 export function offerTownOfArea(ranking, towns, words) {
   const key = words.join('');
   if (key.length < SHORTEST.country) return;
-  const { countries, regions } = (towns.areas ??= listWorld(towns));
+  const { country, region, counties } = areasCalled(towns, key);
   const offer = (id, gained, isUnsure) =>
     id !== undefined && ranking.offerAt(towns, id, gained, { match: 'name', isUnsure });
-  offer(countries.get(key), points.country, false);
+  offer(country, points.country, false);
   if (key.length < SHORTEST.area) return;
-  offer(regions.get(key), points.area, true);
-  const { from, to } = equalTo(towns.countyKeys, key);
-  for (const id of towns.countyTowns.subarray(from, to)) {
+  offer(region, points.area, true);
+  for (const id of counties) {
     if (ranking.countryPoints(regionAt(towns, id)) > 0) offer(id, points.area, true);
   }
 }

@@ -326,6 +326,15 @@ describe('a town named in a search', () => {
     assert.match(await named('milton keynes'), /^Milton Keynes/);
   });
 
+  test('is no far namesake of a country, a state or a county at home', async () => {
+    for (const text of ['Ireland', 'Kent', 'Surrey', 'England']) {
+      assert.equal(await named(text), undefined, text);
+    }
+    assert.match(await named('Kent', { lat: 47.6, lng: -122.3 }), /Washington/);
+    for (const text of ['Luxembourg', 'Berlin', 'Durham', 'New York', 'Salzburg'])
+      assert.match(await named(text), new RegExp(`^${text}`));
+  });
+
   test('is never the start of a name, nor a typo', async () => {
     for (const text of ['Milton Key', 'Mancester', 'my kitchen', '']) {
       assert.equal(await named(text), undefined, text);
