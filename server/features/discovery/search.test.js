@@ -149,10 +149,12 @@ test('Find by name knows hyphens, letter forms and a slip in a short word', asyn
 });
 
 test('95 in 100 model-labelled sentences reach their trade, and at most one another', async () => {
-  const file = new URL('../../testing/model-labelled-queries.tsv', import.meta.url);
-  const { total, right, another, misses } = await scoreSentences(file);
-  assert.ok(
-    total >= 1000 && right >= 0.95 * total && another <= 0.01 * total,
-    JSON.stringify(misses),
-  );
+  for (const [name, least] of Object.entries({ queries: 1000, 'blind-queries': 600 })) {
+    const file = new URL(`../../testing/model-labelled-${name}.tsv`, import.meta.url);
+    const { total, right, another, misses } = await scoreSentences(file);
+    assert.ok(
+      total >= least && right >= 0.95 * total && another <= 0.01 * total,
+      JSON.stringify(misses),
+    );
+  }
 });

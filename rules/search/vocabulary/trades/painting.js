@@ -17,12 +17,12 @@ export default {
       spray|sprayed|resprayed|painted units|cupboards|cabinets|doors|kitchen|navy|white|grey|
         green,
       walls|room|rooms|bedroom orange|pink|purple|magnolia|yellow|dark|hideous|awful|garish`,
-    clear: `decorate, primer, gloss, magnolia,
+    clear: `mould, mold, mildew, decorate, primer, gloss, magnolia,
       wall|room|bedroom|ceiling|hallway colour|color|white|freshen|refresh|brighten|grey|blue|
         green, stain|mould|mold|yellow|mark|scribble wall|ceiling,
       wall|room|hallway tired|dull|shabby|makeover|grubby, redecoration, eggshell, farrow, dulux,
       scuffed, shabby, graffiti, stripped wall|paper, repaper`,
-    hints: `wall, ceiling, colour, color, peel, flake, varnish, exterior, facade, mould, mold,
+    hints: `wall, ceiling, colour, color, peel, flake, varnish, exterior, facade,
       shade, white, grey, beige, brush, roller, tired, dingy, faded, chipped, paper, makeover`,
   },
   de: {
@@ -36,9 +36,9 @@ export default {
       wände vergilbt|fleckig|bemalt|bunt|schmutzig|verschönern, übergabe|auszug renovieren|weiß,
       tünchen, wandgestaltung, fassade farbe,
       holzfenster|fenster|tür lackiert|lackieren abgeschliffen|schleifen`,
-    clear: `lackieren, fassade, grundierung, renovieren, renovierung, schimmel|fleck wand|decke,
+    clear: `schimmel, lackieren, fassade, grundierung, renovieren, renovierung, schimmel|fleck wand|decke,
       wand verschönern|auffrischen, nikotin, farbig, graffiti, vergilbt, farbton, lack`,
-    hints: `wand, decke, farbe, schimmel, abblättern, pinsel, malen, bunt, grau, ausgeblichen,
+    hints: `wand, decke, farbe, abblättern, pinsel, malen, bunt, grau, ausgeblichen,
       verblasst, rolle, abkleben`,
   },
 };
