@@ -14,6 +14,7 @@ const featureRows = {
     ['gallery', 'recommendations'],
     ['auth', 'chat', 'professionals'],
     ['media', 'saved'],
+    ['lists'],
     ['referrals'],
     ['deletion'],
   ],

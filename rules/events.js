@@ -11,6 +11,8 @@ export const events = {
   feedChanged: 'feed:changed',
   personHidden: 'person:hidden',
   savedChanged: 'saved:changed',
+  listChanged: 'list:changed',
+  receivedListsChanged: 'received-lists:changed',
   referralChanged: 'referral:changed',
   askChanged: 'ask:changed',
 };

@@ -27,7 +27,11 @@ export const limits = {
   lookupDays: 30,
   saved: 5000,
   savedNote: 200,
+  savedRecommendations: 10,
   referrals: 1000,
+  lists: 100,
+  listName: 60,
+  listsSentPerDay: 50,
 
   otherCategories: 2,
   bio: 1000,

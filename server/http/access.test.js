@@ -85,6 +85,8 @@ const records = [
   'ask',
   'answer',
   'friendsAsk',
+  'list',
+  'receivedList',
   'conversation',
   'message',
   'quote',
@@ -137,6 +139,8 @@ test("no route shows or changes another user's private records", async () => {
     for (const attempt of knownIds.flatMap((id) => aimedAt(call, id))) await answer(attempt);
     for (const attempt of privateIds.flatMap((id) => aimedAt(call, id))) {
       const status = await answer(attempt);
+      // An id that is no list's is free for a new list of the stranger's own.
+      if (name === 'PUT /lists/{id}' && attempt.params.id !== world.list.id) continue;
       // Removing what one does not have may succeed; the comparison below shows that it did nothing.
       assert.ok(status >= 400 || method === 'DELETE', `${name} took ${JSON.stringify(attempt)}`);
     }

@@ -20,7 +20,7 @@ const savedNotes = {
   massage: '',
 };
 
-function favouriteIn({ professionals, recommendations, circle }, category) {
+export function favouriteIn({ professionals, recommendations, circle }, category) {
   const friendsOf = (pro) =>
     recommendations.filter((given) => given.pro === pro && circle.includes(given.author)).length;
   return professionals
@@ -29,7 +29,7 @@ function favouriteIn({ professionals, recommendations, circle }, category) {
 }
 
 /** Lines are `[side, what]`: text, `{ picture }`, `{ quote }` or `{ decision }`. */
-async function converse(builder, { client, pro, startedDaysAgo, lines }) {
+export async function converse(builder, { client, pro, startedDaysAgo, lines }) {
   const sides = { client: builder.users.get(client), pro: builder.users.get(pro.person) };
   const start = builder.daysAgo(startedDaysAgo);
   const conversationId = await openConversation(start, sides.client, builder.profiles.get(pro).id);

@@ -7,6 +7,7 @@ import { recommend } from '#server/features/recommendations/writing.js';
 import { askAround } from './asks.js';
 import { drawUpTown } from './blueprint.js';
 import { createBuilder } from './builder.js';
+import { drawUpLists } from './lists.js';
 import { drawPortrait } from './pictures/portrait.js';
 import { drawScene } from './pictures/scenes.js';
 import { passNamesOn } from './referrals.js';
@@ -90,6 +91,7 @@ export const seedSampleTown = (outer) =>
       tellStories,
       passNamesOn,
       askAround,
+      drawUpLists,
     ]) {
       await step(builder, town);
     }

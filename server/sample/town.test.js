@@ -44,7 +44,7 @@ test("the seeker finds a friends' plumber first, and something on every tab", as
     [first.displayName, first.category, first.circleCount],
     ['Tomasz Nowak', 'plumbing', 4],
   );
-  assert.equal((await itemsAt(seeker, '/saved')).length, 5);
+  assert.equal((await itemsAt(seeker, '/saved')).length, 8);
   const referrals = await itemsAt(seeker, '/feed/referrals');
   assert.deepEqual(
     referrals.map(({ circleCount }) => circleCount),
@@ -67,6 +67,14 @@ test('the seeker has an ask with answers, and one that she can answer', async ()
     ],
   );
   assert.equal((await itemsAt(seeker, `/asks/${friends.id}/choices`))[0].matches, true);
+});
+
+test('the seeker has a list with three quotes, and one from a friend', async () => {
+  const seeker = await signInAs('seeker');
+  const { itemIds } = (await itemsAt(seeker, '/lists')).find(({ name }) => name === 'New shower');
+  const rows = await Promise.all(itemIds.map((id) => seeker.get(`/saved/${id}`)));
+  assert.deepEqual(rows.map(({ latestQuote }) => latestQuote.amount).sort(), [495, 640, 820]);
+  assert.equal((await itemsAt(seeker, '/received-lists'))[0].count, 3);
 });
 
 test('the newcomer has no circle yet, but sees what locals recommend', async () => {

@@ -23,6 +23,8 @@ const invite = async ({ asker }) => ({ params: { code: (await asker.get('/me/inv
 const claimLink = ({ claimCode }) => ({ params: { code: claimCode } });
 const withReferral = (body) => (world) => ({ ...byId('referral')(world), body });
 const askCode = ({ ask }) => ask.url.split('/').pop();
+const withList = (body) => (world) => ({ ...byId('list')(world), body });
+const listItem = ({ list, referral }) => ({ params: { id: list.id, itemId: referral.id } });
 const asPro = () => ({ as: 'pro' });
 
 /**
@@ -107,6 +109,23 @@ const examples = {
     params: { professionalId: pro.professionalId },
     body: { was: {} },
   }),
+
+  'GET /lists/{id}': byId('list'),
+  'PUT /lists/{id}': withList({
+    name: 'Kitchen',
+    itemIds: [randomUUID()],
+    createdAt: new Date().toISOString(),
+  }),
+  'PATCH /lists/{id}': withList({ name: 'Kitchen', was: {} }),
+  'DELETE /lists/{id}': withList({ was: {} }),
+  'PUT /lists/{id}/items/{itemId}': listItem,
+  'DELETE /lists/{id}/items/{itemId}': listItem,
+  'POST /lists/{id}/send': (world) =>
+    withList({ id: randomUUID(), to: world.friend.id, withNotes: true })(world),
+  'GET /received-lists/{id}': byId('receivedList'),
+  'GET /received-lists/{id}/entries': byId('receivedList'),
+  'POST /received-lists/{id}/keep': byId('receivedList'),
+  'DELETE /received-lists/{id}': byId('receivedList'),
 
   'GET /referrals/{id}': byId('referral'),
   'PUT /referrals/{id}': withReferral({ note: 'Cash only', shared: false }),

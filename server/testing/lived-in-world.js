@@ -1,6 +1,7 @@
 import { say, sendOffer } from './chat.js';
 import { pdf, upload, uploadPhoto } from './files.js';
 import { buyPlus, fillGallery } from './gallery.js';
+import { makeList, sendList } from './lists.js';
 import { LISBON, newEmail } from './people.js';
 import { share } from './referrals.js';
 
@@ -29,6 +30,9 @@ export async function livedInWorld(server) {
   await server.recommend(friend, pro);
   const recommendation = await server.recommend(owner, pro, { text: `${SECRET}, and very kind.` });
   const friendsReferral = await share(friend);
+  const friendsList = await makeList(friend, `${SECRET} list`, [friendsReferral.id]);
+  const receivedList = await sendList(friend, friendsList, owner);
+  const list = await makeList(owner, `${SECRET} list`, [pro.professionalId]);
   const referral = await share(owner, { name: `${SECRET} Dave`, note: `${SECRET} note` });
   await pro.post(`/claims/${referral.claimCode}`);
   const { claimCode } = await share(asker);
@@ -54,6 +58,8 @@ export async function livedInWorld(server) {
     ask,
     answer,
     friendsAsk,
+    list,
+    receivedList,
     conversation,
     message,
     quote,

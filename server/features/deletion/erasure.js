@@ -19,6 +19,8 @@ export const ownedRows = {
   askRecipients: ['userId'],
   asks: ['authorId'],
   recommendations: ['authorId'],
+  sentLists: ['senderId', 'recipientId'],
+  lists: ['ownerId'],
   referrals: ['authorId'],
   referralBars: ['authorId'],
   savedPros: ['userId'],

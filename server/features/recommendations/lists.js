@@ -61,29 +61,43 @@ export const ownActiveRecommendations = (context, viewer, professionalIds) =>
 export const ownRecommendations = (context, viewer, range) =>
   read(viewer, selectOwn(context, viewer).$call(newestFirst('r.createdAt', 'r.id', range)));
 
-/** The circle's first, then newest first. `after` is `[inCircle, createdAt, authorId]`. */
-export function recommendationsFor(context, viewer, professionalId, { count, after }) {
-  // The page is picked from the index alone, since a popular professional has thousands.
-  const picked = sql`(
-    select * from (
-      select ${viewer.inCircle} as by_friend, r.created_at, r.author_id from recommendations r
-      where r.professional_id = ${professionalId} and ${viewer.sees}
-      union all
-      select false, r.created_at, r.author_id from recommendations r
-      where r.professional_id = ${professionalId} and r.author_id = ${viewer.id} and r.state = 'pending'
-    ) shown
-    where ${after ? sql`(by_friend, created_at, author_id) < (${sql.join(after)})` : sql`true`}
-    order by 1 desc, 2 desc, 3 desc limit ${count})`;
-  return read(
+// A page is picked from the index alone, since a popular professional has thousands.
+const pageFor = (viewer, professionalId, { count, after }) => sql`(
+  select * from (
+    select ${viewer.inCircle} as by_friend, r.created_at, r.author_id, r.professional_id
+    from recommendations r where r.professional_id = ${professionalId} and ${viewer.sees}
+    union all
+    select false, r.created_at, r.author_id, r.professional_id from recommendations r
+    where r.professional_id = ${professionalId} and r.author_id = ${viewer.id} and r.state = 'pending'
+  ) shown
+  where ${after ? sql`(by_friend, created_at, author_id) < (${sql.join(after)})` : sql`true`}
+  order by 1 desc, 2 desc, 3 desc limit ${count})`;
+
+const readPicked = (context, viewer, picked) =>
+  read(
     viewer,
     selectDetailed(context, viewer)
-      .innerJoin(picked.as('picked'), 'picked.authorId', 'r.authorId')
-      .where('r.professionalId', '=', professionalId)
+      .innerJoin(picked.as('picked'), (join) =>
+        join
+          .onRef('picked.authorId', '=', 'r.authorId')
+          .onRef('picked.professionalId', '=', 'r.professionalId'),
+      )
       .where(isActive)
       .orderBy('picked.byFriend', 'desc')
       .orderBy('r.createdAt', 'desc')
       .orderBy('r.authorId', 'desc'),
   );
+
+/** The circle's first, then newest first. `after` is `[inCircle, createdAt, authorId]`. */
+export const recommendationsFor = (context, viewer, professionalId, range) =>
+  readPicked(context, viewer, pageFor(viewer, professionalId, range));
+
+/** The first `count` of that order for each of several professionals. */
+export function firstRecommendationsFor(context, viewer, professionalIds, count) {
+  const pages = sql`(
+    select page.* from unnest(${professionalIds}::uuid[]) as wanted (id),
+      lateral ${pageFor(viewer, sql`wanted.id`, { count })} page)`;
+  return readPicked(context, viewer, pages);
 }
 
 /** What a friend recommends, by category. `after` is `[category, professionalId]`. */

@@ -7,6 +7,7 @@ import { announceFeedChange } from '#server/core/announce.js';
 import { reachableBy } from '#server/core/blocks.js';
 import { findUser, lockUser } from '#server/core/users.js';
 import { moveAnswers } from '#server/features/asks/answering.js';
+import { replaceInLists } from '#server/features/lists/lists.js';
 import { recommend } from '#server/features/recommendations/writing.js';
 import { announceSaved, saveProfessional } from '#server/features/saved/saved.js';
 import { addClaim } from './claims.js';
@@ -60,6 +61,7 @@ async function putInItsPlace(context, author, referral, claimant) {
     note: await joinedNote(context, referral, claimant.id),
     savedAt: referral.savedAt,
   });
+  await replaceInLists(context, author, referral.id, claimant.id);
   await offerToCopies(context, referral, claimant);
   await moveAnswers(context, referral, claimant.id);
   await removeReferral(context, author, referral.id);

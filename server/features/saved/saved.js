@@ -10,6 +10,8 @@ import { viewerOf } from '#server/core/viewer.js';
 import { loadProfiles } from '#server/features/professionals/profiles.js';
 import { refuse as refuseProfile, withOwner } from '#server/core/professionals.js';
 import { requireUnchanged } from '#server/http/unchanged.js';
+import { firstRecommendationsFor } from '#server/features/recommendations/lists.js';
+import { latestQuotes } from './latest-quotes.js';
 import { savedShape } from './shapes.js';
 
 const refuse = defineRefusals({
@@ -50,17 +52,34 @@ const namesOfUnpublished = ({ db }, user, ids) =>
 export async function withProfessionals(context, user, rows) {
   if (rows.length === 0) return [];
   const ids = rows.map(({ professionalId }) => professionalId);
-  const profiles = await loadProfiles(context, viewerOf(user), ids);
+  const viewer = viewerOf(user);
+  const [profiles, quotes, recommendations] = await Promise.all([
+    loadProfiles(context, viewer, ids),
+    latestQuotes(context, user, ids),
+    firstRecommendationsFor(context, viewer, ids, limits.savedRecommendations),
+  ]);
   const names = profiles.length < ids.length ? await namesOfUnpublished(context, user, ids) : [];
   return rows.map((row) => {
     const isTarget = ({ id }) => id === row.professionalId;
     const profile = profiles.find(isTarget);
+    const professional = profile ?? (row.knowsName ? names.find(isTarget) : null) ?? null;
     return {
       ...row,
       available: Boolean(profile),
-      professional: profile ?? (row.knowsName ? names.find(isTarget) : null) ?? null,
+      professional,
+      latestQuote: quotes.get(professional?.id) ?? null,
+      recommendations: recommendations.filter((each) => each.professionalId === profile?.id),
     };
   });
+}
+
+async function countSaved(db, user) {
+  const { count } = await db
+    .selectFrom('savedPros')
+    .select(sql`count(*)::int`.as('count'))
+    .where('userId', '=', user.id)
+    .executeTakeFirst();
+  return count;
 }
 
 // A save made offline, or brought back by Undo, keeps its note though the profile has closed.
@@ -72,12 +91,7 @@ async function requireSavable({ db }, user, professionalId, { savedAt, knownAs }
     .executeTakeFirst();
   if (!found || !(found.isOpen || savedAt)) throw refuseProfile.profileUnavailable();
 
-  const { count } = await db
-    .selectFrom('savedPros')
-    .select(sql`count(*)::int`.as('count'))
-    .where('userId', '=', user.id)
-    .executeTakeFirst();
-  if (count >= limits.saved) throw refuse.savedFull();
+  if ((await countSaved(db, user)) >= limits.saved) throw refuse.savedFull();
   return { knowsName: found.isOpen || found.displayName === knownAs };
 }
 
@@ -119,8 +133,8 @@ const setNote = ({ db }, user, professionalId, note) =>
     .returningAll()
     .executeTakeFirst();
 
-// One write at a time for each user, so that the limit holds and no edit is overwritten unchecked.
-const inTurn = (outer, user, write) =>
+/** One write at a time for each user, so that limits hold and no edit is overwritten unchecked. */
+export const inTurn = (outer, user, write) =>
   inTransaction(outer, async (context) => {
     await lockUser(context, user.id);
     return write(context);
@@ -147,6 +161,17 @@ export const saveProfessional = (outer, user, professionalId, input) =>
       })
       .returningAll()
       .executeTakeFirst();
+  });
+
+/** Adds `{ professionalId, note }`s that the user may see, all or none, and changes no entry. */
+export const saveProfessionals = (outer, user, entries) =>
+  inTurn(outer, user, async ({ db, clock }) => {
+    const [ids, notes] = ['professionalId', 'note'].map((key) => entries.map((each) => each[key]));
+    await sql`
+      insert into saved_pros (user_id, saved_at, professional_id, note)
+      select ${user.id}::uuid, ${clock.now()}::timestamptz, * from unnest(${ids}::uuid[], ${notes}::text[])
+      on conflict do nothing`.execute(db);
+    if ((await countSaved(db, user)) > limits.saved) throw refuse.savedFull();
   });
 
 /** Never brings back an entry that was removed. */
