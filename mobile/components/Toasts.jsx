@@ -11,21 +11,23 @@ import { Tappable } from './Tappable';
 // Older ones wait, and get their time once there is room.
 const MOST_AT_ONCE = 3;
 
-function Toast({ message, onUndo, dismiss }) {
+function Toast({ message, onUndo, action, dismiss }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   // The Snackbar is a live region, which iOS doesn't have.
   useAnnouncement(Platform.OS === 'ios' && message);
 
-  function undo() {
+  const offer = onUndo ? { title: t('undo'), run: onUndo } : action;
+
+  function takeOffer() {
     dismiss();
-    onUndo();
+    offer.run();
   }
 
   return (
     <Snackbar
       visible
-      duration={(onUndo ? 8 : 4) * SECOND}
+      duration={(offer ? 8 : 4) * SECOND}
       onDismiss={dismiss}
       wrapperStyle={{ position: 'relative', paddingBottom: 0, maxWidth: layout.sheet }}
       style={{ borderRadius: radii.card, marginHorizontal: layout.gutter, marginTop: 0 }}
@@ -39,15 +41,15 @@ function Toast({ message, onUndo, dismiss }) {
           {message}
         </PaperText>
         {/* The Snackbar's own button would take both halves of a double tap. */}
-        {onUndo && (
+        {offer && (
           <Tappable
-            label={t('undo')}
+            label={offer.title}
             accessibilityHint={message}
-            onPress={undo}
+            onPress={takeOffer}
             className="min-h-touch min-w-touch items-center justify-center"
           >
             <PaperText variant="labelLarge" style={{ color: colors.inversePrimary }}>
-              {t('undo')}
+              {offer.title}
             </PaperText>
           </Tappable>
         )}

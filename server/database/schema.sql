@@ -151,6 +151,31 @@ CREATE TABLE invites (
   FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE
 );
 
+CREATE TABLE list_items (
+  list_id uuid not null,
+  owner_id uuid not null,
+  professional_id uuid,
+  referral_id uuid,
+  FOREIGN KEY (list_id) REFERENCES lists(id) ON DELETE CASCADE,
+  FOREIGN KEY (owner_id, professional_id) REFERENCES saved_pros(user_id, professional_id) ON DELETE CASCADE,
+  FOREIGN KEY (referral_id) REFERENCES referrals(id) ON DELETE CASCADE,
+  CHECK (num_nonnulls(professional_id, referral_id) = 1)
+);
+CREATE INDEX list_items_by_list ON list_items USING btree (list_id);
+CREATE UNIQUE INDEX list_items_by_professional ON list_items USING btree (professional_id, owner_id, list_id) WHERE professional_id IS NOT NULL;
+CREATE UNIQUE INDEX list_items_by_referral ON list_items USING btree (referral_id, list_id) WHERE referral_id IS NOT NULL;
+
+CREATE TABLE lists (
+  id uuid not null,
+  owner_id uuid not null,
+  name text not null,
+  created_at timestamp with time zone not null,
+  PRIMARY KEY (id),
+  FOREIGN KEY (owner_id) REFERENCES users(id) ON DELETE CASCADE,
+  CHECK (char_length(name) >= 1 AND char_length(name) <= 60)
+);
+CREATE INDEX lists_by_owner ON lists USING btree (owner_id, created_at, id);
+
 CREATE TABLE lookups (
   id uuid not null default gen_random_uuid(),
   sender_id uuid not null,
@@ -424,6 +449,7 @@ CREATE INDEX referrals_live ON referrals USING btree (author_id) INCLUDE (contac
 CREATE INDEX referrals_pending ON referrals USING btree (shared_at) WHERE state = 'pending'::text;
 CREATE UNIQUE INDEX one_shared_referral ON referrals USING btree (author_id, number) WHERE state = ANY (ARRAY['pending'::text, 'verified'::text]);
 CREATE TRIGGER referral_is_live BEFORE INSERT OR UPDATE OF state ON referrals FOR EACH ROW EXECUTE FUNCTION referral_is_live();
+CREATE TRIGGER unsend_referral AFTER UPDATE ON referrals FOR EACH ROW WHEN (old.barred_by IS NULL AND new.barred_by IS NOT NULL) EXECUTE FUNCTION unsend_referral();
 
 CREATE TABLE refresh_tokens (
   token_hash text not null,
@@ -486,6 +512,46 @@ CREATE TABLE saved_pros (
   CHECK (char_length(note) <= 200)
 );
 CREATE INDEX saved_by_professional ON saved_pros USING btree (professional_id);
+
+CREATE TABLE sent_list_entries (
+  sent_list_id uuid not null,
+  position integer not null,
+  professional_id uuid,
+  referral_id uuid,
+  name text,
+  category text,
+  phone text,
+  number text,
+  website text,
+  note text not null,
+  PRIMARY KEY (sent_list_id, "position"),
+  FOREIGN KEY (professional_id) REFERENCES professionals(id) ON DELETE CASCADE,
+  FOREIGN KEY (referral_id) REFERENCES referrals(id) ON DELETE SET NULL,
+  FOREIGN KEY (sent_list_id) REFERENCES sent_lists(id) ON DELETE CASCADE,
+  CHECK (num_nonnulls(professional_id, name) = 1)
+);
+CREATE INDEX sent_list_entries_by_professional ON sent_list_entries USING btree (professional_id);
+CREATE INDEX sent_list_entries_by_referral ON sent_list_entries USING btree (referral_id);
+
+CREATE TABLE sent_lists (
+  id uuid not null,
+  sender_id uuid not null,
+  recipient_id uuid not null,
+  list_id uuid,
+  name text not null,
+  sent_at timestamp with time zone not null,
+  closed boolean not null default false,
+  kept_as uuid,
+  PRIMARY KEY (id),
+  FOREIGN KEY (kept_as) REFERENCES lists(id) ON DELETE SET NULL,
+  FOREIGN KEY (list_id) REFERENCES lists(id) ON DELETE SET NULL,
+  FOREIGN KEY (recipient_id) REFERENCES users(id) ON DELETE CASCADE,
+  FOREIGN KEY (sender_id) REFERENCES users(id) ON DELETE CASCADE
+);
+CREATE INDEX sent_lists_by_copy ON sent_lists USING btree (kept_as);
+CREATE INDEX sent_lists_by_list ON sent_lists USING btree (list_id);
+CREATE INDEX sent_lists_by_recipient ON sent_lists USING btree (recipient_id, sent_at, id);
+CREATE INDEX sent_lists_by_sender ON sent_lists USING btree (sender_id);
 
 CREATE TABLE sessions (
   id uuid not null default gen_random_uuid(),
@@ -860,3 +926,12 @@ CREATE OR REPLACE FUNCTION public.unit_z(lat double precision)
  LANGUAGE sql
  IMMUTABLE
 RETURN sin(radians(lat));
+
+CREATE OR REPLACE FUNCTION public.unsend_referral()
+ RETURNS trigger
+ LANGUAGE plpgsql
+AS $function$
+begin
+  delete from sent_list_entries where referral_id = new.id;
+  return null;
+end $function$;

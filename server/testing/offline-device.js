@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sendChange } from '#mobile/entities/saved/delivery.js';
 import { createSaved } from '#mobile/entities/saved/saved.js';
 import { createOutbox } from '#mobile/platform/outbox-queue.js';
+import { isRefusal } from '#mobile/platform/retry.js';
 
 const asStored = (value) => JSON.parse(JSON.stringify(value));
 
@@ -13,8 +14,9 @@ export async function offlineDevice(user) {
   const call = (method) => async (path, given) => {
     const mine = signal;
     if (mine.calls-- <= 0) throw Object.assign(new Error('Offline'), { status: 0 });
-    const isRead = method === 'GET';
-    const { status, body } = await user.request(method, path, isRead ? undefined : given);
+    const { status, body } = await (method === 'GET'
+      ? user.request(method, `${path}?${new URLSearchParams(asStored(given ?? {}))}`)
+      : user.request(method, path, given));
     if (mine.calls === 0 && mine.losesReply) throw Object.assign(new Error('Cut'), { status: 0 });
     if (status >= 300) throw Object.assign(new Error(body.message), { ...body, status });
     return body;
@@ -42,9 +44,10 @@ export async function offlineDevice(user) {
       },
       send: ({ payload }) =>
         sendChange(payload, device).catch((error) => {
-          failed = true;
+          failed = !isRefusal(error);
           throw error;
         }),
+      onRefused: ({ id, refusal }) => refusal.code !== 'internal' && device.outbox.discard(id),
     });
     const { add } = device.outbox;
     device.outbox.add = (entry) => add({ id: crypto.randomUUID(), ...entry });

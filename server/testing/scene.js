@@ -1,4 +1,5 @@
 import { say, sendOffer } from './chat.js';
+import { makeList, sendList } from './lists.js';
 import { refer, share } from './referrals.js';
 import { anaWithSaved } from './saved.js';
 
@@ -14,6 +15,10 @@ export async function everyScreen(server) {
   await sendOffer(pat, conversation);
   const referral = await share(bea, { name: 'Dora Drill', category: 'dentist' });
   await refer(ana, { name: 'Gus Green', category: 'gardening', note: 'Hedge in August' });
+  const list = await makeList(ana, 'Kitchen', [pat.professionalId]);
+  await bea.put(`/saved/${eli.professionalId}`, { note: 'Ring early' });
+  const beasList = await makeList(bea, 'Regulars', [eli.professionalId, referral.id]);
+  const received = await sendList(bea, beasList, ana, { withNotes: true });
   const { code } = await stranger.get('/me/invite');
 
   const settings = ['', '/blocked', '/credits', '/data', '/delete', '/notifications'];
@@ -22,6 +27,8 @@ export async function everyScreen(server) {
     ...settings.map((page) => `/settings${page}`),
     `/pro/${pat.professionalId}`,
     `/pro/${pat.professionalId}?recommend=1`,
+    `/saved?list=${list.id}`,
+    `/received/${received.id}`,
     `/person/${bea.id}`,
     `/chat/${conversation.id}`,
     `/invite/${code}`,

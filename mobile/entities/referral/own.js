@@ -26,12 +26,12 @@ export const isSamePerson = (a, b) =>
 
 /** The user's own entry for someone whom the circle refers, if any, and the way to make one. */
 export function useCopyOf(referral) {
-  const { save } = useSavedActions();
+  const { bookmark } = useSavedActions();
   const own = useOwnReferrals().find(
     (row) => row.copyOf === referral.id || isSamePerson(row, referral),
   );
   const fields = pick(referral, ['name', 'category', 'phone', 'website']);
-  return { own, saveCopy: () => save(newReferralRow({ ...fields, copyOf: referral.id })) };
+  return { own, saveCopy: () => bookmark(newReferralRow({ ...fields, copyOf: referral.id })) };
 }
 
 /** Those with a profile that awaits the user's "Yes, that's them". */

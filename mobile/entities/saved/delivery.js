@@ -1,6 +1,6 @@
 import { isSame } from '#rules/same.js';
 import { isRefusal } from '#mobile/platform/retry.js';
-import { pick, savedKinds } from './kinds.js';
+import { isList, pick, savedKinds } from './kinds.js';
 import { keepLostTexts } from './lost-texts.js';
 import { SAVED_CHANGE } from './saved-changes.js';
 
@@ -35,8 +35,20 @@ async function create({ api, values }, { row, undoes }) {
   return item;
 }
 
+/** Comes to nothing if the list or the entry was refused, or has been removed since. */
+async function setInList({ api, saved }, { row, itemId, isIn }) {
+  try {
+    const item = await api[isIn ? 'put' : 'delete'](`${pathOf(row)}/items/${itemId}`);
+    await saved.learn(row.id, savedKinds.list.toRow(item));
+  } catch (error) {
+    if (error.code === 'list_gone') await saved.learn(row.id, null);
+    else if (error.code !== 'item_not_saved') throw error;
+  }
+}
+
 async function deliver(account, change) {
   const { type, row, fields } = change;
+  if (type === 'item') return setInList(account, change);
   let item = null;
   try {
     item = await (type === 'save' ? create : overwrite)(account, change);
@@ -55,9 +67,26 @@ const includingEdit = (change, { fields, was }) => ({
   was: change.was && { ...change.was, ...was },
 });
 
+/**
+ * Changes to a list don't replace each other, and need their entries on the server. So whatever was
+ * set aside after faults goes first, and if that fails, so does this.
+ */
+async function catchUpForList(account, change) {
+  const queued = account.outbox.entries().filter(({ kind }) => kind === SAVED_CHANGE);
+  const position = queued.findIndex(({ payload }) => payload === change);
+  const named = change.type === 'save' ? change.row.itemIds : [change.itemId];
+  for (const { id, payload } of queued.slice(0, Math.max(position, 0))) {
+    const isNeeded = payload.type === 'save' && named.includes(payload.row.id);
+    if (!isNeeded && payload.row.id !== change.row.id) continue;
+    await sendChange(payload, account);
+    await account.outbox.discard(id);
+  }
+}
+
 /** Sends one change from the account's outbox. */
 export async function sendChange(change, account) {
   const { outbox } = account;
+  if (isList(change.row) && change.type !== 'remove') await catchUpForList(account, change);
   const ofEntry = outbox
     .entries()
     .filter(({ kind, payload }) => kind === SAVED_CHANGE && payload.row.id === change.row.id);

@@ -4,6 +4,7 @@ function withoutDetails(row) {
   const { bio: _bio, gallery: _gallery, myRecommendation: _own, ...card } = profile;
   return {
     ...row,
+    recommendations: undefined,
     professional: {
       ...card,
       excerpt: null,

@@ -35,7 +35,17 @@ export const savedKinds = {
     toBody: (row) => pick(row, referralFields),
     nameOf: (row) => row.name,
   },
+  list: {
+    path: '/lists',
+    texts: ['name'],
+    toRow: ({ createdAt, ...item }) => ({ ...item, kind: 'list', savedAt: createdAt }),
+    toBody: ({ name, itemIds, savedAt }) => ({ name, itemIds, createdAt: savedAt }),
+    nameOf: (row) => row.name,
+  },
 };
+
+/** A list names other rows, and is no entry itself. */
+export const isList = (row) => row.kind === 'list';
 
 export const nameOf = (row) => savedKinds[row.kind].nameOf(row);
 

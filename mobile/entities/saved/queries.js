@@ -36,6 +36,23 @@ export function useSavedRow(id) {
   return useSyncExternalStore(saved.subscribe, () => saved.get(id));
 }
 
+/** The user's lists, by name. `itemIds` may name entries that are being removed. */
+export function useLists() {
+  const { saved } = useAccount();
+  return useSyncExternalStore(saved.subscribe, saved.lists);
+}
+
+/**
+ * The query for a professional's recommendations, with those that Saved holds standing in while it
+ * has none, or only older ones that it can't renew.
+ */
+export function useWithSavedRecommendations(query, professionalId) {
+  const { dataUpdatedAt } = useLoad(useAccount().saved);
+  const items = useSavedRow(professionalId)?.recommendations;
+  const standsIn = !query.data || (query.error && query.dataUpdatedAt < dataUpdatedAt);
+  return items && standsIn ? { ...query, data: { pages: [{ items }] }, hasNextPage: false } : query;
+}
+
 /** A saved professional's profile as last loaded, which lets it open offline. */
 export function useSavedProfile(idOrSlug) {
   const { query, rows } = useSaved({ followsNotes: false });

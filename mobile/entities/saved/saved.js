@@ -1,6 +1,7 @@
 import { limits } from '#rules/limits.js';
 import { isSame } from '#rules/same.js';
 import { pick, savedKinds } from './kinds.js';
+import { listsHolding } from './lists.js';
 import { keepLostTexts, noteDraftName } from './lost-texts.js';
 import { SAVED_CHANGE } from './saved-changes.js';
 import { createSavedStore } from './store.js';
@@ -47,13 +48,22 @@ export function createSaved({ api, outbox, values }, cache) {
   const queue = ({ row: { unsent: _, ...row }, ...change }) =>
     outbox.add({ kind: SAVED_CHANGE, payload: { ...change, row } });
 
+  const setInList = ({ kind, id }, itemId, isIn) =>
+    queue({ type: 'item', row: { kind, id }, itemId, isIn });
+
   /** An entry that was removed a moment ago comes back as it was, unless `row` says otherwise. */
-  const save = (row) =>
-    queue({
-      type: 'save',
-      undoes: store.known(row.id) !== undefined,
-      row: { note: '', savedAt: new Date().toISOString(), ...removed.get(row.id), ...row },
-    });
+  async function save(row) {
+    const { row: earlier, lists = [] } = removed.get(row.id) ?? {};
+    removed.delete(row.id);
+    await Promise.all([
+      queue({
+        type: 'save',
+        undoes: store.known(row.id) !== undefined,
+        row: { note: '', savedAt: new Date().toISOString(), ...earlier, ...row },
+      }),
+      ...lists.map((list) => setInList(list, row.id, true)),
+    ]);
+  }
 
   /** Sends only the fields that differ from `seen`, the row as it was when the editing began. */
   async function edit(seen, fields) {
@@ -63,9 +73,9 @@ export function createSaved({ api, outbox, values }, cache) {
   }
 
   function remove(row) {
-    removed.set(row.id, row);
+    removed.set(row.id, { row, lists: listsHolding(store.lists(), row.id) });
     return queue({ type: 'remove', row, was: pick(row, savedKinds[row.kind].texts) });
   }
 
-  return { ...store, reload, save, edit, remove, close: cache.close };
+  return { ...store, reload, save, edit, remove, setInList, close: cache.close };
 }

@@ -1,10 +1,14 @@
 import { isSame } from '#rules/same.js';
 import { fitRows } from './fit-rows.js';
+import { isList } from './kinds.js';
+import { listsHolding, withItem } from './lists.js';
 import { applyChange } from './saved-changes.js';
 
 const withoutNote = (row) => row && { ...row, note: null, unsent: null };
 
-const newestFirst = (a, b) => (a.savedAt < b.savedAt ? 1 : -1);
+const listsThenNewest = (a, b) => isList(b) - isList(a) || (a.savedAt < b.savedAt ? 1 : -1);
+
+const byName = (a, b) => a.name.localeCompare(b.name, undefined, { numeric: true });
 
 /**
  * The server's rows with the unsent changes laid over them, so that a reload can't undo those.
@@ -20,6 +24,7 @@ export function createSavedStore(cache, { onGone }) {
   let storing;
   let rows = null;
   let outline = null;
+  let lists = null;
 
   function show(ids) {
     for (const id of ids) {
@@ -29,8 +34,11 @@ export function createSavedStore(cache, { onGone }) {
       if (isSame(before, after)) continue;
       if (after) shown.set(id, after);
       else shown.delete(id);
-      rows = null;
-      if (!isSame(withoutNote(before), withoutNote(after))) outline = null;
+      if (isList(before ?? after)) lists = null;
+      else {
+        rows = null;
+        if (!isSame(withoutNote(before), withoutNote(after))) outline = null;
+      }
       if (!after) onGone(before);
     }
     listeners.forEach((listener) => listener());
@@ -61,14 +69,16 @@ export function createSavedStore(cache, { onGone }) {
   function cutToRoom() {
     const all = [...known.values()];
     if (JSON.stringify(all).length <= cache.room) return [];
-    const fitted = fitRows(all.sort(newestFirst), cache.room);
+    const fitted = fitRows(all.sort(listsThenNewest), cache.room);
     return all.map(({ id }, at) => [id, fitted[at]]);
   }
 
   /** The server's word on one entry, with no `row` if it is gone. Resolves once it is stored. */
   function learn(id, row) {
     learnedAt.set(id, ++lessons);
-    return keep(take([[id, row]]));
+    // As on the server, an entry that is gone is on no list.
+    const left = row ? [] : listsHolding([...known.values()].filter(isList), id);
+    return keep(take([[id, row], ...left.map((list) => [list.id, withItem(list, id, false)])]));
   }
 
   /** Replaces all rows of a kind by what `fetchRows` gives, except those learned meanwhile. */
@@ -97,12 +107,15 @@ export function createSavedStore(cache, { onGone }) {
     return () => listeners.delete(listener);
   }
 
+  const entries = () => [...shown.values()].filter((row) => !isList(row));
+
   return {
     get: (id) => shown.get(id),
     known: (id) => known.get(id),
-    rows: () => (rows ??= [...shown.values()]),
+    rows: () => (rows ??= entries()),
     /** Like `rows`, but the same array, with its old notes, until more than a note changes. */
-    outline: () => (outline ??= [...shown.values()]),
+    outline: () => (outline ??= entries()),
+    lists: () => (lists ??= [...shown.values()].filter(isList).sort(byName)),
     learn,
     load,
     setUnsent,

@@ -13,7 +13,9 @@ import { useDeviceRegistration } from './useDeviceRegistration';
 
 const SHOWN_FOR = 6 * SECOND;
 
-function destinationOf({ kind, event, conversationId, professionalId, referralId, askId }) {
+function destinationOf(notification) {
+  const { kind, event, conversationId, professionalId, referralId, askId } = notification;
+  if (notification.receivedListId) return `/received/${notification.receivedListId}`;
   if (kind === 'asks') return askId ? `/asks/${askId}` : '/circle';
   if (referralId) return '/saved';
   if (conversationId) return `/chat/${conversationId}`;

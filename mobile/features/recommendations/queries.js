@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { isSame } from '#rules/same.js';
+import { useWithSavedRecommendations } from '#mobile/entities/saved/queries';
 import { refreshTrust } from '#mobile/entities/trust/refresh';
 import { usePagedQuery } from '#mobile/hooks/usePagedQuery';
 import { api } from '#mobile/platform/api';
@@ -9,13 +10,15 @@ import { againIfUnanswered } from '#mobile/platform/retry.js';
 
 const recommendationsKey = ['recommendations'];
 
-export const useRecommendations = (professionalId) =>
-  usePagedQuery({
+export function useRecommendations(professionalId) {
+  const query = usePagedQuery({
     queryKey: [...recommendationsKey, 'of', professionalId],
     path: `/professionals/${professionalId}/recommendations`,
     refetchOnMount: 'always',
     meta: { persist: true, followsTrust: true },
   });
+  return useWithSavedRecommendations(query, professionalId);
+}
 
 export const useMyRecommendations = () =>
   usePagedQuery({

@@ -14,8 +14,20 @@ const isHeading = (item) => item.id === undefined;
 const keyOf = (item) => item.id ?? `category:${item.category}`;
 const withHeadings = (rows) => groupSaved(rows).flatMap((section) => [section, ...section.rows]);
 
-/** With `picking` ({ ids, toggle }), rows are tick boxes. `arrangement` names the current view. */
-export function SavedList({ query, rows, grouped, arrangement, picking, empty }) {
+/**
+ * With `picking` ({ ids, toggle }), rows are tick boxes. `arrangement` names the current view, and
+ * `shownList` is the list that the rows are of, if any.
+ */
+export function SavedList({
+  query,
+  rows,
+  shownList,
+  grouped,
+  arrangement,
+  picking,
+  header,
+  empty,
+}) {
   const { t } = useTranslation('saved');
   const list = useRef(null);
   const claimed = useClaimedReferrals();
@@ -41,7 +53,7 @@ export function SavedList({ query, rows, grouped, arrangement, picking, empty })
     return picking ? (
       <PickableRow row={item} picked={picking.ids.includes(id)} onToggle={picking.toggle} />
     ) : (
-      <SavedRow item={item} onEditNote={bringToTop} onSwiping={setSwiping} />
+      <SavedRow item={item} list={shownList} onEditNote={bringToTop} onSwiping={setSwiping} />
     );
   }
 
@@ -51,12 +63,11 @@ export function SavedList({ query, rows, grouped, arrangement, picking, empty })
       query={query}
       items={items}
       header={
-        lost.texts.length + claimed.length > 0 && (
-          <>
-            <LostTexts {...lost} />
-            <JoinedNotices referrals={claimed} />
-          </>
-        )
+        <>
+          <LostTexts {...lost} />
+          <JoinedNotices referrals={claimed} />
+          {header}
+        </>
       }
       keyExtractor={keyOf}
       getItemType={(item) => (isHeading(item) ? 'heading' : item.kind)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useHome } from '#mobile/entities/place/useHome';
 import { ResultsMap } from '#mobile/features/map/ResultsMap';
 
-export function SavedMap({ rows, searchText }) {
+export function SavedMap({ rows, selection }) {
   const { t } = useTranslation('saved');
   const home = useHome();
   const pins = useMemo(() => rows.map((row) => row.professional), [rows]);
@@ -12,7 +12,7 @@ export function SavedMap({ rows, searchText }) {
       pins={pins}
       center={home}
       fitTo={pins}
-      fitKey={`${searchText} ${home.lat} ${home.lng}`}
+      fitKey={`${selection} ${home.lat} ${home.lng}`}
       controls={null}
       emptyText={t('noMatch.title')}
     />

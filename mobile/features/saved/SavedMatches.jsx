@@ -18,7 +18,8 @@ function Match({ row }) {
   const { professional, note } = row;
   const { photoUrl, category } = professional ?? row;
   const displayName = nameOf(row);
-  const showInSaved = () => router.navigate({ pathname: '/saved', params: { q: displayName } });
+  const showInSaved = () =>
+    router.navigate({ pathname: '/saved', params: { q: displayName, list: 'all' } });
   return (
     <Tappable
       onPress={professional ? () => openProfile(professional) : showInSaved}
@@ -67,7 +68,7 @@ export function SavedMatches({ query = '' }) {
       ))}
       {matches.length > SHOWN && (
         <Tappable
-          onPress={() => router.navigate({ pathname: '/saved', params: { q: query } })}
+          onPress={() => router.navigate({ pathname: '/saved', params: { q: query, list: 'all' } })}
           className="min-h-touch justify-center"
         >
           <Text variant="label" tone="brand">

@@ -8,6 +8,7 @@ import { useDistanceText } from '#mobile/entities/place/useDistanceText';
 import { useOpenProfile } from '#mobile/entities/professional/queries';
 import { TrustLine } from '#mobile/entities/professional/TrustLine';
 import { useSavedRow } from '#mobile/entities/saved/queries';
+import { LatestQuote } from './LatestQuote';
 import { ReferralRow, ReferralSummary } from './ReferralRow';
 import { RowActions } from './RowActions';
 import { RowFrame } from './RowFrame';
@@ -50,6 +51,7 @@ function ProfessionalRow({ row, ...frame }) {
       {...frame}
     >
       {available && <TrustLine professional={professional} />}
+      {row.latestQuote && <LatestQuote quote={row.latestQuote} />}
     </RowFrame>
   );
 }
@@ -59,10 +61,10 @@ const parts = {
   referral: { Row: ReferralRow, RowSummary: ReferralSummary },
 };
 
-export const SavedRow = memo(function SavedRow({ item, onEditNote, onSwiping }) {
+export const SavedRow = memo(function SavedRow({ item, list, onEditNote, onSwiping }) {
   const row = useSavedRow(item.id) ?? item;
   const { Row } = parts[row.kind];
-  return <Row row={row} onEditNote={() => onEditNote(item)} onSwiping={onSwiping} />;
+  return <Row row={row} list={list} onEditNote={() => onEditNote(item)} onSwiping={onSwiping} />;
 });
 
 export function PickableRow({ row, picked, onToggle }) {

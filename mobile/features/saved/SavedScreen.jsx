@@ -2,62 +2,50 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Button,
-  Chip,
-  ChipRow,
-  EmptyState,
-  IconButton,
-  Notice,
-  Screen,
-  SearchBox,
-} from '#mobile/components';
+import { Button, EmptyState, IconButton, Notice, Screen, SearchBox } from '#mobile/components';
 import { useHome } from '#mobile/entities/place/useHome';
 import { addReferral } from '#mobile/entities/referral/sheets';
-import { savedQuery, useSaved } from '#mobile/entities/saved/queries';
+import { savedQuery, useLists, useSaved } from '#mobile/entities/saved/queries';
+import { ListChips } from '#mobile/features/lists/ListChips';
+import { ListHeader } from '#mobile/features/lists/ListHeader';
+import { ReceivedLists } from '#mobile/features/lists/ReceivedLists';
 import { useAccount } from '#mobile/platform/session';
-import { toast } from '#mobile/platform/toast';
-import { prepareSearch, savedOrders, searchSaved, sortSaved } from './saved-search.js';
+import { OrderChips } from './OrderChips';
+import { ordersFor, prepareSearch, searchSaved, sortSaved } from './saved-search.js';
 import { SavedList } from './SavedList';
 import { SavedMap } from './SavedMap';
-import { isReachable, MOST_SHARED_AT_ONCE, shareProfessionals } from './share';
+import { isReachable } from './share';
+import { usePicking } from './usePicking';
 
-/** The search text. Home hands one over as `?q=`. */
-function useSearchText() {
-  const { q: handedOver } = useLocalSearchParams();
+/** A text that another screen can set through a parameter, as Home does the search with `?q=`. */
+function useHandedOver(name) {
+  const handedOver = useLocalSearchParams()[name];
   const [text, setText] = useState('');
   useEffect(() => {
     if (!handedOver) return;
     setText(String(handedOver));
-    router.setParams({ q: undefined });
-  }, [handedOver]);
+    router.setParams({ [name]: undefined });
+  }, [name, handedOver]);
   return [text, setText];
 }
 
-function usePicking(rows) {
-  const { t } = useTranslation('saved');
-  const [ids, setIds] = useState(null);
-
-  function toggle({ id }) {
-    if (ids.includes(id)) setIds(ids.filter((other) => other !== id));
-    else if (ids.length < MOST_SHARED_AT_ONCE) setIds([...ids, id]);
-    else toast(t('sharing.limit', { count: MOST_SHARED_AT_ONCE }));
-  }
-
-  function share() {
-    const picked = rows.filter((row) => isReachable(row) && ids.includes(row.id));
-    shareProfessionals(picked.map((row) => row.professional ?? row));
-    setIds(null);
-  }
-
-  return {
-    picking: ids && { ids, toggle, share, cancel: () => setIds(null) },
-    start: () => setIds([]),
-  };
+/** The list that is shown, if any, and the rows that it holds. `?list=` names one from outside. */
+function useShownList(rows) {
+  const [listId, setListId] = useHandedOver('list');
+  const list = useLists().find(({ id }) => id === listId);
+  const itemIds = list?.itemIds;
+  const members = useMemo(() => {
+    const ids = new Set(itemIds);
+    return itemIds ? rows.filter(({ id }) => ids.has(id)) : rows;
+  }, [rows, itemIds]);
+  return { list, members, setListId };
 }
 
-function Empty({ searchText }) {
+function Empty({ searchText, list }) {
   const { t } = useTranslation('saved');
+  if (list && !searchText) {
+    return <EmptyState icon="albums" title={t('lists:empty.title')} text={t('lists:empty.text')} />;
+  }
   return searchText ? (
     <EmptyState
       icon="search"
@@ -80,38 +68,41 @@ export function SavedScreen() {
   const { t } = useTranslation('saved');
   const { queryClient, saved } = useAccount();
   const home = useHome();
-  const [searchText, setSearchText] = useSearchText();
+  const [searchText, setSearchText] = useHandedOver('q');
   const { query, rows } = useSaved({ followsNotes: searchText !== '' });
-  const [order, setOrder] = useState('recent');
+  const { list, members, setListId } = useShownList(rows);
+  const hasLists = useLists().length > 0;
+  const orders = ordersFor(members);
+  const [wantedOrder, setOrder] = useState('recent');
+  const order = orders.includes(wantedOrder) ? wantedOrder : 'recent';
   const [grouped, setGrouped] = useState(false);
   const [mapWanted, setMapWanted] = useState(false);
-  const { picking, start: startPicking } = usePicking(rows);
+  const { picking, startSharing, startFilling } = usePicking(rows, list);
+  const candidates = picking?.fills ? rows : members;
 
   useFocusEffect(
     useCallback(() => void queryClient.prefetchQuery(savedQuery(saved)), [queryClient, saved]),
   );
 
   const found = useMemo(
-    () => sortSaved(searchSaved(rows, searchText), order, home),
-    [rows, searchText, order, home],
+    () => sortSaved(searchSaved(candidates, searchText), order, home),
+    [candidates, searchText, order, home],
   );
   const reachable = useMemo(() => found.filter(isReachable), [found]);
   const mapped = useMemo(() => found.filter((row) => row.available), [found]);
-  const anyAvailable = rows.some((row) => row.available);
+  const anyAvailable = members.some((row) => row.available);
   const onMap = mapWanted && anyAvailable && !picking;
 
   const actions = picking ? (
-    <Button
-      small
-      icon="share-outline"
-      title={t('sharing.confirm', { count: picking.ids.length })}
-      disabled={picking.ids.length === 0}
-      onPress={picking.share}
-    />
+    <Button small {...picking.finish} />
   ) : (
     <>
-      {rows.some(isReachable) && (
-        <IconButton icon="share-outline" label={t('sharing.start')} onPress={startPicking} />
+      {members.some(isReachable) && (
+        <IconButton
+          icon="share-outline"
+          label={t('sharing.start')}
+          onPress={() => startSharing([])}
+        />
       )}
       {anyAvailable && (
         <IconButton
@@ -126,6 +117,24 @@ export function SavedScreen() {
     </>
   );
 
+  const header = (
+    <>
+      {list ? (
+        <ListHeader
+          list={list}
+          rows={members}
+          onFill={rows.length > 0 ? startFilling : null}
+          onShareAsText={() => startSharing(members)}
+        />
+      ) : (
+        <ReceivedLists />
+      )}
+      {members.length > 0 && (
+        <OrderChips {...{ orders, order, grouped }} onOrder={setOrder} onGrouped={setGrouped} />
+      )}
+    </>
+  );
+
   return (
     <Screen
       title={t(picking ? 'sharing.title' : 'title')}
@@ -133,7 +142,7 @@ export function SavedScreen() {
       actions={actions}
       updatedAt={query.dataUpdatedAt}
     >
-      {rows.length > 0 && (
+      {(rows.length > 0 || hasLists) && (
         <View className={`gap-1 px-4 ${onMap ? 'pb-3' : 'pb-1'}`}>
           <SearchBox
             value={searchText}
@@ -141,36 +150,23 @@ export function SavedScreen() {
             placeholder={t('search')}
             onFocus={() => prepareSearch(rows)}
           />
-          {picking && <Notice icon="lock-closed" text={t('sharing.hint')} className="my-1" />}
-          {!picking && !onMap && (
-            <ChipRow>
-              <View role="radiogroup" aria-label={t('sortBy')} className="flex-row gap-2">
-                {savedOrders.map((choice) => (
-                  <Chip
-                    key={choice}
-                    role="radio"
-                    title={t(`order.${choice}`)}
-                    selected={choice === order}
-                    onPress={() => setOrder(choice)}
-                  />
-                ))}
-              </View>
-              <Chip title={t('group')} selected={grouped} onPress={() => setGrouped(!grouped)} />
-            </ChipRow>
-          )}
+          {picking && <Notice {...picking.hint} className="my-1" />}
+          {!picking && <ListChips rows={rows} shown={list} onShow={setListId} />}
         </View>
       )}
       {onMap ? (
-        <SavedMap rows={mapped} searchText={searchText} />
+        <SavedMap rows={mapped} selection={[searchText, list?.id].join()} />
       ) : (
         <SavedList
           // What was saved offline shows even if the list itself has never loaded.
-          query={rows.length > 0 ? { ...query, data: rows } : query}
-          rows={picking ? reachable : found}
+          query={rows.length > 0 || hasLists ? { ...query, data: rows } : query}
+          rows={picking && !picking.fills ? reachable : found}
+          shownList={list}
+          header={!picking && header}
           grouped={grouped}
-          arrangement={[searchText, order, grouped].join()}
+          arrangement={[searchText, order, grouped, list?.id, !picking].join()}
           picking={picking}
-          empty={<Empty searchText={rows.length > 0 && searchText.trim()} />}
+          empty={<Empty list={list} searchText={candidates.length > 0 && searchText.trim()} />}
         />
       )}
     </Screen>

@@ -1,5 +1,6 @@
 import { knownCategoryIds } from '#rules/categories.js';
 import { distanceKm } from '#rules/distance.js';
+import { quoteStanding } from '#rules/quotes.js';
 import { searchAmong, searchEntry } from '#rules/search/among.js';
 import { splitWords } from '#rules/search/words.js';
 
@@ -27,8 +28,15 @@ function entryOf(row) {
   return entries.get(row);
 }
 
-/** Reads rows ahead of the first keystroke. */
-export const prepareSearch = (rows) => rows.forEach(entryOf);
+const ROWS_PER_TURN = 25;
+
+/** Reads rows ahead of the first keystroke, a few at a time so that typing is not held up. */
+export async function prepareSearch(rows) {
+  for (let at = 0; at < rows.length; at += ROWS_PER_TURN) {
+    rows.slice(at, at + ROWS_PER_TURN).forEach(entryOf);
+    await new Promise((nextTurn) => setTimeout(nextTurn));
+  }
+}
 
 /** Rows whose trade, name, town, services or note match. Typos count only if nothing else does. */
 export function searchSaved(rows, query) {
@@ -45,9 +53,21 @@ const byDistance = (a, b, km) => ascending(km.get(a), km.get(b)) || byRecency(a,
 const trustOf = ({ professional }) => professional?.trustScore ?? -1;
 const byTrust = (a, b, km) => trustOf(b) - trustOf(a) || byDistance(a, b, km);
 
-const comparators = { recent: byRecency, trust: byTrust, distance: byDistance };
+// Quotes that still stand come first, the lowest of each currency leading.
+function byQuote(a, b) {
+  const [x, y] = [a.latestQuote, b.latestQuote];
+  if (!x || !y) return Boolean(y) - Boolean(x) || byRecency(a, b);
+  const stands = (quote) => ['sent', 'accepted'].includes(quoteStanding(quote, new Date()));
+  return stands(y) - stands(x) || ascending(x.currency, y.currency) || x.amount - y.amount;
+}
+
+const comparators = { recent: byRecency, trust: byTrust, distance: byDistance, quote: byQuote };
 
 export const savedOrders = Object.keys(comparators);
+
+/** The orders that mean something for these rows. */
+export const ordersFor = (rows) =>
+  savedOrders.filter((order) => order !== 'quote' || rows.some((row) => row.latestQuote));
 
 /** Distances are from `place`. */
 export function sortSaved(rows, order, place) {

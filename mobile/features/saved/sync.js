@@ -6,7 +6,9 @@ import { sendChange } from '#mobile/entities/saved/delivery.js';
 import { savedKinds } from '#mobile/entities/saved/kinds.js';
 import { savedQuery } from '#mobile/entities/saved/queries';
 import { SAVED_CHANGE, upgradeChange } from '#mobile/entities/saved/saved-changes.js';
+import { receivedListsKey } from '#mobile/features/lists/received';
 import { i18n } from '#mobile/platform/i18n';
+import { reloadQueries } from '#mobile/platform/query-cache';
 import { useAccount } from '#mobile/platform/session-state';
 import { useSocketEvent } from '#mobile/platform/socket';
 import { toast } from '#mobile/platform/toast';
@@ -32,10 +34,19 @@ function useLostTextAlert() {
   }, [count]);
 }
 
+/** A quote names only its conversation. If this fails, the next load of Saved brings it. */
+async function learnLatestQuote({ api, saved }, { conversationId }) {
+  const { role, professionalId } = await api.get(`/conversations/${conversationId}`);
+  if (role !== 'seeker' || !saved.known(professionalId)) return;
+  const { latestQuote } = await api.get(`${savedKinds.professional.path}/${professionalId}`);
+  const row = saved.known(professionalId);
+  if (row) await saved.learn(row.id, { ...row, latestQuote });
+}
+
 /** Keeps Saved loaded, and in step with the user's other devices, whichever screen is open. */
 export function useSavedSync() {
   const account = useAccount();
-  const { outbox, saved } = account;
+  const { outbox, queryClient, saved } = account;
   const { dataUpdatedAt } = useQuery(savedQuery(saved));
   useEffect(() => {
     dropSupersededProfiles(account);
@@ -48,5 +59,13 @@ export function useSavedSync() {
   useSocketEvent(events.referralChanged, ({ id, row }) =>
     saved.learn(id, row && savedKinds.referral.toRow(row)),
   );
+  useSocketEvent(events.listChanged, ({ id, row }) =>
+    saved.learn(id, row && savedKinds.list.toRow(row)),
+  );
+  useSocketEvent(events.receivedListsChanged, ({ kept }) => {
+    reloadQueries(queryClient, { queryKey: receivedListsKey });
+    if (kept) reloadQueries(queryClient, { queryKey: savedQuery(saved).queryKey });
+  });
+  useSocketEvent(events.quoteUpdate, (quote) => learnLatestQuote(account, quote).catch(() => {}));
   useLostTextAlert();
 }

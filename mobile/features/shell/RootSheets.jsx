@@ -1,6 +1,7 @@
 import { AnswerSheet } from '#mobile/features/asks/AnswerSheet';
 import { AskSheet } from '#mobile/features/asks/AskSheet';
 import { NewsSheet } from '#mobile/features/asks/NewsSheet';
+import { ChooseListsSheet } from '#mobile/features/lists/ChooseListsSheet';
 import { ClaimantSheet } from '#mobile/features/referrals/ClaimantSheet';
 import { DetailsSheet } from '#mobile/features/referrals/DetailsSheet';
 import { RecommendByIdSheet } from '#mobile/features/referrals/RecommendByIdSheet';
@@ -17,6 +18,7 @@ const sheets = {
   ask: AskSheet,
   answer: AnswerSheet,
   news: NewsSheet,
+  lists: ChooseListsSheet,
   report: ReportSheet,
   phone: PhoneSheet,
 };

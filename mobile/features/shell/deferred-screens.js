@@ -11,6 +11,7 @@ export { ConversationScreen } from '#mobile/features/chat/ConversationScreen';
 export { CircleScreen } from '#mobile/features/circle/CircleScreen';
 export { InvitationScreen } from '#mobile/features/circle/InvitationScreen';
 export { EditorScreen } from '#mobile/features/editor/EditorScreen';
+export { ReceivedListScreen } from '#mobile/features/lists/ReceivedListScreen';
 export { OnboardingScreen } from '#mobile/features/onboarding/OnboardingScreen';
 export { PlansScreen } from '#mobile/features/plans/PlansScreen';
 export { ProfileScreen } from '#mobile/features/profile/ProfileScreen';

@@ -6,10 +6,9 @@ import { useSocketEvent } from '#mobile/platform/socket';
 function isShown({ queryClient, saved }, userId) {
   const mentions = ({ meta, state }) =>
     meta?.followsTrust && JSON.stringify(state.data)?.includes(userId);
-  return (
-    saved.rows().some(({ professional }) => professional?.userId === userId) ||
-    queryClient.getQueryCache().getAll().some(mentions)
-  );
+  const isInRow = ({ professional, recommendations = [] }) =>
+    professional?.userId === userId || recommendations.some(({ authorId }) => authorId === userId);
+  return saved.rows().some(isInRow) || queryClient.getQueryCache().getAll().some(mentions);
 }
 
 /** Drops a person who has left from wherever they show. */

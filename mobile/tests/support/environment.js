@@ -11,6 +11,7 @@ module.exports = class extends PhoneEnvironment {
     const { peopleOn } = require('../../../server/testing/people.js');
     this.global.people = peopleOn(process.env.TEST_SERVER_URL);
     this.global.fixtures = {
+      ...require('../../../server/testing/lists.js'),
       ...require('../../../server/testing/referrals.js'),
       ...require('../../../server/testing/saved.js'),
       ...require('../../../server/testing/scene.js'),

@@ -1,5 +1,6 @@
 import common from './common.json';
 import saved from './saved.json';
+import lists from './lists.json';
 import home from './home.json';
 import profile from './profile.json';
 import recommendations from './recommendations.json';
@@ -22,6 +23,7 @@ import plans from './plans.json';
 export default {
   common,
   saved,
+  lists,
   home,
   profile,
   recommendations,

@@ -1,0 +1,3 @@
+import { deferred } from '#mobile/features/shell/deferred';
+
+export default deferred('ReceivedListScreen');
