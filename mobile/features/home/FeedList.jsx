@@ -2,8 +2,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shadows } from '#rules/tokens.js';
-import { Button, PagedList, Skeleton } from '#mobile/components';
+import { Button, PagedList } from '#mobile/components';
 import { keyboardDismissMode } from '#mobile/constants/scrolling';
+import { CardSkeleton } from '#mobile/entities/professional/CardSkeleton';
 import { ProfessionalCard } from '#mobile/entities/professional/ProfessionalCard';
 import { UpdatesSlot } from '#mobile/features/asks/UpdatesSlot';
 import { RankSheet } from '#mobile/features/profile/RankSheet';
@@ -58,7 +59,7 @@ export function FeedList({ list, top, choices, feed, overview, contents, onOpen,
   const isDiagnosing =
     feed.isPlaceholderData || overview.isPlaceholderData || overview.isPending || awaitsReferrals;
   const empty = isDiagnosing ? (
-    <Skeleton />
+    <CardSkeleton />
   ) : (
     <EmptyFeed choices={choices} search={search} overview={counts} />
   );
@@ -72,6 +73,7 @@ export function FeedList({ list, top, choices, feed, overview, contents, onOpen,
         query={{ ...feed, refetch }}
         items={rows}
         header={header}
+        skeleton={<CardSkeleton />}
         empty={hasReferrals ? null : empty}
         footer={
           feed.data &&
