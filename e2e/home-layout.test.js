@@ -38,6 +38,13 @@ const plumber = await established('Paula Pipes', friends, {
 await established('Tom Taps', [friends[0]]);
 await town.recommended([local], 'Near Plumber');
 await town.recommended([local], 'Next Plumber');
+await ask(friends[0], { text: 'Who knows a good roofer?', category: 'roofing' });
+
+const askShows = (page) =>
+  page
+    .getByTestId('updates')
+    .getByText(/good roofer/)
+    .waitFor();
 
 const bottomOf = async (locator) => {
   const { y, height } = await locator.boundingBox();
@@ -61,9 +68,8 @@ async function watchDialling(page) {
 }
 
 test('with an ask showing, the first card is whole, and the controls shrink on scrolling', async () => {
-  await ask(friends[0], { text: 'Who knows a good roofer?', category: 'roofing' });
   const page = await open({ user: viewer });
-  await page.getByText(/knows a good roofer/).waitFor();
+  await askShows(page);
   const [first, second] = [card(page, 'Eli Sparks'), card(page, 'Paula Pipes')];
   await first.getByTestId('work-photo').waitFor();
 
@@ -97,6 +103,7 @@ test('the top plumber is rung in two taps from the list, or three through the pr
   for (const opensProfile of [false, true]) {
     const page = await open({ user: viewer });
     const hasDialled = await watchDialling(page);
+    await askShows(page);
     await tapInSight(page.getByRole('checkbox', { name: /^Plumbing, 2/ }));
     await eventually(async () =>
       assert.deepEqual(await listedNames(page), ['Paula Pipes', 'Tom Taps']),
@@ -126,6 +133,7 @@ test('a small phone with doubled German text cuts nothing off Home or a profile'
   const small = { viewport: { width: 320, height: 568 }, language: 'de', colorScheme: 'dark' };
   const page = await open({ user: viewer, ...small });
   await card(page, 'Eli Sparks').waitFor();
+  await askShows(page);
   await doubleText(page);
   await eventually(async () => assert.deepEqual(await cutOff(page), []));
 

@@ -56,7 +56,7 @@ test('cards say who recommends, are ranked by trust, and explain their rank', as
   await card(page, 'Three Locals').getByText('Recommended by you and 2 locals').waitFor();
   await card(page, 'One Local').getByText('Recommended by 1 local', { exact: true }).waitFor();
 
-  await button(page, 'Why this rank: Two Friends, 8 points').click();
+  await button(page, 'Trust score 8. Why this rank: Two Friends').click();
   const sheet = page.getByRole('dialog', { name: 'Why this rank' });
   await sheet.getByText('Lea', { exact: true }).waitFor();
   const explanation = await sheet.innerText();

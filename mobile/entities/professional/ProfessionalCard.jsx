@@ -12,7 +12,7 @@ import { WorkPhoto } from './WorkPhoto';
 
 function Score({ professional, onExplain }) {
   const { t } = useTranslation('profile');
-  const { displayName: name, trustScore: count } = professional;
+  const { displayName: name, trustScore: score } = professional;
   const row = 'min-h-touch shrink grow flex-row items-center gap-1.5';
   const content = (
     <>
@@ -20,7 +20,7 @@ function Score({ professional, onExplain }) {
       <Text variant="secondary" className="shrink">
         {`${t('rank.score')} `}
         <Text variant="label" weight="bold" tone="heading">
-          {count}
+          {score}
         </Text>
       </Text>
     </>
@@ -28,7 +28,7 @@ function Score({ professional, onExplain }) {
   if (!onExplain) return <View className={row}>{content}</View>;
   return (
     <Tappable
-      label={t('rank.open', { name, count })}
+      label={t('rank.open', { name, score })}
       onPress={() => onExplain(professional)}
       className={row}
     >

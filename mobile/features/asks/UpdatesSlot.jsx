@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { firstName } from '#rules/first-name.js';
 import { Avatar, Card, Icon, IconButton, IconDisc, Tappable, Text } from '#mobile/components';
 import { categoryOne } from '#mobile/entities/category/category';
+import { useNarrow } from '#mobile/hooks/useNarrow';
 import { openSheet } from '#mobile/platform/sheets';
 import { answerAsk, showAsk } from './open';
 import { useMarkSeen, useUpdates } from './queries';
@@ -80,6 +81,7 @@ export function UpdatesSlot() {
   const reminder = useReminder(updates);
   const news = useNews(updates.data?.news);
   const isFocused = useIsFocused();
+  const isNarrow = useNarrow();
   const [chosen, setChosen] = useState(null);
   const asks = updates.data?.asks ?? [];
   const entries = [
@@ -113,7 +115,7 @@ export function UpdatesSlot() {
           <IconDisc name={icon} size={44} />
         )}
         <View className="flex-1">
-          <Text variant="label" tone="heading" numberOfLines={1}>
+          <Text variant="label" tone="heading" numberOfLines={isNarrow ? undefined : 1}>
             {title}
           </Text>
           <Text variant="secondary" numberOfLines={2}>

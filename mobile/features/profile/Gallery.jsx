@@ -35,12 +35,9 @@ export function Gallery({ professional, canReport }) {
       key={photo.id}
       label={t('gallery.position', { number: position + 1, total: photos.length })}
       onPress={() => setOpenedAt(position)}
-      className="flex-1 items-end justify-end bg-fill p-1.5"
+      className="flex-1 bg-fill"
     >
       <GalleryImage thumbnail photo={photo} isPublic={published} />
-      {position === SHOWN - 1 && photos.length > SHOWN && (
-        <Badge icon="images">{`+${photos.length - SHOWN}`}</Badge>
-      )}
     </Tappable>
   ));
   return (
@@ -48,6 +45,11 @@ export function Gallery({ professional, canReport }) {
       <Frame>
         <View className={beside.length > 1 ? 'flex-[2]' : 'flex-1'}>{cover}</View>
         {beside.length > 0 && <View className="flex-1 gap-1">{beside}</View>}
+        {photos.length > SHOWN && (
+          <View aria-hidden pointerEvents="none" className="absolute bottom-1.5 right-1.5">
+            <Badge icon="images">{`+${photos.length - SHOWN}`}</Badge>
+          </View>
+        )}
       </Frame>
       {openedAt !== null && (
         <GalleryViewer
