@@ -27,6 +27,9 @@ export async function quotaLeft(context, quota, subject) {
   return quota.limit - used;
 }
 
+export const quotaUsed = async (context, quota, subject) =>
+  quota.limit - (await quotaLeft(context, quota, subject));
+
 /** Spends `amount` and returns true, or spends nothing and returns false. */
 export const spendQuota = (outer, quota, subject, amount = 1) =>
   inTransaction(outer, async (context) => {

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
-import { writeFile } from 'node:fs/promises';
+import { execFileSync } from 'node:child_process';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
+import { strandedAccounts } from '#server/features/auth/stranded.js';
 import { readSettings } from '#server/settings.js';
 import { listenAs, say, startChat } from '#server/testing/chat.js';
 import { uploadPhoto } from '#server/testing/files.js';
@@ -39,6 +41,47 @@ test('the console serves only a server with no other channel, and /config says w
     if (!signIn.onConsole) continue;
     const [, identifier, code] = printed.mock.calls[0].arguments[0].match(/for (\S+): (\d{6})$/);
     assert.ok((await server.visitor.post('/auth/verify', { identifier, code })).accessToken);
+  }
+});
+
+test('a server that sends only mail signs no phone user out, and warns its operator', async (t) => {
+  const server = await startReal(t, smtp.env, { fixedCode: '000000' });
+  const identifier = newPhone();
+  await ask(server, identifier);
+  const { refreshToken } = await server.visitor.post('/auth/verify', {
+    identifier,
+    code: '000000',
+  });
+  server.context.settings.fixedCode = null;
+
+  assert.equal(await ask(server, identifier), 'no_texts');
+  assert.ok((await server.visitor.post('/auth/refresh', { refreshToken })).accessToken);
+  assert.match((await strandedAccounts(server.context)).join(), /^[^,]+number: 1\..+SMS_URL\.$/);
+});
+
+test('a mail goes out over TLS, and only to a server whose certificate is trusted', async (t) => {
+  const [keyFile, certFile] = ['key.pem', 'cert.pem'].map((name) => join(folder, name));
+  const recipe =
+    'req -x509 -newkey rsa:2048 -nodes -subj /CN=mail -addext subjectAltName=IP:127.0.0.1';
+  execFileSync('openssl', [...recipe.split(' '), '-keyout', keyFile, '-out', certFile], {
+    stdio: 'ignore',
+  });
+  const [key, cert] = [await readFile(keyFile), await readFile(certFile, 'utf8')];
+
+  for (const secure of [false, true]) {
+    const relay = await smtpStandIn({ key, cert, secure });
+    t.after(() => relay.close());
+    const sendBy = (query) =>
+      createMail(
+        readSettings('real', {
+          ...relay.env,
+          SMTP_URL: `${relay.env.SMTP_URL}?requireTLS=true${query}`,
+        }),
+      ).send({ to: newEmail(), text: 'Hello' });
+    await assert.rejects(sendBy(''), /self.signed certificate/);
+    assert.equal(relay.logins, 0);
+    await sendBy(`&tls.ca=${encodeURIComponent(cert)}`);
+    assert.deepEqual([relay.logins, relay.sent.map(({ isEncrypted }) => isEncrypted)], [1, [true]]);
   }
 });
 

@@ -5,11 +5,14 @@ import { createServer } from 'node:http';
 import { json, text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-/** `sent` holds `{ to, source }`. It offers no TLS, and `logins` counts the passwords it was sent. */
-export async function smtpStandIn() {
+/**
+ * `sent` holds `{ to, source, isEncrypted }`, and `logins` counts the passwords it was sent. Given
+ * `tls`, a `{ key, cert, secure }`, it offers STARTTLS or, if `secure`, TLS from the start.
+ */
+export async function smtpStandIn(tls) {
   const standIn = { behaviour: 'succeed', sent: [], logins: 0 };
   const server = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
+    ...(tls ?? { disabledCommands: ['STARTTLS'] }),
     disableReverseLookup: true,
     allowInsecureAuth: true,
     closeTimeout: 1,
@@ -21,16 +24,16 @@ export async function smtpStandIn() {
       if (standIn.behaviour === 'hang') return;
       done(standIn.behaviour === 'refuse' ? new Error(`No such mailbox: ${address}`) : null);
     },
-    async onData(stream, { envelope }, done) {
+    async onData(stream, { envelope, secure }, done) {
       const to = envelope.rcptTo.map(({ address }) => address);
-      standIn.sent.push({ to, source: await text(stream) });
+      standIn.sent.push({ to, source: await text(stream), isEncrypted: secure });
       done();
     },
   });
   // A client that gives up resets its connection.
   server.on('error', () => {});
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  const url = `smtp://goodword:p%40ss%20word@127.0.0.1:${server.server.address().port}`;
+  const url = `${tls?.secure ? 'smtps' : 'smtp'}://goodword:p%40ss%20word@127.0.0.1:${server.server.address().port}`;
   const from = 'Goodword <codes@goodword.example>';
   return Object.assign(standIn, {
     env: { SMTP_URL: url, MAIL_FROM: from },

@@ -111,13 +111,27 @@ test("one address can neither lock a person out, nor replace or wear out the per
   assert.equal(await ana.verify(identifier, sms.lastCode()), 'ok');
 });
 
+test('eight addresses that use up all they may still leave a person a code and a typo', async () => {
+  const identifier = newPhone();
+  for (let host = 30; host < 38; host += 1) {
+    const { ask, verify } = callerAt(host);
+    while ((await ask(identifier)) === 'ok') {
+      const wrong = otherThan(sms.lastCode());
+      for (let guess = 0; guess < 5; guess += 1) await verify(identifier, wrong);
+    }
+  }
+  assert.equal(await ana.ask(identifier), 'ok');
+  assert.equal(await ana.verify(identifier, otherThan(sms.lastCode())), 'code_wrong');
+  assert.equal(await ana.verify(identifier, sms.lastCode()), 'ok');
+});
+
 test('a code works from another network, and many addresses together get 50 guesses a day', async () => {
   const identifier = newPhone();
   await ana.ask(identifier);
   assert.equal(await callerAt(3).verify(identifier, sms.lastCode()), 'ok');
 
   const answers = [];
-  for (let host = 10; host < 22; host += 1) {
+  for (let host = 10; host < 26; host += 1) {
     server.clock.advance(HOUR);
     const { ask, verify } = callerAt(host);
     await ask(identifier);

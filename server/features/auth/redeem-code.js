@@ -1,5 +1,5 @@
 import { DAY } from '#rules/time.js';
-import { quotaLeft, spendQuota } from '#server/core/quotas.js';
+import { quotaLeft, quotaUsed, spendQuota } from '#server/core/quotas.js';
 import { inTransaction } from '#server/database/transaction.js';
 import { codeHash, codeKey, subjectsOf } from './code-keys.js';
 import { refuse } from './refusals.js';
@@ -10,6 +10,9 @@ const misses = (name, limit) => ({ name, limit, window: DAY });
 const missesByAddress = misses('wrong codes by address', 100);
 const missesByPair = misses('wrong codes by pair', 20);
 const missesByTarget = misses('wrong codes', 50);
+// The rest of those 50 is kept for each address's first tries, so that a few cannot use them up.
+const FIRST_TRIES = 2;
+const laterMisses = misses('later wrong codes', 23);
 // Fewer than a code's tries, so that no address can wear out the code that another asked for.
 const missesAsStranger = misses("wrong tries at another's code", 3);
 
@@ -28,16 +31,21 @@ async function codesToTry(context, { askerHash, ...shared }, pair) {
   return live.filter((sent, at) => sent.askerHash === askerHash || (at === 0 && mayTryOthers));
 }
 
+async function missQuotasFor(context, { target, network, pair }) {
+  if (!context.settings.rateLimits) return [];
+  const isLater = (await quotaUsed(context, missesByPair, pair)) >= FIRST_TRIES;
+  return [
+    [missesByAddress, network],
+    [missesByPair, pair],
+    [missesByTarget, target],
+    ...(isLater ? [[laterMisses, target]] : []),
+  ];
+}
+
 async function judgeCode(context, attempt) {
-  const { db, settings } = context;
-  const { target, network, pair } = subjectsOf(attempt);
-  const missQuotas = settings.rateLimits
-    ? [
-        [missesByAddress, network],
-        [missesByPair, pair],
-        [missesByTarget, target],
-      ]
-    : [];
+  const { db } = context;
+  const { pair } = subjectsOf(attempt);
+  const missQuotas = await missQuotasFor(context, subjectsOf(attempt));
   for (const [quota, subject] of missQuotas) {
     if ((await quotaLeft(context, quota, subject)) <= 0) return refuse.tooManyWrongCodes();
   }

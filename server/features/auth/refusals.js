@@ -35,13 +35,13 @@ export const refuse = defineRefusals({
   },
   noTexts: {
     status: 400,
-    en: 'This server sends no text messages. Use an e-mail address.',
-    de: 'Dieser Server verschickt keine SMS. Verwende eine E-Mail-Adresse.',
+    en: 'This server sends no text messages. If your account has only a phone number, contact its operator.',
+    de: 'Dieser Server verschickt keine SMS. Wenn dein Konto nur eine Telefonnummer hat, wende dich an den Betreiber.',
   },
   noMail: {
     status: 400,
-    en: 'This server sends no e-mail. Use a phone number.',
-    de: 'Dieser Server verschickt keine E-Mails. Verwende eine Telefonnummer.',
+    en: 'This server sends no e-mail. If your account has only an e-mail address, contact its operator.',
+    de: 'Dieser Server verschickt keine E-Mails. Wenn dein Konto nur eine E-Mail-Adresse hat, wende dich an den Betreiber.',
   },
   countryNotServed: {
     status: 400,
