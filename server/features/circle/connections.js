@@ -19,6 +19,12 @@ import { refuse } from './refusals.js';
 
 const requestQuota = { name: 'connection requests', limit: limits.requestsPerDay, window: DAY };
 
+export async function countRequest(context, user) {
+  if (!(await withinRateLimit(context, requestQuota, user.id))) {
+    throw refuse.tooManyConnectionRequests();
+  }
+}
+
 function save({ db, clock }, pair, state, requestedBy) {
   const columns = { state, requestedBy, createdAt: clock.now() };
   return db
@@ -71,9 +77,7 @@ export const requestConnection = (outer, user, otherId) =>
     if (['pending', 'accepted'].includes(standing?.state)) return standing;
 
     await requireRoom(context, [user.id]);
-    if (!(await withinRateLimit(context, requestQuota, user.id))) {
-      throw refuse.tooManyConnectionRequests();
-    }
+    await countRequest(context, user);
     await announceRequestChange(context, [user.id, otherId]);
     await notifyOf(context, 'requested', user, otherId);
     return save(context, pair, 'pending', user.id);

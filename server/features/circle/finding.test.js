@@ -4,6 +4,7 @@ import { toE164 } from '#rules/identifier.js';
 import { formatInviteCode } from '#rules/invite-code.js';
 import { limits } from '#rules/limits.js';
 import { DAY } from '#rules/time.js';
+import { spendQuota } from '#server/core/quotas.js';
 import { listenAs } from '#server/testing/chat.js';
 import { circleOf, signUpAll } from '#server/testing/circle.js';
 import { newEmail, newPhone } from '#server/testing/people.js';
@@ -85,6 +86,12 @@ test('look-ups are limited by the day, and one’s own number is refused', async
   assert.equal((await attempt(ana.identifier)).body.code, 'that_is_you');
   for (let sent = 0; sent < limits.lookupsPerDay; sent += 1) await lookUp(ana, newEmail());
   assert.equal((await attempt(newEmail())).body.code, 'too_many_lookups');
+
+  // By number, as from contacts, they count as the requests that they are.
+  const requests = { name: 'connection requests', limit: limits.requestsPerDay, window: DAY };
+  await spendQuota(server.context, requests, ana.id, limits.requestsPerDay - 1);
+  assert.equal((await attempt(newPhone())).status, 200);
+  assert.equal((await attempt(newPhone())).body.code, 'too_many_connection_requests');
 });
 
 test('reading an invitation connects nobody, and accepting it does', async () => {

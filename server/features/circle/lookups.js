@@ -7,7 +7,7 @@ import { withinRateLimit } from '#server/core/quotas.js';
 import { reachableBy } from '#server/core/blocks.js';
 import { announceRequestChange } from '#server/core/announce.js';
 import { notifyOf } from './notify.js';
-import { hasAsked, makeFriends } from './connections.js';
+import { countRequest, hasAsked, makeFriends } from './connections.js';
 import { connectionOf, lockPair, pairOf } from './pairs.js';
 import { refuse } from './refusals.js';
 
@@ -41,7 +41,9 @@ export const sendLookup = (outer, user, identifier) =>
     const holder = await findByIdentifier(context, { ...identifier, written: identifier.value });
     const hash = holder?.[column] ?? identifierHash(context, identifier);
     if (user[column] === hash) throw refuse.thatIsYou();
-    if (!(await withinRateLimit(context, lookupQuota, user.id))) {
+    // Connecting from contacts asks by number, and a whole address book may be asked in a day.
+    if (identifier.kind === 'phone') await countRequest(context, user);
+    else if (!(await withinRateLimit(context, lookupQuota, user.id))) {
       throw refuse.tooManyLookups();
     }
     const fresh = { closed: false, createdAt: context.clock.now() };

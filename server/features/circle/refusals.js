@@ -38,8 +38,8 @@ export const refuse = defineRefusals({
   },
   tooManyLookups: {
     status: 429,
-    en: `You can add ${limits.lookupsPerDay} people a day by phone or e-mail. Share your invite link instead.`,
-    de: `Du kannst ${limits.lookupsPerDay} Personen am Tag per Telefon oder E-Mail hinzufügen. Teile stattdessen deinen Einladungslink.`,
+    en: `You can add ${limits.lookupsPerDay} people a day by e-mail. Share your invite link instead.`,
+    de: `Du kannst ${limits.lookupsPerDay} Personen am Tag per E-Mail hinzufügen. Teile stattdessen deinen Einladungslink.`,
   },
   tooManyContactsFromAddress: {
     status: 429,
