@@ -63,6 +63,9 @@ test('name, home, phone, switches and language are changed in Settings, and last
   await button(page, /^Phone number/).click();
   await tryPhone(taken);
   await page.getByText('That phone number belongs to another account.').waitFor();
+  // A restart, as when fetching the code costs the app its process.
+  await page.reload();
+  await button(page, /^Phone number/).click();
   await button(page, 'Change number').click();
   await tryPhone(newPhone());
   await page.getByText('Verified', { exact: true }).waitFor();

@@ -6,6 +6,7 @@ import { noticeAddressInput } from '#rules/input/account.js';
 import { Button, Card, IconDisc, Sheet, SwitchRow, Text } from '#mobile/components';
 import { CodeForm } from '#mobile/features/sign-in/CodeForm';
 import { IdentifierForm } from '#mobile/features/sign-in/IdentifierForm';
+import { useCodeAttempt } from '#mobile/features/sign-in/useCodeAttempt';
 import { useAccountValue } from '#mobile/hooks/useAccountValue';
 import { api } from '#mobile/platform/api';
 import { toast, toastError } from '#mobile/platform/toast';
@@ -24,27 +25,28 @@ const useSetting = () =>
 function AddressSheet({ onClose }) {
   const { t } = useTranslation('settings');
   const queryClient = useQueryClient();
-  const [{ email, sent }, setAttempt] = useState({ email: '', sent: false });
+  const { sentTo: email, typed, begin, end } = useCodeAttempt('notices');
 
   async function finish() {
     await queryClient.invalidateQueries({ queryKey });
     onClose();
+    end();
     toast(t('mail.done'));
   }
 
   async function sendCode(address) {
     const { confirmed } = await api.post(`${path}/request-code`, { email: address });
-    return confirmed ? finish() : setAttempt({ email: address, sent: true });
+    return confirmed ? finish() : begin(address);
   }
 
   return (
     <Sheet title={t('mail.title')} onClose={onClose}>
-      {sent ? (
+      {email ? (
         <CodeForm
           sentTo={email}
           onVerify={(code) => api.post(`${path}/verify`, { email, code }).then(finish)}
           onResend={() => sendCode(email)}
-          onBack={() => setAttempt({ email, sent: false })}
+          onBack={end}
         />
       ) : (
         <>
@@ -55,7 +57,7 @@ function AddressSheet({ onClose }) {
             name="email"
             inputMode="email"
             autoComplete="email"
-            initial={email}
+            initial={typed}
             label={t('mail.address')}
             action={t('mail.confirm')}
             onSubmit={sendCode}
