@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import { events } from '#rules/events.js';
+import { MINUTE } from '#rules/time.js';
 import { afterCommit } from '#server/database/transaction.js';
 import { announceCircleChange } from './announce.js';
+import { withinRateLimit } from './quotas.js';
 
 /** Tells the open apps that may show the user in a circle, a chat or a Circle feed to reload. */
 export const announceToAcquaintances = (outer, id) =>
@@ -23,11 +25,28 @@ export const announceToAcquaintances = (outer, id) =>
     );
   });
 
-/** Any stranger's Local may show the user, so every open app hears it and checks for itself. */
+// Every open app hears each one, so past this the feed's own timer has to do.
+export const broadcasts = { name: 'broadcast hidings', limit: 10, window: MINUTE };
+
+/**
+ * Any stranger's Local may show the user, so every open app hears it and checks for itself. The
+ * end of an id is enough for that, and opens nothing for those who never saw the whole.
+ */
 export const announceHidden = (outer, userId) =>
-  afterCommit(outer, ({ realtime }) => realtime.emitToAll(events.personHidden, { userId }));
+  afterCommit(outer, async (context) => {
+    if (!(await withinRateLimit(context, broadcasts, 'everyone'))) return;
+    context.realtime.emitToAll(events.personHidden, { idEnding: userId.slice(-8) });
+  });
+
+async function showedToStrangers({ db }, id) {
+  const { rows } = await sql`
+    select from professionals where user_id = ${id} and published
+    union all select from recommendations where author_id = ${id} and state = 'verified'
+    limit 1`.execute(db);
+  return rows.length > 0;
+}
 
 export async function announceDeparture(context, id) {
   await announceToAcquaintances(context, id);
-  await announceHidden(context, id);
+  if (await showedToStrangers(context, id)) await announceHidden(context, id);
 }

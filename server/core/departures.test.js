@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { events } from '#rules/events.js';
 import { listenAs } from '#server/testing/chat.js';
 import { startTestServer } from '#server/testing/server.js';
+import { broadcasts } from './departures.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -54,9 +55,33 @@ test('a new name reaches friends and chats, and no stranger', async (t) => {
 test('strangers hear that a profile was hidden or deleted, but not of other edits', async (t) => {
   const [stranger, pat] = [await server.signUp(), await server.signUpProfessional()];
   const during = (action) => heardDuring(t, stranger, events.personHidden, action);
+  const hidden = [{ idEnding: pat.id.slice(-8) }];
   const change = (fields) => () => pat.patch('/me/professional', fields);
   assert.deepEqual(await during(change({ bio: 'New' })), []);
-  assert.deepEqual(await during(change({ published: false })), [{ userId: pat.id }]);
+  assert.deepEqual(await during(change({ published: false })), hidden);
   assert.deepEqual(await during(change({ published: false })), []);
-  assert.deepEqual(await during(() => pat.delete('/me')), [{ userId: pat.id }]);
+  assert.deepEqual(await during(change({ published: true })), []);
+  assert.deepEqual(await during(() => pat.delete('/me')), hidden);
+});
+
+test('strangers hear of an author who leaves, and of nobody whom they could not see', async (t) => {
+  const [stranger, author, lurker] = await Promise.all([1, 2, 3].map(() => server.signUp()));
+  await server.recommend(author, await server.signUpProfessional());
+  const heard = await heardDuring(t, stranger, events.personHidden, async () => {
+    for (const person of [lurker, author]) await person.delete('/me');
+  });
+  assert.deepEqual(heard, [{ idEnding: author.id.slice(-8) }]);
+});
+
+test('throwaway accounts cannot keep every open app busy', async (t) => {
+  const stranger = await server.signUp();
+  const throwaways = await Promise.all(
+    Array.from({ length: broadcasts.limit + 2 }, () => server.signUpProfessional()),
+  );
+  server.context.settings.rateLimits = true;
+  t.after(() => (server.context.settings.rateLimits = false));
+  const heard = await heardDuring(t, stranger, events.personHidden, async () => {
+    for (const person of throwaways) await person.delete('/me');
+  });
+  assert.equal(heard.length, broadcasts.limit);
 });

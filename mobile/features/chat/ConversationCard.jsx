@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { Avatar, Badge, Card, Icon, Text } from '#mobile/components';
 import { formatDay, formatTime, isSameDay } from '#mobile/platform/dates';
 import { unsentMessage } from './unsent.js';
-import { nameOf, summaryOf } from './wording';
+import { isNameless, nameOf, summaryOf } from './wording';
 
 const stamp = (date) => (isSameDay(date, Date.now()) ? formatTime(date) : formatDay(date));
 
 export function ConversationCard({ conversation }) {
   const { t } = useTranslation('chat');
-  const { id, other, closed, unreadCount, unsent } = conversation;
+  const { id, other, unreadCount, unsent } = conversation;
   const message = unsent ? unsentMessage(unsent) : conversation.lastMessage;
   const summary = summaryOf(message).replace(/\s+/g, ' ');
   const line = message.senderId === other.id ? summary : t('fromYou', { text: summary });
@@ -32,7 +32,7 @@ export function ConversationCard({ conversation }) {
       onPress={() => router.push(`/chat/${id}`)}
       className="flex-row items-center gap-3"
     >
-      <Avatar name={closed === 'deleted' ? null : name} photoUrl={other.photoUrl} size={56} />
+      <Avatar name={isNameless(conversation) ? null : name} photoUrl={other.photoUrl} size={56} />
       <View className="flex-1 gap-1">
         <View className="flex-row items-center gap-2">
           <Text variant="name" numberOfLines={1} className="flex-1">

@@ -5,7 +5,7 @@ import { Avatar, Header, Tappable, Text } from '#mobile/components';
 import { categoryName } from '#mobile/entities/category/category';
 import { CallButton } from '#mobile/entities/professional/CallButton';
 import { SafetyButton } from '#mobile/features/safety/SafetyMenu';
-import { nameOf } from './wording';
+import { isNameless, nameOf } from './wording';
 
 function Identity({ conversation }) {
   const { t } = useTranslation('chat');
@@ -14,7 +14,7 @@ function Identity({ conversation }) {
   const hasProfile = role === 'seeker' && category !== null;
   const content = (
     <>
-      <Avatar name={closed === 'deleted' ? null : name} photoUrl={other.photoUrl} size={44} />
+      <Avatar name={isNameless(conversation) ? null : name} photoUrl={other.photoUrl} size={44} />
       <View className="flex-1">
         <Text variant="heading" aria-level={1} numberOfLines={1}>
           {name}

@@ -2,8 +2,12 @@ import { formatMoney } from '#rules/money.js';
 import { quoteStanding } from '#rules/quotes.js';
 import { currentLocale, i18n } from '#mobile/platform/i18n';
 
+const standInNames = { deleted: 'deletedUser', unavailable: 'unavailableUser' };
+
+export const isNameless = ({ closed }) => closed in standInNames;
+
 export const nameOf = ({ other, closed }) =>
-  closed === 'deleted' ? i18n.t('deletedUser') : other.displayName;
+  isNameless({ closed }) ? i18n.t(standInNames[closed]) : other.displayName;
 
 export const quoteAmount = ({ amount, currency }) => formatMoney(amount, currency, currentLocale());
 

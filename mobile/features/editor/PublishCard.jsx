@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, IconButton, SettingsRow, SwitchRow, Text } from '#mobile/components';
+import { Button, Card, IconButton, Notice, SettingsRow, SwitchRow, Text } from '#mobile/components';
 import { AskForRecommendation } from '#mobile/features/recommendations/AskForRecommendation';
 import { MailOffer } from '#mobile/features/settings/MailNotices';
 import { copyText } from '#mobile/platform/clipboard';
@@ -55,12 +55,13 @@ export function PublishCard({ profile, form }) {
   return (
     <>
       <Card className="gap-3">
+        {profile?.takenDown && <Notice tone="danger" text={t('publish.takenDown')} />}
         <SwitchRow
           icon={published ? 'globe' : 'eye-off'}
           title={t('publish.title')}
           text={t(published ? 'publish.on' : 'publish.off')}
           value={published}
-          disabled={form.saving}
+          disabled={form.saving || (profile?.takenDown && !published)}
           onChange={form.setPublished}
         />
         {profile && <PublicLink profile={profile} />}

@@ -21,7 +21,10 @@ const refuse = defineRefusals({
   },
 });
 
-const deletedName = { en: 'Deleted user', de: 'Gelöschtes Konto' };
+const nameWhenClosed = {
+  deleted: { en: 'Deleted user', de: 'Gelöschtes Konto' },
+  unavailable: { en: 'Unavailable user', de: 'Nicht verfügbares Konto' },
+};
 
 const unreadBy = (userId) => sql`(
   select count(*) from messages
@@ -50,7 +53,7 @@ async function present(context, { user, language }, rows) {
     role: row.seekerId === user.id ? 'seeker' : 'professional',
     other: person({
       id: row.otherId,
-      displayName: row.closed === 'deleted' ? deletedName[language] : row.displayName,
+      displayName: nameWhenClosed[row.closed]?.[language] ?? row.displayName,
       photoId: row.closed ? null : row.photoId,
     }),
     category: row.closed ? null : row.category,

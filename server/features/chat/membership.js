@@ -18,6 +18,11 @@ export const refuse = defineRefusals({
     en: 'This person has deleted their account.',
     de: 'Diese Person hat ihr Konto gelöscht.',
   },
+  recipientUnavailable: {
+    status: 403,
+    en: 'This account is not available.',
+    de: 'Dieses Konto ist nicht verfügbar.',
+  },
 });
 
 const bySide = (userId, asSeeker, asProvider) =>
@@ -41,7 +46,8 @@ export const conversationsOf = (db, userId) =>
       'other.id as otherId',
       readSeqOf(userId).as('readSeq'),
       bySide(userId, 'providerReadSeq', 'seekerReadSeq').as('otherReadSeq'),
-      sql`case when other.status <> 'active' then 'deleted'
+      sql`case when other.status = 'suspended' then 'unavailable'
+        when other.status <> 'active' then 'deleted'
         when ${barredFrom(userId, 'other')} then 'blocked'
         end`.as('closed'),
     ])
@@ -71,8 +77,14 @@ export async function requireConversation({ db }, userId, id, { lock = false } =
   return conversation;
 }
 
+const refusalWhenClosed = {
+  blocked: refuse.blocked,
+  deleted: refuse.recipientDeleted,
+  unavailable: refuse.recipientUnavailable,
+};
+
 export function requireOpen({ closed }) {
-  if (closed) throw closed === 'blocked' ? refuse.blocked() : refuse.recipientDeleted();
+  if (closed) throw refusalWhenClosed[closed]();
 }
 
 export const membersOf = ({ seekerId, providerId }) => [seekerId, providerId];

@@ -27,7 +27,7 @@ export const conversationShape = z.object({
   phone: z.string().nullable().describe('For the seeker: the number on the published profile'),
   // Of the professional's first service, to start a quote with.
   currency: z.string().nullable(),
-  closed: z.enum(['blocked', 'deleted']).nullable(),
+  closed: z.enum(['blocked', 'deleted', 'unavailable']).nullable(),
   lastMessage: messageShape.nullable(),
   unreadCount: z.number(),
   readSeq: z.number(),

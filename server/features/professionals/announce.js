@@ -4,7 +4,7 @@ import { announceHidden } from '#server/core/departures.js';
 import { withinRateLimit } from '#server/core/quotas.js';
 import { afterCommit } from '#server/database/transaction.js';
 
-// Everybody hears of it, so past this the feed's own timer has to do.
+// One account gets only a share of the broadcasts that others depend on.
 const hidings = { name: 'announced hidings', limit: 3, window: DAY };
 
 /** Runs a write to the user's profile, and tells the open apps that must not keep the old one. */

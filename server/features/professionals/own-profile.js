@@ -6,7 +6,8 @@ import { invalidInput } from '#server/http/errors.js';
 import { requireUnchanged } from '#server/http/unchanged.js';
 import { newSlug } from './slug.js';
 
-const findOwn = (db, user) => withOwner(db).where('p.userId', '=', user.id).executeTakeFirst();
+const findOwn = (db, user) =>
+  withOwner(db).select('p.takenDown').where('p.userId', '=', user.id).executeTakeFirst();
 
 export async function ownProfile(context, user) {
   const row = await findOwn(context.db, user);

@@ -30,7 +30,13 @@ const ownProfileShape = cardShape
     areaLabel: true,
     radiusKm: true,
   })
-  .extend({ ...profileFields, ...ownGalleryFields });
+  .extend({
+    ...profileFields,
+    ...ownGalleryFields,
+    takenDown: z
+      .boolean()
+      .describe('By the operator. It cannot be published until they restore it'),
+  });
 
 export default async function professionalRoutes(app) {
   const { context } = app;

@@ -1,4 +1,9 @@
-import { announceDeparture } from '#server/core/departures.js';
+import { announceFeedChange } from '#server/core/announce.js';
+import {
+  announceDeparture,
+  announceHidden,
+  announceToAcquaintances,
+} from '#server/core/departures.js';
 import { endSessionsOf } from '#server/core/sessions.js';
 import { lockUser } from '#server/core/users.js';
 import { inTransaction } from '#server/database/transaction.js';
@@ -31,7 +36,7 @@ export const restoreAccount = (outer, { userId }) =>
   inTransaction(outer, async (context) => {
     const { displayName } = await requireAccount(context, userId);
     await setStatus(context, userId, 'active');
-    await announceDeparture(context, userId);
+    await announceToAcquaintances(context, userId);
     return { displayName };
   });
 
@@ -55,7 +60,9 @@ async function changeProfile(context, match, columns) {
     .returning(['userId', 'slug'])
     .executeTakeFirst();
   if (!profile) throw new OperatorError('That account has no professional profile.');
-  await announceDeparture(context, profile.userId);
+  await announceToAcquaintances(context, profile.userId);
+  await announceFeedChange(context, profile.userId);
+  if (columns.takenDown) await announceHidden(context, profile.userId);
   return { slug: profile.slug };
 }
 

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { DAY } from '#rules/time.js';
 import { acceptTasks } from '#server/operator/control.js';
-import { listenAs, startChat } from '#server/testing/chat.js';
+import { listenAs, say, startChat } from '#server/testing/chat.js';
 import { circleOf, signUpAll } from '#server/testing/circle.js';
 import { uploadPhoto } from '#server/testing/files.js';
 import { fillGallery } from '#server/testing/gallery.js';
@@ -66,6 +66,9 @@ test('a suspension hides an account everywhere and signs it out, until it is res
   await Promise.all([once(socket, 'disconnect'), goodword('accounts', 'suspend', pro.id)]);
   assert.deepEqual(await shown(), { feed: 0, friends: 0, page: 404, chatIsOpen: false });
   assert.equal((await pro.request('GET', '/me')).status, 401);
+  const chat = await seeker.get(`/conversations/${conversation.id}`);
+  assert.deepEqual([chat.closed, chat.other.displayName], ['unavailable', 'Unavailable user']);
+  await assert.rejects(say(seeker, conversation, 'Hello?'), /403 This account is not available/);
   await assert.rejects(server.signUp(pro), /403 This account has been suspended/);
 
   assert.match(await goodword('accounts', 'restore', pro.id), /Restored.*Rui Costa/);
@@ -83,7 +86,7 @@ test('only a suspended account can be deleted, and restoring does not undo that'
   assert.equal((await server.signUp({ identifier, name: null })).status, 'deleting');
 });
 
-test('a reported person, photo and profile can each be taken down', async () => {
+test('a reported person, photo and profile can each be taken down', async (t) => {
   const [ana, troll] = await signUpAll(server, 'Ana', 'Troll');
   const pro = await server.signUpProfessional({ bio: 'Cash only.' });
   const [[image], portrait, unattached] = await Promise.all([
@@ -105,7 +108,10 @@ test('a reported person, photo and profile can each be taken down', async () => 
   await reportAndTakeDown(ana, 'person', troll.id);
   assert.equal((await troll.request('GET', '/me')).status, 401);
 
+  const { heard } = await listenAs(t, server, pro);
+  const isTakenDown = async () => (await pro.get('/me/professional')).takenDown;
   const { text } = await reportAndTakeDown(ana, 'profile', pro.professionalId);
+  assert.deepEqual([await isTakenDown(), (await heard('feed:changed')).length], [true, 1]);
   assert.equal(text, 'Cash only.\nLeak repair');
   const save = (published) =>
     pro.request('PUT', '/me/professional', { ...plumberProfile, published });
@@ -114,6 +120,7 @@ test('a reported person, photo and profile can each be taken down', async () => 
   assert.equal(await statusOf(`/p/${pro.profile.slug}`), 404);
 
   await restoreProfileOf(context, { userId: pro.id });
+  assert.equal(await isTakenDown(), false);
   assert.equal((await save(true)).status, 200);
   await report(ana, 'profile', pro.professionalId);
   assert.equal((await listReports(context, {})).at(-1).kind, 'profile');
