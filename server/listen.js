@@ -6,6 +6,9 @@ import { OperatorError } from './operator-error.js';
 // Docker kills a process ten seconds after asking it to stop.
 const GRACE = 8 * SECOND;
 
+// Past Node's 511, a burst of connections makes the next person's wait a second to try again.
+const BACKLOG = 4096;
+
 const hints = {
   EADDRINUSE: ({ port }) => `Port ${port} is in use. Set PORT to another.`,
   EACCES: ({ port }) => `This user may not listen on port ${port}. Set PORT to 1024 or above.`,
@@ -29,7 +32,7 @@ export async function listen(context) {
     await context.close();
   };
   const url = await app
-    .listen({ port: settings.port, host: settings.host })
+    .listen({ port: settings.port, host: settings.host, backlog: BACKLOG })
     .catch(async (error) => {
       await stop();
       throw hints[error.code] ? new OperatorError(hints[error.code](settings)) : error;

@@ -1,6 +1,7 @@
 import proxyAddr from '@fastify/proxy-addr';
 import { clientNetwork } from './client-network.js';
 import { createMetering } from './meters.js';
+import { pace } from './pacing.js';
 import { spareRoomGuard } from './spare-room.js';
 import { createFairTurns } from './turns.js';
 
@@ -51,11 +52,15 @@ export function guardRoutes(app, door) {
 
     const { client, signIn } = await door.identify(request.raw, request.headers.authorization);
     request.signIn = signIn;
-    door.count(client, config.meters);
-    if (request.is404 || config.instant) return;
-
-    // The body is not read until then, so what waits holds little memory.
-    request.endTurn = await door.takeTurn(client);
+    try {
+      door.count(client, config.meters);
+      if (request.is404 || config.instant) return;
+      // The body is not read until then, so what waits holds little memory.
+      request.endTurn = await door.takeTurn(client);
+    } catch (refusal) {
+      await pace(client);
+      throw refusal;
+    }
     const hasLeft = () => request.raw.socket.destroyed;
     if (!isPublic && !hasLeft()) {
       request.user = await signIn();

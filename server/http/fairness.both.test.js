@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { connect } from 'node:net';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import { limits } from '#rules/limits.js';
 import { MINUTE } from '#rules/time.js';
 import { listenAs, offer, openSocket, say, startChat } from '#server/testing/chat.js';
-import { claimingSize, fileForm, picture } from '#server/testing/files.js';
+import { claimingSize, fileForm, picture, upload } from '#server/testing/files.js';
 import { openRawSocket, unfinishedFrame } from '#server/testing/raw-socket.js';
 import { startTestServer } from '#server/testing/server.js';
 import { eventually } from '#server/testing/wait.js';
@@ -79,6 +80,37 @@ test('an address has fifty sockets that have not signed in, with small frames', 
   sockets[0].write(unfinishedFrame(limits.socketEventBytes + 1));
   await once(sockets[0], 'close');
   await eventually(async () => assert.ok((await open('192.0.2.1')).socket));
+});
+
+test('handshakes that are reset while they wait leave the server serving', async () => {
+  const handshake = [
+    'GET /socket.io/?EIO=4&transport=websocket HTTP/1.1',
+    ...[
+      'host: goodword',
+      'connection: upgrade',
+      'upgrade: websocket',
+      'x-forwarded-for: 192.0.2.3',
+    ],
+    '\r\n',
+  ].join('\r\n');
+  const { port } = new URL(server.url);
+  const sockets = times(100, () => connect(port, '127.0.0.1').on('error', () => {}));
+  await Promise.all(sockets.map((socket) => once(socket, 'connect')));
+  for (const socket of sockets) socket.write(handshake);
+  await Promise.race(sockets.map((socket) => once(socket, 'data')));
+  for (const socket of sockets) socket.resetAndDestroy();
+  const { socket } = await openRawSocket(server.url, from('192.0.2.3'));
+  assert.ok(socket.destroy());
+});
+
+test("a bystander's photo does not wait behind an album of twelve", async () => {
+  const [ana, photo] = [await server.signUp(), await picture(2400, 1800).jpeg().toBuffer()];
+  const finished = [];
+  const send = (person) => upload(person, 'a.jpg', photo).then(() => finished.push(person.id));
+  const album = times(12, () => send(ana));
+  await Promise.race(album);
+  await Promise.all([send(bystander.seeker), ...album]);
+  assert.ok(finished.indexOf(bystander.seeker.id) < 10, `${finished.indexOf(bystander.seeker.id)}`);
 });
 
 test("a user's sockets and requests share one limit", async (t) => {

@@ -1,4 +1,5 @@
 import { limits } from '#rules/limits.js';
+import { pace } from './pacing.js';
 import { defineRefusals } from './refusals.js';
 
 const refuse = defineRefusals({
@@ -37,8 +38,13 @@ export function capSockets({ engine }, { networkOf }, settings) {
   const users = createRoll();
   const networks = new WeakMap();
 
-  engine.opts.allowRequest = (request, decide) => {
-    const isFull = strangers.count(networkOf(request)) >= limits.unsignedSocketsPerAddress;
+  engine.opts.allowRequest = async (request, decide) => {
+    const network = networkOf(request);
+    // Node no longer listens to an upgraded socket, whose reset would then end the process.
+    if (request.upgrade) request.socket.on('error', () => {});
+    await pace(network);
+    if (request.socket.destroyed) return;
+    const isFull = strangers.count(network) >= limits.unsignedSocketsPerAddress;
     const reason = `An address can have ${limits.unsignedSocketsPerAddress} sockets that have not signed in.`;
     decide(reason, !(settings.rateLimits && isFull));
   };

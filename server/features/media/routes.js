@@ -4,6 +4,7 @@ import { limits } from '#rules/limits.js';
 import { DAY } from '#rules/time.js';
 import { refuse as refuseRequest } from '#server/http/errors.js';
 import { meters } from '#server/http/meters.js';
+import { pace } from '#server/http/pacing.js';
 import { defineRefusals } from '#server/http/refusals.js';
 import { idParams } from '#server/http/shapes.js';
 import { withinRateLimit } from '#server/core/quotas.js';
@@ -39,9 +40,12 @@ function decodedName(name) {
 }
 
 /** A part that breaks off is the client's fault, unlike a disk that fails while it is stored. */
-async function* contentOf(part) {
+async function* contentOf(part, user) {
   try {
-    yield* part.file;
+    for await (const chunk of part.file) {
+      await pace(user.id);
+      yield chunk;
+    }
   } catch {
     throw refuse.fileMissing();
   }
@@ -72,7 +76,7 @@ export default async function mediaRoutes(app) {
     const part = await request.file().catch(() => null);
     if (part?.fieldname !== 'file') throw refuse.fileMissing();
     const claim = { name: query.name ?? decodedName(part.filename ?? ''), mime: part.mimetype };
-    return storeMedia(context, user.id, contentOf(part), claim);
+    return storeMedia(context, user.id, contentOf(part, user), claim);
   }
 
   app.post(
