@@ -4,6 +4,7 @@ import { gzipSync } from 'node:zlib';
 import { colors } from '#rules/tokens.js';
 import { anaWithSaved } from '#server/testing/saved.js';
 import { eventually, startApp, visit } from './support/app.js';
+import { card } from './support/discovery.js';
 
 const { server, open } = await startApp();
 
@@ -20,7 +21,7 @@ test('Home needs at most 500 kB of gzipped script, and the rest may arrive late'
   page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response));
   await page.route(laterScript, (route) => route.abort());
   await page.goto('/app/');
-  await page.getByText('Eli Sparks').waitFor();
+  await card(page, 'Eli Sparks').waitFor();
 
   let size = 0;
   for (const script of scripts) {
@@ -52,28 +53,52 @@ test('English stands in until German can be fetched, which then works offline', 
   await tab(page, 'Gemerkt').waitFor();
 });
 
+const rgb = (hex) =>
+  `rgb(${[1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(', ')})`;
+
+// Chromium drops the change event of a media query that is read just after a switch. A busy app
+// may do so at any moment, so every query that it reads more than once is read without pause.
+function keepReadingQueries() {
+  const { get: read } = Object.getOwnPropertyDescriptor(MediaQueryList.prototype, 'matches');
+  const reads = new Map();
+  Object.defineProperty(MediaQueryList.prototype, 'matches', {
+    get() {
+      reads.set(this, (reads.get(this) ?? 0) + 1);
+      return read.call(this);
+    },
+  });
+  const { port1, port2 } = new MessageChannel();
+  port1.onmessage = () => {
+    reads.forEach((count, query) => count > 1 && read.call(query));
+    port2.postMessage(null);
+  };
+  window.startReading = () => port2.postMessage(null);
+}
+
 test('icons are in the font that was cut for the web, and follow the system into dark mode', async () => {
-  const page = await open({ user: ana, colorScheme: 'light' });
-  await page.getByText('Eli Sparks').waitFor();
-  await tab(page, 'Saved').click();
-  await page.getByText('Knows our boiler').waitFor();
-  const icons = (shown) =>
-    shown
+  const before = (page) => page.addInitScript(keepReadingQueries);
+  const page = await open({ user: ana, colorScheme: 'light', before });
+  await card(page, 'Eli Sparks').waitFor();
+  const icons = () =>
+    page
       .locator('[style*=ionicons]')
       .evaluateAll((all) => all.map((icon) => [icon.textContent, getComputedStyle(icon).color]));
-  const light = await icons(page);
-  assert.ok(light.length > 10);
+  const drawn = await icons();
+  assert.ok(drawn.length > 10);
   assert.deepEqual(
-    light.filter(([glyph]) => !/^\p{Private_Use}$/u.test(glyph)),
+    drawn.filter(([glyph]) => !/^\p{Private_Use}$/u.test(glyph)),
     [],
   );
 
-  await page.emulateMedia({ colorScheme: 'dark' });
-  const rgb = (hex) =>
-    `rgb(${[1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(', ')})`;
-  const dark = Object.values(colors.dark).map(rgb);
-  await eventually(async () => {
-    const stillLight = (await icons(page)).filter(([, color]) => !dark.includes(color));
-    assert.deepEqual(stillLight, []);
-  });
+  await page.evaluate(() => window.startReading());
+  for (const colorScheme of ['dark', 'light', 'dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    const palette = Object.values(colors[colorScheme]).map(rgb);
+    await eventually(async () => {
+      assert.deepEqual(
+        (await icons()).filter(([, color]) => !palette.includes(color)),
+        [],
+      );
+    });
+  }
 });

@@ -1,5 +1,5 @@
-import { useColorScheme } from 'react-native';
 import { colors } from '#rules/tokens.js';
+import { useIsDark } from './useIsDark';
 
 /** The current palette, for props that take a colour instead of a class. */
-export const useColors = () => (useColorScheme() === 'dark' ? colors.dark : colors.light);
+export const useColors = () => (useIsDark() ? colors.dark : colors.light);
