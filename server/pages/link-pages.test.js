@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { limits } from '#rules/limits.js';
+import { ask } from '#server/testing/asks.js';
 import { fullestProfile } from '#server/testing/fullest-profile.js';
 import { refer, share } from '#server/testing/referrals.js';
 import { startTestServer } from '#server/testing/server.js';
@@ -22,7 +23,9 @@ const referral = await share(maya, {
   note: 'Secret',
   text: `Truly <i>good</i> work, & then some ${'😀'.repeat(limits.recommendationText.max - 40)}`,
 });
+const asked = await ask(maya, { text: `A <i>roofer</i>? ${'😀'.repeat(limits.askText.max - 20)}` });
 const links = [
+  [asked.url, 'Maya is asking for a recommendation', 'Maya sucht eine Empfehlung'],
   [(await maya.get('/me/invite')).url, 'Maya invites you', 'Maya lädt dich ein'],
   [referral.claimUrl, 'Maya recommends <b>Dave</b>', 'Maya empfiehlt <b>Dave</b>'],
   [
@@ -44,7 +47,9 @@ for (const [url, english, german] of links) {
     assert.ok(page.includes(`="/app${path}`));
     assert.doesNotMatch(page, /<script [^>]*src|<link rel="stylesheet|<i>|Surname|Secret/);
     assert.ok(!page.includes(referral.phone.slice(3)));
-    assert.ok((await open(path, { 'accept-language': 'de' })).page.includes(escaped(german)));
+    const inGerman = await open(path, { 'accept-language': 'de' });
+    assert.ok(inGerman.page.includes(escaped(german)));
+    assert.ok(inGerman.bytes < MOST_BYTES, `${inGerman.bytes} bytes in German`);
     assert.equal((await server.visitor.get(`/links${path}`)).headline, english);
   });
 }
