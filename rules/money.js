@@ -73,13 +73,15 @@ export function parseAmount(typed, currency, locale = 'en') {
     : { problem: 'decimals' };
 }
 
-function formatAmount(amount, currency, locale, options) {
+// Building a formatter costs far more than using it, and lists format many prices.
+const formatters = new Map();
+
+function formatAmount(amount, currency, locale, style) {
   const decimals = Number.isInteger(amount) ? 0 : decimalsOf(currency);
-  return new Intl.NumberFormat(locale, {
-    minimumFractionDigits: decimals,
-    maximumFractionDigits: decimals,
-    ...options,
-  }).format(amount);
+  const options = { minimumFractionDigits: decimals, maximumFractionDigits: decimals, ...style };
+  const key = locale + JSON.stringify(options);
+  if (!formatters.has(key)) formatters.set(key, new Intl.NumberFormat(locale, options));
+  return formatters.get(key).format(amount);
 }
 
 /** "€120", "€120.50": a round amount shows no zeros. */

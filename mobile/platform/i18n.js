@@ -1,9 +1,9 @@
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { bundled, onDemand } from '#mobile/assets/locales';
+import { deviceLocales } from './device-locales';
 import { readJson, writeJson } from './storage';
 
 const CHOICE_KEY = 'language';
@@ -14,7 +14,8 @@ export const languageNames = { en: 'English', de: 'Deutsch' };
 const languages = Object.keys(languageNames);
 
 const deviceLanguage = () =>
-  getLocales().find(({ languageCode }) => languages.includes(languageCode))?.languageCode ?? 'en';
+  deviceLocales().find(({ languageCode }) => languages.includes(languageCode))?.languageCode ??
+  'en';
 
 export const i18n = createInstance();
 if (Platform.OS === 'web') {
@@ -68,11 +69,11 @@ export async function restoreLanguage() {
   await completeLanguage();
 }
 
-export const deviceRegion = () => getLocales()[0]?.regionCode ?? undefined;
+export const deviceRegion = () => deviceLocales()[0]?.regionCode ?? undefined;
 
 /** The app's language with the device's conventions for it, such as "en-GB". */
 export function currentLocale() {
-  const region = getLocales().find(
+  const region = deviceLocales().find(
     ({ languageCode }) => languageCode === i18n.language,
   )?.regionCode;
   return /^[A-Z]{2}$/.test(region) ? `${i18n.language}-${region}` : i18n.language;

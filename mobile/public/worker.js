@@ -3,7 +3,8 @@
 
 const CACHE = `goodword-${self.build.version}`;
 const PAGE = self.registration.scope;
-const PAGE_TIMEOUT = 3000;
+// A slower answer is not waited for. A newer build then installs behind, for the next start.
+const PAGE_TIMEOUT = 500;
 
 self.addEventListener('install', (event) => {
   const store = (cache) => cache.addAll([PAGE, ...self.build.files]);

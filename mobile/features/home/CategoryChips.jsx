@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, IconButton } from '#mobile/components';
 import { useCatalogue } from '#mobile/entities/category/catalogue';
@@ -44,7 +44,7 @@ export function AllCategories({ round = false, counts, selected, onSelect }) {
 }
 
 /** The categories in which the viewer has somebody to trust. The grid holds them all. */
-export function CategoryChips({ counts, selected, onSelect }) {
+export const CategoryChips = memo(function CategoryChips({ counts, selected, onSelect }) {
   const { t } = useTranslation('home');
   // A choice that was made elsewhere moves to the front, where it can be seen.
   const [tapped, setTapped] = useState(null);
@@ -79,4 +79,4 @@ export function CategoryChips({ counts, selected, onSelect }) {
       })}
     </>
   );
-}
+});

@@ -1,18 +1,18 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shadows } from '#rules/tokens.js';
 import { Button, PagedList } from '#mobile/components';
 import { keyboardDismissMode } from '#mobile/constants/scrolling';
 import { CardSkeleton } from '#mobile/entities/professional/CardSkeleton';
-import { ProfessionalCard } from '#mobile/entities/professional/ProfessionalCard';
 import { UpdatesSlot } from '#mobile/features/asks/UpdatesSlot';
 import { RankSheet } from '#mobile/features/profile/RankSheet';
+import { useLatest } from '#mobile/hooks/useLatest';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { EmptyFeed } from './EmptyFeed';
+import { FeedCard } from './FeedCard';
 import { FeedEnd } from './FeedEnd';
 import { SearchChips } from './SearchChips';
-import { SearchMatch } from './SearchMatch';
 import { useListInUse } from './useListInUse';
 import { useSteadyRows } from './useSteadyRows';
 
@@ -35,6 +35,9 @@ export function FeedList({ list, top, choices, feed, overview, contents, onOpen,
     inUse,
   });
   const search = feed.data?.pages[0].search;
+
+  const latestOnOpen = useLatest(onOpen);
+  const noteOpened = useCallback(() => latestOnOpen.current(), [latestOnOpen]);
 
   const { rest } = top;
   useEffect(() => {
@@ -93,9 +96,7 @@ export function FeedList({ list, top, choices, feed, overview, contents, onOpen,
         keyboardDismissMode={keyboardDismissMode}
         renderItem={({ item }) => (
           <View className={feed.isPlaceholderData ? 'opacity-60' : 'opacity-100'}>
-            <ProfessionalCard professional={item} onOpen={onOpen} onExplain={setExplained}>
-              <SearchMatch professional={item} />
-            </ProfessionalCard>
+            <FeedCard professional={item} onOpen={noteOpened} onExplain={setExplained} />
           </View>
         )}
       />

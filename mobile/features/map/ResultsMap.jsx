@@ -9,7 +9,7 @@ import { MapSurface } from './MapSurface';
 import { MiniCard } from './MiniCard';
 import { OneSpotSheet } from './OneSpotSheet';
 import { mainPoints } from './opening-view';
-import { useLatest } from './useLatest';
+import { useLatest } from '#mobile/hooks/useLatest';
 import { useMarkers } from './useMarkers';
 
 const CLOSEST_FIT = 12;

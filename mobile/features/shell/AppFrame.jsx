@@ -65,17 +65,19 @@ export function AppFrame() {
   const phase = useSession((session) => (hasTexts ? session.phase : 'starting'));
   const account = useAccount();
   const [visitorQueries] = useState(createQueryClient);
+  const queryClient = account?.queryClient ?? visitorQueries;
 
-  useEffect(loadDeferred, []);
   useEffect(watchReachability, []);
   useEffect(() => startSession({ outboxHandlers, openSaved }), []);
   useEffect(() => {
-    if (phase !== 'starting') SplashScreen.hide();
-  }, [phase]);
+    if (phase === 'starting') return;
+    SplashScreen.hide();
+    loadDeferred(queryClient);
+  }, [phase, queryClient]);
 
   return (
     <Theme>
-      <QueryClientProvider client={account?.queryClient ?? visitorQueries}>
+      <QueryClientProvider client={queryClient}>
         <StatusBar style="auto" />
         <View className="flex-1 bg-page">
           {phase === 'ready' && (

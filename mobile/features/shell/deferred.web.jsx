@@ -2,6 +2,9 @@ import { useDeferred } from '#mobile/components/deferred';
 
 export { deferred } from '#mobile/components/deferred';
 
+const PAUSE_MS = 100;
+const MOST_PAUSES = 15;
+
 async function load() {
   try {
     useDeferred.setState({ parts: await import('./deferred-screens'), failed: false });
@@ -19,8 +22,13 @@ async function loadForOfflineUse() {
   if (!__DEV__) await navigator.serviceWorker?.register(`${process.env.EXPO_BASE_URL}/worker.js`);
 }
 
-export function loadDeferred() {
-  const start = () => loadForOfflineUse().catch(() => {});
-  if (window.requestIdleCallback) requestIdleCallback(start, { timeout: 1000 });
-  else setTimeout(start, 1000);
+const pause = () => new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+
+/** Lets the first screen's requests go first, which share the network and the processor with this. */
+export async function loadDeferred(queryClient) {
+  for (let pauses = 0; pauses < MOST_PAUSES; pauses += 1) {
+    await pause();
+    if (queryClient.isFetching() === 0) break;
+  }
+  await loadForOfflineUse().catch(() => {});
 }

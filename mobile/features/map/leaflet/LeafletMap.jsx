@@ -8,7 +8,7 @@ import { MAX_ZOOM, MIN_ZOOM } from '../camera';
 import { LeafletMarker } from './LeafletMarker';
 import { drawNames } from './names';
 import { drawLand, drawRings } from './scenery';
-import { useLatest } from '../useLatest';
+import { useLatest } from '#mobile/hooks/useLatest';
 
 const show = (map, { lat, lng, zoom }) => map.setView([lat, lng], zoom, { animate: false });
 

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { anchorOf, frameOf, stacking } from '../marker-frames';
 import { MarkerFace } from '../MarkerFace';
-import { useLatest } from '../useLatest';
+import { useLatest } from '#mobile/hooks/useLatest';
 
 function createMarker(marker) {
   const { width, height, ...offset } = frameOf(marker);
