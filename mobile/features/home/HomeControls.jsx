@@ -13,6 +13,8 @@ import { useSlide } from './useSlide';
 
 // Below this width the wordmark does not fit beside four buttons.
 const FOUR_BUTTONS_FROM = 375;
+// Below this the toggle's words leave the shrunk row no room for the search.
+const WORDS_IN_ONE_ROW_FROM = 390;
 // The search's row reaches into the header's padding, to have some of its own once that is gone.
 const OVERLAP = 6;
 
@@ -69,7 +71,8 @@ export function HomeControls({ choices, search, contents: { counts, shows }, map
       onPress={map.toggle}
     />
   );
-  const toggleLook = isNarrow && hasMapInRow ? 'icons' : 'words';
+  const isRowFull = (isNarrow && hasMapInRow) || (isShrunk && width < WORDS_IN_ONE_ROW_FROM);
+  const toggleLook = isRowFull ? 'icons' : 'words';
   const placeholder = t(isNarrow || hasMapInRow ? 'search.short' : 'search.placeholder');
 
   return (

@@ -65,7 +65,7 @@ export function ReferralCard({ referral }) {
         </View>
       </Tappable>
       <View className="flex-row flex-wrap gap-2 px-3 pb-3">
-        <ReachButton referral={referral} className="grow" />
+        <ReachButton referral={referral} variant="tinted" className="grow" />
         <SaveCopyButton referral={referral} className="grow" />
       </View>
       <View className="absolute right-1 top-1">
