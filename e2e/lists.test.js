@@ -48,6 +48,8 @@ test('a list is made offline from a bookmark, compares quotes, and is sent and k
   await ana.post(`/quotes/${quote.id}/accept`);
   await savedRow(page, 'Eli Sparks').getByText('Accepted').waitFor();
 
+  assert.match(await savedRow(page, 'Quotes').innerText(), /Eli Sparks[^]*250[^]*Pat[^]*300/);
+
   await button(page, 'More for Kitchen').click();
   await button(page, 'Rename').click();
   await field(page, 'List name').fill('For Mum');

@@ -11,3 +11,6 @@ export const quoteStanding = (quote, now) => {
   if (quote.withdrawn) return 'withdrawn';
   return now ? quoteState(quote, now) : quote.state;
 };
+
+/** Whether its price can still be had. */
+export const quoteStands = (quote, now) => ['sent', 'accepted'].includes(quoteStanding(quote, now));

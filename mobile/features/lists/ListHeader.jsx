@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, IconButton, SettingsRow, Sheet, Text } from '#mobile/components';
+import { Card, IconButton, SettingsRow, Sheet, Text } from '#mobile/components';
 import { NameSheet } from './NameSheet';
 import { SendSheet } from './SendSheet';
 import { useListActions } from './useListActions';
@@ -23,7 +23,7 @@ function RenameSheet({ list, onClose }) {
 }
 
 /** A list's name, above its `rows`, and all that can be done with it. */
-export function ListHeader({ list, rows, onFill, onShareAsText }) {
+export function ListHeader({ list, rows, onFill, onShareAsText, children }) {
   const { t } = useTranslation('lists');
   const { remove } = useListActions();
   const [sheet, setSheet] = useState(null);
@@ -35,8 +35,8 @@ export function ListHeader({ list, rows, onFill, onShareAsText }) {
 
   return (
     <Card tinted padded={false} className="gap-2 border border-pill p-3">
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1 pl-1">
+      <View className="flex-row flex-wrap items-center justify-end">
+        <View className="min-w-28 flex-1 pl-1">
           <Text variant="heading">{list.name}</Text>
           <Text variant="secondary" tone="body">
             {[t('count', { count: rows.length }), list.unsent && t('saved:unsent')]
@@ -44,28 +44,32 @@ export function ListHeader({ list, rows, onFill, onShareAsText }) {
               .join(' · ')}
           </Text>
         </View>
-        <IconButton
-          icon="ellipsis-horizontal"
-          variant="plain"
-          label={t('menu', { list: list.name })}
-          onPress={() => setSheet('menu')}
-        />
-      </View>
-      <View className="flex-row flex-wrap gap-2">
-        {onFill && (
-          <Button small variant="outlined" icon="add" title={t('fill')} onPress={onFill} />
-        )}
-        {rows.length > 0 && (
-          <Button
-            small
-            variant="outlined"
-            icon="paper-plane-outline"
-            title={t('send.open')}
-            label={t('send.openList', { list: list.name })}
-            onPress={() => setSheet('send')}
+        <View className="flex-row">
+          {onFill && (
+            <IconButton
+              icon="person-add-outline"
+              variant="plain"
+              label={t('fill')}
+              onPress={onFill}
+            />
+          )}
+          {rows.length > 0 && (
+            <IconButton
+              icon="paper-plane-outline"
+              variant="plain"
+              label={t('send.openList', { list: list.name })}
+              onPress={() => setSheet('send')}
+            />
+          )}
+          <IconButton
+            icon="ellipsis-horizontal"
+            variant="plain"
+            label={t('menu', { list: list.name })}
+            onPress={() => setSheet('menu')}
           />
-        )}
+        </View>
       </View>
+      {children}
 
       {sheet === 'menu' && (
         <Sheet title={list.name} onClose={close}>

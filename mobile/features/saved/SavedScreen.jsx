@@ -11,6 +11,7 @@ import { ListHeader } from '#mobile/features/lists/ListHeader';
 import { ReceivedLists } from '#mobile/features/lists/ReceivedLists';
 import { useAccount } from '#mobile/platform/session';
 import { OrderChips } from './OrderChips';
+import { QuoteTable } from './QuoteTable';
 import { ordersFor, prepareSearch, searchSaved, sortSaved } from './saved-search.js';
 import { SavedList } from './SavedList';
 import { SavedMap } from './SavedMap';
@@ -41,10 +42,17 @@ function useShownList(rows) {
   return { list, members, setListId };
 }
 
-function Empty({ searchText, list }) {
+function Empty({ searchText, list, onFill }) {
   const { t } = useTranslation('saved');
   if (list && !searchText) {
-    return <EmptyState icon="albums" title={t('lists:empty.title')} text={t('lists:empty.text')} />;
+    return (
+      <EmptyState
+        icon="albums"
+        title={t('lists:empty.title')}
+        text={t('lists:empty.text')}
+        action={onFill && { title: t('lists:empty.action'), onPress: onFill }}
+      />
+    );
   }
   return searchText ? (
     <EmptyState
@@ -117,15 +125,18 @@ export function SavedScreen() {
     </>
   );
 
+  const onFill = rows.length > 0 ? startFilling : null;
   const header = (
     <>
       {list ? (
         <ListHeader
           list={list}
           rows={members}
-          onFill={rows.length > 0 ? startFilling : null}
+          onFill={onFill}
           onShareAsText={() => startSharing(members)}
-        />
+        >
+          <QuoteTable rows={members} />
+        </ListHeader>
       ) : (
         <ReceivedLists />
       )}
@@ -137,7 +148,7 @@ export function SavedScreen() {
 
   return (
     <Screen
-      title={t(picking ? 'sharing.title' : 'title')}
+      title={picking?.title ?? t('title')}
       back={picking?.cancel}
       actions={actions}
       updatedAt={query.dataUpdatedAt}
@@ -166,7 +177,13 @@ export function SavedScreen() {
           grouped={grouped}
           arrangement={[searchText, order, grouped, list?.id, !picking].join()}
           picking={picking}
-          empty={<Empty list={list} searchText={candidates.length > 0 && searchText.trim()} />}
+          empty={
+            <Empty
+              list={list}
+              onFill={onFill}
+              searchText={candidates.length > 0 && searchText.trim()}
+            />
+          }
         />
       )}
     </Screen>

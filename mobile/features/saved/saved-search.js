@@ -1,6 +1,6 @@
 import { knownCategoryIds } from '#rules/categories.js';
 import { distanceKm } from '#rules/distance.js';
-import { quoteStanding } from '#rules/quotes.js';
+import { quoteStands } from '#rules/quotes.js';
 import { searchAmong, searchEntry } from '#rules/search/among.js';
 import { splitWords } from '#rules/search/words.js';
 
@@ -57,7 +57,7 @@ const byTrust = (a, b, km) => trustOf(b) - trustOf(a) || byDistance(a, b, km);
 function byQuote(a, b) {
   const [x, y] = [a.latestQuote, b.latestQuote];
   if (!x || !y) return Boolean(y) - Boolean(x) || byRecency(a, b);
-  const stands = (quote) => ['sent', 'accepted'].includes(quoteStanding(quote, new Date()));
+  const stands = (quote) => quoteStands(quote, new Date());
   return stands(y) - stands(x) || ascending(x.currency, y.currency) || x.amount - y.amount;
 }
 
@@ -73,7 +73,7 @@ export const ordersFor = (rows) =>
 export function sortSaved(rows, order, place) {
   const kmTo = ({ professional }) =>
     professional?.lat === undefined ? Infinity : distanceKm(place, professional);
-  const km = order !== 'recent' && new Map(rows.map((row) => [row, kmTo(row)]));
+  const km = ['trust', 'distance'].includes(order) && new Map(rows.map((row) => [row, kmTo(row)]));
   return [...rows].sort((a, b) => comparators[order](a, b, km));
 }
 

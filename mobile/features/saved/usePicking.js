@@ -40,6 +40,7 @@ export function usePicking(rows, list) {
     ids,
     toggle,
     cancel,
+    title: t('sharing.title'),
     hint: { icon: 'lock-closed', text: t('sharing.hint') },
     finish: {
       icon: 'share-outline',
@@ -53,6 +54,7 @@ export function usePicking(rows, list) {
     ids: list.itemIds,
     toggle: ({ id }) => setInList(list, id, !list.itemIds.includes(id)),
     cancel,
+    title: list.name,
     hint: { icon: 'albums', text: t('lists:fillHint', { list: list.name }) },
     finish: { title: t('lists:done'), onPress: cancel },
   };
