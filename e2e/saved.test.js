@@ -29,7 +29,7 @@ test('a save from a card shows at once on the profile and in Saved, and in a Hom
   const { ana } = await anaWithSaved(server);
   const page = await open({ user: ana });
   await button(page, 'Save Eli Sparks').click();
-  await page.getByRole('button', { name: /^Eli Sparks/ }).click();
+  await page.getByTestId('professional-card').getByText('Eli Sparks', { exact: true }).click();
   await page.waitForURL(/\/pro\//);
   await button(page, 'Remove Eli Sparks from Saved').waitFor();
   await button(page, 'Back').click();
