@@ -15,6 +15,8 @@ import { useSlide } from './useSlide';
 const FOUR_BUTTONS_FROM = 375;
 // Below this the toggle's words leave the shrunk row no room for the search.
 const WORDS_IN_ONE_ROW_FROM = 390;
+// A longer search takes the room of the toggle's words.
+const LETTERS_BESIDE_WORDS = 14;
 // The search's row reaches into the header's padding, to have some of its own once that is gone.
 const OVERLAP = 6;
 
@@ -72,7 +74,8 @@ export function HomeControls({ choices, search, contents: { counts, shows }, map
     />
   );
   const isRowFull = (isNarrow && hasMapInRow) || (isShrunk && width < WORDS_IN_ONE_ROW_FROM);
-  const toggleLook = isRowFull ? 'icons' : 'words';
+  const isTypingLong = typed.length > (isNarrow ? 0 : LETTERS_BESIDE_WORDS);
+  const toggleLook = isRowFull || isTypingLong ? 'icons' : 'words';
   const placeholder = t(isNarrow || hasMapInRow ? 'search.short' : 'search.placeholder');
 
   return (
