@@ -129,6 +129,38 @@ test('a visitor with no account answers by the link, and the asker saves the ans
   });
   assert.equal((await answersTo(vera, asked)).length, 1);
   assert.equal((await itemsAt(vera, '/connections/incoming')).length, 1);
+
+  const noted = asker.waitForResponse(/contacted$/);
+  await button(answer, 'Call Dave Byrne').click();
+  await noted;
+  server.clock.advance(7 * DAY);
+  const later = await open({ user: vera });
+  await slot(later).getByText('Put in a good word for Dave Byrne').click();
+  assert.equal(await field(later, 'Name').inputValue(), 'Dave Byrne');
+  await button(later, 'Save and tell my circle').waitFor();
+  await eventually(async () => assert.equal((await vera.get('/updates')).reminder, null));
+});
+
+test('someone new who has a profile is recommended and sent in one go', async () => {
+  const [vera, ana] = await viewerWithFriends(server, 'Ana Sousa');
+  const { professionalId } = await server.signUpProfessional({ name: 'Zeno Pipes' });
+  const asked = await ask(vera);
+  const page = await open({ user: ana, route: '/circle' });
+  await button(page, 'Answer Vera Viewer').click();
+  await field(page, /^A line for Vera/).fill('Mention my name.');
+  await button(page, /Someone new/).click();
+  await field(page, 'Name').fill('Zeno Pipes');
+  await button(page, /Zeno Pipes/).click();
+  await field(page, 'How did it go?').fill('Fixed our boiler in an hour.');
+  await page.getByRole('checkbox', { name: 'I hired them' }).click();
+  await doubleTap(button(page, 'Recommend and answer'));
+  await page.getByText('Sent to Vera').waitFor();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  const answers = await answersTo(vera, asked);
+  assert.deepEqual(
+    answers.map((one) => [one.professionalId, one.text, one.words, one.joined]),
+    [[professionalId, 'Mention my name.', 'Fixed our boiler in an hour.', false]],
+  );
 });
 
 test('news shows for one visit, and an accepted quote leads to a recommendation', async () => {

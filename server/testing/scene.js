@@ -1,3 +1,4 @@
+import { answer, ask, codeOf } from './asks.js';
 import { say, sendOffer } from './chat.js';
 import { makeList, sendList } from './lists.js';
 import { refer, share } from './referrals.js';
@@ -19,6 +20,9 @@ export async function everyScreen(server) {
   await bea.put(`/saved/${eli.professionalId}`, { note: 'Ring early' });
   const beasList = await makeList(bea, 'Regulars', [eli.professionalId, referral.id]);
   const received = await sendList(bea, beasList, ana, { withNotes: true });
+  const [own, friends] = [await ask(ana), await ask(bea)];
+  await answer(bea, own, { referralId: referral.id, text: 'Say hello from me.' });
+  const strangers = codeOf(await ask(pat));
   const { code } = await stranger.get('/me/invite');
 
   const settings = ['', '/blocked', '/credits', '/data', '/delete', '/notifications'];
@@ -33,6 +37,7 @@ export async function everyScreen(server) {
     `/chat/${conversation.id}`,
     `/invite/${code}`,
     `/claim/${referral.claimCode}`,
+    ...['/asks', `/asks/${own.id}`, `/asks/${friends.id}`, `/ask/${strangers}`],
   ];
   return {
     pages: [
@@ -40,6 +45,7 @@ export async function everyScreen(server) {
       `/recommend/${pat.profile.slug}`,
       `/invite/${code}`,
       `/claim/${referral.claimCode}`,
+      `/ask/${strangers}`,
     ],
     visits: [
       { routes: ['/welcome'] },
