@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { clientConfig } from './client-config.js';
 import { queryBuilderFor } from './dialect.js';
+import { pipelined } from './pipelined-pool.js';
 import { PreparingClient } from './prepared.js';
 
 // Counts and minor units stay far below 2^53.
@@ -31,7 +32,7 @@ function openPool(config, log) {
   pool.on('connect', (client) =>
     client.on('error', (error) => log.warn({ err: error }, 'database connection lost')),
   );
-  return { db: queryBuilderFor(pool), pool };
+  return { db: queryBuilderFor(config.pipeline ? pipelined(pool) : pool), pool };
 }
 
 /**

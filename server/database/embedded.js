@@ -42,6 +42,7 @@ export async function openEmbedded(dataDir) {
       user: 'postgres',
       ssl: false,
       max: 1,
+      pipeline: true,
       idleTimeoutMillis: 0,
       // A client that takes the place of a broken one finds the same session.
       onConnect: (client) => client.query('rollback; deallocate all'),

@@ -8,6 +8,8 @@ const MOST_PER_CONNECTION = 100;
 /** Put into a statement whose planning costs more than running it, so that it is planned once. */
 export const prepared = sql.raw(MARK);
 
+export const isPrepared = (text) => typeof text === 'string' && text.includes(MARK);
+
 /**
  * A parameter that the planner cannot look at. PostgreSQL keeps one plan for a prepared statement
  * only if knowing the values would not seem to make a cheaper one.
@@ -26,7 +28,6 @@ export class PreparingClient extends pg.Client {
   }
 
   query(text, ...rest) {
-    const isMarked = typeof text === 'string' && text.includes(MARK);
-    return super.query(isMarked ? { text, name: this.#nameFor(text) } : text, ...rest);
+    return super.query(isPrepared(text) ? { text, name: this.#nameFor(text) } : text, ...rest);
   }
 }

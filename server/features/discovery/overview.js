@@ -33,7 +33,12 @@ async function countInBands({ db }, viewer, filters, { radii, byCategory }) {
         width_bucket(${distanceMm(viewer.point)}, ${opaque(firstBeyond, 'float8[]')}) as band
       ${everyoneListed(viewer, filters)}
     ) ${counts}`.execute(db);
-  return rows.map((row) => ({ withinKm: radii[row.band] ?? Infinity, ...row }));
+  return rows.map(({ category, band, count, asMain }) => ({
+    category,
+    withinKm: radii[band] ?? Infinity,
+    count,
+    asMain,
+  }));
 }
 
 function total(rows, category, km) {

@@ -16,19 +16,28 @@ const townOf = (homeLabel) =>
     .map((part) => part.trim())
     .find((part) => part && !/\d/.test(part)) ?? null;
 
+const referrerOf = ({ id, authorId, displayName, photoId, name, homeLabel, text, sharedAt }) => ({
+  referralId: id,
+  name,
+  town: townOf(homeLabel),
+  text,
+  sharedAt,
+  ...person({ id: authorId, displayName, photoId }),
+});
+
 function describeGroup(rows) {
   // The friend whose entry matched the filters leads.
-  const [lead] = rows;
+  const [{ id, name, category, phone, contactKey, circleCount, latestAt }] = rows;
   return {
-    ...lead,
-    sharedAt: lead.latestAt,
+    id,
+    name,
+    category,
+    phone,
+    contactKey,
+    circleCount,
+    sharedAt: latestAt,
     website: rows.find(({ website }) => website)?.website ?? null,
-    referrers: rows.map((row) => ({
-      ...row,
-      ...person({ ...row, id: row.authorId }),
-      referralId: row.id,
-      town: townOf(row.homeLabel),
-    })),
+    referrers: rows.map(referrerOf),
   };
 }
 

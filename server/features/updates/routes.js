@@ -23,10 +23,13 @@ export default async function updateRoutes(app) {
         response: { 200: updatesShape },
       },
     },
-    async ({ user }) => ({
-      asks: await asksNeedingAttention(context, user, MOST_ASKS),
-      reminder: await dueReminder(context, user),
-      news: await circleNews(context, user),
-    }),
+    async ({ user }) => {
+      const [asks, reminder, news] = await Promise.all([
+        asksNeedingAttention(context, user, MOST_ASKS),
+        dueReminder(context, user),
+        circleNews(context, user),
+      ]);
+      return { asks, reminder, news };
+    },
   );
 }
