@@ -35,7 +35,7 @@ const compression = {
   encodings: ['gzip'],
   globalDecompression: false,
   syncThreshold: 128 * 1024,
-  zlibOptions: { level: 3 },
+  zlibOptions: { level: 2 },
 };
 
 function useZodSchemas(app) {

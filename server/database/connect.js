@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { MINUTE } from '#rules/time.js';
 import { clientConfig } from './client-config.js';
 import { queryBuilderFor } from './dialect.js';
 import { pipelined } from './pipelined-pool.js';
@@ -13,6 +14,10 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 const SESSION = 'set jit = off';
 const TIMEOUTS = "set lock_timeout = '2s'; set statement_timeout = '10s'";
 
+// A new connection plans each prepared statement afresh, several times. This outlasts the pause
+// between two refreshes of one open app.
+const KEPT_IDLE = 3 * MINUTE;
+
 function standalone(connectionString) {
   const configWith = (settings) => ({
     ...clientConfig(connectionString),
@@ -20,7 +25,7 @@ function standalone(connectionString) {
   });
   return {
     poolConfig: configWith(SESSION),
-    timedPoolConfig: configWith(`${SESSION}; ${TIMEOUTS}`),
+    timedPoolConfig: { ...configWith(`${SESSION}; ${TIMEOUTS}`), idleTimeoutMillis: KEPT_IDLE },
     close: async () => {},
   };
 }

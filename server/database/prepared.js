@@ -14,7 +14,7 @@ export const isPrepared = (text) => typeof text === 'string' && text.includes(MA
  * A parameter that the planner cannot look at. PostgreSQL keeps one plan for a prepared statement
  * only if knowing the values would not seem to make a cheaper one.
  */
-export const opaque = (value, type) => sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;
+export const opaque = (value, type) => sql(['(select ', `::${type})::${type}`], value);
 
 /** Gives marked statements a name, which Kysely itself cannot do. */
 export class PreparingClient extends pg.Client {

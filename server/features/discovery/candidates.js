@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { opaque } from '#server/database/prepared.js';
 import { limits } from '#rules/limits.js';
-import { cellsWithin, distanceMm, insideBounds, MM_PER_KM } from '#server/core/geometry.js';
+import { cellsWithin, insideBounds, MM_PER_KM } from '#server/core/geometry.js';
 
 // Stage 1 of the ranking: who could be in a feed. Counting and search start from here too.
 // A professional is always `p`.
@@ -28,8 +28,7 @@ export function inAnyCategory(ids) {
   return sql`(p.category = any(${wanted}) or p.other_categories && ${wanted})`;
 }
 
-const coversViewer = (viewer) =>
-  sql`${distanceMm(viewer.point)} <= p.radius_km * ${sql.lit(MM_PER_KM)}`;
+const coversViewer = (viewer) => sql`${viewer.distanceMm} <= p.radius_km * ${sql.lit(MM_PER_KM)}`;
 
 /** The cheap conditions on a professional `p`. With a search, `matchesSearch` must follow. */
 const passesFilters = (viewer, { mode, category, radiusKm, bounds, search }) =>
@@ -38,7 +37,7 @@ const passesFilters = (viewer, { mode, category, radiusKm, bounds, search }) =>
     category && inAnyCategory([category]),
     mode === 'local' && search?.mayMatchNearby,
     mode === 'local' && coversViewer(viewer),
-    radiusKm && sql`${distanceMm(viewer.point)} <= ${radiusKm * MM_PER_KM}`,
+    radiusKm && sql`${viewer.distanceMm} <= ${radiusKm * MM_PER_KM}`,
     bounds && insideBounds(bounds),
   ]);
 

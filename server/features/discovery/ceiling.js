@@ -5,14 +5,19 @@ import { points } from './score.js';
 
 // Stage 2 of the ranking: the most that a professional can score, from an index alone.
 
+/** The `with` entry that `ceiling` reads. */
+export const ceilingTable = ({ localHomes }) =>
+  sql`outside (squares) as (select ${opaque(squaresOutside(localHomes), 'varbit')})`;
+
 /**
  * The ceiling of a professional `p`: their score if every author were local, less one for each
  * square on the map of their authors that has no local home.
  */
-export function ceiling({ localHomes }, circleCount) {
-  const outside = opaque(squaresOutside(localHomes), 'varbit');
-  return points(circleCount, sql`(p.live_count - bit_count(p.author_squares & ${outside})::int)`);
-}
+export const ceiling = (circleCount) =>
+  points(
+    circleCount,
+    sql`(p.live_count - bit_count(p.author_squares & (select squares from outside))::int)`,
+  );
 
 /**
  * The rows of `circle` that may reach `bar`, so that the thousands whom a large circle recommends

@@ -3,7 +3,7 @@ import { opaque, prepared } from '#server/database/prepared.js';
 import { feedModes, radiusChoices } from '#rules/trust.js';
 import { toKm } from '#rules/units.js';
 import { everyoneListed, sharedTables } from './candidates.js';
-import { distanceMm, MM_PER_KM } from '#server/core/geometry.js';
+import { MM_PER_KM } from '#server/core/geometry.js';
 
 /** How many professionals a feed lists. */
 export async function countListed({ db }, viewer, filters) {
@@ -30,7 +30,7 @@ async function countInBands({ db }, viewer, filters, { radii, byCategory }) {
     ${prepared} with ${sharedTables(viewer, filters)},
     listed as (
       select p.category, p.other_categories,
-        width_bucket(${distanceMm(viewer.point)}, ${opaque(firstBeyond, 'float8[]')}) as band
+        width_bucket(${viewer.distanceMm}, ${opaque(firstBeyond, 'float8[]')}) as band
       ${everyoneListed(viewer, filters)}
     ) ${counts}`.execute(db);
   return rows.map(({ category, band, count, asMain }) => ({

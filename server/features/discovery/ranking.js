@@ -9,7 +9,7 @@ import {
   recommendedIn,
   sharedTables,
 } from './candidates.js';
-import { ceiling, circleWithinReachOf } from './ceiling.js';
+import { ceiling, ceilingTable, circleWithinReachOf } from './ceiling.js';
 import { scores, scoreTables } from './score.js';
 
 // The best of a feed, exactly, without scoring the whole city. A professional passes through up
@@ -28,18 +28,18 @@ const MORE_FROM_CIRCLE = 200;
 const LOOK_UPS_PER_PLACE = 8;
 
 /** A search's condition may read the first three. */
-const candidateColumns = (viewer, circleCount, friendIds) => sql`
+const candidateColumns = (circleCount, friendIds) => sql`
   p.id, p.category, p.other_categories, ${circleCount} as circle_count, ${friendIds} as friend_ids,
-  ${ceiling(viewer, circleCount)} as ceiling`;
+  ${ceiling(circleCount)} as ceiling`;
 
 /** The candidates in `circleRows`, a table that holds part of `circle`. */
 const candidatesFrom = (viewer, filters, circleRows) => sql`
-  select ${candidateColumns(viewer, sql`circle_count`, sql`friend_ids`)}
+  select ${candidateColumns(sql`circle_count`, sql`friend_ids`)}
   ${recommendedByFriends(viewer, filters, circleRows)}`;
 
 /** The candidates in `cell` whom no friend recommends. */
 const strangersIn = (viewer, filters, cell) => sql`
-  select ${candidateColumns(viewer, sql`0`, sql`'{}'::uuid[]`)}
+  select ${candidateColumns(sql`0`, sql`'{}'::uuid[]`)}
   ${recommendedIn(viewer, filters, cell)} and p.id not in (select id from circle)`;
 
 const alsoInLocal = ({ mode }, query) => (mode === 'local' ? sql`union all ${query}` : sql``);
@@ -85,7 +85,7 @@ function rankingQuery(viewer, filters, range) {
 
   return sql`
     ${prepared} with ${sharedTables(viewer, filters, LOOK_UPS_PER_PLACE * size)},
-    ${scoreTables(viewer)},
+    ${ceilingTable(viewer)}, ${scoreTables(viewer)},
 
     inner_circle as (select * from circle order by circle_count desc limit ${innerSize}),
     inner_candidates as (${candidatesFrom(viewer, filters, 'inner_circle')}),

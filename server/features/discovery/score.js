@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { opaque } from '#server/database/prepared.js';
 import { CIRCLE_POINTS, LOCAL_POINTS } from '#rules/trust.js';
-import { distanceMm } from '#server/core/geometry.js';
 
 // Stage 3 of the ranking: exact scores, without reading any recommendation by a stranger.
 
@@ -17,7 +16,7 @@ export function scoreTables({ localHomes, isBlockedLocal }) {
   const last = localHomes.map(([, home]) => home);
   return sql`
     local_runs (before, last) as (
-      select * from unnest(${opaque(before, 'int[]')}, ${opaque(last, 'int[]')})
+      select * from unnest(${opaque(`{${before}}`, 'int[]')}, ${opaque(`{${last}}`, 'int[]')})
     ),
     recommended_by_blocked (ids) as (
       select array(select professional_id from recommendations r where ${isBlockedLocal})
@@ -47,7 +46,7 @@ export const scores = (viewer, batch) => sql`
   select *, ${points(sql`circle_count`, sql`local_count`)} as trust_score
   from (
     select p.id, circle_count, friend_ids, ${localCount(viewer)} as local_count,
-      ${distanceMm(viewer.point)} as distance_mm
+      ${viewer.distanceMm} as distance_mm
     from ${sql.table(batch)} candidate, lateral (
       select id, x, y, z, author_homes || '{}' as homes from professionals
       where id = candidate.id offset 0

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { opaque, prepared } from '#server/database/prepared.js';
-import { distanceMm } from '#server/core/geometry.js';
 
 /** SQL for the ids of some standings. */
 export const idsOf = (standings) =>
@@ -13,7 +12,7 @@ export const idsOf = (standings) =>
 export async function standingsOf({ db }, viewer, ids) {
   const { rows } = await sql`
     ${prepared} select p.id, cardinality(friend_ids) as circle_count, friend_ids, local_count,
-      ${viewer.point ? distanceMm(viewer.point) : sql`null`} as distance_mm
+      ${viewer.distanceMm} as distance_mm
     from professionals p, lateral (
       select coalesce(array_agg(r.author_id) filter (where ${viewer.inCircle}), '{}') as friend_ids,
         count(*) filter (where ${viewer.isLocal})::int as local_count

@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import { all, fields, holding, reduceCondition } from '#rules/search/matcher.js';
 import { slipsOf } from '#rules/search/query.js';
 import { splitWords } from '#rules/search/words.js';
-import { distanceMm } from '#server/core/geometry.js';
 import { mentionsOf, withKnownSpellings } from '#server/core/words.js';
 
 const MOST_WORDS = 6;
@@ -27,7 +26,7 @@ export async function findByName(context, viewer, name, { count, skip }) {
   const { rows } = await sql`
     select p.id from professionals p
     where p.id = any(array(${idsWith(forgiven)})) and ${viewer.seesProfessional}
-    order by p.id in (select unnest(array(${idsWith(named())}))) desc, ${distanceMm(viewer.point)}, p.id
+    order by p.id in (select unnest(array(${idsWith(named())}))) desc, ${viewer.distanceMm}, p.id
     offset ${skip} limit ${count}`.execute(context.db);
   return rows.map(({ id }) => id);
 }
