@@ -68,7 +68,7 @@ const barOf = ({ count }, standings) => sql`select coalesce((
  * 2. Those whose ceiling reaches it contend. The best of them are scored, which raises the bar.
  * 3. The contenders who still reach it are scored.
  */
-function rankingQuery(viewer, filters, range) {
+export function rankingQuery(viewer, filters, range) {
   const seen = Math.min(range.after?.seen ?? 0, MOST_SEEN);
   const size = Math.ceil(BATCH_FACTOR * (range.count + seen));
   const batchSize = opaque(size, 'bigint');
@@ -84,7 +84,7 @@ function rankingQuery(viewer, filters, range) {
     and p.live_count >= ${firstBar} / ${sql.lit(LOCAL_POINTS)}`;
 
   return sql`
-    ${prepared} with ${sharedTables(viewer, filters, LOOK_UPS_PER_PLACE * size)},
+    with ${sharedTables(viewer, filters, LOOK_UPS_PER_PLACE * size)},
     ${ceilingTable(viewer)}, ${scoreTables(viewer)},
 
     inner_circle as (select * from circle order by circle_count desc limit ${innerSize}),
@@ -120,7 +120,7 @@ function rankingQuery(viewer, filters, range) {
       select * from contenders p where ${leftOutOf('second_batch', batchSize)}
         and ceiling >= (${barOf(range, 'standings_so_far')}) and ${matches}
     )
-    select id, circle_count, to_json(friend_ids) as friend_ids, local_count, distance_mm, trust_score
+    select id, circle_count, friend_ids, local_count, distance_mm, trust_score
     from (
       select * from standings_so_far union all ${standingsIn(viewer, filters, range, 'last_batch')}
     ) standings
@@ -133,4 +133,7 @@ function rankingQuery(viewer, filters, range) {
  * `{ trustScore, distanceMm, id, seen }`: the last row so far, and how many there have been.
  */
 export const rank = async ({ db }, viewer, filters, range) =>
-  (await rankingQuery(viewer, filters, range).execute(db)).rows;
+  (
+    await sql`${prepared} select id, circle_count, local_count, distance_mm, trust_score
+    from (${rankingQuery(viewer, filters, range)}) standings`.execute(db)
+  ).rows;

@@ -9,7 +9,7 @@ import { requireOnboarded } from '#server/core/users.js';
 import { cardsFor, pinsFor } from './cards.js';
 import { withMatches } from './matches.js';
 import { overview } from './overview.js';
-import { rank } from './ranking.js';
+import { rank, rankingQuery } from './ranking.js';
 import { countLeftOut, readSearch } from './search.js';
 import { placeAndWords, searchFields } from './search-input.js';
 import { boundsText, lookingNear, numeric, optional } from '#server/http/query.js';
@@ -74,16 +74,16 @@ export default async function discoveryRoutes(app) {
       const { limit, cursor, search } = filters;
       const [trustScore, distanceMm, lastId, seen = 0] = cursor ?? [];
       const after = cursor && { trustScore, distanceMm, id: lastId, seen };
-      const standings = await rank(context, viewer, filters, { count: limit + 1, after });
-      const { items, nextCursor } = page(standings, limit, (last) => [
+      const standings = rankingQuery(viewer, filters, { count: limit + 1, after });
+      const cards = await cardsFor(context, viewer, standings);
+      const { items, nextCursor } = page(cards, limit, (last) => [
         last.trustScore,
         last.distanceMm,
         last.id,
         seen + limit,
       ]);
-      const cards = await cardsFor(context, viewer, items);
       return {
-        items: await withMatches(context, viewer, cards, search),
+        items: await withMatches(context, viewer, items, search),
         nextCursor,
         search: await describeSearch(read),
       };
