@@ -26,9 +26,8 @@ const selectDetailed = (context, viewer) =>
     ]);
 
 function describe(viewer, { spamReason, waitingFor, ...row }) {
-  return {
-    ...row,
-    author: person({ ...row, id: row.authorId }),
+  return Object.assign(row, {
+    author: person({ id: row.authorId, displayName: row.displayName, photoId: row.photoId }),
     isViewer: row.authorId === viewer.id,
     evidence: { hired: row.hired, chatted: row.chatted, acceptedQuote: row.acceptedQuote },
     ...(row.state === 'pending' &&
@@ -38,7 +37,7 @@ function describe(viewer, { spamReason, waitingFor, ...row }) {
         authorSince: row.authorSince,
         postedAt: row.createdAt,
       })),
-  };
+  });
 }
 
 const read = async (viewer, query) => (await query.execute()).map((row) => describe(viewer, row));
