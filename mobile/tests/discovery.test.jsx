@@ -1,7 +1,7 @@
 // @android: the smoke test of the core job.
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { currentPath, launchApp, network, server } from './support/app';
-import { press } from './support/gestures';
+import { press, type } from './support/gestures';
 
 // A place of its own, since other test files share the server.
 const home = { lat: -20, lng: 60 };
@@ -28,7 +28,7 @@ test('Home searches by problem, explains a rank, and opens the profile', async (
   await screen.findByText('Eli Sparks');
 
   fireEvent.changeText(screen.getByLabelText('Search'), 'burst pipe');
-  await screen.findByText(/Matches Plumbing/);
+  await screen.findByRole('button', { name: 'Remove Plumbing' });
   await waitFor(() => expect(screen.queryByText('Eli Sparks')).not.toBeOnTheScreen());
   expect(screen.getByText('Recommended by Ana')).toBeOnTheScreen();
 
@@ -40,6 +40,22 @@ test('Home searches by problem, explains a rank, and opens the profile', async (
   await screen.findByText('Leak repair');
   await screen.findByText('Says they hired');
   expect(currentPath()).toBe(`/pro/${plumber.profile.id}`);
+});
+
+test('a chip takes a search apart, and the grid finds a trade by another name', async () => {
+  await launchApp({ user: viewer });
+  await screen.findByText('Eli Sparks');
+  await type('Search', 'burst pipe');
+  await waitFor(() => expect(screen.queryByText('Eli Sparks')).not.toBeOnTheScreen());
+  await press('Remove Plumbing');
+  await screen.findByText('Eli Sparks');
+
+  await press('All categories');
+  await type('Search trades', 'sparky');
+  await waitFor(() => expect(screen.getAllByText(/^(\d+ trusted|None yet)$/)).toHaveLength(1));
+  fireEvent.press(screen.getByText('1 trusted'));
+  await waitFor(() => expect(screen.queryByText('Paula Pipes')).not.toBeOnTheScreen());
+  expect(screen.getByText('Eli Sparks')).toBeOnTheScreen();
 });
 
 test('pulling refreshes the feed, which then opens offline after a restart', async () => {
@@ -59,11 +75,11 @@ test('a restart offline returns to the last search', async () => {
   await launchApp({ user: viewer });
   await screen.findByText('Eli Sparks');
   fireEvent.changeText(screen.getByLabelText('Search'), 'burst pipe');
-  await screen.findByText(/Matches Plumbing/);
+  await screen.findByRole('button', { name: 'Remove Plumbing' });
 
   network.cut();
   await launchApp();
-  await screen.findByText(/Matches Plumbing/);
+  await screen.findByRole('button', { name: 'Remove Plumbing' });
   expect(screen.getByLabelText('Search')).toHaveDisplayValue('burst pipe');
   expect(screen.getByText('Paula Pipes')).toBeOnTheScreen();
   expect(screen.queryByText('Eli Sparks')).not.toBeOnTheScreen();
