@@ -32,7 +32,7 @@ test('Home searches by problem, explains a rank, and opens the profile', async (
   await waitFor(() => expect(screen.queryByText('Eli Sparks')).not.toBeOnTheScreen());
   expect(screen.getByText('Recommended by Ana')).toBeOnTheScreen();
 
-  await press('Why this rank: Paula Pipes, 4 points');
+  await press('Trust score 4. Why this rank: Paula Pipes');
   await screen.findByText('1 × 3 = 3');
   await press('Close');
 
