@@ -9,7 +9,7 @@ import { card } from './support/discovery.js';
 const { server, open } = await startApp();
 
 const SCRIPT_BUDGET = 500_000;
-const laterScript = /deferred-screens/;
+const laterScript = /deferred-screens|socket-library/;
 const tab = (page, name) => page.getByRole('tab', { name });
 
 const { ana } = await anaWithSaved(server);
@@ -19,6 +19,8 @@ test('Home needs at most 500 kB of gzipped script, and the rest may arrive late'
   const page = await open({ user: ana, route: null, language: 'de' });
   const scripts = [];
   page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response));
+  let sockets = 0;
+  page.on('websocket', () => (sockets += 1));
   await page.route(laterScript, (route) => route.abort());
   await page.goto('/app/');
   await card(page, 'Eli Sparks').waitFor();
@@ -37,6 +39,7 @@ test('Home needs at most 500 kB of gzipped script, and the rest may arrive late'
   await page.unroute(laterScript);
   await retry.click();
   await page.getByText('Knows our boiler').waitFor();
+  await eventually(() => assert.ok(sockets > 0));
 });
 
 test('English stands in until German can be fetched, which then works offline', async () => {
@@ -83,6 +86,7 @@ test('icons are in the font that was cut for the web, and follow the system into
     page
       .locator('[style*=ionicons]')
       .evaluateAll((all) => all.map((icon) => [icon.textContent, getComputedStyle(icon).color]));
+  await page.waitForFunction(() => [...document.fonts].some(({ status }) => status === 'loaded'));
   const drawn = await icons();
   assert.ok(drawn.length > 10);
   assert.deepEqual(

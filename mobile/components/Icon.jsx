@@ -1,12 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 import { useColors } from '#mobile/hooks/useColors';
+import { Glyph } from './Glyph';
 
 export function Icon({ name, size = 20, tone = 'secondary' }) {
   const colors = useColors();
   return (
     <View aria-hidden style={{ width: size, height: size }} className="items-center justify-center">
-      <Ionicons name={name} size={size} color={colors[tone]} />
+      <Glyph name={name} size={size} color={colors[tone]} />
     </View>
   );
 }

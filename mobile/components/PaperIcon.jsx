@@ -1,4 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { Glyph } from './Glyph';
 
 // The icons that Paper asks for by their Material names. Metro puts this file in that font's place.
 const ioniconsNames = {
@@ -9,5 +9,5 @@ const ioniconsNames = {
 };
 
 export default function PaperIcon({ name, ...props }) {
-  return <Ionicons name={ioniconsNames[name] ?? name} {...props} />;
+  return <Glyph name={ioniconsNames[name] ?? name} {...props} />;
 }

@@ -1,11 +1,11 @@
 import { useEffect, useRef } from 'react';
-import { io } from 'socket.io-client';
 import { retryDelay } from './retry.js';
 import { onNetworkSwitch } from './device-network';
 import { i18n } from './i18n';
 import { onForeground, onReconnect, probeServer } from './reachability';
 import { serverUrl } from './server-address';
 import { useAccount } from './session-state';
+import { io } from './socket-client';
 
 export function openSocket(credentials) {
   let offeredToken;
