@@ -86,7 +86,10 @@ const examples = {
   'POST /recommendations/check': ({ pro }) => ({
     body: { professionalId: pro.professionalId, text: 'Came the same day.' },
   }),
-  'POST /auth/deletion-status': () => ({ body: { accessToken: 'unknown' } }),
+  'POST /auth/deletion-status': async ({ blocked }) => {
+    await blocked.delete('/me');
+    return { body: { accessToken: blocked.session.accessToken } };
+  },
   'POST /recommendations': ({ pro }) => ({
     body: {
       professionalId: pro.professionalId,
