@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { DAY, HOUR, later, MINUTE, SECOND } from '#rules/time.js';
+import { unblocked } from '#server/core/blocks.js';
 import { isOpen, wasAnsweredBy } from '#server/features/asks/access.js';
 import { letterFor } from './letter.js';
 
@@ -19,7 +20,7 @@ const unreadBy = (reader, writer, since) => sql`
     and m.sender_id = c.${sql.raw(writer)}_id and m.kind <> 'erased'
   join users sender on sender.id = m.sender_id and sender.status = 'active'
   where c.last_message_at > ${since}
-    and not exists (select from barred where user_id = c.seeker_id and other_id = c.provider_id)`;
+    and ${unblocked(sql`c.seeker_id`, sql`c.provider_id`)}`;
 
 const everythingUnseen = (context, since) => sql`
   ${unreadBy('seeker', 'provider', since)}
