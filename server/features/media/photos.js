@@ -1,54 +1,37 @@
+import { fork } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
-import sharp from 'sharp';
 import { fileTypes } from '#rules/attachments.js';
 import { limits } from '#rules/limits.js';
 import { decodingBytes } from './decoding-memory.js';
+import { encodePhoto, LONGEST_SIDE, openImage } from './encoding.js';
 import { inUploadersTurn, onFreeThread } from './photo-turns.js';
 
-// A 120-megapixel photo would exhaust a phone's memory, and no screen shows more than this.
-const LONGEST_SIDE = { photo: 4096, thumbnail: 640 };
+/** Settles once the process has ended, and so has given its memory back. */
+const encodeApart = (job) =>
+  new Promise((resolve, reject) => {
+    let result;
+    fork(new URL('encoding-process.js', import.meta.url), {
+      execArgv: [],
+      serialization: 'advanced',
+    })
+      .on('message', (message) => (result = message))
+      .on('error', reject)
+      .on('close', () => (result ? resolve(result) : reject(new Error('Encoding was cut off'))))
+      .send(job);
+  });
 
-// Uploads are read once, so a cache would only hold deleted files open.
-sharp.cache(false);
+async function reencode(source, { mime }, failOn) {
+  const job = { source, mime, failOn };
+  const facts = await openImage(job)
+    .metadata()
+    .catch(() => null);
+  if (!facts) return { problem: 'imageDamaged' };
+  const [pixels, bytes] = [facts.width * facts.height, decodingBytes(facts)];
+  if (pixels > limits.imagePixels) return { problem: 'imageTooManyPixels' };
+  if (bytes > limits.imageDecodingBytes) return { problem: 'imageTooDemanding' };
 
-// Optimised coding would save 7% of a file, but holds the whole image in memory to do so.
-const jpegOptions = { quality: 85, optimiseCoding: false };
-
-const encode = (image, type, side) => {
-  const fitted = image.resize(side, side, { fit: 'inside', withoutEnlargement: true });
-  const encoded =
-    type === fileTypes.png ? fitted.png({ adaptiveFiltering: true }) : fitted.jpeg(jpegOptions);
-  return encoded.toBuffer({ resolveWithObject: true });
-};
-
-/** Encoding anew can make a file larger than it came, so it loses pixels until it fits the limit. */
-async function encodeWithinLimit(image, type) {
-  let photo = await encode(image, type, LONGEST_SIDE.photo);
-  while (photo.data.length > limits.imageBytes) {
-    const scale = 0.9 * Math.sqrt(limits.imageBytes / photo.data.length);
-    const side = Math.floor(scale * Math.max(photo.info.width, photo.info.height));
-    photo = await encode(sharp(photo.data), type, side);
-  }
-  return photo;
-}
-
-async function reencode(source, type, failOn) {
-  const upload = sharp(source, { limitInputPixels: false, failOn });
-  try {
-    const facts = await upload.metadata();
-    const [pixels, bytes] = [facts.width * facts.height, decodingBytes(facts)];
-    if (pixels > limits.imagePixels) return { problem: 'imageTooManyPixels' };
-    if (bytes > limits.imageDecodingBytes) return { problem: 'imageTooDemanding' };
-
-    const isHeavy = pixels > LONGEST_SIDE.photo ** 2 || bytes > limits.imageDecodingBytes / 3;
-    return await onFreeThread(isHeavy, async () => {
-      const { data, info } = await encodeWithinLimit(upload.rotate(), type);
-      const thumbnail = await encode(sharp(data), type, LONGEST_SIDE.thumbnail);
-      return { photo: data, thumbnail: thumbnail.data, width: info.width, height: info.height };
-    });
-  } catch {
-    return { problem: 'imageDamaged' };
-  }
+  const isHeavy = pixels > LONGEST_SIDE.photo ** 2 || bytes > limits.imageDecodingBytes / 6;
+  return onFreeThread(isHeavy, () => (isHeavy ? encodeApart(job) : encodePhoto(job)));
 }
 
 const JPEG_END = Buffer.from([0xff, 0xd9]);

@@ -59,3 +59,14 @@ test('an image is judged by the memory that it needs, before any is spent', asyn
     assert.ok(decodingBytes(facts) <= limits.imageDecodingBytes, `${width} by ${height}`);
   }
 });
+
+test("a heavy photo takes none of the server's own memory", async (t) => {
+  const heavy = await picture(4000, 3000).jpeg({ progressive: true }).toBuffer();
+  const { mock } = t.mock.method(sharp.prototype, 'toBuffer');
+  const { photo, thumbnail } = await preparePhoto(heavy, fileTypes.jpeg);
+  assert.equal(mock.callCount(), 0);
+  assert.ok(Buffer.isBuffer(photo) && Buffer.isBuffer(thumbnail));
+  assert.equal((await sharp(photo).metadata()).width, 4000);
+  const { problem } = await preparePhoto(heavy.subarray(0, heavy.length / 8), fileTypes.png);
+  assert.equal(problem, 'imageDamaged');
+});
