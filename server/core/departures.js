@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { events } from '#rules/events.js';
-import { MINUTE } from '#rules/time.js';
+import { DAY, MINUTE } from '#rules/time.js';
 import { afterCommit } from '#server/database/transaction.js';
 import { announceCircleChange } from './announce.js';
 import { withinRateLimit } from './quotas.js';
@@ -36,6 +36,15 @@ export const announceHidden = (outer, userId) =>
   afterCommit(outer, async (context) => {
     if (!(await withinRateLimit(context, broadcasts, 'everyone'))) return;
     context.realtime.emitToAll(events.personHidden, { idEnding: userId.slice(-8) });
+  });
+
+// One account gets only a share of the broadcasts that others depend on.
+const hidings = { name: 'announced hidings', limit: 3, window: DAY };
+
+/** The same, for what an account can hide again and again. */
+export const announceHiddenBy = (outer, actorId, userId) =>
+  afterCommit(outer, async (context) => {
+    if (await withinRateLimit(context, hidings, actorId)) await announceHidden(context, userId);
   });
 
 async function showedToStrangers({ db }, id) {

@@ -73,6 +73,21 @@ test('strangers hear of an author who leaves, and of nobody whom they could not 
   assert.deepEqual(heard, [{ idEnding: author.id.slice(-8) }]);
 });
 
+test('strangers hear whose recommendation was replaced or withdrawn, unless it never showed', async (t) => {
+  const [stranger, author] = [await server.signUp(), await server.signUp()];
+  const newcomer = await server.signUp({ identifier: 'pending@example.com' });
+  const pat = await server.signUpProfessional();
+  const during = (action) => heardDuring(t, stranger, events.personHidden, action);
+  async function replaceAndWithdraw(person) {
+    await server.recommend(person, pat);
+    const { id } = await server.recommend(person, pat, { text: 'On second thoughts, only fair.' });
+    for (let time = 1; time <= 2; time += 1) await person.delete(`/recommendations/${id}`);
+  }
+  const hidden = { idEnding: pat.id.slice(-8) };
+  assert.deepEqual(await during(() => replaceAndWithdraw(author)), [hidden, hidden]);
+  assert.deepEqual(await during(() => replaceAndWithdraw(newcomer)), []);
+});
+
 test('throwaway accounts cannot keep every open app busy', async (t) => {
   const stranger = await server.signUp();
   const throwaways = await Promise.all(

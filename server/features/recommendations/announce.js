@@ -1,5 +1,6 @@
 import { events } from '#rules/events.js';
 import { announceFeedChange } from '#server/core/announce.js';
+import { announceHiddenBy } from '#server/core/departures.js';
 import { afterCommit } from '#server/database/transaction.js';
 import { person } from '#server/core/users.js';
 import { viewerOf } from '#server/core/viewer.js';
@@ -32,6 +33,18 @@ async function tellProfessional(context, { id, professionalId }) {
     from: person(author),
     professionalId,
   });
+}
+
+/** For words that no longer show. Strangers are told of the professional, never of the author. */
+export async function announceRetracted(context, { authorId, professionalId, state }) {
+  await announceFeedChange(context, authorId);
+  if (state !== 'verified') return;
+  const { userId } = await context.db
+    .selectFrom('professionals')
+    .select('userId')
+    .where('id', '=', professionalId)
+    .executeTakeFirst();
+  await announceHiddenBy(context, authorId, userId);
 }
 
 /** `hasWaited` is false for one verified as it is posted, whose author is looking at the answer. */

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { announceFeedChange } from '#server/core/announce.js';
 import { lockUser } from '#server/core/users.js';
+import { announceRetracted } from './announce.js';
 
 /** SQL that holds if the author of `r`, or an alias, had one taken down for that professional. */
 const followsTakeDown = sql`exists (
@@ -39,5 +39,6 @@ export async function takeDownRecommendation(context, id) {
     .where('state', 'in', ['pending', 'verified'])
     .where(followsTakeDown)
     .execute();
-  await announceFeedChange(context, authorId);
+  // Whatever its own state, what replaced it may have been showing.
+  await announceRetracted(context, { authorId, professionalId, state: 'verified' });
 }

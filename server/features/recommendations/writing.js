@@ -7,7 +7,7 @@ import { lockUser, requireOnboarded } from '#server/core/users.js';
 import { viewerOf } from '#server/core/viewer.js';
 import { recommendationWords } from '#server/core/words.js';
 import { requireProfessional } from '#server/core/professionals.js';
-import { announceFeedChange } from '#server/core/announce.js';
+import { announceRetracted } from './announce.js';
 import { isActive, ownRecommendation } from './lists.js';
 import { wasTakenDown } from './take-down.js';
 import { recheckPending, verification } from './verification.js';
@@ -32,25 +32,28 @@ const refuse = defineRefusals({
   },
 });
 
-async function withdrawWhere(context, author, match) {
-  const withdrawn = await context.db
-    .updateTable('recommendations as r')
-    .set({ state: 'withdrawn' })
+const findActive = ({ db }, author, match) =>
+  db
+    .selectFrom('recommendations as r')
+    .select(['id', 'authorId', 'professionalId', 'state'])
     .where((where) => where.and({ authorId: author.id, ...match }))
     .where(isActive)
-    .returning('id')
+    .executeTakeFirst();
+
+async function withdrawWhere(context, author, match) {
+  const active = await findActive(context, author, match);
+  if (!active) return;
+  await context.db
+    .updateTable('recommendations')
+    .set({ state: 'withdrawn' })
+    .where('id', '=', active.id)
     .execute();
-  if (withdrawn.length > 0) await announceFeedChange(context, author.id);
+  await announceRetracted(context, active);
 }
 
 /** What the spam filter makes of a text. The one that it would replace is no twin of it. */
 export async function judgeText(context, author, { professionalId, text }) {
-  const replaced = await context.db
-    .selectFrom('recommendations as r')
-    .select('id')
-    .where((where) => where.and({ authorId: author.id, professionalId }))
-    .where(isActive)
-    .executeTakeFirst();
+  const replaced = await findActive(context, author, { professionalId });
   return verification.judgeText(context, author.id, text, {
     exceptId: replaced?.id,
     wasTakenDown: await wasTakenDown(context, author.id, professionalId),
