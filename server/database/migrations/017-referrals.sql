@@ -42,7 +42,9 @@ create index referrals_live on referrals (author_id) include (contact_key, share
   where live;
 create index referrals_by_contact on referrals (contact_key) where live;
 create index referrals_by_number on referrals using gin (phone_hashes) where live;
-create index referrals_by_word on referrals using gin (string_to_array(words, ' ')) where live;
+-- A misspelt word is looked up in hundreds of spellings, and each would read a pending list anew.
+create index referrals_by_word on referrals using gin (array_to_tsvector(string_to_array(words, ' ')))
+  with (fastupdate = off) where live;
 create index referrals_pending on referrals (shared_at) where state = 'pending';
 
 -- FOR SHARE waits for a deletion or suspension that is under way, and holds off the next.

@@ -4,16 +4,22 @@ import { isOrdinary } from '#server/core/ordinary-words.js';
 import { conditionSql, withKnownSpellings, wordsHold } from '#server/core/words.js';
 import { opaque, prepared } from '#server/database/prepared.js';
 import { placeAndWords } from '#server/features/discovery/search-input.js';
-import { sharedWith } from './circle.js';
 
 const all = (conditions) => sql`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
 const inCategories = (ids) => sql`r.category = any(${opaque(ids, 'text[]')})`;
 
+/**
+ * SQL that holds if any shared referral has this word, or with the `ending` ":*" one that starts so.
+ * MATERIALIZED keeps the planner on the index, where it would hope for an early hit in the table.
+ */
+const isInAnyReferral = (word, ending = '') => sql`exists (
+  with holding as materialized (
+    select from referrals where live and array_to_tsvector(string_to_array(words, ' '))
+      @@ (array_to_tsvector(array[${word}])::text || ${sql.lit(ending)})::tsquery)
+  select from holding)`;
+
 const inReferrals = (guesses) => sql`
-  select distinct guess
-  from (select words from referrals where live and string_to_array(words, ' ') && ${opaque(guesses, 'text[]')} offset 0) r,
-    string_to_table(words, ' ') as guess
-  where guess in (select unnest(${guesses}::text[]))`;
+  select guess from unnest(${guesses}::text[]) as guess where ${isInAnyReferral(sql`guess`)}`;
 
 // Splitting each of a large circle's texts is slow, so only those that pass LIKE are split.
 function holdsNeedle(needle) {
@@ -23,7 +29,19 @@ function holdsNeedle(needle) {
     parts.map((part) => `% ${part}%`),
     'text[]',
   );
-  return sql`(' ' || r.words || ' ' like any(${patterns}) and ${wordsHold(sql`r.words`, needle)})`;
+  const mayBeKnown =
+    prefix && spellings.length === 0 ? isInAnyReferral(opaque(prefix, 'text'), ':*') : sql`true`;
+  return sql`(${mayBeKnown} and ' ' || r.words || ' ' like any(${patterns})
+    and ${wordsHold(sql`r.words`, needle)})`;
+}
+
+// Friend by friend, so that it can stop at the first match without reading the whole circle.
+async function findsAnyone({ db }, user, matches) {
+  const { rows } = await sql`
+    ${prepared} select from friends, lateral (
+      select from referrals r where r.live and r.author_id = friend_id and ${matches} offset 0) r
+    where user_id = ${user.id} limit 1`.execute(db);
+  return rows.length > 0;
 }
 
 /** The first reading of the search that finds any of the circle's referrals. They have no place. */
@@ -35,10 +53,7 @@ async function matchesSearch(context, request) {
       const known = await withKnownSpellings(context, condition, inReferrals);
       return conditionSql(known, { trades: inCategories, needle: holdsNeedle });
     },
-    async findsAnyone(matches) {
-      const query = sql`${prepared} select from referrals r where ${sharedWith(request.user)} and ${matches} limit 1`;
-      return (await query.execute(context.db)).rows.length > 0;
-    },
+    findsAnyone: (matches) => findsAnyone(context, request.user, matches),
   };
   return (await chooseReading(words, { isOrdinary, ignore: request.query.ignore }, inCircle)).sql;
 }
