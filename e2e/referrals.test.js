@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { newPhone } from '#server/testing/people.js';
 import { circleReferrals, share } from '#server/testing/referrals.js';
+import { notesOnServer } from '#server/testing/saved.js';
 import { eventually, startApp } from './support/app.js';
 import { button, doubleTap, field } from './support/controls.js';
 import { card, newTown } from './support/discovery.js';
@@ -32,7 +33,7 @@ async function enter(page, { name, contact, text }) {
 
 test("from an empty server, a name goes through a friend's Home and a claim to a ranked card", async () => {
   const vera = await server.signUp({ name: 'Vera Viewer' });
-  const friend = await open({ user: vera });
+  const friend = await open({ user: vera, viewport: 'wide' });
   await friend.getByRole('progressbar', { name: '1 of 3 done' }).waitFor();
   assert.equal(await friend.getByRole('searchbox').count(), 0);
 
@@ -62,6 +63,8 @@ test("from an empty server, a name goes through a friend's Home and a claim to a
   await friend.getByRole('searchbox').fill('dentist');
   await passedOn.waitFor({ state: 'detached' });
   await friend.getByRole('searchbox').fill('dripping tap');
+  await passedOn.waitFor();
+  await friend.getByText('Those who aren’t on Goodword yet are only in the list.').waitFor();
   await doubleTap(button(passedOn, 'Save a copy of Dave Byrne'));
   await eventually(async () => assert.equal((await ownReferrals(vera)).length, 1));
 
@@ -147,15 +150,32 @@ test('offline an entry stays private and keeps its words; it syncs, is shared, a
   await eventually(async () => assert.deepEqual(await ownReferrals(ana), [before]));
 });
 
+test('a sheet on an old copy shows what it replaced, and shares nothing that was made private', async () => {
+  const ana = await newTown(server).resident('Ana');
+  const { id } = await share(ana);
+  const page = await open({ user: ana, route: '/saved' });
+  await button(savedRow(page, 'Dave Byrne'), /^Dave Byrne/).click();
+  await field(page, 'Phone number or website').fill('+351 912 000 111');
+  await ana.patch(`/referrals/${id}`, { phone: '+351912000222', shared: false });
+  await button(page.getByRole('dialog'), 'Save').click();
+  const lost = page.getByRole('status').filter({ hasText: 'edited on two devices' });
+  await lost.getByText('+351 912 000 222').waitFor();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  const [{ phone, shared }] = await ownReferrals(ana);
+  assert.deepEqual([phone, shared], ['+351912000111', false]);
+});
+
 test('a failed Find leads to the sheet, which first offers someone who has joined', async () => {
   const town = newTown(server);
   const ana = await town.resident('Ana');
-  await town.professional('Quentin Quill', { category: 'dentist' });
+  const { professionalId } = await town.professional('Quentin Quill', { category: 'dentist' });
+  await ana.put(`/saved/${professionalId}`, { note: 'Mornings' });
   const page = await open({ user: ana, route: '/find' });
   await page.getByRole('searchbox').fill('Zebedee');
   await button(page, 'Add someone I trust').click();
   assert.equal(await field(page, 'Name').inputValue(), 'Zebedee');
   await enter(page, { name: 'Quentin', contact: '', text: 'Quick and very tidy.' });
+  await field(page, 'Private note (optional)').fill('Cash only');
   await button(page, /^Quentin Quill/).click();
   await page
     .getByText('strangers who live near you, will see that Ana went to a dentist')
@@ -164,6 +184,9 @@ test('a failed Find leads to the sheet, which first offers someone who has joine
   await page.getByText('Your recommendation is live').waitFor();
   assert.equal((await ana.get('/me/recommendations')).items[0].text, 'Quick and very tidy.');
   assert.deepEqual(await ownReferrals(ana), []);
+  await eventually(async () =>
+    assert.deepEqual(await notesOnServer(ana), { 'Quentin Quill': 'Mornings\nCash only' }),
+  );
 });
 
 test("a friend's page lists them; they can be reported, removed, and told by number", async () => {

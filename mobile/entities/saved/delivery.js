@@ -10,7 +10,7 @@ const pathOf = ({ kind, id }) => `${savedKinds[kind].path}/${id}`;
  * Edits or removes. What another device wrote meanwhile is kept before it is overwritten, so that
  * not even a lost reply loses it.
  */
-async function overwrite(account, change) {
+export async function overwrite(account, change) {
   const { api, values } = account;
   const { type, row, fields, was } = change;
   try {

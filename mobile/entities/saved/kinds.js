@@ -14,7 +14,7 @@ const referralFields = [
 /**
  * What Saved can hold. A row is flat, with a `kind`, an `id` and a `savedAt`. Under `path` the
  * server lists a kind, and for each id offers GET, PUT with `onlyIfNew`, and PATCH and DELETE with
- * `was`. `texts` are the fields that the user types, which are shown if they lose to another edit.
+ * `was`. `texts` are the fields that the user enters, which are shown if they lose to another edit.
  */
 export const savedKinds = {
   professional: {
@@ -30,7 +30,7 @@ export const savedKinds = {
   },
   referral: {
     path: '/referrals',
-    texts: ['name', 'note', 'text'],
+    texts: ['name', 'category', 'phone', 'website', 'note', 'text'],
     toRow: (item) => ({ ...item, kind: 'referral' }),
     toBody: (row) => pick(row, referralFields),
     nameOf: (row) => row.name,

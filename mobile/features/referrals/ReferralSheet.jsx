@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { referralForm } from '#rules/input/referral.js';
+import { joinNotes } from '#rules/notes.js';
 import { Button, Notice, Sheet } from '#mobile/components';
 import { FormError, FormField } from '#mobile/components/TextField';
 import { savedKinds } from '#mobile/entities/saved/kinds.js';
@@ -11,7 +12,7 @@ import { haptics } from '#mobile/platform/haptics';
 import { deviceRegion } from '#mobile/platform/i18n';
 import { useOffline } from '#mobile/platform/reachability';
 import { useAccount } from '#mobile/platform/session';
-import { toast } from '#mobile/platform/toast';
+import { toast, toastError } from '#mobile/platform/toast';
 import { ContactPicker } from './ContactPicker';
 import { besideContact, formValuesOf } from './form-values.js';
 import { Namesakes } from './Namesakes';
@@ -60,7 +61,9 @@ export function ReferralSheet({ id, initial, brief = false, onClose }) {
   function takeProfile(professional) {
     const { note, text, hired } = getValues();
     const row = { professionalId: professional.id, available: true, professional, note };
-    if (note || !saved.get(professional.id)) saveProfile(savedKinds.professional.toRow(row));
+    const kept = saved.get(professional.id);
+    if (kept) saved.edit(kept, { note: joinNotes(kept.note, note) }).catch(toastError);
+    else saveProfile(savedKinds.professional.toRow(row));
     if (shared) return setNext({ professional, draft: { text, hired } });
     toast(t('sheet.saved', { name: professional.displayName }));
     onClose();

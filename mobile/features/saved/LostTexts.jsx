@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { LostText } from '#mobile/components/LostText';
+import { categoryName } from '#mobile/entities/category/category';
 import { nameOf } from '#mobile/entities/saved/kinds.js';
 import { useSavedRow } from '#mobile/entities/saved/queries';
+import { contactTexts } from '#mobile/features/referrals/contact-text';
 import { useAccount } from '#mobile/platform/session';
 import { toastError } from '#mobile/platform/toast';
+
+const readable = ({ field, text }) =>
+  field === 'category' ? categoryName(text) : (contactTexts({ [field]: text })[0] ?? text);
 
 function Lost({ lost, dismiss }) {
   const { t } = useTranslation('saved');
@@ -15,7 +20,7 @@ function Lost({ lost, dismiss }) {
   return (
     <LostText
       title={t(row ? 'lost.replaced' : 'lost.removed', { name })}
-      text={lost.text}
+      text={readable(lost)}
       useTitle={t(row ? 'common:lost.use' : 'lost.saveAgain')}
       onUse={() => restore().then(() => dismiss(lost), toastError)}
       onDismiss={() => dismiss(lost)}

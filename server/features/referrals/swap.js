@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { recommendationInput } from '#rules/input/recommendation.js';
 import { limits } from '#rules/limits.js';
+import { joinNotes } from '#rules/notes.js';
 import { inTransaction } from '#server/database/transaction.js';
 import { invalidInput } from '#server/http/errors.js';
 import { announceFeedChange } from '#server/core/announce.js';
@@ -50,7 +51,7 @@ async function joinedNote({ db }, { authorId, note }, professionalId) {
     .select('note')
     .where((where) => where.and({ userId: authorId, professionalId }))
     .executeTakeFirst();
-  const joined = [...new Set([saved?.note, note])].filter(Boolean).join('\n');
+  const joined = joinNotes(saved?.note, note);
   if ([...joined].length > limits.savedNote) throw refuse.notesTooLong();
   return joined;
 }

@@ -7,6 +7,7 @@ import * as drafts from '#mobile/features/editor/draft.js';
 import { valuesOf } from '#mobile/features/editor/form-values.js';
 import { PROFILE_PATH, saveDraft } from '#mobile/features/editor/saving.js';
 import { offlineDevice } from '#server/testing/offline-device.js';
+import { refer } from '#server/testing/referrals.js';
 import { startTestServer } from '#server/testing/server.js';
 
 const server = await startTestServer();
@@ -57,6 +58,20 @@ test('an edit never brings back what the other device removed, and its text is s
     [await notesOnServer(user), firstRow(a), lostOn(a)],
     [{}, undefined, ['From A']],
   );
+});
+
+test('a referral’s number, website and trade are shown too, if another edit replaces them', async (t) => {
+  const { user, devices } = await twoDevices(t);
+  const [a, b] = devices;
+  const { id } = await refer(user, { website: 'https://first.example/' });
+  const fromA = { category: 'electrical', phone: '+351912000111', website: 'https://a.example/' };
+  const fromB = { category: 'dentist', phone: '+351912000222', website: 'https://b.example/' };
+  for (const device of devices) await device.sync();
+  await a.saved.edit(a.saved.get(id), fromA);
+  await b.saved.edit(b.saved.get(id), fromB);
+  for (const device of devices) await device.sync();
+  const { category, phone, website } = await user.get(`/referrals/${id}`);
+  assert.deepEqual([{ category, phone, website }, lostOn(b)], [fromB, Object.values(fromA)]);
 });
 
 /** What people do. `giveUp(text)` marks a text that its user saw, and then replaced or removed. */
