@@ -3,12 +3,9 @@ import { CoverPhoto } from './CoverPhoto';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-// Smaller faces are shown overlapping, which would cut a second letter in half.
-const TWO_LETTERS_FROM = 28;
-
-function initials(name, size) {
+function initials(name, oneLetter) {
   const letters = (name ?? '').split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
-  const last = size >= TWO_LETTERS_FROM ? letters.slice(1).at(-1) : '';
+  const last = oneLetter ? '' : letters.slice(1).at(-1);
   return [letters[0], last].join('').toUpperCase();
 }
 
@@ -19,8 +16,8 @@ const asDecoration = (letters) =>
     : { children: letters };
 
 /** The photo lies over the initials, which therefore show while it loads, and offline. */
-export function Avatar({ name, photoUrl, size = 50, square = false }) {
-  const letters = initials(name, size);
+export function Avatar({ name, photoUrl, size = 50, square = false, oneLetter = false }) {
+  const letters = initials(name, oneLetter);
   return (
     <View
       aria-hidden

@@ -6,15 +6,22 @@ import { openFriend, Recommender } from './Recommender';
 
 /** Overlapping faces. The first lies on top, since it is the one that a sentence names. */
 export function Faces({ people, size = 24 }) {
+  // Any more would cut into the letter of the face beneath.
+  const overlap = Math.round(size / 3);
   return (
-    <View className="flex-row" style={{ paddingLeft: size / 2 - 2 }}>
+    <View className="flex-row" style={{ paddingLeft: overlap - 2 }}>
       {people.map((person, at) => (
         <View
           key={person.id}
-          style={{ marginLeft: -size / 2, zIndex: people.length - at }}
+          style={{ marginLeft: -overlap, zIndex: people.length - at }}
           className="rounded-full border-2 border-card"
         >
-          <Avatar name={person.displayName} photoUrl={person.photoUrl} size={size} />
+          <Avatar
+            name={person.displayName}
+            photoUrl={person.photoUrl}
+            size={size}
+            oneLetter={people.length > 1}
+          />
         </View>
       ))}
     </View>

@@ -35,8 +35,6 @@ export function HomeScreen({ SavedMatches }) {
   const sideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
   const [prefersMap, setPrefersMap] = useState(false);
   const canSwitch = !sideBySide && contents.shows.map;
-  // They have no place, so a map beside them would say that there is nobody.
-  const hasOnlyReferrals = contents.hasReferrals && !contents.shows.map;
   const showsMap = canSwitch && prefersMap;
   const map = canSwitch ? { isShown: showsMap, toggle: () => setPrefersMap(!prefersMap) } : null;
 
@@ -60,7 +58,11 @@ export function HomeScreen({ SavedMatches }) {
               />
             </View>
             {showsMap ? (
-              <FeedMap filters={filters} controls={<FeedChips choices={choices} {...contents} />} />
+              <FeedMap
+                filters={filters}
+                hasReferrals={contents.hasReferrals}
+                controls={<FeedChips choices={choices} {...contents} />}
+              />
             ) : (
               <FeedList
                 list={list}
@@ -74,9 +76,9 @@ export function HomeScreen({ SavedMatches }) {
               />
             )}
           </View>
-          {sideBySide && !hasOnlyReferrals && (
+          {sideBySide && (
             <View className="flex-1 py-4 pr-4">
-              <FeedMap filters={filters} />
+              <FeedMap filters={filters} hasReferrals={contents.hasReferrals} />
             </View>
           )}
         </View>

@@ -15,7 +15,7 @@ const loading = (
   </Skeleton>
 );
 
-function LoadedMap({ all, controls }) {
+function LoadedMap({ all, hasReferrals, controls }) {
   const { t } = useTranslation('map');
   const { filters } = all;
   const filterKey = JSON.stringify(filters);
@@ -25,11 +25,12 @@ function LoadedMap({ all, controls }) {
   const shown = all.capped && JSON.stringify(inView?.filters) === filterKey ? inView : all;
   const { lat, lng, label, isHome } = useMeasuredFrom();
   const isFar = useIsFarFromHome({ lat, lng });
+  const whyEmpty = isFar && filters.mode === 'local' ? 'farFromHome' : 'empty';
   return (
     <ResultsMap
       pins={shown.items}
       capped={shown.capped}
-      emptyText={t(isFar && filters.mode === 'local' ? 'farFromHome' : 'empty')}
+      emptyText={t(hasReferrals ? 'onlyReferrals' : whyEmpty)}
       center={{ lat, lng, name: isHome ? undefined : shortName({ label }) }}
       fitTo={all.items}
       fitKey={`${filterKey} ${all.home} ${lat} ${lng}`}
@@ -40,14 +41,14 @@ function LoadedMap({ all, controls }) {
 }
 
 /** The professionals that the feed lists for the same `filters`. See MapFrame for `controls`. */
-export function FeedMap({ filters, controls }) {
+export function FeedMap({ filters, hasReferrals, controls }) {
   const query = usePins(filters);
   const isWaiting = !hasUsableData(query);
   return (
     <View className={`flex-1 gap-2 ${controls && isWaiting ? 'px-4 pt-2' : ''}`}>
       {isWaiting && controls}
       <QueryState query={query} skeleton={loading}>
-        {(all) => <LoadedMap all={all} controls={controls} />}
+        {(all) => <LoadedMap all={all} hasReferrals={hasReferrals} controls={controls} />}
       </QueryState>
     </View>
   );
