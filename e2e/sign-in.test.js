@@ -5,6 +5,7 @@ import { picture } from '#server/testing/files.js';
 import { startApp } from './support/app.js';
 import { button, field } from './support/controls.js';
 import { askForCode, choosePhoto, choosePlace, signInAs } from './support/sign-in.js';
+import { countingWrites } from './support/writes.js';
 
 // The demo's settings, without its town: each test makes its own people.
 const { server, open } = await startApp({ mode: 'demo', settings: { rateLimits: false } });
@@ -81,8 +82,9 @@ test('without a connection, Welcome says so and keeps what was typed', async () 
 test('the demo’s accounts are marked as sample data, and sign in with one tap', async () => {
   const [{ displayName, identifier }] = sampleTown.accounts;
   await server.signUp({ name: displayName, identifier });
-  const page = await open({ viewport: 'wide' });
+  const { page, tap, wrote } = countingWrites(await open({ viewport: 'wide' }));
   await page.getByText('Sample data').waitFor();
-  await button(page, `Seeker: sign in as ${displayName}`).click();
+  await tap(`Seeker: sign in as ${displayName}`, 'POST /auth/request-code', 'POST /auth/verify');
   await atHome(page);
+  await wrote();
 });

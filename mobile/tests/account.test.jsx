@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Contact, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
 import { currentPath, launchApp, server } from './support/app';
-import { press, type } from './support/gestures';
+import { doubleTap, press, type } from './support/gestures';
 
 // A place of its own, since other test files share the server.
 const hobart = { lat: -42.88, lng: 147.33 };
@@ -56,9 +56,12 @@ test('from sign-in to a feed, by way of a friend found in the contacts', async (
 
   await screen.findByText(/Hashes of their phone numbers go to the server: all once a day/);
   await press(/Find friends in your contacts/);
-  await press('Connect with Aunt Uma');
+  const requests = jest.spyOn(global, 'fetch');
+  await doubleTap('Connect with Aunt Uma');
   await screen.findByRole('button', { name: `Cancel the request to +44 7400 ${british}` });
   await waitFor(() => expect(screen.queryByLabelText('Connect with Aunt Uma')).toBeNull());
+  expect(requests.mock.calls.filter(([url]) => url.endsWith('/look-up'))).toHaveLength(1);
+  requests.mockRestore();
   expect(screen.getByLabelText('Connect with Gia Rossi')).toBeOnTheScreen();
   expect(Contact.getAllDetails.mock.calls).toEqual([[['fullName', 'phones']]]);
 

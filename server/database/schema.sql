@@ -444,7 +444,7 @@ CREATE TABLE referrals (
 CREATE INDEX referrals_by_author ON referrals USING btree (author_id, saved_at, id);
 CREATE INDEX referrals_by_contact ON referrals USING btree (contact_key) WHERE live;
 CREATE INDEX referrals_by_number ON referrals USING gin (phone_hashes) WHERE live;
-CREATE INDEX referrals_by_word ON referrals USING gin (string_to_array(words, ' '::text)) WHERE live;
+CREATE INDEX referrals_by_word ON referrals USING gin (array_to_tsvector(string_to_array(words, ' '::text))) WITH (fastupdate=off) WHERE live;
 CREATE INDEX referrals_live ON referrals USING btree (author_id) INCLUDE (contact_key, shared_at, category) WHERE live;
 CREATE INDEX referrals_pending ON referrals USING btree (shared_at) WHERE state = 'pending'::text;
 CREATE UNIQUE INDEX one_shared_referral ON referrals USING btree (author_id, number) WHERE state = ANY (ARRAY['pending'::text, 'verified'::text]);
