@@ -10,7 +10,7 @@ import { openTab, savedRow, writeNote } from './support/saved-screen.js';
 
 const { server, open } = await startApp();
 
-const card = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
+const card = (page, name) => page.getByRole('button', { name: new RegExp(`^(“.*” ?)?${name}`) });
 const banner = (page, age) =>
   page.getByRole('status').filter({ hasText: 'Offline' }).getByText(age);
 
