@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { newPhone } from '#server/testing/people.js';
-import { circleReferrals, share } from '#server/testing/referrals.js';
+import { circleReferrals, share, viewerWithFriends } from '#server/testing/referrals.js';
 import { notesOnServer } from '#server/testing/saved.js';
 import { eventually, startApp } from './support/app.js';
 import { button, doubleTap, field } from './support/controls.js';
@@ -163,6 +163,21 @@ test('a sheet on an old copy shows what it replaced, and shares nothing that was
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   const [{ phone, shared }] = await ownReferrals(ana);
   assert.deepEqual([phone, shared], ['+351912000111', false]);
+});
+
+test('an open sheet of friends’ words loses those that are taken back', async () => {
+  const [vera, ana, ben] = await viewerWithFriends(server, 'Ana', 'Ben');
+  const anas = await share(ana);
+  const bens = await share(ben, { phone: anas.phone, text: 'Words that Ben takes back.' });
+  const page = await open({ user: vera });
+  await button(referralCard(page, 'Dave Byrne'), /Trusted by/).click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByText(bens.text).waitFor();
+  await ben.patch(`/referrals/${bens.id}`, { shared: false });
+  await sheet.getByText(bens.text).waitFor({ state: 'detached' });
+  await sheet.getByText(anas.text).waitFor();
+  await ana.delete(`/referrals/${anas.id}`);
+  await sheet.waitFor({ state: 'detached' });
 });
 
 test('a failed Find leads to the sheet, which first offers someone who has joined', async () => {

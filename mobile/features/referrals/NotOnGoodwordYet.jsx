@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import { Button, RefetchNotice, SectionLabel, Text } from '#mobile/components';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { ReferralCard } from './ReferralCard';
+import { personKey } from './useDetails';
 
 // One that gains a friend while pages load can be in two of them.
-const distinct = (items) => [...new Map(items.map((one) => [one.phone ?? one.id, one])).values()];
+const distinct = (items) => [...new Map(items.map((one) => [personKey(one), one])).values()];
 
 /** The referrals of a paged `query`, apart from any ranked list. Nothing if it has none. */
 export function NotOnGoodwordYet({ query }) {
@@ -24,7 +25,7 @@ export function NotOnGoodwordYet({ query }) {
         </Text>
       </View>
       {referrals.map((referral) => (
-        <ReferralCard key={referral.id} referral={referral} />
+        <ReferralCard key={personKey(referral)} referral={referral} />
       ))}
       <RefetchNotice query={query} />
       {query.hasNextPage && (

@@ -6,6 +6,7 @@ import { useCopyOf } from '#mobile/entities/referral/own';
 import { ReachButton } from '#mobile/entities/referral/ReachButton';
 import { ReferredSummary } from '#mobile/entities/referral/ReferredSummary';
 import { openSheet } from '#mobile/platform/sheets';
+import { useDetails } from './useDetails';
 
 const FACES = 3;
 
@@ -53,7 +54,7 @@ export function ReferralCard({ referral }) {
   const { t } = useTranslation('referrals');
   const { name, referrers } = referral;
   const [first] = referrers;
-  const showAll = () => openSheet('details', { referral });
+  const showAll = useDetails(referral);
   const report = () => openSheet('report', { target: { kind: 'referral', id: first.referralId } });
   return (
     <Card padded={false} role="group" aria-label={name} testID="referral-card">
