@@ -2,46 +2,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LOOPBACK_CODE } from '#server/settings.js';
+import { startChat } from '#server/testing/chat.js';
+import { pdf, picture } from '#server/testing/files.js';
 import { fillGallery } from '#server/testing/gallery.js';
+import { refer, share, viewerWithFriends } from '#server/testing/referrals.js';
 import { anaWithSaved } from '#server/testing/saved.js';
 import { eventually, startApp, visit } from './support/app.js';
-import { composer } from './support/chat.js';
-import { button, doubleTap, field } from './support/controls.js';
+import { composer, mark } from './support/chat.js';
+import { button, field } from './support/controls.js';
 import { savedRow } from './support/saved-screen.js';
 import { choosePlace } from './support/sign-in.js';
+import { countingWrites } from './support/writes.js';
 
 const { server, open } = await startApp();
 
-const ID = /[\da-f-]{36}/g;
-const unasked = /devices|refresh|check|socket\.io/;
-
+const tapping = async (options) => countingWrites(await open(options));
 const dialog = (page) => page.getByRole('dialog').last();
 const toggle = (page, name) => page.getByRole('switch', { name });
-
-/** `tap(control, ...writes)` double-taps, then holds that just these writes were added. */
-async function tapping(options) {
-  const page = await open(options);
-  const [answered, expected] = [[], []];
-  let started = 0;
-  const isWrite = (request) => request.method() !== 'GET' && !unasked.test(request.url());
-  page.on('request', (request) => (started += isWrite(request)));
-  page.on('response', (response) => {
-    const request = response.request();
-    const path = new URL(request.url()).pathname.replace(ID, ':id');
-    if (isWrite(request)) answered.push(`${request.method()} ${path}${response.ok() ? '' : '!'}`);
-  });
-  async function wrote(...writes) {
-    expected.push(...writes);
-    await eventually(async () =>
-      assert.deepEqual([answered, started], [expected, expected.length]),
-    );
-  }
-  async function tap(control, ...writes) {
-    await doubleTap(typeof control === 'string' ? button(page, control) : control);
-    await wrote(...writes);
-  }
-  return { page, tap, wrote };
-}
 
 test('signing up, and Settings', async () => {
   const { page, tap, wrote } = await tapping({ hasTouch: true });
@@ -199,4 +176,82 @@ test('Plans, the editor and its gallery', async () => {
   page.on('filechooser', () => (choosers += 1));
   await tap('Add an image');
   await eventually(async () => assert.equal(choosers, 1));
+});
+
+test('attachments, and Retry on an unsent message', async () => {
+  const { seeker, pro, conversation } = await startChat(server);
+  const { page, tap, wrote } = await tapping({ user: seeker, route: `/chat/${conversation.id}` });
+  const choosers = [];
+  page.on('filechooser', (chooser) => choosers.push(chooser));
+  async function attach(option, file) {
+    await tap('Attach');
+    await tap(button(dialog(page), option));
+    await eventually(() => assert.equal(choosers.length, 1));
+    await choosers.pop().setFiles(file);
+    await dialog(page).waitFor({ state: 'detached' });
+  }
+  const photo = await picture().jpeg().toBuffer();
+  await attach(/^Gallery/, { name: 'sink.jpg', mimeType: 'image/jpeg', buffer: photo });
+  await wrote('POST /media');
+
+  const full = { status: 507, json: { code: 'disk_full', message: 'Out of storage' } };
+  await page.route('**/media?*', (route) => route.fulfill(full));
+  await attach(/^File/, { name: 'plans.pdf', mimeType: 'application/pdf', buffer: pdf() });
+  await wrote('POST /media!');
+  await page.unrouteAll();
+  await tap('Retry', 'POST /media');
+  await mark(page, 'Delivered').nth(1).waitFor();
+  const { items } = await pro.get(`/conversations/${conversation.id}/messages`);
+  assert.deepEqual(
+    [items.map(({ media }) => media.name), choosers],
+    [['sink.jpg', 'plans.pdf'], []],
+  );
+});
+
+test('referrals, from entry to claim', async () => {
+  const [vera, ana] = await viewerWithFriends(server, 'Ana');
+  await share(ana, { name: 'Orla' });
+  const { page, tap } = await tapping({ user: vera });
+  await tap('Save a copy of Orla', 'PUT /referrals/:id');
+  await tap('Report the entry for Orla');
+  await page.getByRole('radio', { name: 'Untrue or a scam' }).click();
+  await tap('Send report', 'POST /reports');
+  await tap('Add');
+  await tap(button(page, /^Add someone I trust/));
+  await field(page, 'Name').fill('Zed the plumber');
+  await field(page, 'Phone number or website').fill('zed.example');
+  await button(page, 'Trade: Plumbing').waitFor();
+  await tap(toggle(page, /^Tell my circle/));
+  await tap('Save', 'PUT /referrals/:id');
+  await visit(page, '/saved');
+  await tap('Tell my circle about Zed the plumber');
+  await field(page, 'How did it go?').fill('Came at once, and fixed it.');
+  await tap(page.getByRole('checkbox', { name: 'I hired them' }));
+  await tap('Save and tell my circle', 'PATCH /referrals/:id');
+
+  const zed = await server.signUpProfessional({ name: 'Zed' });
+  const [{ claimCode }] = (await vera.get('/referrals')).items;
+  const shy = await refer(ana);
+  await share(ana, { phone: zed.identifier });
+  const claiming = await tapping({ user: zed, route: `/claim/${claimCode}` });
+  await claiming.tap('That’s me: tell Vera', `POST /claims/${claimCode}`);
+  await claiming.tap('No, thanks', 'POST /me/professional/referrals');
+  await visit(claiming.page, `/claim/${shy.claimCode}`);
+  await claiming.tap('Remove me');
+  const remove = button(dialog(claiming.page), 'Remove me');
+  await claiming.tap(remove, `POST /claims/${shy.claimCode}/remove`);
+
+  await tap('Done');
+  await tap('Review Zed');
+  await tap('Yes, post my recommendation', 'POST /referrals/:id/confirm');
+  const answers = {
+    'No, that’s not them': 'DELETE /referrals/:id/claimants/:id',
+    'Yes, just save the profile': 'POST /referrals/:id/swap',
+  };
+  for (const [answer, write] of Object.entries(answers)) {
+    await dialog(page).waitFor({ state: 'detached' });
+    await zed.post(`/claims/${(await refer(vera)).claimCode}`);
+    await tap('Review Zed');
+    await tap(answer, write);
+  }
 });
