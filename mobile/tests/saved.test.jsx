@@ -184,3 +184,45 @@ test('a large text is stored in values that Android can read back', async () => 
   await writeChunked('large:text', 'Short again');
   expect(await readAllChunked('large:')).toEqual([['large:text', 'Short again']]);
 });
+
+test('what version 0.2 left on a phone opens whole, and is sent', async () => {
+  const { ana, pat, eli } = await anaWithSaved(server);
+  const { professionalId } = pat;
+  const chat = await ana.post('/conversations', { professionalId });
+  const professional = await ana.get(`/professionals/${eli.professionalId}`);
+  const savedAt = new Date().toISOString();
+  const id = '0b0e7a52-6f0c-4c0e-9d55-5b1f4c8f0a21';
+  const unsent = [
+    ['saved', { type: 'note', professionalId, savedAt, note: 'Still unsent' }],
+    [
+      'saved',
+      { type: 'save', professionalId: professional.id, savedAt, available: true, professional },
+    ],
+    ['message', { id, conversationId: chat.id, text: 'Unsent text' }],
+  ].map(([kind, payload], order) => {
+    const entry = { id: payload.id ?? `change-${order}`, kind, payload, order, createdAt: savedAt };
+    return [`outbox:${entry.id}`, { ...entry, refusal: null }];
+  });
+  const list = { version: 1, queryKey: ['saved'], persist: 'always', updatedAt: Date.now() };
+  const stored = [
+    ...unsent,
+    ['user', await ana.get('/me')],
+    [`draft:${chat.id}`, 'Half a question'],
+    ['cache:["saved"]#0', { ...list, data: (await ana.get('/saved')).items }],
+  ];
+  await AsyncStorage.multiSet(
+    stored.map(([name, value]) => [`account:${ana.id}:${name}`, JSON.stringify(value)]),
+  );
+
+  network.cut();
+  await launchApp({ user: ana, url: '/saved' });
+  await screen.findByText('Still unsent');
+  await screen.findByText('Eli Sparks');
+  network.restore();
+  await serverHolds(ana, { 'Pat Plumber': 'Still unsent', 'Eli Sparks': '' });
+  await launchApp({ url: `/chat/${chat.id}` });
+  await screen.findByDisplayValue('Half a question');
+  await waitFor(async () =>
+    expect((await pat.get(`/conversations/${chat.id}/messages`)).items).toMatchObject([{ id }]),
+  );
+});
