@@ -21,6 +21,9 @@ export const onReconnect = (listener) => onlineManager.subscribe((online) => onl
 
 export const onForeground = (listener) => focusManager.subscribe((shown) => shown && listener());
 
+export const useInForeground = () =>
+  useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+
 export const useOffline = () => !useSyncExternalStore(onlineManager.subscribe, isOnline);
 
 function cancelProbe() {

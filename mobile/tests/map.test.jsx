@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
@@ -126,6 +127,24 @@ if (Platform.OS === 'android') {
     const kept = before.filter((key) => keys().includes(key));
     expect(kept.length).toBeGreaterThan(0);
     expect(keys().slice(0, kept.length)).toEqual(kept);
+  });
+
+  test('a paused map, which would miss a change, gets none and then starts anew', async () => {
+    await showMap({ hasGoogleMapsKey: true });
+    const map = () => screen.getByTestId('native-map');
+    const first = map();
+    const showApp = (isShown) => act(() => focusManager.setFocused(isShown));
+    showApp(false);
+    showApp(true);
+    expect(map() === first).toBe(true);
+
+    showApp(false);
+    fireEvent.press(screen.getByLabelText(PAIR));
+    expect(screen.queryByLabelText(NELL)).toBeNull();
+    const { latitudeDelta } = first.props.initialRegion;
+    showApp(true);
+    screen.getByLabelText(NELL);
+    expect(map().props.initialRegion.latitudeDelta).toBeLessThan(latitudeDelta / 4);
   });
 
   test('Expo Go gets the bundled map, with or without a key', async () => {

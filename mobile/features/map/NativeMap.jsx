@@ -2,10 +2,10 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { useColors } from '#mobile/hooks/useColors';
-import { appendOnly } from './append-only';
 import { boundsOf, wrapLng, zoomShowing } from './camera';
 import { anchorOf, frameOf, stacking } from './marker-frames';
 import { MarkerFace } from './MarkerFace';
+import { useMountedMarkers } from './useMountedMarkers';
 
 const DRAWING_MS = 600;
 
@@ -60,19 +60,12 @@ function NativeMarker({ marker, onPress, onDrop }) {
   );
 }
 
-function useAppendOnly(markers) {
-  const [shown, setShown] = useState(() => ({ markers, ordered: appendOnly([], markers) }));
-  if (shown.markers !== markers) setShown({ markers, ordered: appendOnly(shown.ordered, markers) });
-  return shown.ordered;
-}
-
-export function NativeMap({ view, markers, onMarkerPress, onPointPress }) {
-  const { size, covered, target, onCameraChange } = view;
+function MountedMap({ view, markers, onMarkerPress, onPointPress }) {
+  const { size, covered, target, camera, onCameraChange } = view;
   const map = useRef(null);
   const [isReady, setReady] = useState(false);
-  const [initialRegion] = useState(() => regionOf(target, { size, covered }));
+  const [initialRegion] = useState(() => regionOf(camera, { size, covered }));
   const shownTarget = useRef(target);
-  const ordered = useAppendOnly(markers);
 
   useEffect(() => {
     if (!isReady || shownTarget.current === target) return;
@@ -105,7 +98,7 @@ export function NativeMap({ view, markers, onMarkerPress, onPointPress }) {
         if (nativeEvent.action !== 'marker-press') onPointPress(toPoint(nativeEvent.coordinate));
       }}
     >
-      {ordered.map((marker) => (
+      {markers.map((marker) => (
         <NativeMarker
           key={marker.key}
           marker={marker}
@@ -115,4 +108,9 @@ export function NativeMap({ view, markers, onMarkerPress, onPointPress }) {
       ))}
     </MapView>
   );
+}
+
+export function NativeMap({ markers, ...props }) {
+  const { ordered, mapKey } = useMountedMarkers(markers);
+  return <MountedMap key={mapKey} markers={ordered} {...props} />;
 }
