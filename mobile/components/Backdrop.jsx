@@ -1,14 +1,30 @@
-import { createContext, useContext, useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { scrim } from '#rules/tokens.js';
 import { useFocusReturn } from '#mobile/hooks/useFocusReturn';
 
-const InsideBackdrop = createContext(false);
+let openOnIos = 0;
+
+/**
+ * Whether iOS already shows a backdrop, wherever that is mounted. Null until the first layout, by
+ * when one that this replaces has gone.
+ */
+function useIsStackedOnIos() {
+  const [isStacked, setStacked] = useState(Platform.OS === 'ios' ? null : false);
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'ios') return;
+    const isOverAnother = openOnIos > 0;
+    setStacked((known) => known ?? isOverAnother);
+    openOnIos += 1;
+    return () => void (openOnIos -= 1);
+  }, []);
+  return isStacked;
+}
 
 /** Dims the whole window and holds the focus. Escape and Android's back button call `onDismiss`. */
 export function Backdrop({ label, onDismiss, children }) {
-  const stacked = useContext(InsideBackdrop);
+  const isStacked = useIsStackedOnIos();
   useFocusReturn(true);
 
   // KeyboardAvoidingView makes no room for a keyboard that was open before it mounted.
@@ -16,19 +32,22 @@ export function Backdrop({ label, onDismiss, children }) {
     if (Platform.OS !== 'web') Keyboard.dismiss();
   }, []);
 
+  if (isStacked === null) return null;
+
   const content = (
     <KeyboardAvoidingView
       behavior="padding"
       style={{ flex: 1, backgroundColor: scrim }}
       onAccessibilityEscape={onDismiss}
     >
-      <InsideBackdrop value>{children}</InsideBackdrop>
+      {children}
     </KeyboardAvoidingView>
   );
 
-  // Told to dismiss a modal that presents another, iOS dismisses only the upper one, and the lower
-  // then swallows every touch. An overlay is no modal, but it covers pickers and share sheets too.
-  if (stacked && Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  // iOS presents no modal beside another. Told to dismiss one that presents another, it dismisses
+  // only the upper, and the lower then swallows every touch. An overlay is no modal, but it covers
+  // pickers and share sheets too.
+  if (isStacked) return <FullWindowOverlay>{content}</FullWindowOverlay>;
 
   return (
     <Modal

@@ -11,6 +11,9 @@ export const contactsAccess = async () => accessOf(await getPermissionsAsync());
 
 export const askForContacts = async () => accessOf(await requestPermissionsAsync());
 
+export const hasLimitedContacts = async () =>
+  (await getPermissionsAsync()).accessPrivileges === 'limited';
+
 /** `{ name, number }` for each phone number in the address book, as it was entered. */
 export async function readContacts() {
   const contacts = await Contact.getAllDetails([ContactField.FULL_NAME, ContactField.PHONES]);

@@ -1,15 +1,18 @@
 // What only the phones' own rules decide: links, modals, screen readers and Hermes.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Contact, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
 import { getLinkingURL } from 'expo-linking';
 import { AccessibilityInfo, Linking, Modal, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { api } from '#mobile/platform/api';
 import { i18n } from '#mobile/platform/i18n';
 import { signIn, useSession } from '#mobile/platform/session';
 import { currentAccount } from '#mobile/platform/session-state';
+import { openSheet } from '#mobile/platform/sheets';
 import { currentPath, launchApp, quitApp, server } from './support/app';
 import { cutOffOnce } from './support/cut-off';
-import { press } from './support/gestures';
+import { press, type } from './support/gestures';
 
 /** A cold start in which the system hands over the link, each platform in its own way. */
 async function openSignedOut(link, user) {
@@ -21,7 +24,7 @@ async function openSignedOut(link, user) {
   await act(() => signIn({ ...user.session, user: me }));
 }
 
-test.each(['https://goodword.example/app/', 'goodword://'])(
+test.each(['https://goodword.example/', 'https://goodword.example/app/', 'goodword://'])(
   'an invite link under %s opens after sign-in',
   async (base) => {
     const [host, guest] = [await server.signUp(), await server.signUp()];
@@ -48,6 +51,67 @@ test('an ask link opens its sheet after sign-in, where iOS stacks no second moda
   await press('Discard');
   await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0));
 });
+
+test('on iOS a root sheet over a local one is no second modal; alone it is one, for its pickers', async () => {
+  const modals = () => screen.UNSAFE_queryAllByType(Modal).length;
+  await launchApp({ user: await server.signUp(), url: '/circle' });
+  act(() => openSheet('phone'));
+  act(() => openSheet('edit', {}));
+  await screen.findByText('Pick from contacts');
+  expect([modals(), screen.UNSAFE_queryByType(FullWindowOverlay)]).toEqual([1, null]);
+  await press('Close');
+
+  await press(/Invite by link/);
+  act(() => openSheet('edit', {}));
+  expect(modals()).toBe(Platform.OS === 'ios' ? 1 : 2);
+  await screen.findByText('Pick from contacts');
+});
+
+if (Platform.OS === 'ios') {
+  test('a picked contact that limited access withholds says so', async () => {
+    const limited = { granted: true, status: 'granted', accessPrivileges: 'limited' };
+    requestPermissionsAsync.mockResolvedValueOnce(limited);
+    Contact.presentPicker.mockResolvedValueOnce({
+      getDetails: () => Promise.reject(new Error('Failed to find a contact with id: 1')),
+    });
+    await launchApp({ user: await server.signUp(), url: '/saved' });
+    getPermissionsAsync.mockResolvedValue(limited);
+    act(() => openSheet('edit', {}));
+    await press('Pick from contacts');
+    await screen.findByText(/isn’t among those you share with Goodword/);
+  });
+
+  describe('on a real server', () => {
+    let real;
+    beforeAll(async () => {
+      const env = { REVIEWER_ID: 'review@example.com', REVIEWER_CODE: '481902' };
+      real = await globalThis.startTestServer({ mode: 'real', env });
+      globalThis.networkSwitch.leadTo(real.url);
+    });
+    afterAll(() => {
+      globalThis.networkSwitch.leadTo();
+      return real.close();
+    });
+
+    test("a store's reviewer signs in, and Plans shows no price", async () => {
+      await launchApp();
+      await type('Phone number or e-mail', 'Review@example.com');
+      await press('Send code');
+      await type('Code', '481902');
+      await screen.findByLabelText('Your name');
+      await api.patch('/me', { displayName: 'Rae', homeLat: 1, homeLng: 1, homeLabel: 'Sea' });
+      await quitApp();
+      await AsyncStorage.clear();
+      await AsyncStorage.setItem('installed', 'true');
+
+      await launchApp({ url: '/plans' });
+      await screen.findByText(/Plus isn’t on sale here/);
+      expect(screen.queryByText(/€|a month|test purchase/)).toBeNull();
+      expect(screen.getByRole('button', { name: 'Buy Plus' })).toBeDisabled();
+      expect(screen.getByRole('button', { name: 'Restore purchase' })).toBeDisabled();
+    });
+  });
+}
 
 test("a field's error is spoken", async () => {
   await launchApp();
@@ -96,6 +160,7 @@ test('an app that is too old for the server says so', async () => {
 });
 
 test('Welcome and Settings open the legal pages, which the server has', async () => {
+  Linking.openURL.mockResolvedValue(true);
   await launchApp();
   await press('Terms', 'link');
   await launchApp({ user: await server.signUp(), url: '/settings' });

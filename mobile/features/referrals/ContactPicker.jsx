@@ -22,7 +22,7 @@ export function ContactPicker({ chosen, fill }) {
   return (
     <View className="gap-2">
       <Button small variant="tinted" icon="person-circle" title={t('sheet.pick')} onPress={pick} />
-      {picked?.denied && <Notice text={t('sheet.pickDenied')} />}
+      {picked?.denied && <Notice text={t(`sheet.pickDenied.${picked.denied}`)} />}
       {picked?.ways?.length > 1 && (
         <View
           role="radiogroup"

@@ -10,6 +10,8 @@ module.exports = class extends PhoneEnvironment {
     // Loaded here, outside Jest's sandbox, since it is the server's own Node code.
     const { peopleOn } = require('../../../server/testing/people.js');
     this.global.people = peopleOn(process.env.TEST_SERVER_URL);
+    this.global.startTestServer = (options) =>
+      require('../../../server/testing/server.js').startTestServer(options);
     this.global.fixtures = {
       ...require('../../../server/testing/lists.js'),
       ...require('../../../server/testing/referrals.js'),
