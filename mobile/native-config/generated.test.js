@@ -105,6 +105,25 @@ test("both claim the server's links", () => {
   }
 });
 
+test('each claimed link has a screen', () => {
+  const { redirectSystemPath } = createRequire(import.meta.url)('../app/+native-intent.js');
+  for (const prefix of appLinkPrefixes.filter((one) => one !== '/app/')) {
+    const link = redirectSystemPath({ path: `https://goodword.example${prefix}x` });
+    const [, folder] = new URL(link, 'https://goodword.example').pathname.split('/');
+    assert.match(readdirSync(join(mobile, 'app', folder)).join(), /\[\w+]\.jsx/, prefix);
+  }
+});
+
+test("Android's backup takes neither the sign-in nor the offline copy", () => {
+  for (const key of ['fullBackupContent', 'dataExtractionRules']) {
+    const [, name] = manifest.match(new RegExp(`android:${key}="@xml/(\\w+)"`));
+    const folder = join(modules, 'expo-secure-store/android/src/main/res/xml');
+    const rules = readFileSync(join(folder, `${name}.xml`), 'utf8');
+    assert.match(rules, /<include domain="sharedpref".*<exclude [^>]*"SecureStore"/s);
+    assert.doesNotMatch(rules, /<include domain="(?!sharedpref)/);
+  }
+});
+
 test('an Android release is not signed with the debug key', () => {
   const gradle = read('android/app/build.gradle');
   assert.equal(

@@ -4,6 +4,8 @@ const collected = [
   // A home is rounded, but a professional may publish an exact address.
   ...['CoarseLocation', 'PreciseLocation'],
   ...['EmailsOrTextMessages', 'PhotosorVideos', 'OtherUserContent', 'PurchaseHistory'],
+  // What was read, and that someone from an answer was called.
+  'ProductInteraction',
 ];
 
 // The libraries' own manifests give their reasons for system APIs; `pod install` merges them in.

@@ -2,8 +2,8 @@
 // sensitive API that a library links, used or not.
 const reasons = {
   NSCameraUsageDescription: {
-    en: 'Goodword uses the camera when you take a photo for a chat or your profile.',
-    de: 'Goodword nutzt die Kamera, wenn du ein Foto für einen Chat oder dein Profil aufnimmst.',
+    en: 'Goodword uses the camera when you take a photo for a chat.',
+    de: 'Goodword nutzt die Kamera, wenn du ein Foto für einen Chat aufnimmst.',
   },
   NSPhotoLibraryUsageDescription: {
     en: 'Goodword opens your photos when you pick one for a chat or your profile.',
@@ -14,8 +14,8 @@ const reasons = {
     de: 'Goodword legt ein Foto aus einem Chat in deiner Mediathek ab, wenn du es sicherst.',
   },
   NSContactsUsageDescription: {
-    en: 'Goodword sends scrambled phone numbers from your contacts to its server to find friends. A name is sent only for a contact that you pick to save.',
-    de: 'Goodword sendet unkenntlich gemachte Nummern deiner Kontakte an seinen Server, um Freunde zu finden. Ein Name wird nur gesendet, wenn du den Kontakt zum Merken auswählst.',
+    en: 'Goodword sends scrambled phone numbers from your contacts to its server to find friends. A readable number is sent only for a contact that you connect with or pick to save, and a name only for one that you save.',
+    de: 'Goodword sendet unkenntlich gemachte Nummern deiner Kontakte an seinen Server, um Freunde zu finden. Lesbar wird eine Nummer nur gesendet, wenn du dich mit dem Kontakt verbindest oder ihn dir merkst, ein Name nur beim Merken.',
   },
   NSLocationWhenInUseUsageDescription: {
     en: 'Goodword uses your location to show professionals near you.',
