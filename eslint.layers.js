@@ -16,7 +16,7 @@ const featureRows = {
     ['media', 'saved'],
     ['lists'],
     ['referrals'],
-    ['deletion'],
+    ['deletion', 'sent-lists'],
   ],
   mobile: [
     ['language', 'map', 'media', 'money', 'notifications', 'plans', 'safety'],

@@ -96,7 +96,7 @@ test("from an empty server, a name goes through a friend's Home and a claim to a
   await dave.getByRole('switch', { name: /Publish/ }).click();
   await dave.getByText('Ana has been told').waitFor();
 
-  await ana.getByRole('tab', { name: 'Saved, 1 to confirm' }).waitFor();
+  await ana.getByRole('tab', { name: 'Saved, 1 waiting' }).waitFor();
   assert.deepEqual((await vera.get('/feed')).items, []);
   await button(ana, 'Review Dave Byrne').click();
   await doubleTap(button(ana, 'Yes, post my recommendation'));

@@ -8,6 +8,7 @@ export const reportKinds = [
   'referral',
   'ask',
   'answer',
+  'list',
   'profile',
   'photo',
   'person',

@@ -1,7 +1,3 @@
-const sameName = (a, b) => a.toLocaleLowerCase() === b.toLocaleLowerCase();
-
-export const listNamed = (lists, name) => lists.find((list) => sameName(list.name, name));
-
 export const listsHolding = (lists, id) => lists.filter(({ itemIds }) => itemIds.includes(id));
 
 /** A list with or without an entry. Ids stay in the server's order, so equal lists compare equal. */

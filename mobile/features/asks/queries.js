@@ -25,11 +25,13 @@ export const useAskQuery = (path, options) =>
     ...options,
   });
 
-/** All that Home's slot and Circle's badge need, in one request. */
+/** All that Home's slot and the tabs' badges need, in one request. */
 export const useUpdates = () =>
   useAskQuery('/updates', { refetchOnMount: true, meta: { ...kept, persist: 'always' } });
 
 export const useAskCount = () => useUpdates().data?.asks.length ?? 0;
+
+export const useReceivedListCount = () => useUpdates().data?.receivedListCount ?? 0;
 
 export const useAsk = (id) => useAskQuery(`/asks/${encodeURIComponent(id)}`, { meta: kept });
 
@@ -62,6 +64,7 @@ export function useMarkSeen(ask, loadedAt) {
 
 export function useLiveAsks() {
   const queryClient = useQueryClient();
+  useSocketEvent(events.receivedListsChanged, () => refreshAsks(queryClient));
   useSocketEvent(events.askChanged, ({ spreadSeconds }) => {
     if (!spreadSeconds) return refreshAsks(queryClient);
     setTimeout(() => refreshAsks(queryClient), Math.random() * spreadSeconds * SECOND);

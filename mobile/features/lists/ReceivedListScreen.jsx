@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   EmptyState,
+  goBack,
   IconButton,
   PagedList,
   QueryState,
@@ -18,6 +19,7 @@ import { ReferredSummary } from '#mobile/entities/referral/ReferredSummary';
 import { savedKinds } from '#mobile/entities/saved/kinds.js';
 import { savedQuery } from '#mobile/entities/saved/queries';
 import { contactTexts } from '#mobile/features/referrals/contact-text';
+import { SafetyButton } from '#mobile/features/safety/SafetyMenu';
 import { isRefusal } from '#mobile/platform/api-error';
 import { confirm } from '#mobile/platform/dialog';
 import { reloadQueries } from '#mobile/platform/query-cache';
@@ -104,7 +106,12 @@ export function ReceivedListScreen() {
       back
       title={t('received.title')}
       updatedAt={query.dataUpdatedAt}
-      actions={<IconButton icon="trash-outline" label={t('received.dismiss')} onPress={dismiss} />}
+      actions={
+        <>
+          <IconButton icon="trash-outline" label={t('received.dismiss')} onPress={dismiss} />
+          <SafetyButton person={list.sender} content={{ kind: 'list', id }} onBlocked={goBack} />
+        </>
+      }
       footer={
         list.count > 0 && (
           <Button

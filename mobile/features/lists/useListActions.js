@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits } from '#rules/limits.js';
-import { listNamed } from '#mobile/entities/saved/lists.js';
+import { listNamed } from '#rules/list-names.js';
 import { ApiError } from '#mobile/platform/api-error';
 import { haptics } from '#mobile/platform/haptics';
 import { newId } from '#mobile/platform/ids';

@@ -128,7 +128,8 @@ export function SavedScreen() {
   const onFill = rows.length > 0 ? startFilling : null;
   const header = (
     <>
-      {list ? (
+      <ReceivedLists />
+      {list && (
         <ListHeader
           list={list}
           rows={members}
@@ -137,8 +138,6 @@ export function SavedScreen() {
         >
           <QuoteTable rows={members} />
         </ListHeader>
-      ) : (
-        <ReceivedLists />
       )}
       {members.length > 0 && (
         <OrderChips {...{ orders, order, grouped }} onOrder={setOrder} onGrouped={setGrouped} />

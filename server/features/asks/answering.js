@@ -5,7 +5,7 @@ import { reachableBy } from '#server/core/blocks.js';
 import { findUser, requireOnboarded } from '#server/core/users.js';
 import { requestConnection } from '#server/features/circle/connections.js';
 import { lockPair, pairOf } from '#server/features/circle/pairs.js';
-import { isOpen, reachesAsker, wasSentTo } from './access.js';
+import { isOpen, reachesAsker, wasGivenBy, wasSentTo } from './access.js';
 import { announceAsk, notifyOfAsk } from './announce.js';
 import { passableBy, readAnswers } from './answers.js';
 import { refuse } from './refusals.js';
@@ -47,6 +47,16 @@ async function tellAskers(context, author, answerIds) {
   }
 }
 
+/** One that no longer stands takes none of the user's room, since they cannot take it back. */
+async function requireRoom({ db }, user, ask, before) {
+  const { rows } = await sql`
+    select (select count(*) from answers where ask_id = ${ask.id}) as taken, count(*) as given
+    from standing_answers a where ask_id = ${ask.id} and ${wasGivenBy(user.id)}
+      and id is distinct from ${before?.id ?? null}`.execute(db);
+  if (rows[0].given >= limits.answersPerPerson) throw refuse.tooManyAnswers();
+  if (!before && rows[0].taken >= limits.answersPerAsk) throw refuse.askFull();
+}
+
 /** Naming the same professional again rewords the answer. */
 export const sendAnswer = (outer, user, askId, { text, code, ...choice }) =>
   inTransaction(outer, async (context) => {
@@ -54,23 +64,28 @@ export const sendAnswer = (outer, user, askId, { text, code, ...choice }) =>
     requireOnboarded(user);
     const ask = await holdAsk(context, user, askId, code);
     const named = await requireOwn(context, user, choice);
-    const all = await db.selectFrom('answers').selectAll().where('askId', '=', askId).execute();
-    const own = all.filter(({ authorId }) => authorId === user.id);
-    const before = own.find((row) => Object.keys(named).every((key) => row[key] === named[key]));
-    const others = own.filter((row) => row !== before && row.way !== 'joined');
-    if (others.length >= limits.answersPerPerson) throw refuse.tooManyAnswers();
-    if (!before && all.length >= limits.answersPerAsk) throw refuse.askFull();
+    const before = await db
+      .selectFrom('answers')
+      .selectAll()
+      .where((where) => where.and({ askId, authorId: user.id, ...named }))
+      .executeTakeFirst();
+    // First, since the request makes a visitor's earlier answers stand again.
     if (!ask.wasAsked) await requestConnection(context, user, ask.authorId);
+    await requireRoom(context, user, ask, before);
 
-    const columns = { text: text ?? before?.text ?? '', way: ask.wasAsked ? 'asked' : 'link' };
+    // The asker may have read one that joined by itself, and would miss the friend's own line.
+    const isNews = !before || (before.way === 'joined' && before.seen);
+    const columns = {
+      text: text ?? before?.text ?? '',
+      way: ask.wasAsked ? 'asked' : 'link',
+      ...(isNews && { seen: false, createdAt: clock.now() }),
+    };
     const write = before
       ? db.updateTable('answers').set(columns).where('id', '=', before.id)
-      : db
-          .insertInto('answers')
-          .values({ askId, authorId: user.id, ...named, ...columns, createdAt: clock.now() });
+      : db.insertInto('answers').values({ askId, authorId: user.id, ...named, ...columns });
     const { id } = await write.returning('id').executeTakeFirst();
-    await announceAsk(context, askId, before ? [user.id, ask.authorId] : [user.id]);
-    if (!before) await tellAskers(context, user, [id]);
+    await announceAsk(context, askId, isNews ? [user.id] : [user.id, ask.authorId]);
+    if (isNews) await tellAskers(context, user, [id]);
     return (await readAnswers(context, user, sql`a.id = ${id}`))[0];
   });
 
@@ -90,6 +105,8 @@ export async function joinOpenAsks(
         select unnest(category || other_categories) from professionals where id = ${professionalId}
         union all select category from referrals where id = ${referralId})
       and (select count(*) from answers where ask_id = k.id) < ${limits.answersPerAsk}
+      and (select count(*) from standing_answers where ask_id = k.id and author_id = ${authorId})
+        < ${limits.answersPerPerson}
     for key share of k
     on conflict do nothing returning id`.execute(context.db);
   if (rows.length === 0) return;

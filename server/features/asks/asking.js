@@ -44,6 +44,18 @@ async function choose({ db }, ask, userIds) {
   if (Number(numAffectedRows) < new Set(userIds).size) throw refuse.notInCircle();
 }
 
+async function isRepeatOf({ db }, first, asked, userIds) {
+  const { rows } = await sql`select user_id from ask_recipients where ask_id = ${first.id}`.execute(
+    db,
+  );
+  const chosen = new Set(userIds);
+  return (
+    Object.keys(asked).every((key) => first[key] === asked[key]) &&
+    rows.length === chosen.size &&
+    rows.every(({ userId }) => chosen.has(userId))
+  );
+}
+
 /** Sending the same `id` again changes nothing. */
 export const sendAsk = (outer, author, { id = randomUUID(), text, category = null, to }) =>
   inTransaction(outer, async (context) => {
@@ -53,8 +65,7 @@ export const sendAsk = (outer, author, { id = randomUUID(), text, category = nul
     const asked = { id, authorId: author.id, text, category, toEveryone: !to };
     const first = await db.selectFrom('asks').selectAll().where('id', '=', id).executeTakeFirst();
     if (first) {
-      if (Object.keys(asked).some((key) => first[key] !== asked[key]))
-        throw refuse.askAlreadySent();
+      if (!(await isRepeatOf(context, first, asked, to))) throw refuse.askAlreadySent();
       return requireAsk(context, author, id);
     }
 

@@ -208,14 +208,56 @@ test('limits hold under parallel requests, and a repeat counts once', async () =
   assert.equal(await askAnew(), 'too_many_asks');
 });
 
+test('a repeat for other friends is refused, and is not taken as sent', async () => {
+  const [vera, ana, ben] = await viewerWithFriends(server, 'Ana', 'Ben');
+  const first = { id: randomUUID(), text: 'Who knows a roofer?', to: [ana.id] };
+  await vera.post('/asks', first);
+  assert.equal((await vera.post('/asks', { ...first, to: [ana.id, ana.id] })).id, first.id);
+  for (const to of [[], [ben.id], [ana.id, ben.id], undefined]) {
+    assert.equal(await refusal(vera, '/asks', { ...first, to }), 'ask_already_sent');
+  }
+});
+
+test('five answers of one person show, and one that has gone makes room', async () => {
+  const [vera, ana] = await viewerWithFriends(server, 'Ana');
+  const asked = await ask(vera);
+  const referrals = [];
+  for (const job of ['tap', 'boiler', 'drain', 'shower', 'sink', 'radiator']) {
+    referrals.push(await share(ana, { text: `Mended our ${job}.` }));
+  }
+  assert.deepEqual(new Set(referrals.map(({ state }) => state)), new Set(['verified']));
+  assert.equal((await answersTo(vera, asked)).length, 5);
+
+  const sixth = { referralId: referrals.pop().id };
+  for (const { id } of referrals) await answer(ana, asked, { referralId: id });
+  assert.equal(await refusal(ana, `/asks/${asked.id}/answers`, sixth), 'too_many_answers');
+  await server.visitor.post(`/claims/${referrals[0].claimCode}/remove`);
+  await answer(ana, asked, sixth);
+  assert.equal((await answersTo(vera, asked)).length, 5);
+});
+
+test('an answer is new to an asker who had read it when it joined by itself', async (t) => {
+  const [vera, ana] = await viewerWithFriends(server, 'Ana');
+  const asked = await ask(vera);
+  const given = { referralId: (await share(ana)).id, text: 'Mention my name.' };
+  await vera.post(`/asks/${asked.id}/seen`, { answerIds: [(await answersTo(vera, asked))[0].id] });
+  const { heard } = await listenAs(t, server, vera);
+  await Promise.all([1, 2].map(() => answer(ana, asked, given)));
+  assert.deepEqual(pick(await heard('notification'), 'event'), [['answered']]);
+  assert.deepEqual(pick(await answersTo(vera, asked), 'text', 'isNew'), [[given.text, true]]);
+});
+
 test('an ask and an answer can be reported and taken down', async () => {
   const [vera, ana] = await viewerWithFriends(server, 'Ana');
   const asked = await ask(vera);
-  const given = await answer(ana, asked, { text: 'Rude words' });
+  const given = await answer(ana, asked, {
+    referralId: (await share(ana, { text: 'Fixed it, unlike you.' })).id,
+    text: 'Rude words',
+  });
   await vera.post('/reports', { kind: 'answer', targetId: given.id, reason: 'abuse' });
   await ana.post('/reports', { kind: 'ask', targetId: asked.id, reason: 'spam' });
   const [ofAnswer, ofAsk] = await listReports(server.context, {});
-  assert.match(ofAnswer.text, /Dave Byrne.*Rude words/s);
+  assert.match(ofAnswer.text, /Dave Byrne.*Rude words.*unlike you/s);
   await takeDownReported(server.context, ofAnswer);
   assert.deepEqual(await answersTo(vera, asked), []);
   await takeDownReported(server.context, ofAsk);

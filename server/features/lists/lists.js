@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { events } from '#rules/events.js';
 import { limits } from '#rules/limits.js';
+import { listNamed } from '#rules/list-names.js';
 import { newestFirst } from '#server/database/newest-first.js';
 import { afterCommit } from '#server/database/transaction.js';
 import { defineRefusals } from '#server/http/refusals.js';
@@ -48,6 +49,25 @@ export async function requireList(context, user, id) {
   const list = await findList(context, user, id);
   if (!list) throw refuse.listGone();
   return list;
+}
+
+/** "Kitchen", or "Kitchen (2)" if the user has one, since the app finds a list by its name. */
+export async function unusedName({ db }, user, wanted) {
+  const lists = await db
+    .selectFrom('lists')
+    .select('name')
+    .where('ownerId', '=', user.id)
+    .execute();
+  let name = wanted;
+  for (let number = 2; listNamed(lists, name); number++) {
+    const suffix = ` (${number})`;
+    name =
+      [...wanted]
+        .slice(0, limits.listName - suffix.length)
+        .join('')
+        .trimEnd() + suffix;
+  }
+  return name;
 }
 
 const tellDevices = (context, user, id, row) =>

@@ -166,3 +166,28 @@ test('a call or message from an answer is asked about, until the user has recomm
   await pass(7 * DAY);
   assert.equal((await reminderOf(vera)).professionalId, rung.professionalId);
 });
+
+test('an early contact that led nowhere does not use up the reminder', async () => {
+  const { seeker, pro, conversation } = await startChat(server);
+  const ana = await server.signUp();
+  await server.connect(seeker, ana);
+  const asked = await ask(seeker);
+  const { id: referralId, phone } = await refer(ana);
+  const call = async (named) => {
+    const { id } = await answer(ana, asked, named);
+    await seeker.post(`/answers/${id}/contacted`, { by: 'call' });
+    return id;
+  };
+  await call({ recommendationId: (await server.recommend(ana, pro)).id });
+  await ana.delete(`/answers/${await call({ referralId })}`);
+  await call({ referralId });
+  await pass(5 * DAY);
+  await seeker.post(`/quotes/${(await sendOffer(pro, conversation)).id}/accept`);
+  await pass(2 * DAY);
+  const { id, referral } = await reminderOf(seeker);
+  assert.equal(referral.phone, phone);
+  await seeker.delete(`/reminders/${id}`);
+  assert.equal(await reminderOf(seeker), null, 'the job was agreed only two days ago');
+  await pass(5 * DAY);
+  assert.equal((await reminderOf(seeker)).professionalId, pro.professionalId);
+});

@@ -22,13 +22,17 @@ const blank = { phone: null, website: null, note: '', text: '', hired: false };
 const passedOn = ['name', 'category', 'phone', 'website'];
 const seenByCircle = [...passedOn, 'state', 'text'];
 
-async function newRow(context, author, id, { savedAt, copyOf }) {
-  const { count } = await context.db
+export async function requireRoomForReferrals({ db }, author, more) {
+  const { count } = await db
     .selectFrom('referrals')
     .select(sql`count(*)::int`.as('count'))
     .where('authorId', '=', author.id)
     .executeTakeFirst();
-  if (count >= limits.referrals) throw refuse.referralsFull();
+  if (count + more > limits.referrals) throw refuse.referralsFull();
+}
+
+async function newRow(context, author, id, { savedAt, copyOf }) {
+  await requireRoomForReferrals(context, author, 1);
   return {
     id,
     authorId: author.id,

@@ -20,14 +20,17 @@ export const reminderShape = z.object({
   ownReferralId: z.string().nullable().describe('Your own entry for the same person.'),
 });
 
+// The week runs from the latest contact, or an early one that led nowhere would use the card up.
 const remind = ({ db, clock }, columns) =>
   db
     .insertInto('reminders')
     .values({ ...columns, dueAt: later(clock.now(), DUE_AFTER) })
     .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'subject'])
-        .doUpdateSet({ called: sql`reminders.called or excluded.called` }),
+      conflict.columns(['userId', 'subject']).doUpdateSet({
+        dueAt: sql`excluded.due_at`,
+        answerId: sql`excluded.answer_id`,
+        called: sql`reminders.called or excluded.called`,
+      }),
     )
     .execute();
 

@@ -7,6 +7,7 @@ import { takeDownMessage } from '#server/features/chat/erasure.js';
 import { takeDownRecommendation } from '#server/features/recommendations/take-down.js';
 import { takeDownReferral } from '#server/features/referrals/bars.js';
 import { sharedWith } from '#server/features/referrals/circle.js';
+import { takeDownSentList } from '#server/features/sent-lists/removal.js';
 import { suspendAccount, takeDownPhoto, takeDownProfile } from './sanctions.js';
 
 /**
@@ -67,11 +68,29 @@ export const kinds = {
     authorSeenBy: (user, id) => sql`
       select author_id from standing_answers a where id = ${id} and ${seesAnswer(user.id)}`,
     content: (id) => sql`
-      select concat_ws(e'\n', f.name, f.phone, f.website, a.text) as text, slug as professional
+      select concat_ws(e'\n', f.name, f.phone, f.website, a.text,
+        case when f.live then f.text end, r.text) as text, slug as professional
       from answers a
+      left join recommendations r
+        on r.author_id = a.author_id and r.professional_id = a.professional_id and r.live
       left join referrals f on f.id = a.referral_id
       left join professionals p on p.id = a.professional_id where a.id = ${id}`,
     takeDown: removeAnswer,
+  },
+
+  list: {
+    table: 'sent_lists',
+    authorSeenBy: (user, id) => sql`
+      select sender_id as author_id from sent_lists
+      where id = ${id} and recipient_id = ${user.id} and not closed`,
+    content: (id) => sql`
+      select concat_ws(e'\n', sent.name, (
+        select string_agg(concat_ws(' · ', slug, e.name, e.phone, e.website, nullif(e.note, '')),
+          e'\n' order by position)
+        from sent_list_entries e left join professionals p on p.id = e.professional_id
+        where sent_list_id = sent.id)) as text
+      from sent_lists sent where id = ${id}`,
+    takeDown: takeDownSentList,
   },
 
   profile: {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { requireList, saveList } from '#server/features/lists/lists.js';
-import { saveReferral } from '#server/features/referrals/writing.js';
+import { requireList, saveList, unusedName } from '#server/features/lists/lists.js';
+import { requireRoomForReferrals, saveReferral } from '#server/features/referrals/writing.js';
 import { inTurn, saveProfessionals } from '#server/features/saved/saved.js';
 import { closeReceived, requireReceived, visibleEntries } from './received.js';
 
@@ -14,6 +14,8 @@ async function copyReferrals(context, user, entries) {
     .where('authorId', '=', user.id)
     .execute();
   const idByContact = new Map(own.map((referral) => [contactOf(referral), referral.id]));
+  const missing = entries.map(contactOf).filter((contact) => !idByContact.has(contact));
+  await requireRoomForReferrals(context, user, new Set(missing).size);
   for (const entry of entries) {
     if (idByContact.has(contactOf(entry))) continue;
     const { name, category, phone, website, note, referralId: copyOf } = entry;
@@ -37,7 +39,7 @@ export const keepReceived = (outer, user, id) =>
       .executeTakeFirst();
     if (earlier?.keptAs) return requireList(context, user, earlier.keptAs);
 
-    const { name } = await requireReceived(context, user, id);
+    const name = await unusedName(context, user, (await requireReceived(context, user, id)).name);
     const entries = await visibleEntries(db, user, id).selectAll('entry').execute();
     const professionals = entries.filter(({ professionalId }) => professionalId);
     const referrals = entries.filter(({ professionalId }) => !professionalId);

@@ -32,9 +32,23 @@ export const visibleEntries = (db, user, sentListId) =>
     .where('entry.sentListId', '=', sentListId)
     .where(sql`(entry.professional_id is null or ${viewerOf(user).seesProfessional})`);
 
-const selectReceived = ({ db }, user) =>
+/** The lists that wait for the user to keep or dismiss them. */
+const waitingFor = (db, user) =>
   db
     .selectFrom('sentLists as sent')
+    .where('sent.recipientId', '=', user.id)
+    .where('sent.closed', '=', false)
+    .where('sent.senderId', 'in', friendsOf(db, user));
+
+export async function countReceived({ db }, user) {
+  const { count } = await waitingFor(db, user)
+    .select(sql`count(*)::int`.as('count'))
+    .executeTakeFirst();
+  return count;
+}
+
+const selectReceived = ({ db }, user) =>
+  waitingFor(db, user)
     .innerJoin('users as sender', 'sender.id', 'sent.senderId')
     .select(['sent.id', 'sent.name', 'sent.sentAt', 'sent.senderId'])
     .select(['sender.displayName', 'sender.photoId'])
@@ -42,10 +56,7 @@ const selectReceived = ({ db }, user) =>
       visibleEntries(db, user, sql.ref('sent.id'))
         .select(sql`count(*)::int`.as('count'))
         .as('count'),
-    )
-    .where('sent.recipientId', '=', user.id)
-    .where('sent.closed', '=', false)
-    .where('sent.senderId', 'in', friendsOf(db, user));
+    );
 
 const read = async (query) =>
   (await query.execute()).map((row) => ({ ...row, sender: person({ ...row, id: row.senderId }) }));
@@ -83,14 +94,12 @@ export async function receivedEntries(context, user, id, { count, after = [0] })
 /** Ends a received list. The sender is not told, and `keptAs` is the list made from it. */
 export const closeReceived = (outer, user, id, keptAs = null) =>
   inTurn(outer, user, async (context) => {
-    const { db } = context;
-    const closed = await db
+    const closed = await context.db
       .updateTable('sentLists')
       .set({ closed: true, keptAs })
       .where((where) => where.and({ id, recipientId: user.id, closed: false }))
       .returning('id')
       .executeTakeFirst();
     if (!closed) return;
-    await db.deleteFrom('sentListEntries').where('sentListId', '=', id).execute();
     await announceReceived(context, user.id, { kept: keptAs !== null });
   });

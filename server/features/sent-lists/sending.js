@@ -48,8 +48,9 @@ export const sendList = (outer, sender, listId, { id = randomUUID(), to, withNot
     if (!(await spendQuota(context, sending, sender.id))) throw refuse.tooManyListsSent();
 
     await db
-      .deleteFrom('sentLists')
-      .where((where) => where.and(route))
+      .updateTable('sentLists')
+      .set({ closed: true })
+      .where((where) => where.and({ ...route, closed: false }))
       .execute();
     const sent = await db
       .insertInto('sentLists')

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { limits } from '#rules/limits.js';
+import { HOUR } from '#rules/time.js';
+import { listReports, takeDownReported } from '#server/features/reports/review.js';
 import { listenAs, sendOffer } from '#server/testing/chat.js';
 import { addReferrals, addSaved } from '#server/testing/fill-to-limit.js';
 import { listsOnServer, makeList, sendList } from '#server/testing/lists.js';
@@ -63,6 +65,47 @@ test('keeping overwrites and doubles nothing that the friend has saved', async (
   assert.deepEqual(itemIds, [own.id, pat.professionalId].sort());
   assert.deepEqual(await notesOnServer(bea), { 'Pat Plumber': 'Her own' });
   assert.deepEqual((await bea.get('/referrals')).items, [own]);
+});
+
+test('a kept list takes a name that is not in use', async () => {
+  const { ana, bea, pat } = await anaWithSaved(server);
+  const name = 'K'.repeat(limits.listName);
+  const list = await makeList(ana, name, [pat.professionalId]);
+  await makeList(bea, name.toLowerCase());
+  for (const suffix of [' (2)', ' (3)']) {
+    const { id } = await sendList(ana, list, bea);
+    assert.equal((await bea.post(`/received-lists/${id}/keep`)).name, name.slice(4) + suffix);
+  }
+});
+
+test('a reported list can be read though it was replaced or dismissed, and taken down', async () => {
+  const { ana, bea, eli, list } = await anasList();
+  const waiting = async () => (await bea.get('/updates')).receivedListCount;
+  const send = async () => (await sendList(ana, list, bea, { withNotes: true })).id;
+  const report = (user, targetId) =>
+    codeOf(user, 'POST', '/reports', { kind: 'list', targetId, reason: 'abuse' });
+  const unreported = await send();
+  const replaced = await send();
+  assert.equal(await report(eli, replaced), 'not_found');
+  await report(bea, replaced);
+  const dismissed = await send();
+  await report(bea, dismissed);
+  await bea.delete(`/received-lists/${dismissed}`);
+  assert.equal(await waiting(), 0);
+  await report(bea, await send());
+  assert.equal(await waiting(), 1);
+
+  server.clock.advance(HOUR);
+  await server.sweep();
+  const entries = server.context.db.selectFrom('sentListEntries').selectAll();
+  assert.deepEqual(await entries.where('sentListId', '=', unreported).execute(), []);
+  const reports = await listReports(server.context, {});
+  assert.equal(reports.length, 3);
+  for (const one of reports) {
+    assert.match(one.text, /^Kitchen\n.*Dave Byrne.*Cash only/s);
+    await takeDownReported(server.context, one);
+  }
+  assert.deepEqual([await waiting(), await inboxOf(bea)], [0, []]);
 });
 
 for (const [code, fill, limit] of [
