@@ -59,8 +59,8 @@ test('an empty search becomes an ask, which a friend answers in two taps, and is
   const answer = group(asker, 'Rui Telha');
   for (const shown of ['Recommended by Ben Okri', 'No leaks since.', 'New'])
     await answer.getByText(shown).first().waitFor();
-  await button(answer, 'Save Rui Telha').click();
-  await button(answer, 'Say thanks to Ben Okri').click();
+  await doubleTap(button(answer, 'Save Rui Telha'));
+  await doubleTap(button(answer, 'Say thanks to Ben Okri'));
   await friend.getByText('Says thanks for your tip').waitFor();
   await eventually(async () => {
     assert.equal((await itemsAt(vera, '/saved'))[0].professionalId, roofer.professionalId);
@@ -69,7 +69,7 @@ test('an empty search becomes an ask, which a friend answers in two taps, and is
 
   const shrug = await open({ user: ana });
   await slot(shrug).getByText('Vera needs a roofer').click();
-  await button(shrug, 'I don’t know anyone').click();
+  await doubleTap(button(shrug, 'I don’t know anyone'));
   await slot(shrug).waitFor({ state: 'detached' });
   await share(ana, { name: 'Sam Slate', category: 'roofing', text: 'Tidy and on time.' });
   await group(asker, 'Sam Slate').getByText('Posted since you asked').waitFor();
@@ -79,13 +79,20 @@ test('an empty search becomes an ask, which a friend answers in two taps, and is
   await button(asker, 'E-mail me').click();
   const address = newEmail();
   await field(asker, 'E-mail address').fill(address);
-  await button(asker, 'Confirm address').click();
+  await doubleTap(button(asker, 'Confirm address'));
   await field(asker, 'Code').fill('000000');
   await asker.getByText('Notices by e-mail are on').waitFor();
   assert.equal((await vera.get('/me/notices')).address, address);
   await button(asker, 'Close ask').click();
-  await button(asker, 'Close it').click();
+  await doubleTap(button(asker, 'Close it'));
   await button(asker, 'Delete ask').waitFor();
+
+  await visit(friend, `/asks/${asked.id}`);
+  await doubleTap(button(friend, 'Take back'));
+  await answer.waitFor({ state: 'detached' });
+  await doubleTap(button(asker, 'Delete ask'));
+  await doubleTap(button(asker, 'Delete'));
+  await eventually(async () => assert.deepEqual(await itemsAt(vera, '/asks'), []));
 });
 
 test('a visitor with no account answers by the link, and the asker saves the answer', async () => {
@@ -107,6 +114,7 @@ test('a visitor with no account answers by the link, and the asker saves the ans
   await field(visitor, 'Code').fill('000000');
   await field(visitor, 'Your name').fill('Ola Nowak');
   await button(visitor, 'Continue').click();
+  await button(visitor, 'Skip for now').waitFor();
   await visitor.reload();
   await button(visitor, 'Skip for now').click();
   await choosePlace(visitor, 'Home area', 'Lisbon');
@@ -119,7 +127,7 @@ test('a visitor with no account answers by the link, and the asker saves the ans
   const answer = group(asker, 'Dave Byrne');
   for (const shown of ['Passed on by Ola Nowak', 'From outside your circle', 'Came on a Sunday.'])
     await answer.getByText(shown).waitFor();
-  await button(answer, 'Save a copy of Dave Byrne').click();
+  await doubleTap(button(answer, 'Save a copy of Dave Byrne'));
   const ola = await server.signUp({ identifier, name: null });
   await eventually(async () => {
     for (const user of [vera, ola]) {
@@ -131,7 +139,7 @@ test('a visitor with no account answers by the link, and the asker saves the ans
   assert.equal((await itemsAt(vera, '/connections/incoming')).length, 1);
 
   const noted = asker.waitForResponse(/contacted$/);
-  await button(answer, 'Call Dave Byrne').click();
+  await doubleTap(button(answer, 'Call Dave Byrne'));
   await noted;
   server.clock.advance(7 * DAY);
   const later = await open({ user: vera });
@@ -180,7 +188,7 @@ test('news shows for one visit, and an accepted quote leads to a recommendation'
   await visit(page, '/');
   await slot(page).getByText('How did it go?').click();
   await field(page, 'How did it go?').fill('Quick, tidy and as quoted.');
-  await button(page, 'Post recommendation').click();
+  await doubleTap(button(page, 'Post recommendation'));
   await eventually(async () => {
     assert.equal((await itemsAt(seeker, '/me/recommendations'))[0].state, 'verified');
   });

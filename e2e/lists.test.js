@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { listReports } from '#server/features/reports/review.js';
 import { sendOffer } from '#server/testing/chat.js';
-import { listsOnServer } from '#server/testing/lists.js';
+import { listsOnServer, sendList } from '#server/testing/lists.js';
 import { refer } from '#server/testing/referrals.js';
 import { anaWithSaved, notesOnServer } from '#server/testing/saved.js';
 import { eventually, startApp } from './support/app.js';
@@ -30,7 +31,7 @@ test('a list is made offline from a bookmark, compares quotes, and is sent and k
   await openTab(page, 'Saved');
   await page.getByRole('radio', { name: 'Kitchen 1' }).click();
   await button(page, 'Add from Saved').click();
-  await page.getByRole('checkbox', { name: 'Pat Plumber' }).click();
+  await doubleTap(page.getByRole('checkbox', { name: 'Pat Plumber' }));
   await page.getByRole('checkbox', { name: 'Dave Byrne' }).click();
   await button(page, 'Done').click();
   await page.getByText('3 professionals · Not synced yet').waitFor();
@@ -53,25 +54,45 @@ test('a list is made offline from a bookmark, compares quotes, and is sent and k
   await button(page, 'More for Kitchen').click();
   await button(page, 'Rename').click();
   await field(page, 'List name').fill('For Mum');
-  await field(page, 'List name').press('Enter');
+  await doubleTap(button(page, 'Rename'));
   await button(page, 'More for For Mum').click();
-  await button(page, /^Delete list/).click();
+  await doubleTap(button(page, /^Delete list/));
   await serverHolds(ana, {});
-  await button(page, 'Undo').click();
+  await doubleTap(button(page, 'Undo'));
   await serverHolds(ana, { 'For Mum': everyone });
 
   const friend = await open({ user: bea, route: '/saved' });
   await button(page, 'Send For Mum to a friend').click();
   await page.getByRole('switch', { name: 'Include my notes' }).click();
   await page.getByRole('radio', { name: 'Bea' }).click();
-  await button(page, 'Send to Bea').click();
+  await doubleTap(button(page, 'Send to Bea'));
+  await friend.getByRole('tab', { name: /^Saved, 1/ }).waitFor();
   await button(friend, /Ana sent you a list/).click();
   await friend.getByText('Cash only').waitFor();
   assert.equal(await friend.getByText(/€(250|300)/).count(), 0);
   await doubleTap(button(friend, 'Keep a copy'));
   await friend.getByRole('radio', { name: 'For Mum 3', checked: true }).waitFor();
 
-  await button(friend, 'Take Pat Plumber off For Mum').click();
+  await doubleTap(button(friend, 'Take Pat Plumber off For Mum'));
   await eventually(async () => assert.equal((await listsOnServer(bea))['For Mum'].length, 2));
   assert.equal((await notesOnServer(bea))['Pat Plumber'], 'Knows our boiler');
+
+  const [list] = (await ana.get('/lists')).items;
+  const { id } = await sendList(ana, list, bea);
+  await button(friend, /Ana sent you a list/).click();
+  await button(friend, 'Options for Ana').click();
+  await button(friend, 'Report this list').click();
+  await friend.getByRole('radio', { name: 'Untrue or a scam' }).click();
+  await doubleTap(button(friend, 'Send report'));
+  await friend.getByText('Your report was sent').waitFor();
+  await button(friend, 'Dismiss this list').click();
+  await doubleTap(button(friend, 'Dismiss'));
+  await friend.getByRole('tab', { name: 'Saved', exact: true }).waitFor();
+  const reported = (await listReports(server.context, {})).map(({ targetId }) => targetId);
+  assert.deepEqual([reported, (await bea.get('/received-lists')).items], [[id], []]);
+
+  await button(page, 'New list').click();
+  await field(page, 'List name').fill('Garden');
+  await doubleTap(button(page, 'Create list'));
+  await serverHolds(ana, { 'For Mum': everyone, Garden: [] });
 });
