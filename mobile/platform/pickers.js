@@ -3,6 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { extensionOf, fileTypes } from '#rules/attachments.js';
+import { isInExpoGo } from './expo-go';
 import { sizeOf } from './files';
 
 // Each picker resolves to { uri, name, mime, sizeBytes }, or to null when the user backs out.
@@ -46,6 +47,8 @@ export async function pickPhoto() {
 
 /** Offers every file: a greyed-out one would not say why it can't be sent. */
 export async function pickFile() {
-  const { canceled, assets } = await getDocumentAsync({ base64: false });
+  // In Android's Expo Go the picker's copy lands outside the folders that the app may read.
+  const copyToCacheDirectory = !(Platform.OS === 'android' && isInExpoGo());
+  const { canceled, assets } = await getDocumentAsync({ base64: false, copyToCacheDirectory });
   return canceled || assets.length === 0 ? null : afterPickerCloses(fromAsset(assets[0]));
 }

@@ -1,5 +1,6 @@
-import Constants, { ExecutionEnvironment } from 'expo-constants';
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { isInExpoGo } from '#mobile/platform/expo-go';
 import { BundledMap } from './BundledMap';
 import { NativeMap } from './NativeMap';
 
@@ -7,8 +8,7 @@ import { NativeMap } from './NativeMap';
 // and with that the map stays black (expo/expo#49323).
 const hasNativeMap = () =>
   Platform.OS === 'ios' ||
-  (Constants.executionEnvironment !== ExecutionEnvironment.StoreClient &&
-    Boolean(Constants.expoConfig?.extra?.hasGoogleMapsKey));
+  (!isInExpoGo() && Boolean(Constants.expoConfig?.extra?.hasGoogleMapsKey));
 
 /**
  * Draws `markers` for a MapFrame's `view`. `onPointPress` gets the point of a tap on the map, or

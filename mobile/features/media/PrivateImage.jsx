@@ -12,6 +12,7 @@ export function QueriedImage({ query, label, contentFit = 'cover' }) {
       {query.data ? (
         <Image
           source={query.data}
+          accessible={Boolean(label)}
           accessibilityLabel={label}
           contentFit={contentFit}
           // Signing out erases our own copy, but would not reach the image library's.

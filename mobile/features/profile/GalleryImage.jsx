@@ -13,6 +13,7 @@ export function GalleryImage({ photo, isPublic, thumbnail = false, label = '' })
   return (
     <Image
       source={absoluteUrl((thumbnail && photo.thumbnailUrl) || photo.url)}
+      accessible={Boolean(label)}
       accessibilityLabel={label}
       contentFit={contentFit}
       style={StyleSheet.absoluteFill}

@@ -1,0 +1,3 @@
+import Constants, { ExecutionEnvironment } from 'expo-constants';
+
+export const isInExpoGo = () => Constants.executionEnvironment === ExecutionEnvironment.StoreClient;
