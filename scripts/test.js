@@ -6,8 +6,12 @@ import { join } from 'node:path';
 import { mobile, root, succeeds } from './support/programs.js';
 import { buildWebApp, installApp, installServer } from './support/setup.js';
 
-const FILE_TIMEOUT_MS = 5 * 60_000;
-const workers = Math.min(availableParallelism(), 4);
+// The same files share a process on every machine, however many of those run at once.
+const SHARDS = 4;
+const SHARD_TIMEOUT_MS = 20 * 60_000;
+const workers = Math.min(availableParallelism(), SHARDS);
+// Tests make much short-lived garbage.
+const roomyHeap = '--min-semi-space-size=32';
 const { TEST_DATABASE_URL } = process.env;
 
 // No test may reach the data or the mail server of whoever runs it.
@@ -19,35 +23,62 @@ for (const name of Object.keys(process.env)) {
 const testsIn = (folder) =>
   readdirSync(join(root, folder), { recursive: true })
     .filter((file) => file.endsWith('.test.js'))
-    .map((file) => join(folder, file));
+    .map((file) => join(folder, file))
+    .sort();
+
+const sum = (rows, column) => rows.reduce((total, row) => total + row[column], 0);
 
 const readReport = (file) => readFile(file, 'utf8').catch(() => '');
 
-async function nodeTests(files, report, env) {
+async function runShard(files, report, env) {
   const ok = await succeeds(
     [
+      roomyHeap,
       // Optimising the embedded database's code costs a short test more than it saves.
       '--wasm-tiering-budget=100000000',
       '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
-      ...['--test', `--test-concurrency=${workers}`, `--test-timeout=${FILE_TIMEOUT_MS}`],
       ...['--test-reporter=spec', '--test-reporter-destination=stdout'],
       ...['--test-reporter=tap', `--test-reporter-destination=${report}`],
-      ...files,
+      'scripts/support/run-together.js',
     ],
-    { env: { SCRATCH_DATABASE_URL: TEST_DATABASE_URL ?? '', ...env } },
+    {
+      timeout: SHARD_TIMEOUT_MS,
+      env: {
+        SCRATCH_DATABASE_URL: TEST_DATABASE_URL ?? '',
+        TEST_FILES: JSON.stringify(files),
+        ...env,
+      },
+    },
   );
   const tap = await readReport(report);
   const count = (name) => Number(tap.match(new RegExp(`^# ${name} (\\d+)$`, 'm'))?.[1] ?? 0);
   return { ok, passed: count('pass'), failed: count('fail') + count('cancelled') };
 }
 
+async function nodeTests(files, report, env) {
+  const { default: pLimit } = await import('p-limit');
+  const shards = Array.from({ length: Math.min(SHARDS, files.length) }, (_, shard) =>
+    files.filter((_file, at) => at % SHARDS === shard),
+  );
+  const results = await pLimit(workers).map(shards, (some, at) => runShard(some, report + at, env));
+  return {
+    ok: results.every(({ ok }) => ok),
+    passed: sum(results, 'passed'),
+    failed: sum(results, 'failed'),
+  };
+}
+
 async function phoneTests(report) {
   const flags = [`--maxWorkers=${workers}`, '--json', `--outputFile=${report}`];
-  const ok = await succeeds(['node_modules/jest/bin/jest.js', ...flags], { cwd: mobile });
+  const ok = await succeeds([roomyHeap, 'node_modules/jest/bin/jest.js', ...flags], {
+    cwd: mobile,
+    env: { SCRATCH_DATABASE_URL: TEST_DATABASE_URL ?? '' },
+  });
   const { numPassedTests = 0, numFailedTests = 0 } = JSON.parse((await readReport(report)) || '{}');
   return { ok, passed: numPassedTests, failed: numFailedTests };
 }
 
+// Their tests need neither a server nor a screen.
 const plainFolders = [
   'rules',
   'scripts',
@@ -63,11 +94,7 @@ const serverTests = (kinds) =>
 const onEmbedded = ['embedded', 'both', ...(TEST_DATABASE_URL ? [] : ['any'])];
 
 const suites = {
-  // These need neither a server nor a screen, so they share one process.
-  rules: (report) =>
-    nodeTests(['scripts/support/run-together.js'], report, {
-      TEST_FILES: JSON.stringify(plainFolders.flatMap(testsIn)),
-    }),
+  rules: (report) => nodeTests(plainFolders.flatMap(testsIn), report),
   server: (report) => nodeTests(serverTests(onEmbedded), report, { SCRATCH_DATABASE_URL: '' }),
   postgres: (report) => nodeTests(serverTests(['postgres', 'both', 'any']), report),
   async browser(report) {
@@ -110,7 +137,7 @@ for (const name of chosen) {
 }
 await rm(reports, { recursive: true });
 
-const total = (column) => Object.values(results).reduce((sum, row) => sum + row[column], 0);
+const total = (column) => sum(Object.values(results), column);
 console.table(results);
 if (!TEST_DATABASE_URL)
   console.log("Set TEST_DATABASE_URL to run the server's tests on PostgreSQL.");

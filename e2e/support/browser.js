@@ -3,6 +3,8 @@ import path from 'node:path';
 import { chromium } from 'playwright-core';
 
 const commands = [
+  // The lightest.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',

@@ -5,8 +5,8 @@ const root = path.join(__dirname, '../../..');
 
 /** Starts one real server, which every test file on both presets shares. */
 module.exports = async () => {
-  const { scratchData } = require(path.join(root, 'server/testing/scratch.js'));
-  const data = await scratchData(null);
+  const { migratedData } = require(path.join(root, 'server/testing/scratch.js'));
+  const data = await migratedData();
   const { DATABASE_URL: _, ...inherited } = process.env;
   const child = spawn(process.execPath, [path.join(root, 'server/cli.js'), 'serve', '--test'], {
     env: { ...inherited, ...data.env, PORT: '0', LOG_LEVEL: 'error' },

@@ -11,7 +11,7 @@ const { pool } = server.context;
 async function reverseTriggers() {
   const { rows } = await pool.query(`
     select format('alter trigger %I on %s rename to %I', tgname, tgrelid::regclass,
-      't' || 100 + row_number() over (order by tgname desc)) as statement
+      't' || 100 + row_number() over (order by tgname desc) || '_' || txid_current()) as statement
     from pg_trigger where not tgisinternal`);
   for (const { statement } of rows) await pool.query(statement);
 }
