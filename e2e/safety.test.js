@@ -98,7 +98,7 @@ test('Welcome offers only what works, and the code screen says where a printed c
   const page = await open({ route: '/welcome' });
   await field(page, 'E-mail address').fill('+44 7400 123456');
   await button(page, 'Send code').click();
-  await page.getByText('This server sends no text messages. Use an e-mail address.').waitFor();
+  await page.getByText(/^This server sends no text messages\. If your account has only/).waitFor();
   await field(page, 'E-mail address').fill('ana@example.com');
   await field(page, 'E-mail address').press('Enter');
   await page.getByText(/The code is in the terminal or log/).waitFor();

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '#rules/tokens.js';
 import { useBottomSpace } from '#mobile/hooks/useBottomSpace';
@@ -11,12 +11,27 @@ const Gap = () => <View className="h-3" />;
 const byId = (item) => item.id;
 const nothing = [];
 
+/** A row's size can be reported after the list has shrunk past it, and FlashList then throws. */
+function useCell(rowCount) {
+  const count = useRef();
+  count.current = rowCount;
+  return useMemo(
+    () =>
+      function Cell({ index, onLayout, ...props }) {
+        return <View {...props} onLayout={(event) => index < count.current && onLayout(event)} />;
+      },
+    [],
+  );
+}
+
 /** A recycling list for a paged or plain query, with all its states. `items` overrides the rows. */
 export function PagedList({ query, items, header, footer, empty, skeleton, ...props }) {
   const bottomSpace = useBottomSpace();
   const [pulled, setPulled] = useState(false);
   const loaded = useMemo(() => itemsOf(query.data), [query.data]);
   const usable = hasUsableData(query);
+  const rows = usable ? (items ?? loaded) : nothing;
+  const Cell = useCell(rows.length);
 
   function placeholder() {
     if (usable) return empty;
@@ -36,7 +51,8 @@ export function PagedList({ query, items, header, footer, empty, skeleton, ...pr
   const notice = <RefetchNotice query={query} className="mb-3" />;
   return (
     <FlashList
-      data={usable ? (items ?? loaded) : nothing}
+      data={rows}
+      CellRendererComponent={Cell}
       keyExtractor={byId}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
