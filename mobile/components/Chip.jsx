@@ -3,7 +3,21 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-/** A choice if `selected` is given, else a small button. The target is taller than the pill. */
+const looks = {
+  usual: {
+    idle: { pill: 'border-line bg-card', tone: 'body' },
+    chosen: { pill: 'border-brand bg-brand', tone: 'onBrand' },
+  },
+  quiet: {
+    idle: { pill: 'border-transparent', tone: 'body' },
+    chosen: { pill: 'border-brand bg-pill', tone: 'onPill' },
+  },
+};
+
+/**
+ * A choice if `selected` is given, else a small button. The target is taller than the pill. A
+ * `quiet` one is for a second row, which should not compete with the first.
+ */
 export function Chip({
   title,
   label,
@@ -12,10 +26,12 @@ export function Chip({
   count,
   selected,
   role,
+  quiet = false,
   lines = 1,
   ...props
 }) {
   const isChoice = selected !== undefined;
+  const { pill, tone } = looks[quiet ? 'quiet' : 'usual'][selected ? 'chosen' : 'idle'];
   return (
     <Tappable
       role={role ?? (isChoice ? 'checkbox' : 'button')}
@@ -25,20 +41,15 @@ export function Chip({
       {...props}
     >
       <View
-        className={`min-h-9 min-w-touch flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 ${selected ? 'border-brand bg-brand' : 'border-line bg-card'}`}
+        className={`min-h-9 min-w-touch flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 ${pill}`}
       >
-        {icon && <Icon name={icon} size={16} tone={selected ? 'onBrand' : 'brand'} />}
-        <Text
-          variant="label"
-          tone={selected ? 'onBrand' : 'body'}
-          numberOfLines={lines}
-          className="shrink"
-        >
+        {icon && <Icon name={icon} size={16} tone={selected ? tone : 'brand'} />}
+        <Text variant="label" tone={tone} numberOfLines={lines} className="shrink">
           {title}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={14} />}
         {count !== undefined && (
-          <Text variant="caption" tone={selected ? 'onBrand' : 'secondary'}>
+          <Text variant="caption" tone={selected ? tone : 'secondary'}>
             {count}
           </Text>
         )}

@@ -89,3 +89,15 @@ export function SwitchRow({ icon, title, text, value, onChange, checkbox = false
     </Tappable>
   );
 }
+
+/** A lesser action inside a card: an icon and a few blue words. */
+export function RowLink({ icon, title, ...props }) {
+  return (
+    <Tappable className="min-h-touch max-w-full flex-row items-center gap-2 px-1" {...props}>
+      <Icon name={icon} size={16} tone="brand" />
+      <Text variant="label" tone="brand" numberOfLines={2} className="shrink">
+        {title}
+      </Text>
+    </Tappable>
+  );
+}

@@ -15,7 +15,7 @@ export { PagedList } from './PagedList';
 export { ErrorState, QueryState, RefetchNotice } from './QueryState';
 export { RadioList } from './RadioList';
 export { RemovableChip } from './RemovableChip';
-export { SectionLabel, SettingsRow, SwitchRow } from './Rows';
+export { RowLink, SectionLabel, SettingsRow, SwitchRow } from './Rows';
 export { Screen } from './Screen';
 export { SearchBox } from './SearchBox';
 export { Segmented } from './Segmented';

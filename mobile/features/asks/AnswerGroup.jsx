@@ -62,7 +62,7 @@ export function AnswerGroup({ answers, isAsker, freshIds }) {
       padded={false}
       role="group"
       aria-label={professional?.displayName ?? referral.name}
-      className="gap-3 px-3 pb-1 pt-3"
+      className="gap-3 p-3"
     >
       {professional ? (
         <Tappable onPress={() => openProfile(professional)}>
@@ -77,6 +77,16 @@ export function AnswerGroup({ answers, isAsker, freshIds }) {
           </ReferredSummary>
         </View>
       )}
+      <View className="-mb-2">
+        {answers.map((answer) => (
+          <AnswerRow
+            key={answer.id}
+            answer={answer}
+            isOwn={!isAsker}
+            isNew={freshIds.includes(answer.id)}
+          />
+        ))}
+      </View>
       {isAsker && professional?.userId !== userId && (
         <View className="flex-row flex-wrap gap-2">
           {professional ? (
@@ -89,16 +99,6 @@ export function AnswerGroup({ answers, isAsker, freshIds }) {
           )}
         </View>
       )}
-      <View>
-        {answers.map((answer) => (
-          <AnswerRow
-            key={answer.id}
-            answer={answer}
-            isOwn={!isAsker}
-            isNew={freshIds.includes(answer.id)}
-          />
-        ))}
-      </View>
     </Card>
   );
 }

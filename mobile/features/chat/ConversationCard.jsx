@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Badge, Card, Icon, Text } from '#mobile/components';
+import { categoryName } from '#mobile/entities/category/category';
 import { formatDay, formatTime, isSameDay } from '#mobile/platform/dates';
 import { unsentMessage } from './unsent.js';
-import { isNameless, nameOf, summaryOf } from './wording';
+import { hasProfile, isNameless, nameOf, summaryOf } from './wording';
 
 const stamp = (date) => (isSameDay(date, Date.now()) ? formatTime(date) : formatDay(date));
 
@@ -33,7 +34,7 @@ export function ConversationCard({ conversation }) {
       className="flex-row items-center gap-3"
     >
       <Avatar name={isNameless(conversation) ? null : name} photoUrl={other.photoUrl} size={56} />
-      <View className="flex-1 gap-1">
+      <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
           <Text variant="name" numberOfLines={1} className="flex-1">
             {name}
@@ -42,6 +43,11 @@ export function ConversationCard({ conversation }) {
             {stamp(message.createdAt)}
           </Text>
         </View>
+        {hasProfile(conversation) && !conversation.closed && (
+          <Text variant="caption" tone="brand" weight="semibold">
+            {categoryName(conversation.category)}
+          </Text>
+        )}
         <View className="flex-row items-center gap-1.5">
           {unsent && (
             <Icon

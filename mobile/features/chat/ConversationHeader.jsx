@@ -5,13 +5,12 @@ import { Avatar, Header, Tappable, Text } from '#mobile/components';
 import { categoryName } from '#mobile/entities/category/category';
 import { CallButton } from '#mobile/entities/professional/CallButton';
 import { SafetyButton } from '#mobile/features/safety/SafetyMenu';
-import { isNameless, nameOf } from './wording';
+import { hasProfile, isNameless, nameOf } from './wording';
 
 function Identity({ conversation }) {
   const { t } = useTranslation('chat');
-  const { other, role, category, closed, professionalId } = conversation;
+  const { other, category, closed, professionalId } = conversation;
   const name = nameOf(conversation);
-  const hasProfile = role === 'seeker' && category !== null;
   const content = (
     <>
       <Avatar name={isNameless(conversation) ? null : name} photoUrl={other.photoUrl} size={44} />
@@ -21,14 +20,14 @@ function Identity({ conversation }) {
         </Text>
         {closed ? null : (
           <Text variant="secondary" numberOfLines={1}>
-            {hasProfile ? categoryName(category) : t('client')}
+            {hasProfile(conversation) ? categoryName(category) : t('client')}
           </Text>
         )}
       </View>
     </>
   );
   const row = 'flex-row items-center gap-3';
-  if (!hasProfile) return <View className={row}>{content}</View>;
+  if (!hasProfile(conversation)) return <View className={row}>{content}</View>;
   return (
     <Tappable
       role="link"

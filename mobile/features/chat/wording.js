@@ -25,3 +25,6 @@ export function formatSize(bytes) {
   if (kilobytes < 1024) return `${kilobytes} KB`;
   return `${(kilobytes / 1024).toLocaleString(currentLocale(), { maximumFractionDigits: 1 })} MB`;
 }
+
+/** Whether the other side is a professional whose profile can be seen. */
+export const hasProfile = ({ role, category }) => role === 'seeker' && category !== null;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Icon, Tappable, Text } from '#mobile/components';
+import { RowLink } from '#mobile/components';
 import { listsHolding } from '#mobile/entities/saved/lists.js';
 import { useLists } from '#mobile/entities/saved/queries';
 import { chooseListsFor } from '#mobile/entities/saved/useSavedActions';
@@ -11,15 +11,11 @@ export function EntryLists({ id, name }) {
     .map((list) => list.name)
     .join(', ');
   return (
-    <Tappable
+    <RowLink
+      icon={lists ? 'albums' : 'albums-outline'}
+      title={lists || t('saved:addToList')}
       label={t(lists ? 'changeFor' : 'addFor', { name, lists })}
       onPress={() => chooseListsFor(id)}
-      className="-my-2.5 min-h-touch flex-row items-center gap-2 px-1"
-    >
-      <Icon name={lists ? 'albums' : 'albums-outline'} size={16} tone="brand" />
-      <Text variant="label" tone="brand" numberOfLines={2} className="shrink">
-        {lists || t('saved:addToList')}
-      </Text>
-    </Tappable>
+    />
   );
 }

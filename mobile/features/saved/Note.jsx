@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { savedNoteInput } from '#rules/input/saved.js';
 import { limits } from '#rules/limits.js';
-import { Button, Icon, Tappable, Text } from '#mobile/components';
+import { Button, Icon, RowLink, Tappable, Text } from '#mobile/components';
 import { FormError, FormField } from '#mobile/components/TextField';
 import { noteDraftName } from '#mobile/entities/saved/lost-texts.js';
 import { useSavedActions } from '#mobile/entities/saved/useSavedActions';
@@ -21,7 +21,7 @@ function NoteForm({ row, draft, onDraft, onClose }) {
     onClose();
   });
   return (
-    <View className="gap-2">
+    <View className="my-1 w-full gap-2">
       <FormField
         control={form.control}
         name="note"
@@ -62,19 +62,32 @@ export function Note({ row, name, onEdit }) {
       />
     );
   }
+
+  function startEditing() {
+    setDraft({ text: note, was: note });
+    onEdit();
+  }
+
+  if (!note) {
+    return (
+      <RowLink
+        icon="create-outline"
+        title={t('note.add')}
+        label={t('note.addFor', { name })}
+        onPress={startEditing}
+      />
+    );
+  }
   return (
     <Tappable
-      label={t(note ? 'note.editFor' : 'note.addFor', { name, note })}
-      onPress={() => {
-        setDraft({ text: note, was: note });
-        onEdit();
-      }}
-      className="min-h-touch flex-row items-center gap-2 rounded-control bg-fill px-3 py-2"
+      label={t('note.editFor', { name, note })}
+      onPress={startEditing}
+      className="my-1 min-h-touch w-full flex-row items-center gap-2 rounded-control bg-fill px-3 py-2"
     >
-      <Text variant="secondary" tone={note ? 'body' : 'secondary'} className="flex-1">
-        {note || t('note.add')}
+      <Text variant="secondary" tone="body" className="flex-1">
+        {note}
       </Text>
-      <Icon name={note ? 'create-outline' : 'add'} size={18} />
+      <Icon name="create-outline" size={18} />
     </Tappable>
   );
 }

@@ -42,8 +42,10 @@ export function RowFrame({ row, list, summary, onOpen, actions, onEditNote, onSw
           />
         </View>
         {children}
-        <Note row={row} name={name} onEdit={onEditNote} />
-        <EntryLists id={id} name={name} />
+        <View className="-mb-2 -mt-1 flex-row flex-wrap gap-x-4">
+          <Note row={row} name={name} onEdit={onEditNote} />
+          <EntryLists id={id} name={name} />
+        </View>
         {unsent && (
           <View className="flex-row items-center gap-1">
             <Icon name="time-outline" size={14} />
