@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { HEADER_TEXT_SCALE } from '#mobile/constants/text-scale';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -38,9 +39,9 @@ export function Header({ title, back, actions }) {
   return (
     <View className="min-h-16 flex-row items-center gap-3 px-4 py-2.5">
       {back && <BackButton onPress={back === true ? undefined : back} />}
-      <View className="flex-1">
+      <View testID="header-title" className="flex-1">
         {typeof title === 'string' ? (
-          <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          <Text variant="title" numberOfLines={3} maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
             {title}
           </Text>
         ) : (

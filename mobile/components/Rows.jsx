@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useNarrow } from '#mobile/hooks/useNarrow';
 import { Card } from './Card';
 import { Icon, IconDisc } from './Icon';
 import { Tappable } from './Tappable';
@@ -17,6 +18,9 @@ export function SectionLabel({ children, className = '' }) {
     </Text>
   );
 }
+
+/** Only decoration, so it gives way where long words need the room. */
+const RowIcon = (props) => (useNarrow() ? null : <IconDisc {...props} />);
 
 function RowText({ title, text, tone }) {
   return (
@@ -42,7 +46,7 @@ export function SettingsRow({
   const tone = danger ? 'danger' : undefined;
   const content = (
     <>
-      <IconDisc name={icon} tone={tone} />
+      <RowIcon name={icon} tone={tone} />
       <RowText title={title} text={text} tone={tone} />
       {trailing ?? (danger || flat ? null : <Icon name="chevron-forward" size={18} />)}
     </>
@@ -77,7 +81,7 @@ export function SwitchRow({ icon, title, text, value, onChange, checkbox = false
           tone={value ? 'brand' : 'secondary'}
         />
       )}
-      {icon && <IconDisc name={icon} />}
+      {icon && <RowIcon name={icon} />}
       <RowText title={title} text={text} />
       {!checkbox && (
         <View

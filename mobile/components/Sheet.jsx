@@ -50,7 +50,13 @@ export function Sheet({
   const header = (
     <View className="flex-row items-center gap-3 border-b border-line px-4 py-3">
       <IconButton icon="close" variant="grey" label={t('close')} onPress={requestClose} />
-      <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.5} className="flex-1">
+      <Text
+        variant="heading"
+        testID="sheet-title"
+        numberOfLines={3}
+        maxFontSizeMultiplier={1.5}
+        className="flex-1"
+      >
         {title}
       </Text>
       {action}

@@ -13,6 +13,7 @@ export function CategoryPicker({ selected, onPick, ...sheet }) {
           role="radio"
           title={categoryName(id)}
           icon={icon}
+          lines={2}
           selected={id === selected}
           onPress={() => onPick(id)}
         />

@@ -56,8 +56,8 @@ export function AnswerRow({ answer, isOwn, isNew }) {
       <Avatar size={36} name={author.displayName} photoUrl={author.photoUrl} />
       <View className="flex-1">
         <View className="items-start gap-1 rounded-card bg-fill px-3 py-2.5">
-          <View className="flex-row items-start gap-2 self-stretch">
-            <Text variant="label" tone="heading" className="flex-1">
+          <View className="flex-row flex-wrap items-start gap-x-2 self-stretch">
+            <Text variant="label" tone="heading" className="min-w-36 flex-1">
               {t(standing, { name: author.displayName })}
             </Text>
             {isNew && <Badge tone="onBrand">{t('row.new')}</Badge>}
@@ -69,14 +69,14 @@ export function AnswerRow({ answer, isOwn, isNew }) {
           )}
           {joined && <Text variant="caption">{t('row.joined')}</Text>}
         </View>
-        <View className="flex-row items-center gap-x-2 pl-3">
+        <View className="flex-row flex-wrap items-center gap-x-2 pl-3">
           {isOwn ? <TakeBack answer={answer} /> : <Thanks answer={answer} />}
           {isOwn && thanked && (
             <Badge tone="success" icon="heart">
               {t('row.wasThanked')}
             </Badge>
           )}
-          <Text variant="caption" className="flex-1 text-right">
+          <Text variant="caption" className="grow text-right">
             {formatAge(createdAt)}
           </Text>
           {!isOwn && (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Badge, Card, Icon, Text } from '#mobile/components';
 import { categoryName } from '#mobile/entities/category/category';
+import { useNarrow } from '#mobile/hooks/useNarrow';
 import { formatDay, formatTime, isSameDay } from '#mobile/platform/dates';
 import { unsentMessage } from './unsent.js';
 import { hasProfile, isNameless, nameOf, summaryOf } from './wording';
@@ -17,13 +18,18 @@ export function ConversationCard({ conversation }) {
   const line = message.senderId === other.id ? summary : t('fromYou', { text: summary });
   const status = unsent && t(unsent.refusal ? 'status.refused' : 'status.pending');
   const name = nameOf(conversation);
+  const trade =
+    hasProfile(conversation) && !conversation.closed && categoryName(conversation.category);
   const unread = unreadCount > 0;
+  const isNarrow = useNarrow();
+  const lines = isNarrow ? 2 : 1;
 
   return (
     <Card
       label={[
         name,
         stamp(message.createdAt),
+        trade,
         line,
         unread && t('unread', { count: unreadCount }),
         status,
@@ -33,19 +39,27 @@ export function ConversationCard({ conversation }) {
       onPress={() => router.push(`/chat/${id}`)}
       className="flex-row items-center gap-3"
     >
-      <Avatar name={isNameless(conversation) ? null : name} photoUrl={other.photoUrl} size={56} />
+      <Avatar
+        name={isNameless(conversation) ? null : name}
+        photoUrl={other.photoUrl}
+        size={isNarrow ? 40 : 56}
+      />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="name" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text
+            variant="name"
+            numberOfLines={lines}
+            className={isNarrow ? 'shrink grow' : 'flex-1'}
+          >
             {name}
           </Text>
           <Text variant="caption" tone={unread ? 'brand' : 'secondary'}>
             {stamp(message.createdAt)}
           </Text>
         </View>
-        {hasProfile(conversation) && !conversation.closed && (
+        {trade && (
           <Text variant="caption" tone="brand" weight="semibold">
-            {categoryName(conversation.category)}
+            {trade}
           </Text>
         )}
         <View className="flex-row items-center gap-1.5">
@@ -60,7 +74,7 @@ export function ConversationCard({ conversation }) {
             variant="secondary"
             tone={unread ? 'heading' : 'secondary'}
             weight={unread ? 'medium' : 'normal'}
-            numberOfLines={1}
+            numberOfLines={lines}
             className="flex-1"
           >
             {line}

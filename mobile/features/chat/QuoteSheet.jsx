@@ -68,7 +68,7 @@ export function QuoteSheet({ conversation, onClose }) {
           inputMode="decimal"
           className="flex-1"
         />
-        <CurrencyField value={currency.value} onChange={currency.onChange} className="w-28" />
+        <CurrencyField value={currency.value} onChange={currency.onChange} className="min-w-28" />
       </View>
       <FormField
         control={control}

@@ -99,7 +99,12 @@ export function TradesField({ form }) {
             />
           ))}
           {hasRoom && (
-            <Chip icon="add" title={t('about.addCategory')} onPress={() => setChoosing('other')} />
+            <Chip
+              icon="add"
+              lines={2}
+              title={t('about.addCategory')}
+              onPress={() => setChoosing('other')}
+            />
           )}
         </View>
       ) : null}

@@ -3,11 +3,13 @@ import { View } from 'react-native';
 import { Button, IconDisc, Tappable, Text } from '#mobile/components';
 import { categoryName } from '#mobile/entities/category/category';
 import { CategorySheet } from '#mobile/entities/category/CategorySheet';
+import { useNarrow } from '#mobile/hooks/useNarrow';
 
 function Tile({ category: { id, icon }, count, selected, onPress }) {
   const { t } = useTranslation('home');
+  const isNarrow = useNarrow();
   return (
-    <View className="w-1/2 p-1">
+    <View className={`p-1 ${isNarrow ? 'w-full' : 'w-1/2'}`}>
       <Tappable
         role="checkbox"
         aria-checked={selected}

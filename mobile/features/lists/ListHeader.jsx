@@ -36,7 +36,7 @@ export function ListHeader({ list, rows, onFill, onShareAsText, children }) {
   return (
     <Card tinted padded={false} className="gap-2 border border-pill p-3">
       <View className="flex-row flex-wrap items-center justify-end">
-        <View className="min-w-28 flex-1 pl-1">
+        <View className="shrink grow pl-1">
           <Text variant="heading">{list.name}</Text>
           <Text variant="secondary" tone="body">
             {[t('count', { count: rows.length }), list.unsent && t('saved:unsent')]

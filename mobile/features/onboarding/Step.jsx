@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
-import { Button, Screen, Text, Wordmark } from '#mobile/components';
+import { Button, IconButton, Screen, Text, Wordmark } from '#mobile/components';
 import { ProgressBar } from '#mobile/components/ProgressBar';
+import { useNarrow } from '#mobile/hooks/useNarrow';
 import { signOut } from '#mobile/platform/session';
 
 function useAndroidBack(onBack) {
@@ -20,12 +21,18 @@ function useAndroidBack(onBack) {
 export function Step({ topic, number, total, onBack, next, children }) {
   const { t } = useTranslation('onboarding');
   useAndroidBack(onBack);
+  const isNarrow = useNarrow();
+  const leave = { label: t('settings:signOut'), onPress: () => signOut() };
   return (
     <Screen
       scroll
       title={<Wordmark />}
       actions={
-        <Button small variant="plain" title={t('settings:signOut')} onPress={() => signOut()} />
+        isNarrow ? (
+          <IconButton icon="log-out-outline" {...leave} />
+        ) : (
+          <Button small variant="plain" title={leave.label} {...leave} />
+        )
       }
       footer={
         <View className="flex-row gap-3">

@@ -20,9 +20,9 @@ import { itemsOf } from '#mobile/hooks/usePagedQuery';
 function Addend({ icon, title, count, points }) {
   const { t } = useTranslation('profile');
   return (
-    <View accessible className="flex-row items-center gap-3">
+    <View accessible className="flex-row flex-wrap items-center justify-end gap-x-3">
       <IconDisc name={icon} />
-      <View className="flex-1">
+      <View className="min-w-40 flex-1">
         <Text variant="name" weight="medium">
           {title}
         </Text>

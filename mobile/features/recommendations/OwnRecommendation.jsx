@@ -34,8 +34,10 @@ export function OwnRecommendation({ recommendation, heading, onReplace }) {
 
   return (
     <Card className="gap-3" testID="own-recommendation">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">{heading ?? <Text variant="name">{t('yours')}</Text>}</View>
+      <View className="flex-row flex-wrap items-center gap-2">
+        <View className="min-w-40 flex-1">
+          {heading ?? <Text variant="name">{t('yours')}</Text>}
+        </View>
         <Badge tone={tone} icon={icon}>
           {t(`state.${outcome}`)}
         </Badge>

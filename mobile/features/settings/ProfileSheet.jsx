@@ -41,9 +41,7 @@ export function ProfileSheet({ onClose }) {
       title={t('profile.edit')}
       dirty={formState.isDirty || newHome !== null || photo !== undefined}
       onClose={onClose}
-      action={
-        <Button small title={t('common:save')} loading={formState.isSubmitting} onPress={save} />
-      }
+      footer={<Button title={t('common:save')} loading={formState.isSubmitting} onPress={save} />}
     >
       <FormError control={control} />
       <PhotoChoice

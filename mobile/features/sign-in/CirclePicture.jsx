@@ -59,7 +59,7 @@ export function CirclePicture({ scale = 1 }) {
           className="flex-row items-center gap-2.5 rounded-card bg-card py-2 pl-2.5 pr-4"
         >
           <IconDisc name="checkmark" tone="success" size={32} />
-          <View>
+          <View testID="picture-caption">
             <Text variant="label" tone="heading" allowFontScaling={false}>
               {t('picture.title')}
             </Text>
