@@ -56,3 +56,22 @@ export const settled = (page) =>
       [...document.images].every((image) => image.complete || image.loading === 'lazy') &&
       !document.querySelector('[role=progressbar] [class*=animate-pulse]'),
   );
+
+/** Goes to a route as the browser's own Back and Forward do, which loads nothing afresh. */
+export const navigate = (page, route) =>
+  page.evaluate((path) => {
+    history.pushState(null, '', path);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/app${route}`);
+
+export const drawn = (page) =>
+  page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done))));
+
+/** Changes the system's theme under an open page, and waits until its colours have followed. */
+export async function switchTheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await drawn(page);
+  await page.waitForFunction(() =>
+    document.getAnimations().every((animation) => !(animation instanceof CSSTransition)),
+  );
+}

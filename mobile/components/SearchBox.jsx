@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 import { limits } from '#rules/limits.js';
 import { fontSizes } from '#rules/tokens.js';
 import { useColors } from '#mobile/hooks/useColors';
+import { useNarrow } from '#mobile/hooks/useNarrow';
 import { IconButton } from './Button';
 import { cardShadow } from './Card';
 import { Icon } from './Icon';
@@ -20,6 +21,8 @@ export function SearchBox({
 }) {
   const { t } = useTranslation();
   const colors = useColors();
+  // A hint can't wrap, so one word stands in for it where it would be cut.
+  const hint = useNarrow() && placeholder ? t('searchHint') : placeholder;
   const [focused, setFocused] = useState(false);
   return (
     <View
@@ -32,7 +35,7 @@ export function SearchBox({
         aria-label={label ?? placeholder}
         value={value}
         onChangeText={onChangeText}
-        placeholder={placeholder}
+        placeholder={hint}
         placeholderTextColor={colors.secondary}
         maxLength={limits.searchText}
         autoCapitalize="none"

@@ -13,10 +13,12 @@ export function ReferredSummary({ referral: { name, category }, facts = [], size
         <Icon name={categoryIcon(category)} size={Math.round(size / 2.2)} tone="brand" />
       </View>
       <View className="flex-1 items-start gap-0.5">
-        <Text variant="name" numberOfLines={2} testID="referral-name">
+        <Text variant="name" numberOfLines={2} className="max-w-full" testID="referral-name">
           {name}
         </Text>
-        <Text variant="secondary">{[categoryName(category), ...facts].join(' · ')}</Text>
+        <Text variant="secondary" className="max-w-full">
+          {[categoryName(category), ...facts].join(' · ')}
+        </Text>
         {children}
       </View>
     </View>

@@ -71,7 +71,7 @@ export function AnswerGroup({ answers, isAsker, freshIds }) {
       ) : (
         <View className="flex-row">
           <ReferredSummary size={48} referral={referral} facts={[t('referrals:section.title')]}>
-            <Text selectable variant="secondary" tone="body">
+            <Text selectable variant="secondary" tone="body" className="max-w-full">
               {contactTexts(referral).join(' · ')}
             </Text>
           </ReferredSummary>

@@ -63,9 +63,15 @@ export function AnswerRow({ answer, isOwn, isNew }) {
             {isNew && <Badge tone="onBrand">{t('row.new')}</Badge>}
           </View>
           {!inCircle && !isOwn && <Badge tone="warning">{t('row.outside')}</Badge>}
-          {text ? <Text selectable>{text}</Text> : null}
+          {text ? (
+            <Text selectable className="max-w-full">
+              {text}
+            </Text>
+          ) : null}
           {words && words !== text && (
-            <Text variant={text ? 'secondary' : 'body'}>{t('answer.quote', { text: words })}</Text>
+            <Text variant={text ? 'secondary' : 'body'} className="max-w-full">
+              {t('answer.quote', { text: words })}
+            </Text>
           )}
           {joined && <Text variant="caption">{t('row.joined')}</Text>}
         </View>

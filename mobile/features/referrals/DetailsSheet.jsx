@@ -52,7 +52,7 @@ export function DetailsSheet({ referral, onClose }) {
     <Sheet title={t('section.title')} footer={footer} onClose={onClose}>
       <View className="flex-row">
         <ReferredSummary referral={referral}>
-          <Text selectable variant="label">
+          <Text selectable variant="label" className="max-w-full">
             {contactTexts(referral).join('\n')}
           </Text>
         </ReferredSummary>
