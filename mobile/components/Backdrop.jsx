@@ -3,6 +3,7 @@ import { Keyboard, KeyboardAvoidingView, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { scrim } from '#rules/tokens.js';
 import { useFocusReturn } from '#mobile/hooks/useFocusReturn';
+import { useIsCovered } from '#mobile/hooks/useIsCovered';
 
 let openOnIos = 0;
 
@@ -25,6 +26,7 @@ function useIsStackedOnIos() {
 /** Dims the whole window and holds the focus. Escape and Android's back button call `onDismiss`. */
 export function Backdrop({ label, onDismiss, children }) {
   const isStacked = useIsStackedOnIos();
+  const isCovered = useIsCovered();
   useFocusReturn(true);
 
   // KeyboardAvoidingView makes no room for a keyboard that was open before it mounted.
@@ -55,6 +57,7 @@ export function Backdrop({ label, onDismiss, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onDismiss}
     >
