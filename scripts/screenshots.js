@@ -3,7 +3,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { launchBrowser } from '../e2e/support/browser.js';
-import { openPage, settled, visit } from '../e2e/support/pages.js';
+import { navigate, openPage, settled } from '../e2e/support/pages.js';
 import { sampleTown } from '#server/features/status/sample-accounts.js';
 import { startServerProcess } from '#server/testing/process.js';
 import { removeFolder, scratchFolder } from '#server/testing/scratch.js';
@@ -24,14 +24,17 @@ try {
   const user = await demo.signUp({ identifier, name: null });
   const [best] = (await user.get('/feed')).items;
   const [chat] = (await user.get('/conversations')).items;
+  const ask = (await user.get('/asks')).items.find(({ isOwn }) => isOwn);
+  const list = (await user.get('/lists')).items.find(({ name }) => name === 'New shower');
   const page = await openPage(browser, demo.url, { user, deviceScaleFactor: 2 });
 
   const screens = {
-    home: () => visit(page, '/'),
-    map: () => page.getByRole('button', { name: /map/i }).click(),
-    profile: () => visit(page, `/pro/${best.id}`),
-    saved: () => visit(page, '/saved'),
-    chat: () => visit(page, `/chat/${chat.id}`),
+    home: () => page.getByRole('button', { name: /^Show the next update/ }).click(),
+    map: () => page.getByRole('button', { name: 'Show map' }).click(),
+    profile: () => navigate(page, `/pro/${best.id}`),
+    ask: () => navigate(page, `/asks/${ask.id}`),
+    saved: () => navigate(page, `/saved?list=${list.id}`),
+    chat: () => navigate(page, `/chat/${chat.id}`),
   };
   for (const [name, open] of Object.entries(screens)) {
     const coastline = name === 'map' && page.waitForResponse(/\/map\?/);
