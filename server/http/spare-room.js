@@ -10,12 +10,18 @@ import { refuse } from './errors.js';
 export function spareRoomGuard({ settings, log }) {
   let free;
   let measuredAt = -Infinity;
+
+  async function measure() {
+    free = await freeBytes(settings.dataDir);
+    measuredAt = Date.now();
+  }
+
   return async () => {
+    const age = Date.now() - measuredAt;
     // Near the reserve, a few uploads within a second could use it up.
-    if (Date.now() - measuredAt > SECOND || free < 100 * limits.documentBytes) {
-      free = await freeBytes(settings.dataDir);
-      measuredAt = Date.now();
-    }
+    if (age > 5 * SECOND || free < 100 * limits.documentBytes) await measure();
+    // Not waited for, since it queues for a thread behind other people's photos.
+    else if (age > SECOND) measure().catch(() => {});
     if (free >= settings.reservedBytes) return;
     log.error({ freeBytes: free }, 'write refused: the disk is nearly full');
     throw refuse.diskFull();
