@@ -104,7 +104,7 @@ test('texts and a file queued offline outlive the app, and arrive once each, in 
   await screen.findByText('Got them all');
   expect(screen.queryByLabelText('Pending')).toBeNull();
 
-  await press('Open Orçamento 1.pdf');
+  await press(`${Platform.OS === 'android' ? 'Share' : 'Open'} Orçamento 1.pdf`);
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const [uri, { mimeType }] = shareAsync.mock.calls[0];
   expect([uri.split('/').pop(), mimeType]).toEqual(['Orçamento 1.pdf', 'application/pdf']);
@@ -167,6 +167,7 @@ test('a received file opens whole, in a viewer, although its name has brackets',
   await say(pro, conversation, '', { mediaId: file.id });
   const copies = () => [...disk].filter(([uri]) => uri.endsWith('/Invoice (2).pdf'));
 
+  shareAsync.mockClear();
   cutOffOnce(/\/media\//, 20);
   await press('Open Invoice [2].pdf');
   await screen.findByText(/No connection/);
