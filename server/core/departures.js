@@ -8,12 +8,13 @@ import { withinRateLimit } from './quotas.js';
 /** Tells the open apps that may show the user in a circle, a chat or a Circle feed to reload. */
 export const announceToAcquaintances = (outer, id) =>
   afterCommit(outer, async (context) => {
+    // Given a join with `friends`, the planner reads every connection there is.
     const { rows } = await sql`
       with recommenders as (
         select author_id from recommendations r join professionals p on p.id = professional_id
         where p.user_id = ${id} and live)
       select author_id as user_id from recommenders
-      union select friend_id from friends join recommenders on user_id = author_id
+      union select friend_id from friends where user_id = any(array(select * from recommenders))
       union select user_a from connections where user_b = ${id}
       union select user_b from connections where user_a = ${id}
       union select recipient_id from open_lookups where sender_id = ${id}
