@@ -41,7 +41,23 @@ function needleFor(word, { field = fields.anywhere, isWhole = false, typosOf = (
 /** The condition for one typed stretch, from `splitWords`. "Karl-Heinz" also finds "Karlheinz". */
 export function holding({ parts, joined }, options = {}) {
   const apart = all(parts.map((part) => needleFor(part, options)));
-  return joined ? any([apart, needleFor(joined, options)]) : apart;
+  return bounded(joined ? any([apart, needleFor(joined, options)]) : apart);
+}
+
+const MOST_NEEDLES = 16;
+
+/**
+ * Takes needles past the limit as found. One typed stretch can hold hundreds, and the database's
+ * time to plan a search grows much faster than their number.
+ */
+export function bounded(condition) {
+  let count = 0;
+  return reduceCondition(condition, {
+    all,
+    any,
+    trades: (trades) => ({ trades }),
+    needle: (needle) => (++count > MOST_NEEDLES ? all([]) : needle),
+  });
 }
 
 /** Reduces a condition, given what to make of each kind. */

@@ -3,7 +3,7 @@ import { isPadding, noWordList, stopWords, troubleWords } from './common-words.j
 import { tradeWords } from './entry-words.js';
 
 import { lexicon } from './lexicon.js';
-import { all, any, fields, holding, needlesOf, spelledAs } from './matcher.js';
+import { all, any, bounded, fields, holding, needlesOf, spelledAs } from './matcher.js';
 
 import { findTrades } from './trades.js';
 
@@ -23,7 +23,7 @@ const withoutStopWords = (source) =>
     ? { ...source, parts: source.parts.filter((part) => !stopWords.has(part)) }
     : source;
 const holdingAll = (sources, options) =>
-  all(sources.slice(0, MOST_WORDS).map((source) => holding(source, options)));
+  bounded(all(sources.slice(0, MOST_WORDS).map((source) => holding(source, options))));
 const reading = (condition, more) => ({
   condition,
   categories: [],
