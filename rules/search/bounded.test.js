@@ -7,4 +7,5 @@ test('a stretch of very many parts makes few needles', () => {
   const hyphenated = Array.from({ length: 50 }, (_, at) => `w${at}`).join('-');
   const [stretch] = splitWords(hyphenated);
   assert.equal(needlesOf(holding(stretch)).length, 16);
+  assert.equal(holding(stretch).all.length, 16);
 });

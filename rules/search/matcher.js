@@ -47,17 +47,20 @@ export function holding({ parts, joined }, options = {}) {
 const MOST_NEEDLES = 16;
 
 /**
- * Takes needles past the limit as found. One typed stretch can hold hundreds, and the database's
+ * Leaves out needles past the limit. One typed stretch can hold hundreds, and the database's
  * time to plan a search grows much faster than their number.
  */
 export function bounded(condition) {
   let count = 0;
-  return reduceCondition(condition, {
-    all,
-    any,
+  const ofThoseLeft = (join) => (parts) =>
+    parts.some(Boolean) ? join(parts.filter(Boolean)) : null;
+  const kept = reduceCondition(condition, {
+    all: ofThoseLeft(all),
+    any: ofThoseLeft(any),
     trades: (trades) => ({ trades }),
-    needle: (needle) => (++count > MOST_NEEDLES ? all([]) : needle),
+    needle: (needle) => (++count > MOST_NEEDLES ? null : needle),
   });
+  return kept ?? condition;
 }
 
 /** Reduces a condition, given what to make of each kind. */
