@@ -37,17 +37,29 @@ const entityRows = [
   ['professional', 'referral'],
 ];
 
-/** The layers from the bottom up. One may import from its own row and from those before it. */
+/**
+ * The layers from the bottom up. One may import from its own row and from those before it, and so
+ * none from what no row names, such as `server/testing`.
+ */
 const layerRows = {
   server: [
+    [
+      'background-build.js',
+      'disk.js',
+      'log.js',
+      'one-at-a-time.js',
+      'operator-error.js',
+      'random-text.js',
+    ],
     ['database', 'gateways', 'http'],
-    ['core', 'pages'],
+    ['core', 'pages', 'publishing-settings.js', 'settings.js'],
     ['features'],
     ['backup', 'sample'],
-    ['commands', 'operator'],
+    ['app.js', 'context.js', 'listen.js', 'realtime.js', 'socket-relay.js', 'sweeps.js'],
+    ['cli.js', 'commands', 'operator'],
   ],
   mobile: [
-    ['constants', 'platform'],
+    ['assets', 'constants', 'global.css', 'package.json', 'platform'],
     ['hooks'],
     ['components'],
     ['entities'],
@@ -69,9 +81,10 @@ function siblingZones(folder, rows) {
 }
 
 const layerZones = (side) =>
-  layerRows[side].slice(0, -1).map((row, at) => ({
+  layerRows[side].map((row, at) => ({
     target: inside(side, row),
-    from: inside(side, layerRows[side].slice(at + 1).flat()),
+    from: side,
+    except: ['node_modules', ...layerRows[side].slice(0, at + 1).flat()],
     message,
   }));
 
