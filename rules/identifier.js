@@ -1,4 +1,8 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import {
+  findPhoneNumbersInText,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
 import exampleMobiles from 'libphonenumber-js/examples.mobile';
 import punycode from 'punycode/punycode.js';
 import { withoutMarks, withWesternDigits } from './digits.js';
@@ -63,6 +67,8 @@ export function toE164(typed, region) {
   // A possible number is enough: new ranges open faster than an installed app learns of them.
   return (readings.find((number) => number.isValid()) ?? readings[0])?.number ?? null;
 }
+
+export const phoneNumbersIn = (text, region) => findPhoneNumbersInText(text, knownCountry(region));
 
 function phoneForms(number) {
   const [, start, end] = optionalNine.map((pattern) => number.match(pattern)).find(Boolean) ?? [];

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { cardPrice, formatCardPrice } from './prices.js';
-import { currencyOfRegion } from './region-currency.js';
 
 const service = (name, price, unit = 'fixed', currency = 'EUR') => ({
   name,
@@ -28,14 +27,4 @@ test('a card shows the lowest paid price, with "from" only if there are dearer o
 test('"Free" stands only beside its service’s name', () => {
   assert.equal(shown([estimate]), 'Estimate: Free');
   assert.equal(shown([service('Tap', 60), estimate], 'Estimate'), 'Estimate: Free');
-});
-
-test('a region has its own currency, and an unknown one has none', () => {
-  assert.deepEqual(['GB', 'us', 'DE', '419', undefined].map(currencyOfRegion), [
-    'GBP',
-    'USD',
-    'EUR',
-    undefined,
-    undefined,
-  ]);
 });

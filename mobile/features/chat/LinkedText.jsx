@@ -1,9 +1,9 @@
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
-import { withLinks } from '#rules/text-links.js';
 import { Text } from '#mobile/components';
 import { deviceRegion, i18n } from '#mobile/platform/i18n';
 import { toast } from '#mobile/platform/toast';
+import { withLinks } from './text-links.js';
 
 export const linkedParts = (text) => withLinks(text, deviceRegion());
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { currencyCodes } from '#rules/currencies.js';
 import { isCurrency } from '#rules/money.js';
-import { currencyOfRegion } from '#rules/region-currency.js';
 import { Chip, SearchBox, Sheet, Text } from '#mobile/components';
 import { SelectField } from '#mobile/components/SelectField';
+import { currencyOfRegion } from './region-currency.js';
 
 const COMMON = ['EUR', 'GBP', 'USD', 'CHF'];
 

@@ -1,12 +1,12 @@
-import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js';
 import { find } from 'linkifyjs';
-import { hasPhoneNumber } from './spam.js';
+import { phoneNumbersIn } from '#rules/identifier.js';
+import { hasPhoneNumber } from '#rules/spam.js';
 
 const isSafe = ({ href }) => /^(?:https?|mailto):/i.test(href);
 
 function linksIn(text, region) {
   const addresses = find(text, { defaultProtocol: 'https' }).filter(isSafe);
-  const numbers = findPhoneNumbersInText(text, isSupportedCountry(region) ? region : undefined)
+  const numbers = phoneNumbersIn(text, region)
     .map(({ startsAt, endsAt, number }) => ({
       start: startsAt,
       end: endsAt,

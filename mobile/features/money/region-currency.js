@@ -1,6 +1,5 @@
-// Apart from currencies.js, so that the table stays out of the web app's first script.
 import currencyByCountry from 'country-to-currency';
-import { isCurrency } from './money.js';
+import { isCurrency } from '#rules/money.js';
 
 /** The currency of a country such as 'GB', if it is known. */
 export const currencyOfRegion = (region) =>
