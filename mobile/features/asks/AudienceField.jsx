@@ -1,8 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
-import { limits } from '#rules/limits.js';
 import {
   Button,
   Icon,
@@ -12,7 +9,7 @@ import {
   Segmented,
   Text,
 } from '#mobile/components';
-import { useFriends } from '#mobile/entities/person/friends';
+import { useFriendSearch } from '#mobile/entities/person/useFriendSearch';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { NameRow } from './NameRow';
 
@@ -20,10 +17,7 @@ const SEARCHABLE_FROM = 8;
 
 function FriendChoices({ chosen, onChange }) {
   const { t } = useTranslation('asks');
-  const [typed, setTyped] = useState('');
-  const [search] = useDebounce(typed.trim(), 200);
-  const friends = useFriends(search);
-  const isLong = search !== '' || itemsOf(friends.data).length >= SEARCHABLE_FROM;
+  const { query: friends, searchBox } = useFriendSearch();
   const isChosen = (friend) => chosen.some(({ id }) => id === friend.id);
   const toggle = ({ id, displayName }) =>
     onChange(
@@ -43,14 +37,7 @@ function FriendChoices({ chosen, onChange }) {
           ))}
         </View>
       )}
-      {isLong && (
-        <SearchBox
-          value={typed}
-          onChangeText={setTyped}
-          placeholder={t('circle:friends.search')}
-          maxLength={limits.searchText}
-        />
-      )}
+      {searchBox && <SearchBox {...searchBox} />}
       <QueryState query={friends}>
         {(data) =>
           itemsOf(data).map(({ person }) => (

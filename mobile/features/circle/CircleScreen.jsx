@@ -1,8 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
-import { limits } from '#rules/limits.js';
 import {
   EmptyState,
   IconButton,
@@ -11,7 +9,7 @@ import {
   SearchBox,
   SectionLabel,
 } from '#mobile/components';
-import { useFriends } from '#mobile/entities/person/friends';
+import { useFriendSearch } from '#mobile/entities/person/useFriendSearch';
 import { CircleAsks } from '#mobile/features/asks/CircleAsks';
 import { AddPersonSheet } from './AddPersonSheet';
 import { ContactSuggestions } from './ContactSuggestions';
@@ -20,30 +18,18 @@ import { InviteCard } from './InviteCard';
 import { refreshCircle } from './queries';
 import { Requests } from './Requests';
 
-const SEARCHABLE_FROM = 8;
-
 const renderFriend = ({ item }) => <FriendRow friend={item} />;
 
 export function CircleScreen() {
   const { t } = useTranslation('circle');
   const queryClient = useQueryClient();
   const [adding, setAdding] = useState(false);
-  const [typed, setTyped] = useState('');
-  const [search] = useDebounce(typed.trim(), 200);
-  const friends = useFriends(search);
-  const total = friends.data?.pages[0].total ?? 0;
+  const { query: friends, search, total, searchBox } = useFriendSearch();
   const add = () => setAdding(true);
 
   const header = (
     <>
-      {(total >= SEARCHABLE_FROM || typed !== '') && (
-        <SearchBox
-          value={typed}
-          onChangeText={setTyped}
-          placeholder={t('friends.search')}
-          maxLength={limits.searchText}
-        />
-      )}
+      {searchBox && <SearchBox {...searchBox} />}
       {!search && (
         <>
           <InviteCard />

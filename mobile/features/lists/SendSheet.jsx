@@ -11,7 +11,7 @@ import {
   SwitchRow,
   Text,
 } from '#mobile/components';
-import { useFriends } from '#mobile/entities/person/friends';
+import { useFriendSearch } from '#mobile/entities/person/useFriendSearch';
 import { SAVED_CHANGE } from '#mobile/entities/saved/saved-changes.js';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { errorMessage } from '#mobile/platform/api-error';
@@ -21,12 +21,9 @@ import { againIfUnanswered } from '#mobile/platform/retry.js';
 import { useAccount } from '#mobile/platform/session';
 import { toast } from '#mobile/platform/toast';
 
-const FEW_FRIENDS = 6;
-
 function FriendPicker({ friend, onPick }) {
   const { t } = useTranslation('lists');
-  const [search, setSearch] = useState('');
-  const query = useFriends(search.trim());
+  const { query, search, searchBox } = useFriendSearch();
   const friends = itemsOf(query.data).map(({ person }) => person);
   const choices = () =>
     friends.length === 0 ? (
@@ -41,9 +38,7 @@ function FriendPicker({ friend, onPick }) {
     );
   return (
     <>
-      {(search !== '' || friends.length > FEW_FRIENDS) && (
-        <SearchBox onCard value={search} onChangeText={setSearch} placeholder={t('send.search')} />
-      )}
+      {searchBox && <SearchBox onCard {...searchBox} />}
       <QueryState query={query}>{choices}</QueryState>
       {query.hasNextPage && <Text variant="caption">{t('send.more')}</Text>}
     </>
