@@ -20,6 +20,7 @@ export { Screen } from './Screen';
 export { SearchBox } from './SearchBox';
 export { Segmented } from './Segmented';
 export { confirmDiscard, Sheet } from './Sheet';
+export { ShowMore } from './ShowMore';
 export { Bone, Skeleton } from './Skeleton';
 export { Tappable } from './Tappable';
 export { Text } from './Text';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  Button,
   Icon,
   QueryState,
   RemovableChip,
   SearchBox,
   Segmented,
+  ShowMore,
   Text,
 } from '#mobile/components';
 import { useFriendSearch } from '#mobile/entities/person/useFriendSearch';
@@ -16,7 +16,6 @@ import { NameRow } from './NameRow';
 const SEARCHABLE_FROM = 8;
 
 function FriendChoices({ chosen, onChange }) {
-  const { t } = useTranslation('asks');
   const { query: friends, searchBox } = useFriendSearch();
   const isChosen = (friend) => chosen.some(({ id }) => id === friend.id);
   const toggle = ({ id, displayName }) =>
@@ -59,14 +58,7 @@ function FriendChoices({ chosen, onChange }) {
           ))
         }
       </QueryState>
-      {friends.hasNextPage && (
-        <Button
-          small
-          variant="plain"
-          title={t('circle:showMore')}
-          onPress={() => friends.fetchNextPage()}
-        />
-      )}
+      <ShowMore query={friends} />
     </View>
   );
 }

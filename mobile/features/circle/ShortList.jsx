@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Notice, SectionLabel } from '#mobile/components';
+import { Button, Notice, SectionLabel, ShowMore } from '#mobile/components';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { errorMessage } from '#mobile/platform/api-error';
 
@@ -10,7 +10,7 @@ const MORE_ROWS = 20;
 
 /** A section above the friends. It starts short so that they stay in reach, and hides if empty. */
 export function ShortList({ title, query, Row }) {
-  const { t } = useTranslation('circle');
+  const { t } = useTranslation();
   const [shown, setShown] = useState(FIRST_ROWS);
   const items = itemsOf(query.data);
   const failed = query.error && query.error.code !== 'offline';
@@ -22,7 +22,7 @@ export function ShortList({ title, query, Row }) {
   }
 
   const retry = (
-    <Button small variant="outlined" title={t('common:retry')} onPress={() => query.refetch()} />
+    <Button small variant="outlined" title={t('retry')} onPress={() => query.refetch()} />
   );
   return (
     <View className="gap-3">
@@ -31,15 +31,12 @@ export function ShortList({ title, query, Row }) {
       {items.slice(0, shown).map((item) => (
         <Row key={item.id} item={item} />
       ))}
-      {(shown < items.length || query.hasNextPage) && (
-        <Button
-          small
-          variant="plain"
-          title={t('showMore')}
-          label={`${t('showMore')}: ${title}`}
-          onPress={showMore}
-        />
-      )}
+      <ShowMore
+        query={query}
+        hasMore={shown < items.length || query.hasNextPage}
+        label={`${t('showMore')}: ${title}`}
+        onPress={showMore}
+      />
     </View>
   );
 }

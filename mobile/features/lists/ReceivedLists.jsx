@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Button, Card, Icon, Text } from '#mobile/components';
+import { Avatar, Card, Icon, ShowMore, Text } from '#mobile/components';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { useReceivedLists } from './received';
 
@@ -40,14 +40,7 @@ export function ReceivedLists() {
           onPress={() => router.push(`/received/${list.id}`)}
         />
       ))}
-      {query.hasNextPage && (
-        <Button
-          small
-          variant="plain"
-          title={t('received.more')}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <ShowMore query={query} title={t('received.more')} />
     </>
   );
 }

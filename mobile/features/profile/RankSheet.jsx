@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { CIRCLE_POINTS, LOCAL_KM, LOCAL_POINTS, trustScore } from '#rules/trust.js';
 import {
   Badge,
-  Button,
   IconDisc,
   Notice,
   QueryState,
   SectionLabel,
   Sheet,
+  ShowMore,
   Skeleton,
   Text,
 } from '#mobile/components';
@@ -53,15 +53,7 @@ function WhoCounts({ professionalId, onLeave }) {
           ))
         }
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          small
-          variant="grey"
-          title={t('rank.more')}
-          loading={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <ShowMore query={query} variant="grey" />
     </View>
   );
 }

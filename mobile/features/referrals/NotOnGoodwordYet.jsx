@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, RefetchNotice, SectionLabel, Text } from '#mobile/components';
+import { RefetchNotice, SectionLabel, ShowMore, Text } from '#mobile/components';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { ReferralCard } from './ReferralCard';
 import { personKey } from './useDetails';
@@ -28,14 +28,7 @@ export function NotOnGoodwordYet({ query }) {
         <ReferralCard key={personKey(referral)} referral={referral} />
       ))}
       <RefetchNotice query={query} />
-      {query.hasNextPage && (
-        <Button
-          variant="outlined"
-          title={t('section.more')}
-          loading={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <ShowMore query={query} small={false} variant="outlined" />
     </View>
   );
 }
