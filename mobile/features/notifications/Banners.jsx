@@ -20,7 +20,8 @@ function destinationOf(notification) {
   if (referralId) return '/saved';
   if (conversationId) return `/chat/${conversationId}`;
   if (kind === 'connections') return '/circle';
-  return event === 'verified' ? '/my-recommendations' : `/pro/${professionalId}`;
+  if (event === 'verified') return '/my-recommendations';
+  return professionalId ? `/pro/${professionalId}` : '/';
 }
 
 /** The newest push notification, across the top of whatever screen is open. */
@@ -34,6 +35,8 @@ export function Banners() {
 
   useSocketEvent(events.notification, (notification) => {
     const { kind, event, from, conversationId, askId } = notification;
+    // A newer server may send a kind for which this app has no words and no switch.
+    if (!kindIcons[kind]) return;
     const destination = destinationOf(notification);
     // An open conversation shows its own messages, and an open ask its answers.
     if ((conversationId || askId) && destination === pathname) return;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { notificationKinds } from '#rules/input/account.js';
 import { Card, Screen, Text } from '#mobile/components';
 import { kindIcons } from '#mobile/features/notifications/kind-icons';
 import { useMe } from '#mobile/platform/session';
@@ -23,7 +24,7 @@ export function NotificationsScreen() {
   return (
     <Screen scroll back title={t('notifications.title')}>
       <Card className="gap-3">
-        {Object.keys(kindIcons).map((kind) => (
+        {notificationKinds.map((kind) => (
           <NotificationSwitch key={kind} kind={kind} />
         ))}
       </Card>
