@@ -1,14 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+import { reloadQueries } from '#mobile/platform/query-cache';
 import { useAccount } from '#mobile/platform/session-state';
 import { hasProfile } from './fit-rows.js';
+
+const savedKey = ['saved-load'];
 
 // Each row costs the server a profile, so a longer list is renewed less often.
 const FRESH_MS_PER_ROW = 100;
 
 /** Loads all of Saved, which must work with no signal. The rows go to the store, one by one. */
 export const savedQuery = (saved) => ({
-  queryKey: ['saved-load'],
+  queryKey: savedKey,
   async queryFn({ signal }) {
     await saved.reload(signal);
     return { count: saved.rows().length };
@@ -16,6 +19,8 @@ export const savedQuery = (saved) => ({
   staleTime: ({ state }) => (state.data?.count ?? 0) * FRESH_MS_PER_ROW,
   meta: { persist: 'always', followsTrust: true },
 });
+
+export const reloadSaved = (queryClient) => reloadQueries(queryClient, { queryKey: savedKey });
 
 // useSavedSync keeps the list fresh. Screens only read how that went.
 const useLoad = (saved) => useQuery({ ...savedQuery(saved), enabled: false });

@@ -3,22 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedList, Screen } from '#mobile/components';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { useOutboxEntries } from '#mobile/platform/outbox';
-import { useAccount } from '#mobile/platform/session';
 import { chatList } from './unsent.js';
 import { ConversationCard } from './ConversationCard';
-import { chatKeys } from './keys';
-import { useConversations } from './queries';
+import { useCachedConversation, useConversations } from './queries';
 import { MESSAGE } from './sending';
 
 const renderItem = ({ item }) => <ConversationCard conversation={item} />;
 
 export function ChatsScreen() {
   const { t } = useTranslation('chat');
-  const { queryClient } = useAccount();
+  const cachedConversation = useCachedConversation();
   const query = useConversations();
-  const items = chatList(itemsOf(query.data), useOutboxEntries(MESSAGE), (id) =>
-    queryClient.getQueryData(chatKeys.conversation(id)),
-  );
+  const items = chatList(itemsOf(query.data), useOutboxEntries(MESSAGE), cachedConversation);
   return (
     <Screen title={t('common:tabs.chats')} updatedAt={query.dataUpdatedAt}>
       <PagedList

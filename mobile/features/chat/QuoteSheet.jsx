@@ -10,14 +10,13 @@ import { CurrencyField, deviceCurrency } from '#mobile/features/money/CurrencyFi
 import { readAmount } from '#mobile/features/money/read-amount';
 import { useZodForm } from '#mobile/hooks/useZodForm';
 import { newId } from '#mobile/platform/ids';
-import { useAccount } from '#mobile/platform/session';
-import { chatKeys } from './keys';
+import { useSendQuote } from './queries';
 
 const schema = quoteForm(readAmount);
 
 export function QuoteSheet({ conversation, onClose }) {
   const { t } = useTranslation('chat');
-  const { api, queryClient } = useAccount();
+  const sendQuote = useSendQuote(conversation.id);
   const [id] = useState(newId);
   const { control, formState, submit } = useZodForm(schema, {
     defaultValues: {
@@ -30,8 +29,7 @@ export function QuoteSheet({ conversation, onClose }) {
   const { field: currency } = useController({ control, name: 'currency' });
 
   const send = submit(async (quote) => {
-    await api.post(`/conversations/${conversation.id}/quotes`, { ...quote, id });
-    queryClient.invalidateQueries({ queryKey: chatKeys.transcript(conversation.id) });
+    await sendQuote({ ...quote, id });
     onClose();
   });
 

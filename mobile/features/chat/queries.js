@@ -15,6 +15,12 @@ const messagesPath = (id) => `/conversations/${id}/messages`;
 export const useConversations = () =>
   usePagedQuery({ queryKey: chatKeys.list, path: '/conversations', meta });
 
+/** Gives a function that reads a conversation by its id, without asking the server. */
+export function useCachedConversation() {
+  const { queryClient } = useAccount();
+  return (id) => queryClient.getQueryData(chatKeys.conversation(id));
+}
+
 /** For a stand-in's id this opens the conversation, whose own id is then in the data. */
 export function useConversation(id) {
   const account = useAccount();
@@ -87,4 +93,12 @@ export function useTranscript(id) {
   });
 
   return { query, older };
+}
+
+export function useSendQuote(id) {
+  const { api, queryClient } = useAccount();
+  return async (quote) => {
+    await api.post(`/conversations/${id}/quotes`, quote);
+    queryClient.invalidateQueries({ queryKey: chatKeys.transcript(id) });
+  };
 }

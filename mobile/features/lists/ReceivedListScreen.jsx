@@ -17,16 +17,15 @@ import { ProfessionalCard } from '#mobile/entities/professional/ProfessionalCard
 import { ReachButton } from '#mobile/entities/referral/ReachButton';
 import { ReferredSummary } from '#mobile/entities/referral/ReferredSummary';
 import { savedKinds } from '#mobile/entities/saved/kinds.js';
-import { savedQuery } from '#mobile/entities/saved/queries';
+import { reloadSaved } from '#mobile/entities/saved/queries';
 import { contactTexts } from '#mobile/features/referrals/contact-text';
 import { SafetyButton } from '#mobile/features/safety/SafetyMenu';
 import { isRefusal } from '#mobile/platform/api-error';
 import { confirm } from '#mobile/platform/dialog';
-import { reloadQueries } from '#mobile/platform/query-cache';
 import { againIfUnanswered } from '#mobile/platform/retry.js';
 import { useAccount } from '#mobile/platform/session';
 import { toast, toastError } from '#mobile/platform/toast';
-import { receivedListsKey, receivedPath, useReceivedEntries, useReceivedList } from './received';
+import { receivedPath, reloadReceivedLists, useReceivedEntries, useReceivedList } from './received';
 import { ReceivedCard } from './ReceivedLists';
 
 function Entry({ entry: { professional, referral, note }, senderName }) {
@@ -61,7 +60,7 @@ function useAnswer(call) {
     ...againIfUnanswered,
     onSuccess: (listId) => router.dismissTo({ pathname: '/saved', params: { list: listId } }),
     onError: toastError,
-    onSettled: () => void reloadQueries(queryClient, { queryKey: receivedListsKey }),
+    onSettled: () => void reloadReceivedLists(queryClient),
   });
 }
 
@@ -75,7 +74,7 @@ export function ReceivedListScreen() {
   const keeping = useAnswer(async () => {
     const kept = savedKinds.list.toRow(await api.post(`${receivedPath(id)}/keep`));
     await saved.learn(kept.id, kept);
-    reloadQueries(queryClient, { queryKey: savedQuery(saved).queryKey });
+    reloadSaved(queryClient);
     toast(t('received.kept', { list: kept.name }));
     return kept.id;
   });

@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { usePagedQuery } from '#mobile/hooks/usePagedQuery';
 import { api } from '#mobile/platform/api';
+import { reloadQueries } from '#mobile/platform/query-cache';
 
-export const receivedListsKey = ['received-lists'];
+const receivedListsKey = ['received-lists'];
 
 export const receivedPath = (id) => `/received-lists/${encodeURIComponent(id)}`;
 
@@ -30,3 +31,6 @@ export const useReceivedEntries = (id) =>
     path: `${receivedPath(id)}/entries`,
     ...live,
   });
+
+export const reloadReceivedLists = (queryClient) =>
+  reloadQueries(queryClient, { queryKey: receivedListsKey });

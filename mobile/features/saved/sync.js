@@ -4,11 +4,10 @@ import { events } from '#rules/events.js';
 import { dropSupersededProfiles } from '#mobile/entities/professional/queries';
 import { sendChange } from '#mobile/entities/saved/delivery.js';
 import { savedKinds } from '#mobile/entities/saved/kinds.js';
-import { savedQuery } from '#mobile/entities/saved/queries';
+import { reloadSaved, savedQuery } from '#mobile/entities/saved/queries';
 import { SAVED_CHANGE, upgradeChange } from '#mobile/entities/saved/saved-changes.js';
-import { receivedListsKey } from '#mobile/features/lists/received';
+import { reloadReceivedLists } from '#mobile/features/lists/received';
 import { i18n } from '#mobile/platform/i18n';
-import { reloadQueries } from '#mobile/platform/query-cache';
 import { useAccount } from '#mobile/platform/session-state';
 import { useSocketEvent } from '#mobile/platform/socket';
 import { toast } from '#mobile/platform/toast';
@@ -63,8 +62,8 @@ export function useSavedSync() {
     saved.learn(id, row && savedKinds.list.toRow(row)),
   );
   useSocketEvent(events.receivedListsChanged, ({ kept }) => {
-    reloadQueries(queryClient, { queryKey: receivedListsKey });
-    if (kept) reloadQueries(queryClient, { queryKey: savedQuery(saved).queryKey });
+    reloadReceivedLists(queryClient);
+    if (kept) reloadSaved(queryClient);
   });
   useSocketEvent(events.quoteUpdate, (quote) => learnLatestQuote(account, quote).catch(() => {}));
   useLostTextAlert();

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,19 +8,14 @@ import { CodeForm } from '#mobile/features/sign-in/CodeForm';
 import { IdentifierForm } from '#mobile/features/sign-in/IdentifierForm';
 import { useCodeAttempt } from '#mobile/features/sign-in/useCodeAttempt';
 import { useAccountValue } from '#mobile/hooks/useAccountValue';
-import { api } from '#mobile/platform/api';
-import { toast, toastError } from '#mobile/platform/toast';
-
-const path = '/me/notices';
-const queryKey = ['notices'];
-
-const useSetting = () =>
-  useQuery({
-    queryKey,
-    queryFn: ({ signal }) => api.get(path, undefined, { signal }),
-    refetchOnMount: 'always',
-    meta: { persist: true },
-  }).data;
+import { toast } from '#mobile/platform/toast';
+import {
+  reloadNoticeSetting,
+  requestNoticeCode,
+  useNoticeSetting,
+  useStopNotices,
+  verifyNoticeCode,
+} from './notices';
 
 function AddressSheet({ onClose }) {
   const { t } = useTranslation('settings');
@@ -28,14 +23,14 @@ function AddressSheet({ onClose }) {
   const { sentTo: email, typed, begin, end } = useCodeAttempt('notices');
 
   async function finish() {
-    await queryClient.invalidateQueries({ queryKey });
+    await reloadNoticeSetting(queryClient);
     onClose();
     end();
     toast(t('mail.done'));
   }
 
   async function sendCode(address) {
-    const { confirmed } = await api.post(`${path}/request-code`, { email: address });
+    const { confirmed } = await requestNoticeCode(address);
     return confirmed ? finish() : begin(address);
   }
 
@@ -44,7 +39,7 @@ function AddressSheet({ onClose }) {
       {email ? (
         <CodeForm
           sentTo={email}
-          onVerify={(code) => api.post(`${path}/verify`, { email, code }).then(finish)}
+          onVerify={(code) => verifyNoticeCode(email, code).then(finish)}
           onResend={() => sendCode(email)}
           onBack={end}
         />
@@ -71,14 +66,9 @@ function AddressSheet({ onClose }) {
 /** Nothing on a server that sends no mail, unless it still holds an address to forget. */
 export function MailSwitch() {
   const { t } = useTranslation('settings');
-  const queryClient = useQueryClient();
-  const { available, address } = useSetting() ?? {};
+  const { available, address } = useNoticeSetting() ?? {};
   const [isAdding, setAdding] = useState(false);
-  const stop = useMutation({
-    mutationFn: () => api.delete(path),
-    onSuccess: (setting) => queryClient.setQueryData(queryKey, setting),
-    onError: toastError,
-  });
+  const stop = useStopNotices();
   if (!available && !address) return null;
   return (
     <Card>
@@ -98,7 +88,7 @@ export function MailSwitch() {
 /** Offers notices until they are taken or declined. `reason` is 'answers' or 'clients'. */
 export function MailOffer({ reason }) {
   const { t } = useTranslation('settings');
-  const { available, address } = useSetting() ?? {};
+  const { available, address } = useNoticeSetting() ?? {};
   const [isDeclined, setDeclined] = useAccountValue('mail-declined', false, { persist: true });
   const [isAdding, setAdding] = useState(false);
   if (isAdding) return <AddressSheet onClose={() => setAdding(false)} />;
