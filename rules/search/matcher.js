@@ -80,7 +80,7 @@ export const needlesOf = (condition) =>
   });
 
 /** A test of one stored word. */
-export function finderOf({ prefix, findsTails, spellings }) {
+function finderOf({ prefix, findsTails, spellings }) {
   const spelled = new Set(spellings);
   return (word) =>
     spelled.has(word) ||

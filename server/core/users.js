@@ -29,7 +29,7 @@ export const homeOf = (user) =>
   user.homeLat === null ? null : { lat: user.homeLat, lng: user.homeLng };
 
 /** A kind is on until it is switched off, also one that is newer than the account. */
-export const switchesOf = ({ notifications }) =>
+const switchesOf = ({ notifications }) =>
   Object.fromEntries(notificationKinds.map((kind) => [kind, notifications[kind] ?? true]));
 
 export const isOnboarded = (user) => user.displayName !== '' && user.homeLat !== null;

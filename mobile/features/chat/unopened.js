@@ -6,7 +6,7 @@ const PREFIX = 'to-';
 
 export const isUnopened = (conversationId) => conversationId.startsWith(PREFIX);
 
-export const unopenedId = (professionalId) => PREFIX + professionalId;
+const unopenedId = (professionalId) => PREFIX + professionalId;
 
 /** The conversation with the professional on this card, as far as the card tells. */
 export const standInFor = ({ id, userId, displayName, photoUrl, category, phone }) => ({
