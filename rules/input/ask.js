@@ -2,10 +2,9 @@ import { z } from 'zod';
 import { limits } from '../limits.js';
 import { categoryId } from './category.js';
 import { problem } from './describe.js';
+import { id } from './id.js';
 import { referralForm } from './referral.js';
 import { line, text } from './text.js';
-
-const id = z.guid().toLowerCase();
 
 export const askInput = z.object({
   id: id.optional().describe("A UUID of the client's makes it safe to send again."),

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { limits } from '../limits.js';
 import { problem } from './describe.js';
+import { id } from './id.js';
 import { text } from './text.js';
-
-const id = z.guid().toLowerCase();
 
 export const MAX_SEQ = 2 ** 31 - 1;
 

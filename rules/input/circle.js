@@ -3,8 +3,9 @@ import { readInviteCode } from '../invite-code.js';
 import { limits } from '../limits.js';
 import { withIdentifier } from './account.js';
 import { problem } from './describe.js';
+import { id } from './id.js';
 
-export const personInput = z.object({ userId: z.guid().toLowerCase() });
+export const personInput = z.object({ userId: id });
 
 export const lookupInput = withIdentifier('identifier');
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { limits } from '../limits.js';
+import { id } from './id.js';
 import { line } from './text.js';
 
-const id = z.guid().toLowerCase();
 const name = line({ min: 1, max: limits.listName });
 
 const was = z

@@ -5,10 +5,10 @@ import { limits } from '../limits.js';
 import { normalizeLink } from '../links.js';
 import { needsCountry } from './account.js';
 import { problem } from './describe.js';
+import { id } from './id.js';
 import { serviceName } from './professional.js';
 import { line, text, textLength } from './text.js';
 
-const id = z.guid().toLowerCase();
 const typedContact = line({ max: 500 }).nullable();
 
 const notANumber = problem(

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits.js';
+import { id } from './id.js';
 import { text } from './text.js';
 
 export const reportKinds = [
@@ -18,7 +19,7 @@ export const reportReasons = ['spam', 'abuse', 'untrue', 'other'];
 
 export const reportInput = z.object({
   kind: z.enum(reportKinds),
-  targetId: z.guid().toLowerCase(),
+  targetId: id,
   reason: z.enum(reportReasons),
   details: text({ max: limits.reportDetails }).default(''),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { id } from '#rules/input/id.js';
 import { limits } from '#rules/limits.js';
 import { OperatorError } from '#server/operator-error.js';
 import { runTask } from '#server/operator/control.js';
@@ -7,7 +7,7 @@ import { readSettings } from '#server/settings.js';
 const run = (task, options) => runTask(readSettings('real'), task, options);
 
 function runOn(typed, task) {
-  const { data: userId } = z.guid().toLowerCase().safeParse(typed.trim());
+  const { data: userId } = id.safeParse(typed.trim());
   if (!userId) {
     throw new OperatorError(
       `"${typed}" is not a user id. Ids are in: goodword reports, goodword accounts suspicious`,

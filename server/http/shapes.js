@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { id } from '#rules/input/id.js';
 
-export const id = z.guid().toLowerCase();
+export { id };
 export const idParams = z.object({ id });
 export const done = z.object({ ok: z.literal(true) });
 
