@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useAnnouncement } from '#mobile/hooks/useAnnouncement';
+import { errorMessage } from '#mobile/platform/api-error';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -24,4 +25,9 @@ export function Notice({ text, tone = 'brand', icon, action, className = '' }) {
       {action}
     </View>
   );
+}
+
+/** Nothing while there is no `error`. */
+export function ErrorNotice({ error, ...props }) {
+  return error ? <Notice tone="danger" text={errorMessage(error)} {...props} /> : null;
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { errorMessage, isRefusal } from '#mobile/platform/api-error';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { Notice } from './Notice';
+import { ErrorNotice } from './Notice';
 import { Skeleton } from './Skeleton';
 
 export function ErrorState({ error, onRetry }) {
@@ -31,9 +31,8 @@ export function RefetchNotice({ query, className }) {
   if (!query.error || query.error.code === 'offline' || !hasUsableData(query)) return null;
   const retry = () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
   return (
-    <Notice
-      tone="danger"
-      text={errorMessage(query.error)}
+    <ErrorNotice
+      error={query.error}
       className={className}
       action={<Button small variant="outlined" title={t('retry')} onPress={retry} />}
     />

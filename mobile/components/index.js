@@ -10,7 +10,7 @@ export { Fact, Facts } from './Facts';
 export { goBack, Header, Wordmark } from './Header';
 export { Icon, IconDisc } from './Icon';
 export { LegalLinks } from './LegalLinks';
-export { Notice } from './Notice';
+export { ErrorNotice, Notice } from './Notice';
 export { PagedList } from './PagedList';
 export { ErrorState, QueryState, RefetchNotice } from './QueryState';
 export { RadioList } from './RadioList';

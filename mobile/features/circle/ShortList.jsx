@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Notice, SectionLabel, ShowMore } from '#mobile/components';
+import { Button, ErrorNotice, SectionLabel, ShowMore } from '#mobile/components';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
-import { errorMessage } from '#mobile/platform/api-error';
 
 const FIRST_ROWS = 3;
 const MORE_ROWS = 20;
@@ -27,7 +26,7 @@ export function ShortList({ title, query, Row }) {
   return (
     <View className="gap-3">
       <SectionLabel>{title}</SectionLabel>
-      {failed && <Notice tone="danger" text={errorMessage(query.error)} action={retry} />}
+      {failed && <ErrorNotice error={query.error} action={retry} />}
       {items.slice(0, shown).map((item) => (
         <Row key={item.id} item={item} />
       ))}

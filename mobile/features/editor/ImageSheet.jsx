@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Notice, Sheet, Text } from '#mobile/components';
+import { Button, ErrorNotice, Sheet, Text } from '#mobile/components';
 import { PrivateImage } from '#mobile/features/media/PrivateImage';
-import { errorMessage } from '#mobile/platform/api-error';
 import { confirm } from '#mobile/platform/dialog';
 import { useMoveImage, useRemoveImage } from './queries';
 
@@ -37,7 +36,7 @@ export function ImageSheet({ profile, position, onClose }) {
       <View className="h-60 overflow-hidden rounded-card bg-fill">
         <PrivateImage media={image} label={title} contentFit="contain" />
       </View>
-      {error && <Notice tone="danger" text={errorMessage(error)} />}
+      <ErrorNotice error={error} />
       {profile.tier === 'plus' ? (
         <View className="flex-row flex-wrap gap-2">
           {moveButton('earlier', 'arrow-back', Math.max(0, position - 1))}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  ErrorNotice,
   Notice,
   QueryState,
   RadioList,
@@ -14,7 +15,6 @@ import {
 import { useFriendSearch } from '#mobile/entities/person/useFriendSearch';
 import { SAVED_CHANGE } from '#mobile/entities/saved/saved-changes.js';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
-import { errorMessage } from '#mobile/platform/api-error';
 import { newId } from '#mobile/platform/ids';
 import { useOutboxEntries } from '#mobile/platform/outbox';
 import { againIfUnanswered } from '#mobile/platform/retry.js';
@@ -71,7 +71,7 @@ export function SendSheet({ list, onClose }) {
   const footer = (
     <>
       {isUnsynced && <Notice tone="warning" text={t('send.unsynced')} />}
-      {sending.error && <Notice tone="danger" text={errorMessage(sending.error)} />}
+      <ErrorNotice error={sending.error} />
       <Button
         title={friend ? t('send.confirm', { name }) : t('send.choose')}
         disabled={!friend || isUnsynced}

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { nameInput } from '#rules/input/account.js';
-import { Card, Notice } from '#mobile/components';
+import { Card, ErrorNotice, Notice } from '#mobile/components';
 import { FormError, FormField } from '#mobile/components/TextField';
 import { ContactSuggestions } from '#mobile/features/circle/ContactSuggestions';
 import { InviteCard } from '#mobile/features/circle/InviteCard';
@@ -12,7 +12,6 @@ import { PlaceField } from '#mobile/features/places/PlaceField';
 import { changeMe, homeFields } from '#mobile/features/settings/account';
 import { PhotoField } from '#mobile/features/settings/PhotoField';
 import { useZodForm } from '#mobile/hooks/useZodForm';
-import { errorMessage } from '#mobile/platform/api-error';
 import { useMe } from '#mobile/platform/session';
 import { Step } from './Step';
 
@@ -85,7 +84,7 @@ export function CircleStep({ position, home, isLast, onNext }) {
   };
   return (
     <Step topic="circle" {...position} next={next}>
-      {finish.error && <Notice tone="danger" text={errorMessage(finish.error)} />}
+      <ErrorNotice error={finish.error} />
       <Requests direction="incoming" />
       <ContactSuggestions explain />
       <InviteCard />

@@ -5,6 +5,7 @@ import { formatPoint } from '#rules/map-links.js';
 import {
   Bone,
   EmptyState,
+  ErrorNotice,
   Icon,
   IconButton,
   IconDisc,
@@ -15,7 +16,7 @@ import {
   Text,
 } from '#mobile/components';
 import { useDistanceText } from '#mobile/entities/place/useDistanceText';
-import { errorMessage, isRefusal } from '#mobile/platform/api-error';
+import { isRefusal } from '#mobile/platform/api-error';
 
 const DISTANCE_TOLD_WITHIN_KM = 300;
 
@@ -85,7 +86,7 @@ const loading = (
 
 export function PlaceResults({ query, ...rowProps }) {
   const { t } = useTranslation('places');
-  if (isRefusal(query.error)) return <Notice tone="danger" text={errorMessage(query.error)} />;
+  if (isRefusal(query.error)) return <ErrorNotice error={query.error} />;
   return (
     <QueryState query={query} skeleton={loading}>
       {({ items, notice }) =>

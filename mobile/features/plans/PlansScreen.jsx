@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { limits } from '#rules/limits.js';
-import { Button, Notice, QueryState, Screen, Text } from '#mobile/components';
-import { errorMessage } from '#mobile/platform/api-error';
+import { Button, ErrorNotice, Notice, QueryState, Screen, Text } from '#mobile/components';
 import { formatDate } from '#mobile/platform/dates';
 import { useOutboxEntries } from '#mobile/platform/outbox';
 import { useOffline } from '#mobile/platform/reachability';
@@ -48,7 +47,7 @@ function PurchaseButtons({ plan }) {
   return (
     <>
       {!plan.purchasesAvailable && <Notice text={t('unavailable')} />}
-      {error && <Notice tone="danger" text={errorMessage(error)} />}
+      <ErrorNotice error={error} />
       {receipt && <Notice icon="time" text={t('confirming')} action={retry} />}
       <Button
         title={t('buy')}

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, Notice, Text } from '#mobile/components';
+import { Button, Card, ErrorNotice, Notice, Text } from '#mobile/components';
 import { errorMessage, isRefusal } from '#mobile/platform/api-error';
 import { useOffline } from '#mobile/platform/reachability';
 import { toast, toastError } from '#mobile/platform/toast';
@@ -25,7 +25,7 @@ function StartedClaim({ claim: { code, authorFirstName: author }, published, onE
     const retry = (
       <Button small variant="outlined" title={t('common:retry')} onPress={() => tell(code)} />
     );
-    return <Notice tone="danger" text={errorMessage(error)} action={retry} />;
+    return <ErrorNotice error={error} action={retry} />;
   }
   return (
     <Notice

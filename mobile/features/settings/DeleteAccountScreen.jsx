@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { limits } from '#rules/limits.js';
-import { Button, Card, Facts, Notice, Screen } from '#mobile/components';
+import { Button, Card, ErrorNotice, Facts, Notice, Screen } from '#mobile/components';
 import { api } from '#mobile/platform/api';
-import { errorMessage } from '#mobile/platform/api-error';
 import { confirm } from '#mobile/platform/dialog';
 import { confirmLosingUnsent, endSession, useMe } from '#mobile/platform/session';
 
@@ -32,7 +31,7 @@ export function DeleteAccountScreen() {
         <Facts prefix="settings:delete" icons={icons} values={{ days: limits.erasureDays }} />
       </Card>
       {me.professionalId && <Notice tone="warning" icon="card" text={t('delete.subscription')} />}
-      {deletion.error && <Notice tone="danger" text={errorMessage(deletion.error)} />}
+      <ErrorNotice error={deletion.error} />
       <Button
         variant="danger"
         title={t('delete.action')}

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatIdentifier } from '#rules/identifier.js';
 import { codeInput } from '#rules/input/account.js';
-import { Button, Notice, Text } from '#mobile/components';
+import { Button, ErrorNotice, Notice, Text } from '#mobile/components';
 import { FormError, FormField } from '#mobile/components/TextField';
 import { useConfig, useSignInWays } from '#mobile/hooks/useConfig';
 import { useZodForm } from '#mobile/hooks/useZodForm';
-import { errorMessage } from '#mobile/platform/api-error';
 
 const digits = { textAlign: 'center', fontSize: 22, fontWeight: '600', letterSpacing: 8 };
 
@@ -54,7 +53,7 @@ export function CodeForm({ sentTo, onVerify, onResend, onBack }) {
       {resend.isSuccess && (
         <Notice tone="success" text={t(onConsole ? 'code.reprinted' : 'code.resent')} />
       )}
-      {resend.error && <Notice tone="danger" text={errorMessage(resend.error)} />}
+      <ErrorNotice error={resend.error} />
       <Button title={t('code.verify')} loading={formState.isSubmitting} onPress={verify} />
       <View className="flex-row flex-wrap justify-center">
         <Button

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Badge, Card, IconDisc, Notice, Tappable, Text } from '#mobile/components';
+import { Badge, Card, ErrorNotice, IconDisc, Tappable, Text } from '#mobile/components';
 import { useColors } from '#mobile/hooks/useColors';
-import { errorMessage } from '#mobile/platform/api-error';
 
 const icons = { seeker: 'search', professional: 'hammer', newcomer: 'sparkles' };
 
@@ -45,7 +44,7 @@ export function SampleAccounts({ sample, onChoose }) {
           </Tappable>
         ))}
       </View>
-      {choice.error && <Notice tone="danger" text={errorMessage(choice.error)} />}
+      <ErrorNotice error={choice.error} />
     </Card>
   );
 }
