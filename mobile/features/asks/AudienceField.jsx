@@ -13,8 +13,6 @@ import { useFriendSearch } from '#mobile/entities/person/useFriendSearch';
 import { itemsOf } from '#mobile/hooks/usePagedQuery';
 import { NameRow } from './NameRow';
 
-const SEARCHABLE_FROM = 8;
-
 function FriendChoices({ chosen, onChange }) {
   const { query: friends, searchBox } = useFriendSearch();
   const isChosen = (friend) => chosen.some(({ id }) => id === friend.id);
