@@ -6,6 +6,7 @@ import { pdf, zip } from '#server/testing/files.js';
 import { eventually, startApp, visit } from './support/app.js';
 import { attach, composer, mark, openChat, type } from './support/chat.js';
 import { button } from './support/controls.js';
+import { newProfile } from './support/pages.js';
 import { isApi } from './support/device.js';
 
 const { server, open } = await startApp();
@@ -21,7 +22,8 @@ test('an upload that hangs or meets a full disk says why, and holds up no other 
   const otherChat = await seeker.post('/conversations', { professionalId: other.professionalId });
   await say(other, otherChat, 'Hello');
   await say(pro, conversation, 'Send me the plans');
-  const page = await open({ user: seeker, route: '/chats' });
+  // A false clock stays with its profile.
+  const page = await open({ user: seeker, route: '/chats', profileIn: newProfile });
   await page.clock.install();
   const goTo = (name) => button(page, new RegExp(`^${name}`)).click();
   const held = [];

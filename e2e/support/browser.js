@@ -38,4 +38,4 @@ export function requireBrowser() {
   );
 }
 
-export const launchBrowser = () => chromium.launch({ executablePath: requireBrowser() });
+export const launchBrowser = (args) => chromium.launch({ executablePath: requireBrowser(), args });

@@ -18,26 +18,31 @@ export async function visit(page, route = '/') {
   await page.waitForFunction(() => performance.getEntriesByName('routes-loaded').length > 0);
 }
 
-/**
- * A page in a browser profile of its own. Uncaught errors and requests to other hosts are added
- * to `faults`. Options not named here go to Playwright's `newContext`.
- */
-export async function openPage(browser, baseURL, options = {}, faults = []) {
-  const { user, route = '/', viewport = 'phone', language = 'en', before, ...rest } = options;
-  const localStorage = user ? [{ name: 'tokens', value: await storedSession(user) }] : [];
+/** `settings` other than `language` go to Playwright's `newContext`. */
+export async function newProfile(browser, { language = 'en', ...settings }, tokens) {
+  const localStorage = [{ name: 'tokens', value: tokens }];
   const context = await browser.newContext({
-    baseURL,
-    viewport: viewports[viewport] ?? viewport,
+    viewport: viewports.phone,
     locale: locales[language],
     timezoneId: 'Europe/Lisbon',
     reducedMotion: 'reduce',
     serviceWorkers: 'block',
-    storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
-    ...rest,
+    storageState: tokens && { cookies: [], origins: [{ origin: settings.baseURL, localStorage }] },
+    ...settings,
   });
   context.setDefaultTimeout(PATIENCE);
+  return context;
+}
 
-  const page = await context.newPage();
+/**
+ * A page in a profile of its own, which `profileIn` makes from the options not named here. Uncaught
+ * errors and requests to other hosts are added to `faults`.
+ */
+export async function openPage(browser, baseURL, options = {}, faults = []) {
+  const { user, route = '/', viewport, before, profileIn = newProfile, ...settings } = options;
+  const tokens = user && (await storedSession(user));
+  const page = await (await profileIn(browser, { baseURL, ...settings }, tokens)).newPage();
+  if (viewport) await page.setViewportSize(viewports[viewport] ?? viewport);
   page.on('pageerror', (error) => faults.push(`Page error: ${error.stack}`));
   page.on('request', (request) => {
     const { protocol, origin } = new URL(request.url());

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { eventually } from '#server/testing/wait.js';
 import { drawn, navigate, settled, visit } from './pages.js';
+import { discardProfile } from './profiles.js';
 
 /** Matches the start of the text at "namespace:key". A label with no namespace is the text itself. */
 function wording(label, language) {
@@ -93,7 +94,7 @@ export async function tour(open, { visits, pages }, { prepare, ...options }, ins
         await closeSheets(page);
       }
     }
-    await page.context().close();
+    await discardProfile(page.context());
   }
 
   const visitor = await open({ route: null, ...options });

@@ -1,4 +1,5 @@
 import { decodeJwt } from 'jose';
+import { later, MINUTE, SECOND } from '#rules/time.js';
 import { openContext } from '#server/context.js';
 import { signAccessToken } from '#server/core/sessions.js';
 import { listen } from '#server/listen.js';
@@ -8,16 +9,23 @@ import { peopleOn } from './people.js';
 import { migratedData } from './scratch.js';
 
 /**
- * The real server on a free port, with empty data and a clock that can be moved.
+ * The real server on `port` or a free one, with empty data and a clock that can be moved.
  * `settings` overrides what the environment gave, and `replacements` swaps gateways.
  * `data`, from `scratchData`, is served in place of new data, and removed on `close`.
  */
-export async function startTestServer({ mode = 'test', env, settings, replacements, data } = {}) {
+export async function startTestServer({
+  mode = 'test',
+  port = '0',
+  env,
+  settings,
+  replacements,
+  data,
+} = {}) {
   data ??= await migratedData();
   const clock = movableClock();
   let running;
 
-  async function start(port) {
+  async function start() {
     const read = readSettings(mode, { LOG_LEVEL: 'error', PORT: port, ...data.env, ...env });
     const context = await openContext({ ...read, ...settings }, { clock, ...replacements });
     running = { context, ...(await listen(context)) };
@@ -30,12 +38,14 @@ export async function startTestServer({ mode = 'test', env, settings, replacemen
     running = null;
   }
 
-  await start('0');
+  await start();
   const { url } = running;
+  port = new URL(url).port;
   const { keys } = running.context;
 
   function renew(token) {
-    const { sid, sub } = decodeJwt(token);
+    const { sid, sub, exp } = decodeJwt(token);
+    if (exp * SECOND > later(clock.now(), 10 * MINUTE)) return token;
     return signAccessToken({ keys, clock }, { id: sid, userId: sub });
   }
 
@@ -54,7 +64,7 @@ export async function startTestServer({ mode = 'test', env, settings, replacemen
     stop,
     async restart() {
       await stop();
-      await start(new URL(url).port);
+      await start();
     },
     async close() {
       await stop();
