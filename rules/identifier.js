@@ -50,6 +50,10 @@ function isShortCode(number) {
   return length <= LONGEST_SHORT_CODE && length < usual;
 }
 
+// Many browsers say "US" wherever they are, and Ireland's 087 123 4567 has a US number's length.
+const keptForeignZero = (number, text) =>
+  text.startsWith('0') && number.nationalNumber.startsWith('0') && !number.isValid();
+
 function withoutMexicanPrefix(text, country) {
   const [prefixed, rest] = text.replace(/[\s()./-]/g, '').match(mexicanPrefix) ?? [];
   return prefixed && (country === 'MX' || !prefixed.startsWith('04')) ? `+52${rest}` : text;
@@ -63,7 +67,9 @@ export function toE164(typed, region) {
   // People write 00 for + even where their own country dials out differently.
   const readings = [text, text.replace(/^00/, '+')]
     .map((reading) => parsePhoneNumberFromString(reading, options))
-    .filter((number) => number?.isPossible() && !isShortCode(number));
+    .filter(
+      (number) => number?.isPossible() && !isShortCode(number) && !keptForeignZero(number, text),
+    );
   // A possible number is enough: new ranges open faster than an installed app learns of them.
   return (readings.find((number) => number.isValid()) ?? readings[0])?.number ?? null;
 }

@@ -61,6 +61,8 @@ test('a national number with no known country asks for one', () => {
 test('a national number from another country asks for its code', () => {
   assert.deepEqual(parseIdentifier('0151 23456789', 'GB'), { problem: 'needsCountry' });
   assert.deepEqual(parseIdentifier('07400 123456', 'US'), { problem: 'needsCountry' });
+  assert.deepEqual(parseIdentifier('087 123 4567', 'US'), { problem: 'needsCountry' });
+  assert.deepEqual(parseIdentifier('(02) 5550 1234', 'US'), { problem: 'needsCountry' });
   assert.deepEqual(parseIdentifier('0044 7400 1234567890', 'US'), { problem: 'invalid' });
 });
 
