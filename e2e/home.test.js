@@ -76,6 +76,7 @@ test("friends' faces on a card lead to everyone they trust", async () => {
   await button(page.getByRole('dialog'), /^Ben/).click();
   await page.getByRole('heading', { name: 'Ben' }).waitFor();
   await lists(page, ['By Both']);
+  await page.getByText(/^Ben · /).waitFor();
   await button(page, 'Back').click();
 
   await button(card(page, 'By Ana'), 'See whom Ana trusts').click();

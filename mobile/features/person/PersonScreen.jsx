@@ -48,8 +48,11 @@ function Introduction({ person }) {
 
 function Trusted({
   recommendation: { professional, text, serviceName, createdAt },
+  author,
   startsCategory,
 }) {
+  // The line above the words may name another friend.
+  const caption = [author.displayName, serviceName, formatDate(createdAt)].join(' · ');
   return (
     <View className="gap-2">
       {startsCategory && (
@@ -59,7 +62,7 @@ function Trusted({
         </View>
       )}
       <ProfessionalCard professional={professional}>
-        <Excerpt lines={6} caption={`${serviceName} · ${formatDate(createdAt)}`}>
+        <Excerpt lines={6} caption={caption}>
           {text}
         </Excerpt>
       </ProfessionalCard>
@@ -73,7 +76,8 @@ export function PersonScreen() {
   const { id } = useLocalSearchParams();
   const query = useTrustedBy(id);
   const referrals = useReferralsBy(id);
-  const person = isRefusal(query.error) ? null : query.data?.pages[0].person;
+  const author = query.data?.pages[0].person;
+  const person = isRefusal(query.error) ? null : author;
   const items = itemsOf(query.data);
   return (
     <Screen
@@ -90,6 +94,7 @@ export function PersonScreen() {
         renderItem={({ item, index }) => (
           <Trusted
             recommendation={item}
+            author={author}
             startsCategory={item.professional.category !== items[index - 1]?.professional.category}
           />
         )}
