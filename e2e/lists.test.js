@@ -76,6 +76,10 @@ test('a list is made offline from a bookmark, compares quotes, and is sent and k
   await doubleTap(button(friend, 'Take Pat Plumber off For Mum'));
   await eventually(async () => assert.equal((await listsOnServer(bea))['For Mum'].length, 2));
   assert.equal((await notesOnServer(bea))['Pat Plumber'], 'Knows our boiler');
+  await friend.getByRole('searchbox').fill('Knows');
+  await friend.getByRole('heading', { name: 'No match in For Mum' }).waitFor();
+  await button(friend, 'Search all of Saved').click();
+  await savedRow(friend, 'Pat Plumber').waitFor();
 
   const [list] = (await ana.get('/lists')).items;
   const { id } = await sendList(ana, list, bea);

@@ -42,7 +42,7 @@ function useShownList(rows) {
   return { list, members, setListId };
 }
 
-function Empty({ searchText, list, onFill }) {
+function Empty({ searchText, list, onFill, onShowAll }) {
   const { t } = useTranslation('saved');
   if (list && !searchText) {
     return (
@@ -51,6 +51,16 @@ function Empty({ searchText, list, onFill }) {
         title={t('lists:empty.title')}
         text={t('lists:empty.text')}
         action={onFill && { title: t('lists:empty.action'), onPress: onFill }}
+      />
+    );
+  }
+  if (list) {
+    return (
+      <EmptyState
+        icon="search"
+        title={t('noMatchInList.title', { list: list.name })}
+        text={t('noMatchInList.text', { query: searchText })}
+        action={{ title: t('noMatchInList.action'), onPress: onShowAll }}
       />
     );
   }
@@ -180,6 +190,7 @@ export function SavedScreen() {
             <Empty
               list={list}
               onFill={onFill}
+              onShowAll={() => setListId('')}
               searchText={candidates.length > 0 && searchText.trim()}
             />
           }
