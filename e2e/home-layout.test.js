@@ -125,6 +125,9 @@ test("a chat's header calls, and a professional's face on Home opens their profi
   await hasDialled();
 
   const own = await open({ user: plumber });
+  await own.getByRole('radio', { name: 'Local' }).click();
+  await card(own, 'Paula Pipes').waitFor();
+  assert.equal(await button(own, /^(Call|Save) Paula Pipes/).count(), 0);
   await button(own, 'My professional profile').click();
   await button(own, 'Edit profile').waitFor();
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Card, Icon, Tappable, Text } from '#mobile/components';
 import { SaveButton } from '#mobile/entities/saved/SaveButton';
 import { useNarrow } from '#mobile/hooks/useNarrow';
+import { useAccount } from '#mobile/platform/session';
 import { CallButton } from './CallButton';
 import { Excerpt } from './Excerpt';
 import { ProfessionalSummary } from './ProfessionalSummary';
@@ -58,6 +59,7 @@ export function FriendsWords({ professional, lines, children }) {
  */
 export function ProfessionalCard({ professional, compact = false, onOpen, onExplain, children }) {
   const openProfile = useOpenProfile();
+  const isOwn = professional.userId === useAccount().id;
   const callLook = useNarrow() ? {} : { labelled: true, small: true, variant: 'tinted' };
 
   function open() {
@@ -77,10 +79,12 @@ export function ProfessionalCard({ professional, compact = false, onOpen, onExpl
       </Tappable>
       <View className="mx-3 flex-row flex-wrap items-center justify-end border-t border-line py-1.5">
         <Score professional={professional} onExplain={onExplain} />
-        <View className="flex-row gap-1">
-          <SaveButton variant="plain" professional={professional} />
-          <CallButton {...callLook} professional={professional} />
-        </View>
+        {!isOwn && (
+          <View className="flex-row gap-1">
+            <SaveButton variant="plain" professional={professional} />
+            <CallButton {...callLook} professional={professional} />
+          </View>
+        )}
       </View>
     </Card>
   );
