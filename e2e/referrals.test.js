@@ -98,6 +98,7 @@ test("from an empty server, a name goes through a friend's Home and a claim to a
 
   await ana.getByRole('tab', { name: 'Saved, 1 waiting' }).waitFor();
   assert.deepEqual((await vera.get('/feed')).items, []);
+  await ana.getByText('Dave Byrne has joined. Check').waitFor();
   await button(ana, 'Review Dave Byrne').click();
   await doubleTap(button(ana, 'Yes, post my recommendation'));
   await button(savedRow(ana, 'Dave Byrne'), 'Message Dave Byrne').waitFor();
@@ -106,6 +107,7 @@ test("from an empty server, a name goes through a friend's Home and a claim to a
   await card(friend, 'Dave Byrne').getByText('Recommended by Ana Sousa').waitFor();
   await passedOn.waitFor({ state: 'detached' });
   await openTab(friend, 'Saved');
+  await friend.getByText('Dave Byrne is on Goodword now.').waitFor();
   await button(friend, 'Review Dave Byrne').click();
   await button(friend, 'Yes, just save the profile').click();
   await button(savedRow(friend, 'Dave Byrne'), 'Message Dave Byrne').waitFor();

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { fold } from '#rules/fold.js';
 import { Button, Notice } from '#mobile/components';
 import { openSheet } from '#mobile/platform/sheets';
 
@@ -14,6 +15,7 @@ export function JoinedNotices({ referrals }) {
         text={t(claimant.confirmedByFriend ? 'joined.offered' : 'joined.claimed', {
           name: referral.name,
           claimant: claimant.displayName,
+          context: fold(referral.name) === fold(claimant.displayName) ? 'sameName' : undefined,
         })}
         action={
           <Button
