@@ -14,7 +14,7 @@ const showerQuotes = [
 ];
 
 const friendsNotes = {
-  electrical: 'Ring before eight and he picks up.',
+  electrical: 'Best to ring before eight.',
   cleaning: 'Did the whole house before we moved in.',
 };
 
