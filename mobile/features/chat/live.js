@@ -39,7 +39,7 @@ export function followChat(account) {
     [events.read]: (mark) => receiveRead(account, mark),
     // A block or a deletion closes a conversation.
     [events.circleChanged]: () => refresh(queryClient, chatKeys.all),
-    // Events are not replayed, so whatever happened while disconnected is fetched.
+    // Events are not replayed. Even a first connection fetches, as it can come after the list did.
     connect: () => refresh(queryClient, chatKeys.all),
   });
   listeners.forEach(([event, listener]) => socket.on(event, listener));
