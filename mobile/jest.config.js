@@ -9,7 +9,7 @@ const untranspiled = [
 function project(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const scripts = '\\.[jt]sx?$';
-  const [transformer, options] = preset.transform[scripts];
+  const [, options] = preset.transform[scripts];
   return {
     ...preset,
     displayName: platform,
@@ -30,11 +30,19 @@ function project(platform) {
     },
     transform: {
       ...preset.transform,
-      // Named, so that it also applies to the shared rules outside this folder.
-      [scripts]: [transformer, { ...options, configFile: path.join(__dirname, 'babel.config.js') }],
+      [scripts]: [
+        '<rootDir>/tests/support/transformer.js',
+        {
+          ...options,
+          caller: { ...options.caller, engine: 'hermes' },
+          // Named, so that it also applies to the shared rules outside this folder.
+          configFile: path.join(__dirname, 'babel.config.js'),
+        },
+      ],
     },
     transformIgnorePatterns: [
       '/server/testing/',
+      '/Renderer/implementations/',
       `/node_modules/(?!${untranspiled})`,
       ...preset.transformIgnorePatterns.slice(1),
     ],

@@ -59,7 +59,9 @@ test('from sign-in to a feed, by way of a friend found in the contacts', async (
   const requests = jest.spyOn(global, 'fetch');
   await doubleTap('Connect with Aunt Uma');
   await screen.findByRole('button', { name: `Cancel the request to +44 7400 ${british}` });
-  await waitFor(() => expect(screen.queryByLabelText('Connect with Aunt Uma')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Connect with Aunt Uma')).not.toBeOnTheScreen(),
+  );
   expect(requests.mock.calls.filter(([url]) => url.endsWith('/look-up'))).toHaveLength(1);
   requests.mockRestore();
   expect(screen.getByLabelText('Connect with Gia Rossi')).toBeOnTheScreen();

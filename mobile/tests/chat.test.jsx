@@ -63,7 +63,8 @@ async function attach(option) {
   await press(option);
 }
 
-const sheetClosed = () => waitFor(() => expect(screen.queryByText('Gallery')).toBeNull());
+const sheetClosed = () =>
+  waitFor(() => expect(screen.queryByText('Gallery')).not.toBeOnTheScreen());
 
 async function openChat() {
   const chat = await startChat(server);

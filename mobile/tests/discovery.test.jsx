@@ -52,7 +52,7 @@ test('a chip takes a search apart, and the grid finds a trade by another name', 
 
   await press('All categories');
   await type('Search trades', 'sparky');
-  await waitFor(() => expect(screen.getAllByText(/^(\d+ trusted|None yet)$/)).toHaveLength(1));
+  await waitFor(() => expect(screen.getAllByText(/^(\d+ trusted|None yet)$/).length).toBe(1));
   fireEvent.press(screen.getByText('1 trusted'));
   await waitFor(() => expect(screen.queryByText('Paula Pipes')).not.toBeOnTheScreen());
   expect(screen.getByText('Eli Sparks')).toBeOnTheScreen();

@@ -13,7 +13,7 @@ test('a held bookmark makes a list, which outlives a restart offline and is sent
   await fireEvent(screen.getByRole('button', { name: 'Save Eli Sparks' }), 'longPress');
   await type('New list', 'Kitchen');
   await press('Create and add');
-  await waitFor(() => expect(screen.queryByText('Create and add')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Create and add')).not.toBeOnTheScreen());
 
   await launchApp({ url: '/saved' });
   await press(/^Kitchen/, 'radio');
@@ -22,7 +22,9 @@ test('a held bookmark makes a list, which outlives a restart offline and is sent
   await screen.findByText(/once your changes have synced/);
   network.restore();
   await press('Bea', 'radio');
-  await waitFor(() => expect(screen.queryByText(/once your changes have synced/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/once your changes have synced/)).not.toBeOnTheScreen(),
+  );
   await press('Send to Bea');
   await screen.findByText('Sent to Bea');
 

@@ -49,7 +49,7 @@ test('an ask link opens its sheet after sign-in, where iOS stacks no second moda
   await screen.findByText('Discard what you typed?');
   expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
   await press('Discard');
-  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0));
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0));
 });
 
 test('on iOS a root sheet over a local one is no second modal; alone it is one, for its pickers', async () => {
