@@ -115,7 +115,7 @@ test('asked to stop, it answers the request under way, sends sockets away and ex
 
   const stopped = server.stop('SIGTERM');
   assert.equal((await once(socket, 'disconnect'))[0], 'transport close');
-  await eventually(() => assert.rejects(visitor.get('/health'), /fetch failed/));
+  await eventually(() => assert.rejects(visitor.get('/health'), { code: 'ECONNREFUSED' }));
   const [response] = await once(slow.end('{"displayName":"Ana"}'), 'response');
 
   assert.equal((await json(response)).displayName, 'Ana');
