@@ -6,7 +6,7 @@ import Fastify from 'fastify';
 import helmet from 'helmet';
 import { limits } from '#rules/limits.js';
 import { MINUTE } from '#rules/time.js';
-import { readAccessToken, userOfToken } from './core/sessions.js';
+import { createSignIn, readAccessToken } from './core/sessions.js';
 import { createDoor, guardRoutes } from './http/door.js';
 import { invalidInput, refuse, sendError } from './http/errors.js';
 import { languageOf } from './http/language.js';
@@ -67,7 +67,7 @@ export async function buildApp(context) {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(refuse.notFound(), request, reply));
 
-  const door = createDoor(context, { readAccessToken, userOfToken });
+  const door = createDoor(context, { readAccessToken, userOfToken: createSignIn(context) });
   app.decorate('context', context);
   app.decorate('sweeps', createSweeps({ ...context, db: context.patientDb }));
   app.decorate('onSocketEvent', serveSockets(app, door));

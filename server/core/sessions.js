@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { sql } from 'kysely';
-import { DAY, later, MINUTE } from '#rules/time.js';
-import { prepared } from '#server/database/prepared.js';
+import { DAY, later, MINUTE, SECOND } from '#rules/time.js';
+import { opaque, prepared } from '#server/database/prepared.js';
 import { afterCommit, inTransaction } from '#server/database/transaction.js';
 import { defineRefusals } from '#server/http/refusals.js';
 import { sha256 } from './hashes.js';
@@ -14,13 +15,13 @@ const refuse = defineRefusals({
   signedOut: { status: 401, en: 'Sign in to continue.', de: 'Melde dich an, um fortzufahren.' },
 });
 
-const keyAndTime = ({ keys, clock }) => ({
-  key: keys.signing,
-  clockTimestamp: clock.now().getTime(),
-});
-
-export const signAccessToken = (context, session) =>
-  createSigner({ algorithm: 'HS256', expiresIn: ACCESS_LIFE, ...keyAndTime(context) })({
+export const signAccessToken = ({ keys, clock }, session) =>
+  createSigner({
+    algorithm: 'HS256',
+    expiresIn: ACCESS_LIFE,
+    key: keys.signing,
+    clockTimestamp: clock.now().getTime(),
+  })({
     sid: session.id,
     sub: session.userId,
   });
@@ -107,27 +108,48 @@ export async function endSessionsOf(context, userId) {
 }
 
 // Not `*`: a prepared statement breaks once a newer process's migration changes what it returns.
-const userOfSession = (sessionId) => sql`${prepared}
-  select users.id, auth_id, email_hash, phone_hash, display_name, photo_id, home_lat, home_lng,
-    home_label, notifications, findable_by_phone,
-    status, created_at, deletion_requested_at, sessions.id as session_id
-  from sessions join users on users.id = user_id
-  where sessions.id = ${sessionId} and status = 'active'`;
+const usersOfSessions = (sessionIds) => sql`${prepared}
+  select found.* from unnest(${opaque(sessionIds, 'uuid[]')}) as wanted, lateral (
+    select users.id, auth_id, email_hash, phone_hash, display_name, photo_id, home_lat, home_lng,
+      home_label, notifications, findable_by_phone,
+      status, created_at, deletion_requested_at, sessions.id as session_id
+    from sessions join users on users.id = user_id
+    where sessions.id = wanted and status = 'active' offset 0
+  ) found`;
+
+const verifiers = new WeakMap();
 
 /** What a valid access token says, or null. */
-export function readAccessToken(context, text) {
-  const verify = createVerifier({ algorithms: ['HS256'], ...keyAndTime(context) });
+export function readAccessToken({ keys, clock }, text) {
+  // A verifier is dear to make, and cannot be given a running clock, so expiry is checked here.
+  if (!verifiers.has(keys)) {
+    verifiers.set(
+      keys,
+      createVerifier({ algorithms: ['HS256'], key: keys.signing, ignoreExpiration: true }),
+    );
+  }
   try {
-    return verify(text);
+    const payload = verifiers.get(keys)(text);
+    return clock.now() <= payload.exp * SECOND ? payload : null;
   } catch {
     return null;
   }
 }
 
-/** The active user behind what `readAccessToken` gave, with their `sessionId`. */
-export async function userOfToken({ db }, payload) {
-  if (!payload) throw refuse.signedOut();
-  const [user] = (await userOfSession(payload.sid).execute(db)).rows;
-  if (!user) throw refuse.signedOut();
-  return user;
+/**
+ * Returns `userOfToken(payload)`: the active user behind what `readAccessToken` gave, with their
+ * `sessionId`. Requests that arrive together share one query, and nothing is kept for later ones.
+ */
+export function createSignIn({ db }) {
+  async function findUsers(sessionIds) {
+    const { rows } = await usersOfSessions([...new Set(sessionIds)]).execute(db);
+    const bySession = new Map(rows.map((user) => [user.sessionId, Object.freeze(user)]));
+    return sessionIds.map((id) => bySession.get(id));
+  }
+  const users = new DataLoader(findUsers, { cache: false, batchScheduleFn: setImmediate });
+  return async (payload) => {
+    const user = payload && (await users.load(payload.sid));
+    if (!user) throw refuse.signedOut();
+    return user;
+  };
 }

@@ -30,7 +30,7 @@ export function createDoor(context, sessions) {
       const token = text ? sessions.readAccessToken(context, text) : null;
       return {
         client: token?.sub ?? networkOf(raw),
-        signIn: () => sessions.userOfToken(context, token),
+        signIn: () => sessions.userOfToken(token),
       };
     },
   };

@@ -149,3 +149,28 @@ test('a session outlives a restart, and ends at sign-out', async () => {
   await call('/auth/sign-out', { refreshToken: session.refreshToken });
   assert.deepEqual([await statusOfMe(session), (await refresh(session)).status], [401, 401]);
 });
+
+test('tokens that arrive together each get their own user, for fifteen minutes', async () => {
+  const sessions = [];
+  for (const identifier of [newEmail(), newEmail(), newEmail()]) {
+    await ask(identifier);
+    sessions.push((await verify(identifier, lastCode)).body);
+  }
+  const [ana, ended, ben] = sessions;
+  await call('/auth/sign-out', { refreshToken: ended.refreshToken });
+  async function whoIs({ accessToken }) {
+    const headers = { authorization: `Bearer ${accessToken}` };
+    const { id, code } = (await server.app.inject({ url: '/me', headers })).json();
+    return id ?? code;
+  }
+
+  server.clock.advance(14 * MINUTE);
+  assert.deepEqual(await Promise.all([ben, ended, ana, ben].map(whoIs)), [
+    ben.user.id,
+    'signed_out',
+    ana.user.id,
+    ben.user.id,
+  ]);
+  server.clock.advance(2 * MINUTE);
+  assert.equal(await whoIs(ana), 'signed_out');
+});
