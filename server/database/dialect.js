@@ -53,7 +53,8 @@ const camelCaseColumns = {
   async transformResult({ result }) {
     const names = Object.keys(result.rows[0] ?? {}).map((name) => [name, casing.camelCase(name)]);
     const blank = Object.fromEntries(names.map(([, camel]) => [camel, null]));
-    const rows = result.rows.map((row) => {
+    // Taken out, since pg's result outlives the young heap, and would carry its rows into the old.
+    const rows = result.rows.splice(0).map((row) => {
       const renamed = { ...blank };
       for (const [name, camel] of names) renamed[camel] = row[name];
       return renamed;

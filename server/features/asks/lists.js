@@ -19,15 +19,14 @@ async function readAsks(context, user, ids) {
     where k.id = any(array(${ids})) order by k.created_at desc, k.id desc`.execute(context.db);
   return rows.map((row) => {
     const isOwn = row.authorId === user.id;
-    return {
-      ...row,
+    return Object.assign(row, {
       isOwn,
       author: person({ ...row, id: row.authorId }),
       state: row.isOpen ? 'open' : 'closed',
       url: isOwn ? `${context.settings.publicUrl}/ask/${row.code}` : null,
       isNew: !isOwn && row.hidden === null,
       hidden: row.hidden === true,
-    };
+    });
   });
 }
 

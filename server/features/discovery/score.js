@@ -5,7 +5,7 @@ import { CIRCLE_POINTS, LOCAL_POINTS } from '#rules/trust.js';
 // Stage 3 of the ranking: exact scores, without reading any recommendation by a stranger.
 
 // Up to about so many homes, checking each is quicker than searching the list.
-const SHORT_LIST = 100;
+const SHORT_LIST = 50;
 
 export const points = (circleCount, localCount) =>
   sql`(${sql.lit(CIRCLE_POINTS)} * ${circleCount} + ${sql.lit(LOCAL_POINTS)} * ${localCount})`;
@@ -29,7 +29,7 @@ export function scoreTables({ localHomes, isBlockedLocal }) {
  */
 const localCount = (viewer) => sql`(
   case when cardinality(p.homes) <= ${sql.lit(SHORT_LIST)}
-    then (select count(*) from (select unnest(p.homes) as home) r where ${viewer.isLocal})
+    then (select count(*) filter (where ${viewer.isLocal}) from (select unnest(p.homes) as home) r)
     else (
       select coalesce(sum(width_bucket(last, p.homes) - width_bucket(before, p.homes)), 0)
       from local_runs)

@@ -18,8 +18,10 @@ export const searchFields = {
 };
 
 /** The town that a request's `q` names, and the words left to search for. */
-export async function placeAndWords({ user, language, query: { q, ignore = [] } }) {
+export async function placeAndWords(request) {
+  const { q, ignore = [] } = request.query;
   if (!q) return { place: null, words: '' };
+  const { user, language } = request;
   const { place, rest } = await findPlace(q, { near: homeOf(user), language });
   const isOnlyPlace = place && splitWords(rest).every(({ parts }) => parts.every(isPadding));
   return { place: ignore.includes('place') ? null : place, words: isOnlyPlace ? '' : rest };

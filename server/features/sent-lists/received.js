@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { events } from '#rules/events.js';
 import { newestFirst } from '#server/database/newest-first.js';
+import { prepared } from '#server/database/prepared.js';
 import { afterCommit } from '#server/database/transaction.js';
 import { reachableBy } from '#server/core/blocks.js';
 import { person } from '#server/core/users.js';
@@ -42,6 +43,7 @@ const waitingFor = (db, user) =>
 
 export async function countReceived({ db }, user) {
   const { count } = await waitingFor(db, user)
+    .modifyFront(prepared)
     .select(sql`count(*)::int`.as('count'))
     .executeTakeFirst();
   return count;

@@ -41,5 +41,5 @@ export async function circleNews({ db, clock }, user) {
         order by shared_at desc limit ${MOST}))
     ) news, lateral (select display_name, photo_id from users where id = author_id offset 0) author
     order by posted_at desc, news.id limit ${MOST}`.execute(db);
-  return rows.map((row) => ({ ...row, author: person({ ...row, id: row.authorId }) }));
+  return rows.map((row) => Object.assign(row, { author: person({ ...row, id: row.authorId }) }));
 }
