@@ -7,6 +7,7 @@ import { eventually, startApp, visit } from './support/app.js';
 import { attach, choose, mark, openChat, type } from './support/chat.js';
 import { button } from './support/controls.js';
 import { unsentKeys } from './support/device.js';
+import { profileInOwnBrowser } from './support/profiles.js';
 
 const { server, open } = await startApp();
 
@@ -90,7 +91,7 @@ for (const [outcome, settle, names] of [
 ]) {
   test(`a file that one tab has ${outcome} is not refused in another`, async () => {
     const { seeker, pro, conversation } = await startChat(server);
-    const page = await openChat(open, seeker, conversation);
+    const page = await openChat(open, seeker, conversation, { profileIn: profileInOwnBrowser });
     const held = [];
     await page.route('**/media?*', (route) => held.push(route));
     await attach(page, /^File/, 'plans.pdf', pdf(5000));
@@ -118,7 +119,7 @@ for (const [outcome, settle, names] of [
 
 test('a refused file that one tab removes goes from the other', async () => {
   const { seeker, conversation } = await startChat(server);
-  const page = await openChat(open, seeker, conversation);
+  const page = await openChat(open, seeker, conversation, { profileIn: profileInOwnBrowser });
   await attach(page, /^File/, 'report.docx', zip({ 'readme.txt': 'hello' }));
   await mark(page, 'Not sent').waitFor();
   const otherTab = await secondTab(page, conversation);

@@ -7,6 +7,7 @@ import { anaWithSaved, notesOnServer } from '#server/testing/saved.js';
 import { eventually, startApp, visit } from './support/app.js';
 import { field } from './support/controls.js';
 import { cachedTexts, cutOff, isApi, isKept, leaveOnDevice, storedKeys } from './support/device.js';
+import { profileInOwnBrowser } from './support/profiles.js';
 import { savedRow } from './support/saved-screen.js';
 
 const { server, open } = await startApp();
@@ -113,7 +114,7 @@ test('what version 0.2 left on a device opens whole: Saved, unsent changes, draf
 
 test('a tab that is signed out by another clears the cache that it wrote', async () => {
   const { ana } = await anaWithSaved(server);
-  const page = await open({ user: ana });
+  const page = await open({ user: ana, profileIn: profileInOwnBrowser });
   await eventually(async () => assert.ok(await isKept(page, 'Knows our boiler')));
 
   const otherTab = await page.context().newPage();

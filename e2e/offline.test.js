@@ -6,6 +6,7 @@ import { eventually, startApp, visit } from './support/app.js';
 import { button } from './support/controls.js';
 import { cachedTexts, cutOff, isApi, isKept, storedKeys, unsentKeys } from './support/device.js';
 import { storedSession } from './support/pages.js';
+import { profileInOwnBrowser } from './support/profiles.js';
 import { openTab, savedRow, writeNote } from './support/saved-screen.js';
 
 const { server, open } = await startApp();
@@ -107,7 +108,7 @@ test('edits made offline survive a restart and sync in order', async () => {
 });
 
 test('a note outlasts a run of server faults, and never overwrites a newer one', async () => {
-  const { page, ana } = await returningUser();
+  const { page, ana } = await returningUser({ profileIn: profileInOwnBrowser });
   await button(page, 'Save Eli Sparks').click();
   await eventually(async () => assert.ok('Eli Sparks' in (await notesOnServer(ana))));
   await page.route('**/saved/*', (route) =>
@@ -164,7 +165,7 @@ test('a corrupt cache is dropped, not fatal', async () => {
 });
 
 test('after a change of account, nothing of the first shows or is sent', async () => {
-  const { page, ana, bea } = await returningUser();
+  const { page, ana, bea } = await returningUser({ profileIn: profileInOwnBrowser });
   await page.context().setOffline(true);
   await button(page, 'Save Eli Sparks').click();
   await button(page, 'Settings').click();

@@ -19,22 +19,32 @@ export async function startApp(serverOptions) {
   const isBuilt = existsSync(new URL('../../web/index.html', import.meta.url));
   assert.ok(isBuilt, 'There is no web build. Run "npm run build" first.');
 
-  const [server, browser] = await Promise.all([
-    startTestServer({ ...serverOptions, port }),
-    holdBrowser(),
-  ]);
+  // Another process may have taken the port meanwhile.
+  const starting = startTestServer({ ...serverOptions, port }).catch(() =>
+    startTestServer(serverOptions),
+  );
+  // Awaited alone, an earlier file's promise would make node:test give that file the hooks below.
+  const [server, browser] = await Promise.all([starting, holdBrowser()]);
   port = new URL(server.url).port;
   const faults = [];
+  const profiles = new Set();
 
   afterEach(async () => {
     const found = [...faults];
-    await Promise.all(browser.contexts().map(discardProfile));
+    await Promise.all([...profiles].map(discardProfile));
+    profiles.clear();
     faults.length = 0;
     assert.deepEqual(found, []);
   });
   after(() => server.close().finally(() => releaseBrowser(browser)));
 
-  const open = (options) =>
-    openPage(browser, server.url, { profileIn: emptyProfile, ...options }, faults);
+  function open({ profileIn = emptyProfile, ...options } = {}) {
+    async function noted(...settings) {
+      const profile = await profileIn(...settings);
+      profiles.add(profile);
+      return profile;
+    }
+    return openPage(browser, server.url, { profileIn: noted, ...options }, faults);
+  }
   return { server, open };
 }

@@ -1,5 +1,6 @@
 // A new browser profile starts a process and compiles the app, which costs more than most tests do.
 // So the test files of a process share one browser, whose profiles are wiped and used again.
+import assert from 'node:assert/strict';
 import { SECOND } from '#rules/time.js';
 import { launchBrowser } from './browser.js';
 import { newProfile } from './pages.js';
@@ -50,18 +51,31 @@ export async function emptyProfile(browser, settings, tokens) {
     (await newReusable(browser, settings, kind));
   const profile = reusable.get(context);
   profile.freeAs = null;
-  if (tokens) await profile.keeper.evaluate((text) => localStorage.setItem('tokens', text), tokens);
+  const leftOver = await profile.keeper.evaluate(async (text) => {
+    const found = [...Object.keys(localStorage), ...(await indexedDB.databases())];
+    if (text) localStorage.setItem('tokens', text);
+    return found;
+  }, tokens);
+  assert.deepEqual(leftOver, []);
   return context;
 }
 
-export async function discardProfile(context) {
-  const profile = reusable.get(context);
-  if (!profile) return context.close();
-  if (profile.freeAs) return;
+/** For a test of two tabs, which here have a process each, and so see each other's writes late. */
+export const profileInOwnBrowser = async (_shared, settings, tokens) =>
+  newProfile(await launchBrowser(), settings, tokens);
+
+async function wipe(context, profile) {
   const { kind, keeper, tools } = profile;
   await Promise.all(context.pages().map((page) => page === keeper || page.close()));
   await context.setOffline(false);
   const { origin } = new URL(keeper.url());
   await tools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
   profile.freeAs = kind;
+}
+
+export async function discardProfile(context) {
+  if (context.browser() !== (await launched)) return context.browser().close();
+  const profile = reusable.get(context);
+  if (!profile) return context.close();
+  if (!profile.freeAs) await wipe(context, profile).catch(() => context.close());
 }
