@@ -51,8 +51,7 @@ function isShortCode(number) {
 }
 
 // Many browsers say "US" wherever they are, and Ireland's 087 123 4567 has a US number's length.
-const keptForeignZero = (number, text) =>
-  text.startsWith('0') && number.nationalNumber.startsWith('0') && !number.isValid();
+const keptForeignZero = ({ number }) => number.startsWith('+10');
 
 function withoutMexicanPrefix(text, country) {
   const [prefixed, rest] = text.replace(/[\s()./-]/g, '').match(mexicanPrefix) ?? [];
@@ -67,9 +66,7 @@ export function toE164(typed, region) {
   // People write 00 for + even where their own country dials out differently.
   const readings = [text, text.replace(/^00/, '+')]
     .map((reading) => parsePhoneNumberFromString(reading, options))
-    .filter(
-      (number) => number?.isPossible() && !isShortCode(number) && !keptForeignZero(number, text),
-    );
+    .filter((number) => number?.isPossible() && !isShortCode(number) && !keptForeignZero(number));
   // A possible number is enough: new ranges open faster than an installed app learns of them.
   return (readings.find((number) => number.isValid()) ?? readings[0])?.number ?? null;
 }

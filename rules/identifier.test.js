@@ -63,6 +63,7 @@ test('a national number from another country asks for its code', () => {
   assert.deepEqual(parseIdentifier('07400 123456', 'US'), { problem: 'needsCountry' });
   assert.deepEqual(parseIdentifier('087 123 4567', 'US'), { problem: 'needsCountry' });
   assert.deepEqual(parseIdentifier('(02) 5550 1234', 'US'), { problem: 'needsCountry' });
+  assert.equal(toE164('09 99 99 99 99', 'CI'), '+2250999999999', 'a zero that belongs');
   assert.deepEqual(parseIdentifier('0044 7400 1234567890', 'US'), { problem: 'invalid' });
 });
 
