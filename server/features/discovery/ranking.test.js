@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { toKm } from '#rules/units.js';
 import { bruteForceFeed, rankFacts } from '#server/testing/brute-force.js';
 import { randomTown, townCategories, townWords } from '#server/testing/random-town.js';
 import { startTestServer } from '#server/testing/server.js';
@@ -33,7 +34,7 @@ async function compareOneFeed({ chance, active, recommendations, somePoint }) {
   const filters = {
     mode: chance.pick(['circle', 'local', 'local']),
     category: sometimes(chance.pick(townCategories)),
-    radiusKm: sometimes(chance.pick([10, 25, 50])),
+    radiusKm: sometimes(chance.pick([10, 17.3, 25, 50])),
     word: sometimes(chance.pick(townWords)),
     near: sometimes(somePoint()),
   };
@@ -51,10 +52,11 @@ async function compareOneFeed({ chance, active, recommendations, somePoint }) {
   const pins = await viewer.api.get(`/feed/pins?${query}`);
   assert.deepEqual(pins.items.map(rankFacts), expected.map(rankFacts), 'the map holds the list');
 
-  const overview = await viewer.api.get(`/feed/overview?${query}`);
+  const [unit, amount] = filters.word ? ['mi', 15] : ['km', 25];
+  const overview = await viewer.api.get(`/feed/overview?${query}&unit=${unit}`);
   const [mode, category] = [chance.pick(['circle', 'local']), chance.pick(townCategories)];
   assert.equal(overview.categories[category] ?? 0, expectedWith({ category }).length);
-  assert.equal(overview[mode][25], expectedWith({ mode, radiusKm: 25 }).length);
+  assert.equal(overview[mode][amount], expectedWith({ mode, radiusKm: toKm(amount, unit) }).length);
   assert.equal(overview[mode].any, expectedWith({ mode, radiusKm: undefined }).length);
   return expected.length;
 }

@@ -93,7 +93,6 @@ async function findPlaces(context, { q, lat, lng, region, limit }, language) {
 
 // The index takes seconds to build, which the first user should not have to wait for.
 function warmUpAfterStart(app) {
-  if (app.context.settings.mode === 'test') return;
   const warmUp = () =>
     loadGazetteer(app.context).catch((err) => app.log.error({ err }, 'no place index'));
   let timer;
