@@ -28,6 +28,8 @@ async function returningUser() {
   await launchApp({ user: people.ana });
   await screen.findByText('Eli Sparks');
   await screen.findByRole('button', { name: 'Remove Pat Plumber from Saved' });
+  // Saved has an age only once all of it has arrived.
+  await waitFor(() => expect(currentAccount().queryClient.isFetching()).toBe(0));
   return people;
 }
 
