@@ -11,6 +11,10 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [inApp('../rules'), inApp('../node_modules')];
 config.resolver.nodeModulesPaths = [inApp('node_modules')];
 
+if (process.env.GOODWORD_BOTH_PHONES) {
+  config.transformerPath = inApp('native-config/shared-transformer.js');
+}
+
 config.resolver.resolveRequest = (context, name, platform) => {
   if (name.endsWith('server-address')) requireReleaseAddress({ dev: context.dev, platform });
   // Paper would otherwise bring a second icon font of 1.3 MB.

@@ -8,6 +8,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs, promisify } from 'node:util';
 import zlib from 'node:zlib';
+import { thrift } from './support/programs.js';
 
 const { values: options } = parseArgs({ options: { quick: { type: 'boolean', default: false } } });
 
@@ -51,7 +52,7 @@ function exportApp(folder) {
   const cli = path.join(mobile, 'node_modules/expo/bin/cli');
   const { status, stdout, stderr } = spawnSync(
     process.execPath,
-    [cli, 'export', '--platform', 'web', '--output-dir', folder],
+    [...thrift, cli, 'export', '--platform=web', '--max-workers=1', '--output-dir', folder],
     {
       cwd: mobile,
       encoding: 'utf8',

@@ -1,5 +1,5 @@
 import { importCycles, scriptsIn } from './support/import-cycles.js';
-import { root, succeeds } from './support/programs.js';
+import { root, succeeds, thrift } from './support/programs.js';
 import { installServer } from './support/setup.js';
 
 function hasNoCycle() {
@@ -14,7 +14,16 @@ await installServer();
 const fix = process.argv.includes('--fix');
 const results = [
   hasNoCycle(),
-  await succeeds(['node_modules/eslint/bin/eslint.js', fix ? '--fix' : '--max-warnings=0']),
-  await succeeds(['node_modules/prettier/bin/prettier.cjs', fix ? '-lw' : '--check', '.']),
+  await succeeds([
+    ...thrift,
+    'node_modules/eslint/bin/eslint.js',
+    fix ? '--fix' : '--max-warnings=0',
+  ]),
+  await succeeds([
+    ...thrift,
+    'node_modules/prettier/bin/prettier.cjs',
+    fix ? '-lw' : '--check',
+    '.',
+  ]),
 ];
 process.exitCode = results.every(Boolean) ? 0 : 1;

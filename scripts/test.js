@@ -2,18 +2,11 @@
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { mobile, succeeds } from './support/programs.js';
+import { mobile, succeeds, thrift } from './support/programs.js';
 import { buildWebApp, installApp, installServer } from './support/setup.js';
 import { filesOf } from './support/test-files.js';
 
 const PROCESS_TIMEOUT_MS = 30 * 60_000;
-// Tests make much short-lived garbage, and run little code often enough to repay optimising it.
-const thrift = [
-  '--min-semi-space-size=64',
-  '--max-semi-space-size=64',
-  '--single-threaded-gc',
-  '--wasm-tiering-budget=100000000',
-];
 const { TEST_DATABASE_URL } = process.env;
 
 // No test may reach the data or the mail server of whoever runs it.
@@ -79,7 +72,8 @@ if (!chosen.every((name) => available.includes(name))) {
 
 await installServer();
 for (const name of chosen) await suites[name].prepare?.();
-const limit = (await import('p-limit')).default(availableParallelism());
+// Each keeps a browser, a server or a database busy too.
+const limit = (await import('p-limit')).default(Math.ceil(availableParallelism() / 2));
 const reports = await mkdtemp(join(tmpdir(), 'goodword-reports-'));
 
 async function runSuite(name) {

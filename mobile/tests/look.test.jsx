@@ -1,5 +1,5 @@
-// The other tests run unstyled. This one compiles the classes as Metro does for a phone, since
-// NativeWind there is a runtime of its own, where a browser only reads CSS.
+// @alone: the other tests run unstyled. This one compiles the classes as Metro does for a phone,
+// since NativeWind there is a runtime of its own, where a browser only reads CSS.
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';

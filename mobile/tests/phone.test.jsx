@@ -14,6 +14,11 @@ import { currentPath, launchApp, quitApp, server } from './support/app';
 import { cutOffOnce } from './support/cut-off';
 import { press, type } from './support/gestures';
 
+for (const standIn of [getLinkingURL, Linking.getInitialURL, getPermissionsAsync]) {
+  const usual = standIn.getMockImplementation();
+  afterEach(() => standIn.mockImplementation(usual));
+}
+
 /** A cold start in which the system hands over the link, each platform in its own way. */
 async function openSignedOut(link, user) {
   getLinkingURL.mockReturnValue(link);

@@ -8,6 +8,14 @@ export const mobile = join(root, 'mobile');
 export const expo = join(mobile, 'node_modules/expo/bin/cli');
 export const offlineExpo = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
+// Tests and bundlers make much short-lived garbage, and run little Wasm that repays optimising.
+export const thrift = [
+  '--min-semi-space-size=64',
+  '--max-semi-space-size=64',
+  '--single-threaded-gc',
+  '--wasm-tiering-budget=100000000',
+];
+
 /** Starts a Node program in the project's root. `env` adds to this process's. */
 export const startNode = (args, { env, ...options } = {}) =>
   spawn(process.execPath, args, {

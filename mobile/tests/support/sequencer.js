@@ -1,16 +1,12 @@
-const { readFileSync } = require('node:fs');
 const Sequencer = require('@jest/test-sequencer').default;
+const { canShare, runsOn } = require('./file-choice');
 
-const isWanted = ({ path, context }) =>
-  context.config.displayName.name === 'ios' ||
-  /Platform\.OS|@android/.test(readFileSync(path, 'utf8'));
-
-/**
- * Every file runs on iOS. One runs on Android too if it reads `Platform.OS` or says `@android`.
- * A list of files in the configuration would empty Jest's cache with each new one.
- */
+// A list of files in the configuration would empty Jest's cache with each new one.
 module.exports = class extends Sequencer {
   sort(tests) {
+    const together = tests.some(({ path }) => path.endsWith('together.test.js'));
+    const isWanted = ({ path, context }) =>
+      runsOn(context.config.displayName.name, path) && !(together && canShare(path));
     return super.sort(tests.filter(isWanted));
   }
 };

@@ -1,7 +1,6 @@
-const { once } = require('node:events');
-
 module.exports = async () => {
-  const { child, data } = globalThis.testServer;
-  if (child.kill()) await once(child, 'exit');
+  const { server, data } = globalThis.testServer;
+  const { stdout: errorLog } = await server.stop();
+  process.stdout.write(errorLog);
   await data.remove();
 };

@@ -1,13 +1,8 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
 import fc from 'fast-check';
-import {
-  boundsOf,
-  cameraFitting,
-  drawnAt,
-  lngNear,
-  wrapLng,
-  wrappedBounds,
-} from '#mobile/features/map/camera';
-import { clusterPins, groupsInView, openCluster } from '#mobile/features/map/clusters';
+import { boundsOf, cameraFitting, drawnAt, lngNear, wrapLng, wrappedBounds } from './camera.js';
+import { clusterPins, groupsInView, openCluster } from './clusters.js';
 
 const size = { width: 358, height: 420 };
 
@@ -40,9 +35,12 @@ test('the fitted view holds every pin, each counted once', () => {
       lat < north &&
       lngNear(lng, camera.lng) > west &&
       lngNear(lng, camera.lng) < east;
-    expect(pins.every(isInView)).toBe(true);
+    assert.ok(pins.every(isInView));
     const groups = groupsInView(clusterPins(pins), camera, size);
-    expect(groups.reduce((sum, { count }) => sum + count, 0)).toBe(pins.length);
+    assert.equal(
+      groups.reduce((sum, { count }) => sum + count, 0),
+      pins.length,
+    );
   });
 });
 
@@ -55,7 +53,7 @@ test('no marker covers another, at any zoom', () => {
       const gaps = spots.flatMap((a, at) =>
         spots.slice(0, at).map((b) => Math.hypot(a.x - b.x, a.y - b.y)),
       );
-      expect(Math.min(...gaps)).toBeGreaterThan(44);
+      assert.ok(Math.min(...gaps) > 44);
     }
   });
 });
@@ -73,12 +71,12 @@ test('tapping clusters always ends at pins or a list, and reaches everyone', () 
         const opened = pin ? { pins: [pin] } : openCluster(tree, group, { camera, size });
         opened.pins?.forEach((member) => reached.add(member.id));
         if (!opened.camera) continue;
-        expect(opened.camera.zoom).toBeGreaterThan(camera.zoom);
+        assert.ok(opened.camera.zoom > camera.zoom);
         tapAll(opened.camera);
       }
     }
     tapAll(cameraFitting(pins, size));
-    expect(reached.size).toBe(pins.length);
+    assert.equal(reached.size, pins.length);
   });
 });
 
@@ -90,11 +88,11 @@ test("a cluster is marked when it holds a friend's pick", () => {
     const pins = counts.map((circleCount, id) => ({ id, lat: 0, lng: 0, circleCount }));
     return groupsInView(clusterPins(pins), cameraFitting(pins, size), size)[0].inCircle;
   });
-  expect(marks).toEqual([false, true]);
+  assert.deepEqual(marks, [false, true]);
 });
 
 test('bounds for the server stay within ±180', () => {
   const sides = (west, east) => wrappedBounds({ west, east });
-  expect(sides(170, 190)).toEqual({ west: 170, east: -170 });
-  expect(sides(-200, 200)).toEqual({ west: -180, east: 180 });
+  assert.deepEqual(sides(170, 190), { west: 170, east: -170 });
+  assert.deepEqual(sides(-200, 200), { west: -180, east: 180 });
 });
