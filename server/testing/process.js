@@ -5,13 +5,13 @@ import { settingDescriptions } from '#server/settings.js';
 import { peopleOn } from './people.js';
 
 const cli = fileURLToPath(new URL('../cli.js', import.meta.url));
-// These processes end before optimising the embedded database's code would pay.
-const lateTiering = '--wasm-tiering-budget=100000000';
+// Tests put off optimising the embedded database's code, and benchmarks don't.
+const wasmFlags = process.execArgv.filter((flag) => flag.startsWith('--wasm-'));
 
 function launch(args, env, nodeFlags = []) {
   // The settings of whoever runs the tests stay out.
   const unset = Object.fromEntries(settingDescriptions.map(({ name }) => [name, '']));
-  const child = spawn(process.execPath, [lateTiering, ...nodeFlags, cli, ...args], {
+  const child = spawn(process.execPath, [...wasmFlags, ...nodeFlags, cli, ...args], {
     env: { ...process.env, ...unset, PORT: '0', LOG_LEVEL: 'error', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
