@@ -18,6 +18,7 @@ function project(platform) {
     setupFilesAfterEnv: [
       '<rootDir>/tests/support/native-modules.js',
       '<rootDir>/tests/support/setup.js',
+      '<rootDir>/tests/support/thrift.js',
     ],
     resolver: 'react-native-worklets/jest/resolver',
     modulePaths: ['<rootDir>/node_modules'],

@@ -72,8 +72,7 @@ if (!chosen.every((name) => available.includes(name))) {
 
 await installServer();
 for (const name of chosen) await suites[name].prepare?.();
-// Each keeps a browser, a server or a database busy too.
-const limit = (await import('p-limit')).default(Math.ceil(availableParallelism() / 2));
+const limit = (await import('p-limit')).default(availableParallelism());
 const reports = await mkdtemp(join(tmpdir(), 'goodword-reports-'));
 
 async function runSuite(name) {

@@ -4,7 +4,15 @@ import { once } from 'node:events';
 import { startCluster } from '#server/testing/cluster.js';
 
 const [command, ...args] = process.argv.slice(2);
-const cluster = await startCluster({ settings: { fsync: 'off', max_connections: 200 } });
+const cluster = await startCluster({
+  settings: {
+    max_connections: 200,
+    fsync: 'off',
+    full_page_writes: 'off',
+    wal_level: 'minimal',
+    max_wal_senders: 0,
+  },
+});
 const env = { ...process.env, TEST_DATABASE_URL: cluster.url };
 const [code] = await once(spawn(command, args, { env, stdio: 'inherit' }), 'exit');
 await cluster.stop();

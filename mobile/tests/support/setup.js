@@ -27,6 +27,3 @@ console.error = (message, ...details) => {
   if (!/not wrapped in act|not configured to support act/.test(message))
     logError(message, ...details);
 };
-
-// React records a stack for each element, and Jest would have each hold 100 frames.
-Error.stackTraceLimit = 10;
