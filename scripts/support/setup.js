@@ -1,7 +1,7 @@
 // Runs before anything is installed, so it imports nothing but Node's own modules.
 import { existsSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
-import { mobile, root, run } from './programs.js';
+import { mobile, root, run, thrift } from './programs.js';
 
 // Standard output is left to the command itself: `npm pack` prints a file name there.
 const stdio = ['ignore', process.stderr, process.stderr];
@@ -33,7 +33,7 @@ async function install(folder, dev) {
   ];
   // An outer npm, as in `npm install --global` or `npm pack --dry-run`, hands its flags down.
   const undone = ['--no-global', '--no-dry-run', '--package-lock', `--prefix=${folder}`];
-  await run([npm, ...command, ...flags, ...undone], { cwd: folder, stdio });
+  await run([...thrift, npm, ...command, ...flags, ...undone], { cwd: folder, stdio });
 }
 
 // Node reads an alias only inside its package, so the app's plain modules reach #rules by a link.
