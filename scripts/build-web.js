@@ -8,12 +8,10 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs, promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { thrift } from './support/programs.js';
+import { expo, mobile, offlineExpo, root, thrift } from './support/programs.js';
 
 const { values: options } = parseArgs({ options: { quick: { type: 'boolean', default: false } } });
 
-const root = fileURLToPath(new URL('..', import.meta.url));
-const mobile = path.join(root, 'mobile');
 const target = path.join(root, 'web');
 const iconSet = path.join(mobile, 'dist/icons');
 const STAMP = '.sources';
@@ -49,18 +47,16 @@ async function cutIconSet() {
 }
 
 function exportApp(folder) {
-  const cli = path.join(mobile, 'node_modules/expo/bin/cli');
   const { status, stdout, stderr } = spawnSync(
     process.execPath,
-    [...thrift, cli, 'export', '--platform=web', '--max-workers=1', '--output-dir', folder],
+    [...thrift, expo, 'export', '--platform=web', '--max-workers=1', '--output-dir', folder],
     {
       cwd: mobile,
       encoding: 'utf8',
       env: {
         ...process.env,
         NODE_ENV: 'production',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
+        ...offlineExpo,
         // The web app talks to whichever server it was loaded from.
         EXPO_NO_DOTENV: '1',
         EXPO_PUBLIC_SERVER_URL: '',
